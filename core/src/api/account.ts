@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { normalizeEmail, normalizeServiceNumber } from '../people/identifiers';
+import { LANGUAGES } from '../people/language';
+import { isoDate, isoTime } from './common';
+
+export const ROLES = ['member', 'reviewer', 'editor'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const SIGN_IN_CODE_DIGITS = 8;
+
+export const serviceNumber = z.string().overwrite(normalizeServiceNumber).min(1).max(32);
+export const email = z.string().overwrite(normalizeEmail).max(254).check(z.email());
+export const signInCode = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`));
+
+export const codeRequest = z.object({ serviceNumber, email });
+export type CodeRequest = z.infer<typeof codeRequest>;
+
+export const signInRequest = codeRequest.extend({
+  code: signInCode,
+  /** 32 bytes, base64url. */
+  devicePublicKey: z.string().regex(/^[\w-]{43}$/),
+  deviceName: z.string().trim().max(80).optional(),
+});
+export type SignInRequest = z.infer<typeof signInRequest>;
+
+export const refreshRequest = z.object({ refreshToken: z.string().max(200) });
+
+export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.infer<typeof tokenPair>;
+
+export const user = z.object({
+  id: z.string(),
+  serviceNumber: z.string(),
+  email: z.string(),
+  role: z.enum(ROLES),
+  unitId: z.string(),
+  /** Of the sign-in that asks. */
+  pushToken: z.string().nullable(),
+  language: z.enum(LANGUAGES),
+  fullName: z.string(),
+  rankId: z.int(),
+  position: z.string().nullable(),
+  birthDate: isoDate,
+  unitCode: z.string(),
+  unitName: z.string(),
+  contractEnd: isoDate.nullable(),
+});
+export type User = z.infer<typeof user>;
+
+export const userChange = z.object({
+  language: z.enum(LANGUAGES).optional(),
+  pushToken: z.string().min(1).max(1000).nullable().optional(),
+});
+export type UserChange = z.infer<typeof userChange>;
+
+export const device = z.object({
+  id: z.string(),
+  name: z.string().nullable(),
+  signedInAt: isoTime,
+  lastUsedAt: isoTime,
+  current: z.boolean(),
+});
+export type Device = z.infer<typeof device>;
+
+export const health = z.object({ status: z.literal('ok'), demo: z.boolean() });
+export type Health = z.infer<typeof health>;
+
+export const demoPerson = z.object({
+  serviceNumber: z.string(),
+  email: z.string(),
+  fullName: z.string(),
+  rankId: z.int(),
+  role: z.enum(ROLES),
+  /** What this person is good for trying, in the caller's language. */
+  about: z.string(),
+});
+export type DemoPerson = z.infer<typeof demoPerson>;

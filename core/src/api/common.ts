@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+export const isoTime = z.iso.datetime();
+export const isoDate = z.iso.date();
+
+export const errorReply = z.object({ code: z.string(), message: z.string() });
+export type ErrorReply = z.infer<typeof errorReply>;
+
+export const idParams = z.object({ id: z.uuid() });
+export const cursorQuery = z.object({ cursor: z.string().max(400).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
