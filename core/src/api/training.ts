@@ -1,0 +1,152 @@
+import { z } from 'zod';
+import { cursorQuery, isoTime } from './common';
+import {
+  fault,
+  markdown,
+  optionalMediaLink,
+  optionIndexes,
+  questionFields,
+  requiredText,
+  title,
+} from './editing';
+
+export const TEST_QUESTION_KINDS = ['single', 'multi'] as const;
+export const DEFAULT_PASS_PERCENT = 70;
+
+/** `POST /courses/{id}/lessons/{lessonId}/complete`, with no body; it can be repeated. */
+export const enrollment = z.object({
+  courseId: z.string(),
+  completedLessonIds: z.array(z.string()),
+  bestScore: z.int().nullable(),
+  attempts: z.int(),
+  passedAt: isoTime.nullable(),
+});
+export type Enrollment = z.infer<typeof enrollment>;
+
+export const lessonParams = z.object({ id: z.uuid(), lessonId: z.uuid() });
+
+/** `GET /certificates`: a page of the caller's, those of deleted courses too, newest first. */
+export const certificate = z.object({
+  id: z.string(),
+  courseId: z.string().nullable(),
+  number: z.string(),
+  /** As they were on the day of issue. */
+  fullName: z.string(),
+  courseTitle: z.string(),
+  issuedAt: isoTime,
+});
+export type Certificate = z.infer<typeof certificate>;
+
+/** `scope=started` lists the courses begun and not yet passed, the last studied first. */
+export const coursesQuery = cursorQuery.extend({ scope: z.literal('started').optional() });
+
+/** `GET /courses?scope=&cursor=`: a page of these, newest first. */
+export const courseCard = z.object({
+  id: z.string(),
+  title: z.string(),
+  authorName: z.string(),
+  description: z.string(),
+  lessonIds: z.array(z.string()),
+  passPercent: z.int(),
+  published: z.boolean(),
+  /** The caller's; null before the first lesson or test. */
+  enrollment: enrollment.nullable(),
+});
+export type CourseCard = z.infer<typeof courseCard>;
+
+export const lesson = z.object({
+  id: z.string(),
+  courseId: z.string(),
+  /** From 1. */
+  order: z.int(),
+  title: z.string(),
+  body: z.string(),
+  videoUrl: z.string().nullable(),
+});
+export type Lesson = z.infer<typeof lesson>;
+
+export const testQuestion = z.object({
+  id: z.string(),
+  text: z.string(),
+  kind: z.enum(TEST_QUESTION_KINDS),
+  options: z.array(z.string()),
+  /** Sent to editors only. */
+  correct: z.array(z.int()).optional(),
+});
+export type TestQuestion = z.infer<typeof testQuestion>;
+
+/** `GET /courses/{id}` */
+export const course = courseCard.extend({
+  lessons: z.array(lesson),
+  questions: z.array(testQuestion),
+  certificate: certificate.nullable(),
+});
+export type Course = z.infer<typeof course>;
+
+/**
+ * `POST /tests/{courseId}/submit`: the chosen options' indexes by question id. A question left out
+ * counts as wrong. 409 `testChanged` when a question is no longer in the test.
+ */
+export const testSubmission = z.object({ answers: z.record(z.uuid(), optionIndexes) });
+export type TestSubmission = z.infer<typeof testSubmission>;
+
+export const testResult = z.object({
+  /** Per cent, rounded down. */
+  score: z.int(),
+  correctCount: z.int(),
+  questionCount: z.int(),
+  passed: z.boolean(),
+  enrollment,
+  /** From the first pass on, also when a later retake fails. */
+  certificate: certificate.nullable(),
+});
+export type TestResult = z.infer<typeof testResult>;
+
+export const lessonInput = z.object({
+  /** Send a saved lesson's id back, so that members keep their progress. A new one has none. */
+  id: z.uuid().optional(),
+  title,
+  body: markdown,
+  videoUrl: optionalMediaLink,
+});
+export type LessonInput = z.infer<typeof lessonInput>;
+
+export const testQuestionInput = z
+  .object({ ...questionFields, kind: z.enum(TEST_QUESTION_KINDS), correct: optionIndexes })
+  .refine(({ options }) => options.length >= 2, fault('twoOptionsNeeded', 'options'))
+  .refine(
+    ({ options, correct }) => correct.length > 0 && correct.every((at) => at < options.length),
+    fault('correctNeeded', 'correct'),
+  )
+  .refine(
+    ({ kind, correct }) => kind === 'multi' || correct.length <= 1,
+    fault('oneCorrectNeeded', 'correct'),
+  );
+export type TestQuestionInput = z.infer<typeof testQuestionInput>;
+
+/** `/editor/courses` */
+export const courseInput = z.object({
+  title,
+  authorName: requiredText(120),
+  description: requiredText(2000),
+  passPercent: z.int().min(1).max(100).default(DEFAULT_PASS_PERCENT),
+  published: z.boolean(),
+  lessons: z
+    .array(lessonInput)
+    .min(1)
+    .max(30)
+    .refine((lessons) => {
+      const ids = lessons.flatMap(({ id }) => id ?? []);
+      return new Set(ids).size === ids.length;
+    }, fault('lessonRepeated')),
+  questions: z.array(testQuestionInput).min(1).max(50),
+});
+export type CourseInput = z.infer<typeof courseInput>;
+
+export const courseRow = courseCard.pick({
+  id: true,
+  title: true,
+  authorName: true,
+  published: true,
+});
+export type CourseRow = z.infer<typeof courseRow>;
