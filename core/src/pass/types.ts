@@ -19,7 +19,11 @@ export type Reason = (typeof REASONS)[number];
 
 export const CREDENTIAL_LIFE_SECONDS = 72 * 3600;
 export const CLOCK_TOLERANCE_SECONDS = 120;
+export const KEY_ID_BYTES = 4;
 export const PASS_ID_BYTES = 6;
+export const PHOTO_HASH_BYTES = 16;
+export const PUBLIC_KEY_BYTES = 32;
+export const SIGNATURE_BYTES = 64;
 export const MAX_PORTRAIT_BYTES = 900;
 
 /** What the issuer signs. Times are Unix seconds. */
