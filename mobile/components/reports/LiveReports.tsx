@@ -1,0 +1,3 @@
+export function LiveReports(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationsSetting(): null {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { AxiosError, create, isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
+import i18next from 'i18next';
+import { noteServerTime } from '@/lib/services/clock';
+import { noteConnection } from '@/lib/stores/connection';
+import { isUnreachable } from './errors';
+
+// Empty in the web build, which the server itself serves.
+const ORIGIN = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
+const TIMEOUT_MS = 15_000;
+
+/** The address of a path on our server, such as `/api/media/…`. A full address stays as it is. */
+export function serverUrl(path: string): string {
+  return path.startsWith('/') ? ORIGIN + path : path;
+}
+
+/** Only our server sends `Server-Time`, so a portal's or a proxy's page counts as no answer. */
+function acceptOurs(response: AxiosResponse): AxiosResponse {
+  const serverTime = Number(response.headers['server-time']);
+  if (!serverTime) {
+    noteConnection(false);
+    throw new AxiosError('The reply is not from our server', AxiosError.ERR_NETWORK);
+  }
+  void noteServerTime(serverTime);
+  noteConnection(true);
+  return response;
+}
+
+export function createHttpClient(): AxiosInstance {
+  const client = create({
+    baseURL: serverUrl('/api'),
+    timeout: TIMEOUT_MS,
+    allowAbsoluteUrls: false,
+  });
+  client.interceptors.request.use((request) => {
+    request.headers.set('Accept-Language', i18next.language);
+    return request;
+  });
+  client.interceptors.response.use(acceptOurs, (error: unknown) => {
+    if (isAxiosError(error) && error.response) acceptOurs(error.response);
+    if (isUnreachable(error)) noteConnection(false);
+    throw error;
+  });
+  return client;
+}

@@ -1,0 +1,5 @@
+export async function drainOutbox(): Promise<void> {}
+
+export async function countUnsent(): Promise<number> {
+  return 0;
+}

@@ -1,0 +1,113 @@
+import { sealedStore } from './sealedStore';
+import { tabs } from './tabs';
+import { SignedOutError, StorageError } from './types';
+
+/** Encrypted JSON by name. Rejects with `StorageError`, or `SignedOutError` once its sign-in is over. */
+export interface Vault {
+  read<Value>(name: string): Promise<Value | null>;
+  write(name: string, value: unknown): Promise<void>;
+  /** Reads, changes and writes as one step, so that two tabs never lose each other's change. */
+  update<Value>(name: string, change: (stored: Value | null) => Value): Promise<Value>;
+  remove(name: string): Promise<void>;
+  /** Calls back when another tab has changed the entry. Returns the way to stop. */
+  watch(name: string, listener: () => void): () => void;
+}
+
+// The store is leased to one sign-in at a time, whose id is in this entry. Every access checks
+// it, so late work from an earlier sign-in, in any tab, can neither read nor write.
+const LEASE = 'lease';
+const outlivesLease = (name: string) => name.startsWith('outbox:');
+
+async function asStorage<Result>(task: () => Promise<Result>): Promise<Result> {
+  try {
+    return await task();
+  } catch (cause) {
+    if (cause instanceof SignedOutError || cause instanceof StorageError) throw cause;
+    throw new StorageError('The device storage failed', { cause });
+  }
+}
+
+function changing<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
+  return tabs.exclusively('vault', task).finally(() => tabs.announce(name));
+}
+
+async function sweep(): Promise<void> {
+  const names = await sealedStore.names();
+  if (!names.some(outlivesLease)) return sealedStore.destroy();
+  await sealedStore.remove([LEASE]);
+  await sealedStore.remove(names.filter((name) => !outlivesLease(name)));
+}
+
+export function vaultOf(leaseId: string): Vault {
+  const checkLease = async () => {
+    if ((await sealedStore.get(LEASE)) !== leaseId) throw new SignedOutError();
+  };
+  const leased = (task: () => Promise<void>) => asStorage(() => checkLease().then(task));
+  const put = (name: string, text: string) => leased(() => sealedStore.set(name, text));
+  const read = <Value>(name: string) =>
+    asStorage(async () => {
+      const [text] = await Promise.all([sealedStore.get(name), checkLease()]);
+      return text === null ? null : (JSON.parse(text) as Value);
+    });
+
+  return {
+    read,
+    write(name, value) {
+      const text = JSON.stringify(value);
+      return changing(name, () => put(name, text));
+    },
+    update: <Value>(name: string, change: (stored: Value | null) => Value) =>
+      changing(name, async () => {
+        const value = change(await read<Value>(name));
+        await put(name, JSON.stringify(value));
+        return value;
+      }),
+    remove: (name) => changing(name, () => leased(() => sealedStore.remove([name]))),
+    watch: tabs.listen,
+  };
+}
+
+/**
+ * The id of the sign-in that holds the store. With none, clears what is left over: the entries of
+ * an interrupted sign-out or a restored backup, or a key that outlived an uninstall.
+ */
+export function findLease(): Promise<string | null> {
+  return tabs.exclusively('vault', () =>
+    asStorage(async () => {
+      const leaseId = await sealedStore.get(LEASE);
+      if (leaseId === null) await sweep();
+      return leaseId;
+    }),
+  );
+}
+
+/** Hands the store to a new sign-in. The lease is written last, so a half-stored sign-in is none. */
+export function beginLease(leaseId: string, entries: Record<string, unknown>): Promise<void> {
+  return changing(LEASE, () =>
+    asStorage(async () => {
+      await sweep();
+      for (const [name, value] of Object.entries(entries)) {
+        await sealedStore.set(name, JSON.stringify(value));
+      }
+      await sealedStore.set(LEASE, leaseId);
+    }),
+  );
+}
+
+/** Wipes all but the unsent queues, unless another sign-in has taken the store since. */
+export function endLease(leaseId: string): Promise<void> {
+  return changing(LEASE, () =>
+    asStorage(async () => {
+      if ((await sealedStore.get(LEASE)) === leaseId) await sweep();
+    }),
+  );
+}
+
+export function eraseVault(): Promise<void> {
+  return changing(LEASE, () => asStorage(sealedStore.destroy));
+}
+
+/** Calls back when another tab signs in or out. */
+export function watchLease(listener: () => void): () => void {
+  return tabs.listen(LEASE, listener);
+}

@@ -1,0 +1,58 @@
+import { clear, createStore, delMany, get, getMany, keys, setMany } from 'idb-keyval';
+import { NewerFormatError, VAULT_FORMAT, type SealedStore } from './types';
+
+// IndexedDB, since it can hold a key that scripts cannot export, and since a write to
+// localStorage reaches other tabs only later, which no lock makes up for.
+const database = createStore('vault', 'entries');
+const HEADER_NAME = '#header';
+
+interface Header {
+  format: number;
+  key: CryptoKey;
+}
+
+interface Sealed {
+  iv: Uint8Array<ArrayBuffer>;
+  data: ArrayBuffer;
+}
+
+const encode = (text: string) => new TextEncoder().encode(text);
+
+async function createHeader(): Promise<Header> {
+  const usages: KeyUsage[] = ['encrypt', 'decrypt'];
+  const key = await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, usages);
+  return { format: VAULT_FORMAT, key };
+}
+
+export const sealedStore: SealedStore = {
+  async get(name) {
+    const found = await getMany([HEADER_NAME, name], database);
+    const [header, sealed] = found as [Header | undefined, Sealed | undefined];
+    if (!header) return null;
+    if (header.format > VAULT_FORMAT) throw new NewerFormatError(`Vault format ${header.format}`);
+    if (!sealed) return null;
+    const algorithm = { name: 'AES-GCM', iv: sealed.iv, additionalData: encode(name) };
+    return crypto.subtle.decrypt(algorithm, header.key, sealed.data).then(
+      (bytes) => new TextDecoder().decode(bytes),
+      () => null,
+    );
+  },
+
+  async set(name, text) {
+    const header = (await get<Header>(HEADER_NAME, database)) ?? (await createHeader());
+    const iv = crypto.getRandomValues(new Uint8Array(12));
+    const algorithm = { name: 'AES-GCM', iv, additionalData: encode(name) };
+    const data = await crypto.subtle.encrypt(algorithm, header.key, encode(text));
+    await setMany(
+      [
+        [HEADER_NAME, header],
+        [name, { iv, data } satisfies Sealed],
+      ],
+      database,
+    );
+  },
+
+  remove: (names) => delMany(names, database),
+  names: async () => (await keys<string>(database)).filter((name) => name !== HEADER_NAME),
+  destroy: () => clear(database),
+};

@@ -1,0 +1,13 @@
+import type { Tabs } from './types';
+
+const channel = new BroadcastChannel('vault');
+
+export const tabs: Tabs = {
+  exclusively: async (name, task) => navigator.locks.request(name, task),
+  announce: (topic) => channel.postMessage(topic),
+  listen(topic, listener) {
+    const onMessage = ({ data }: MessageEvent) => data === topic && listener();
+    channel.addEventListener('message', onMessage);
+    return () => channel.removeEventListener('message', onMessage);
+  },
+};
