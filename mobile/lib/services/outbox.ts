@@ -1,5 +1,169 @@
-export async function drainOutbox(): Promise<void> {}
+import { fetchHealth } from '@/lib/api/account';
+import { api } from '@/lib/api/client';
+import { errorCode, errorMessage, isRetryable, isUnreachable } from '@/lib/api/errors';
+import { useOutboxView, type OutboxItem, type QueuedWrite } from '@/lib/stores/outbox';
+import { backoffMs } from '@/lib/utils/backoff';
+import { oneAtATime } from '@/lib/utils/oneAtATime';
+import { currentSession, requireSession, type Session } from './account/session';
+import { now } from './clock';
+import { queryClient } from './queryClient';
+import { tabs } from './storage/tabs';
 
+type DeliveryListener = (item: OutboxItem, reply: unknown) => void;
+
+const deliveryListeners = new Set<DeliveryListener>();
+const followedSessions = new WeakSet<Session>();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+let failedRounds = 0;
+
+const entryOf = (session: Session) => `outbox:${session.userId}`;
+const isPending = (item: OutboxItem) => item.refusal === null;
+const without = (items: OutboxItem[], id: string) => items.filter((item) => item.id !== id);
+
+function show(session: Session, items: OutboxItem[]): OutboxItem[] {
+  if (session.signal.aborted) return items;
+  const gone = useOutboxView.getState().items.filter(({ id }) => !items.some((it) => it.id === id));
+  useOutboxView.setState({ userId: session.userId, items });
+  // Here and not where it is sent, because another tab may be the one that sent it.
+  for (const { refreshes } of gone) void queryClient.invalidateQueries({ queryKey: refreshes });
+  return items;
+}
+
+function follow(session: Session): void {
+  if (followedSessions.has(session)) return;
+  followedSessions.add(session);
+  const stopWatching = session.vault.watch(entryOf(session), () => {
+    // If the tab that queued an item closes, this one sends it.
+    read(session).then(retryIfPending, noteDelay);
+  });
+  session.signal.addEventListener('abort', () => {
+    stopWatching();
+    clearTimeout(retryTimer);
+    failedRounds = 0;
+    useOutboxView.setState(useOutboxView.getInitialState());
+  });
+}
+
+async function read(session: Session): Promise<OutboxItem[]> {
+  follow(session);
+  return show(session, (await session.vault.read<OutboxItem[]>(entryOf(session))) ?? []);
+}
+
+async function change(
+  session: Session,
+  edit: (items: OutboxItem[]) => OutboxItem[],
+): Promise<OutboxItem[]> {
+  follow(session);
+  const entry = entryOf(session);
+  return show(session, await session.vault.update<OutboxItem[]>(entry, (all) => edit(all ?? [])));
+}
+
+async function amend(session: Session, id: string, patch: Partial<OutboxItem>) {
+  const items = await change(session, (all) =>
+    all.map((item) => (item.id === id ? { ...item, ...patch } : item)),
+  );
+  return items.find((item) => item.id === id);
+}
+
+function noteDelay(error: unknown): void {
+  useOutboxView.setState({ delay: errorMessage(error) });
+}
+
+function retryIfPending(items: OutboxItem[]): void {
+  clearTimeout(retryTimer);
+  if (items.some(isPending)) retryTimer = setTimeout(drainOutbox, backoffMs(failedRounds));
+}
+
+async function send(session: Session, waiting: OutboxItem): Promise<void> {
+  // A failed send cannot be told from a lost reply. Asking first keeps an item that was filed
+  // with no signal certainly unsent, and so free to cancel.
+  if (!waiting.mayHaveArrived) await fetchHealth();
+  const item = waiting.mayHaveArrived
+    ? waiting
+    : await amend(session, waiting.id, { mayHaveArrived: true });
+  if (!item || session.signal.aborted) return;
+
+  let reply: unknown;
+  try {
+    reply = (await api.post(item.path, item.body)).data;
+  } catch (error) {
+    const code = errorCode(error);
+    if (isRetryable(error) || code === null) throw error;
+    const refusal = { code, message: errorMessage(error) };
+    await amend(session, item.id, { mayHaveArrived: false, refusal });
+    // Whatever made the server refuse, this phone did not know of it.
+    void queryClient.invalidateQueries({ queryKey: item.refreshes });
+    return;
+  }
+  deliveryListeners.forEach((listener) => listener(item, reply));
+  await change(session, (items) => without(items, item.id));
+}
+
+/** Tries each pending item in turn, and rejects with the last failure. */
+async function sendPending(session: Session): Promise<void> {
+  let failure: unknown;
+  for (const item of (await read(session)).filter(isPending)) {
+    try {
+      await send(session, item);
+    } catch (error) {
+      failure = error;
+      // One item that the server keeps failing on must not hold up the rest.
+      if (isUnreachable(error)) break;
+    }
+  }
+  if (failure) throw failure;
+}
+
+/** Sends what is pending, one item at a time across all tabs, and retries later by itself. */
+export const drainOutbox = oneAtATime(async (): Promise<void> => {
+  const session = currentSession();
+  if (!session) return;
+  try {
+    // Screens need the items even while another tab holds the lock on a slow line.
+    await read(session);
+    await tabs.exclusively(`sending:${session.userId}`, () => sendPending(session));
+    failedRounds = 0;
+    useOutboxView.setState({ delay: null });
+  } catch (error) {
+    if (session.signal.aborted) return;
+    failedRounds++;
+    noteDelay(error);
+  }
+  retryIfPending(useOutboxView.getState().items);
+});
+
+/**
+ * Resolves once the write is stored, and sends it after that. Rejects if it could not be stored.
+ * Resolves to false, changing nothing, if a write with that id is still pending.
+ */
+export async function enqueue<Body>(write: QueuedWrite<Body>): Promise<boolean> {
+  const item = { ...write, queuedAt: now().toISOString(), mayHaveArrived: false, refusal: null };
+  const items = await change(requireSession(), (all) =>
+    all.some((other) => other.id === write.id && isPending(other))
+      ? all
+      : [...without(all, write.id), item],
+  );
+  void drainOutbox();
+  return items.includes(item);
+}
+
+/** Takes an item out. False if it is too late: the item has arrived, or may have. */
+export async function cancelQueued(id: string): Promise<boolean> {
+  let cancelled = false;
+  await change(requireSession(), (items) => {
+    cancelled = items.some((item) => item.id === id && !item.mayHaveArrived);
+    return cancelled ? without(items, id) : items;
+  });
+  return cancelled;
+}
+
+/** How many items a sign-out would destroy, pending or refused. */
 export async function countUnsent(): Promise<number> {
-  return 0;
+  return (await read(requireSession())).length;
+}
+
+/** Hears the server's reply just before its item leaves the queue. Returns the way to stop. */
+export function onDelivered(listener: DeliveryListener): () => void {
+  deliveryListeners.add(listener);
+  return () => deliveryListeners.delete(listener);
 }

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+import { useOutboxView, type OutboxItem, type QueuedWrite } from '@/lib/stores/outbox';
+
+export interface Outbox<Body> {
+  /** Oldest first. One with a `refusal` is "Not sent"; the others are "Pending sending". */
+  items: OutboxItem<Body>[];
+  /** False until the queue has been read from the vault. */
+  loaded: boolean;
+  /** Why pending items are still here, in the user's language. */
+  delay: string | null;
+}
+
+/** The queued writes of one kind. Add and take out with `enqueue` and `cancelQueued`. */
+export function useOutbox<Body>(kind: QueuedWrite['kind']): Outbox<Body> {
+  const { userId, items, delay } = useOutboxView();
+  const ofKind = useMemo(() => items.filter((item) => item.kind === kind), [items, kind]);
+  return { items: ofKind as OutboxItem<Body>[], loaded: userId !== null, delay };
+}

@@ -1,0 +1,32 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { create } from 'zustand';
+
+/** A POST that the server applies once, however often it arrives. */
+export interface QueuedWrite<Body = unknown> {
+  /** What the write is about. It replaces a refused write with the same id. */
+  id: string;
+  kind: 'report' | 'survey';
+  path: string;
+  body: Body;
+  /** The queries that are out of date once it has arrived. */
+  refreshes: QueryKey;
+}
+
+export interface OutboxItem<Body = unknown> extends QueuedWrite<Body> {
+  queuedAt: string;
+  /** It has left the phone with no answer yet, so only the server knows whether it arrived. */
+  mayHaveArrived: boolean;
+  /** Set when the server said no: the item is "Not sent", and is not tried again. */
+  refusal: { code: string; message: string } | null;
+}
+
+interface OutboxView {
+  /** Whose items these are; null until they have been read from the vault. */
+  userId: string | null;
+  items: OutboxItem[];
+  /** Why the last attempt left something unsent, in the user's language. */
+  delay: string | null;
+}
+
+/** What screens draw. The vault holds the queue itself. */
+export const useOutboxView = create<OutboxView>(() => ({ userId: null, items: [], delay: null }));
