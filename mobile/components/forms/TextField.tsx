@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import { Input } from '@/components/ui/Input';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
+  Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur'> & {
+    /** Keeps a whole number in the form, or null while the box is empty. */
+    numeric?: boolean;
+  };
+
+function wholeNumber(text: string): number | null {
+  const digits = text.replace(/\D/g, '').slice(0, 15);
+  return digits ? Number(digits) : null;
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  optional,
+  errorText,
+  numeric,
+  ...input
+}: TextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <FieldFrame {...{ label, hint, optional, error, errorText }}>
+      <Input
+        inputMode={numeric ? 'numeric' : undefined}
+        {...input}
+        ref={ref}
+        aria-label={label}
+        invalid={Boolean(error)}
+        value={String(value ?? '')}
+        onChangeText={(text) => onChange(numeric ? wholeNumber(text) : text)}
+        onBlur={onBlur}
+      />
+    </FieldFrame>
+  );
+}

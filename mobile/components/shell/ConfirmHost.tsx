@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import { useOpenQuestion } from '@/lib/services/confirm';
+
+/** Draws the question that `askToConfirm` has open. */
+export function ConfirmHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const { question } = useOpenQuestion();
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel, destructive, answer } = question;
+  return (
+    <Dialog title={title} onDismiss={() => answer(false)}>
+      {message ? <Text>{message}</Text> : null}
+      <Button
+        variant={destructive ? 'danger' : 'solid'}
+        label={confirmLabel}
+        onPress={() => answer(true)}
+      />
+      <Button variant="outline" label={cancelLabel ?? t('cancel')} onPress={() => answer(false)} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,60 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { radius, size, space } from '@/constants/theme';
+import { makeStyles } from '@/lib/hooks/useTheme';
+
+function ToastCard({
+  icon,
+  type,
+  text1,
+  isVisible,
+}: ToastConfigParams<unknown> & { icon: IconName }) {
+  const styles = useStyles();
+  const tone = type === 'error' ? 'onDanger' : 'onPrimary';
+
+  useEffect(() => {
+    if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
+  }, [isVisible, text1]);
+
+  // The library only slides a toast out of sight, where a screen reader would still find it.
+  if (!isVisible) return null;
+  return (
+    <View role="alert" style={[styles.toast, type === 'error' && styles.error]}>
+      <Icon name={icon} tone={tone} />
+      <Text variant="label" tone={tone} style={styles.message}>
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const TOASTS: ToastConfig = {
+  success: (toast) => <ToastCard {...toast} icon="check-circle" />,
+  info: (toast) => <ToastCard {...toast} icon="info" />,
+  error: (toast) => <ToastCard {...toast} icon="error" />,
+};
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={TOASTS} topOffset={top + size.header + space.sm} visibilityTime={3000} />;
+}
+
+const useStyles = makeStyles((palette) => ({
+  toast: {
+    maxWidth: '90%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.onPrimary,
+    backgroundColor: palette.primary,
+  },
+  error: { backgroundColor: palette.danger },
+  message: { flexShrink: 1 },
+}));

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { Button } from './Button';
+import { PageFrame, pageContent, type PageFrameProps } from './PageFrame';
+import { MissingData, StaleNotice, usePullToRefresh, type PageQuery } from './QueryStates';
+
+/** A query's result; an infinite query's also brings paging. */
+export interface ListQuery extends PageQuery {
+  isFetching?: boolean;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+interface ListPageProps<Item> extends Omit<PageFrameProps, 'children'> {
+  query: ListQuery;
+  /** For an infinite query, `itemsOf(query.data)`. Section titles can be items too. */
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Filters or a search box. They stay in place while the list loads. */
+  above?: ReactNode;
+  empty: ReactElement;
+}
+
+/** The frame of a long list: it draws only the rows in view and loads pages as they are reached. */
+export function ListPage<Item>({
+  items,
+  keyOf,
+  renderItem,
+  above,
+  empty,
+  ...frame
+}: ListPageProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { query } = frame;
+  const refreshControl = usePullToRefresh(query.refetch);
+  const loadMore = () => void query.fetchNextPage?.();
+
+  return (
+    <PageFrame {...frame}>
+      <FlatList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => renderItem(item)}
+        contentContainerStyle={pageContent.padded}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetching && !query.error) loadMore();
+        }}
+        ListHeaderComponent={
+          above || query.error || query.isPaused ? (
+            <View style={styles.above}>
+              <StaleNotice query={query} />
+              {above}
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={query.data === undefined ? <MissingData query={query} /> : empty}
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              variant="plain"
+              label={t('showMore')}
+              busy={query.isFetchingNextPage}
+              onPress={loadMore}
+            />
+          ) : null
+        }
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ above: { gap: space.sm } });

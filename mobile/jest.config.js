@@ -1,0 +1,24 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@formatjs',
+  '@native-html',
+  '@noble',
+  '@scure',
+  'cborg',
+  'character-entities',
+  'gifted-charts-core',
+  'marked',
+  'stringify-entities',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  setupFiles: ['<rootDir>/testing/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  testTimeout: 60_000,
+};

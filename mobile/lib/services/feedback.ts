@@ -1,0 +1,29 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import Toast from 'react-native-toast-message';
+
+const HAPTICS = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+  error: NotificationFeedbackType.Error,
+};
+
+function vibrate(kind: keyof typeof HAPTICS): void {
+  // A device that cannot vibrate has still done the action.
+  notificationAsync(HAPTICS[kind]).catch(() => undefined);
+}
+
+/** What follows an action: a toast and a vibration. Never a sound, since noise can be a danger. */
+export const feedback = {
+  vibrate,
+  success(message: string): void {
+    vibrate('success');
+    Toast.show({ type: 'success', text1: message });
+  },
+  info(message: string): void {
+    Toast.show({ type: 'info', text1: message });
+  },
+  error(message: string): void {
+    vibrate('error');
+    Toast.show({ type: 'error', text1: message, visibilityTime: 7000 });
+  },
+};

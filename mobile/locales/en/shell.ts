@@ -1,0 +1,4 @@
+import type { Translation } from '../translation';
+import type uk from '../uk/shell';
+
+export default {} satisfies Translation<typeof uk>;
