@@ -1,11 +1,87 @@
-let offset = 0;
+import { CLOCK_TOLERANCE_SECONDS } from '@companion/core/pass/types';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
+interface ClockState {
+  /** The server's time minus the phone's, at the last contact. */
+  offset: number;
+  /** The latest time seen since then. */
+  mark: number;
+}
+
+const STORAGE_KEY = 'device.clock';
+// Far inside the tolerance, so that a restart forgets nothing that would change a verdict much.
+const SAVE_STEP_MS = 5000;
+// Longer than any request may take: such a reply waited while the app was suspended.
+const MAX_ROUND_TRIP_MS = 30_000;
+
+let state: ClockState = { offset: 0, mark: 0 };
+/** What storage holds. Null until that is known, so that a blank start cannot overwrite it. */
+let saved: ClockState | null = null;
+const listeners = new Set<() => void>();
+
+function hasDrifted(from: ClockState): boolean {
+  return (
+    Math.abs(state.offset - from.offset) >= SAVE_STEP_MS ||
+    Math.abs(state.mark - from.mark) >= SAVE_STEP_MS
+  );
+}
+
+async function save(): Promise<void> {
+  saved = state;
+  // With storage full the clock still works until a restart, and the next step tries again.
+  await Promise.allSettled([AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(state))]);
+}
+
+async function restart(offset: number): Promise<void> {
+  const before = state;
+  state = { offset, mark: Date.now() + offset };
+  const saving = !saved || hasDrifted(saved) ? save() : undefined;
+  if (hasDrifted(before)) listeners.forEach((listener) => listener());
+  await saving;
+}
+
+/** Reads the offset and the mark that the last run left. Await it before showing or judging a code. */
+export async function loadClock(): Promise<void> {
+  const stored: Partial<ClockState> | null = await AsyncStorage.getItem(STORAGE_KEY)
+    .then((text) => JSON.parse(text ?? 'null'))
+    .catch(() => null);
+  // The server may have answered first, and its word is newer.
+  if (saved) return;
+  state = { offset: Number(stored?.offset) || 0, mark: Number(stored?.mark) || 0 };
+  saved = state;
+}
+
+/** The phone's clock, corrected to the server's. Reading it moves the mark forward. */
 export function now(): Date {
-  return new Date(Date.now() + offset);
+  const time = Date.now() + state.offset;
+  if (time > state.mark) {
+    state = { ...state, mark: time };
+    if (saved && hasDrifted(saved)) void save();
+  }
+  return new Date(time);
 }
 
-export function noteServerTime(ms: number): void {
-  offset = ms - Date.now();
+/** Now, or the mark if the clock was turned back. What had expired by this time stays expired. */
+export function latestSeenTime(): Date {
+  return new Date(Math.max(now().getTime(), state.mark));
 }
 
-export async function loadClock(): Promise<void> {}
+export function isClockBehindMark(): boolean {
+  return latestSeenTime().getTime() - now().getTime() > CLOCK_TOLERANCE_SECONDS * 1000;
+}
+
+/** Takes the time from a reply. `sentAt` is `Date.now()` as it was when the request left. */
+export function noteServerTime(serverTime: number, sentAt = Date.now()): void {
+  if (Date.now() - sentAt <= MAX_ROUND_TRIP_MS) void restart(serverTime - Date.now());
+}
+
+/** "My clock is right now": forgets the mark and the offset. */
+export function resetClock(): Promise<void> {
+  return restart(0);
+}
+
+/** Calls back when a sync or a reset has moved the clock. Returns how to stop. */
+export function onClockSet(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

@@ -1,1 +1,41 @@
-export async function syncTrust(): Promise<void> {}
+import { openTrustList, type Trust } from '@companion/core/pass/trust';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetchTrustList, type TaggedTrustList } from '@/lib/api/checkpoint';
+import { useTrust } from '@/lib/stores/trust';
+
+// Public and the same for everyone, so it is kept in the clear and outlives a sign-out.
+const STORAGE_KEY = 'device.trust';
+
+let held: TaggedTrustList | null = null;
+let loading: Promise<void> | undefined;
+let lastRequest = 0;
+let heldRequest = 0;
+
+function hold(tagged: TaggedTrustList): void {
+  const trust = openTrustList(tagged.list);
+  held = tagged;
+  useTrust.setState({ trust });
+}
+
+async function readStored(): Promise<void> {
+  const text = await AsyncStorage.getItem(STORAGE_KEY);
+  if (text && !held) hold(JSON.parse(text));
+}
+
+/** The list on this phone, without touching the network. An unreadable one counts as none. */
+export async function loadTrust(): Promise<Trust | null> {
+  await (loading ??= readStored().catch(() => (loading = undefined)));
+  return useTrust.getState().trust;
+}
+
+/** Fetches and stores the list. On any failure to get a sound one, the old one stays. */
+export async function syncTrust(): Promise<void> {
+  await loadTrust();
+  const request = ++lastRequest;
+  const fetched = await fetchTrustList(held);
+  // Order of asking decides, not `issuedAt`: the server's clock can be put back too.
+  if (request < heldRequest) return;
+  hold(fetched);
+  heldRequest = request;
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(fetched));
+}
