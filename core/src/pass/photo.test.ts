@@ -1,0 +1,24 @@
+import { describe, expect, it } from 'vitest';
+import { isPortraitOf, photoCodeOf, photoHashOf, readPhotoCode } from './photo';
+import { exampleClaims } from './testing/example';
+
+const portrait = Uint8Array.from({ length: 900 }, (_, at) => at * 7);
+
+describe('a photo code', () => {
+  it('carries the largest portrait, and nothing larger', () => {
+    expect(readPhotoCode(` ${photoCodeOf(portrait)}\n`)).toEqual(portrait);
+    expect(readPhotoCode(`${photoCodeOf(portrait)}00`)).toBeNull();
+    expect(() => photoCodeOf(new Uint8Array(901))).toThrow(RangeError);
+  });
+
+  it.each(['SP1:', 'SP1:hello', 'SC1:BB8', 'BB8'])('is not %j', (text) => {
+    expect(readPhotoCode(text)).toBeNull();
+  });
+
+  it('belongs only to the pass that names its hash', () => {
+    const claims = { ...exampleClaims, photoHash: photoHashOf(portrait) };
+    expect(isPortraitOf(claims, portrait)).toBe(true);
+    expect(isPortraitOf(claims, portrait.slice(1))).toBe(false);
+    expect(isPortraitOf({ ...claims, photoHash: null }, portrait)).toBe(false);
+  });
+});
