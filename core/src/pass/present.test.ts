@@ -11,10 +11,12 @@ describe('a presented code', () => {
   });
 
   it.each([
-    [31, 13],
-    [52, 14],
-  ])('with a name of %i letters fits QR version %i', async (letters, version) => {
-    const code = await exampleCode({ fullName: 'ї'.repeat(letters), rankId: 122 });
+    ['Коваленко Олександр Миколайович', 31, 13],
+    ['Нечуйвітер-Великохатченко Олександрина Володимирівна', 52, 14],
+  ])('for %s, %i characters, fits QR version %i', async (fullName, length, version) => {
+    // A naval rank's id takes one byte more than an army rank's.
+    const code = await exampleCode({ fullName, rankId: 122 });
+    expect(fullName).toHaveLength(length);
     expect(create(code, { errorCorrectionLevel: 'M' }).version).toBeLessThanOrEqual(version);
   });
 
