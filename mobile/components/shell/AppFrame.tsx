@@ -1,11 +1,12 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { palettes, size } from '@/constants/theme';
 import { makeStyles, useScheme } from '@/lib/hooks/useTheme';
+import { startCrashReports } from '@/lib/services/crashReports';
 import { i18n } from '@/lib/services/i18n';
 import { ConfirmHost } from './ConfirmHost';
 import { PlatformRoot } from './PlatformRoot';
@@ -29,6 +30,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const theme = useNavigationTheme();
   const ready = useAppReady();
+  useEffect(() => startCrashReports(), []);
   return (
     <I18nextProvider i18n={i18n}>
       <PlatformRoot>

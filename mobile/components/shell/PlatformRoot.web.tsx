@@ -1,5 +1,6 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reportError } from '@/lib/services/crashReports';
 
 /** A browser needs no gesture or keyboard provider, but its page must name its language. */
 export function PlatformRoot({ children }: PropsWithChildren): ReactNode {
@@ -8,5 +9,12 @@ export function PlatformRoot({ children }: PropsWithChildren): ReactNode {
     document.documentElement.lang = i18n.language;
     document.title = t('appName');
   }, [t, i18n.language]);
+
+  useEffect(() => {
+    // It keeps the app for offline use. Browsers offer workers on HTTPS and localhost only.
+    if (!__DEV__ && 'serviceWorker' in navigator)
+      navigator.serviceWorker.register('/sw.js').catch(reportError);
+  }, []);
+
   return children;
 }

@@ -1,5 +1,5 @@
 import './pluralRules';
-import { createInstance } from 'i18next';
+import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { usePreferences } from '@/lib/stores/preferences';
 import { resources } from '@/locales/resources';
@@ -12,7 +12,7 @@ declare module 'i18next' {
 }
 
 /** For code outside React: `i18n.t('reports:title')`. Components call `useTranslation`. */
-export const i18n = createInstance();
+export { i18n };
 
 void i18n.use(initReactI18next).init({
   resources,

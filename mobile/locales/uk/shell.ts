@@ -1,1 +1,30 @@
-export default {};
+export default {
+  tabs: {
+    home: 'Головна',
+    document: 'Документ',
+    reports: 'Рапорти',
+    pulse: 'Пульс',
+    training: 'Навчання',
+  },
+  menu: {
+    documents: 'Документи',
+    defenderId: 'ID захисника',
+    verify: 'Перевірити код',
+    services: 'Сервіси',
+    surveys: 'Опитування',
+    benefits: 'Пільги та знижки',
+    duties: 'Службове',
+    queue: 'Рапорти на розгляд',
+    console: 'Консоль редактора',
+    app: 'Застосунок',
+    settings: 'Налаштування',
+    signOut: 'Вийти',
+    version: 'Версія {{version}}',
+  },
+  notFound: {
+    title: 'Такої сторінки немає',
+    message: 'Посилання застаріло або містить помилку.',
+    home: 'На головну',
+  },
+  crash: { title: 'Щось пішло не так', message: 'Ваші документи й ненадіслані рапорти збережено.' },
+};

@@ -1,0 +1,85 @@
+import type { ExpoConfig } from 'expo/config';
+import english from './locales/en/native.json';
+import { version } from './package.json';
+
+const APP_ID = process.env.APP_ID ?? 'org.example.servicecompanion';
+const BLACK = '#000000';
+
+// Crash reports are off until Firebase's files are given: its plugins fail without them.
+const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
+if (Boolean(androidFirebaseFile) !== Boolean(iosFirebaseFile)) {
+  throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither.');
+}
+const crashReports = Boolean(androidFirebaseFile);
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
+const cameraWithoutMicrophone = {
+  cameraPermission: english.ios.NSCameraUsageDescription,
+  microphonePermission: false,
+};
+
+const config: ExpoConfig = {
+  name: 'Service Companion',
+  slug: 'service-companion',
+  scheme: 'service-companion',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { uk: './locales/uk/native.json', en: './locales/en/native.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    googleServicesFile: iosFirebaseFile,
+    infoPlist: { CFBundleAllowMixedLocalizations: true, RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: androidFirebaseFile,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BLACK,
+    },
+    // Libraries ask for these by default; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  web: { output: 'single', lang: 'uk', favicon: './assets/icon.png' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLACK }],
+    ['expo-camera', { ...cameraWithoutMicrophone, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { ...cameraWithoutMicrophone, photosPermission: english.ios.NSPhotoLibraryUsageDescription },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['uk', 'en'] }],
+    ['expo-notifications', { icon: './assets/notification.png', color: BLACK }],
+    'expo-background-task',
+    'expo-font',
+    'expo-image',
+    'expo-video',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ...(crashReports ? firebasePlugins : []),
+  ],
+  experiments: { typedRoutes: true },
+  extra: { crashReports },
+};
+
+export default config;

@@ -1,0 +1,9 @@
+// Crashlytics has no browser SDK: the web app reports to its own console only.
+
+export function startCrashReports(): () => void {
+  return () => undefined;
+}
+
+export function reportError(error: Error): void {
+  console.error(error);
+}
