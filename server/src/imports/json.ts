@@ -5,10 +5,17 @@ import { checkFile, MEGABYTE, readText } from './text';
 
 export const MAX_JSON_BYTES = 20 * MEGABYTE;
 
+const STRING_OR_NAN = /"[^"\\]*(?:\\.[^"\\]*)*"?|NaN/gs;
+
+/** Python writes a missing number as a bare NaN, which JSON does not allow. */
+function nullForNaN(source: string): string {
+  return source.replace(STRING_OR_NAN, (token) => (token === 'NaN' ? 'null' : token));
+}
+
 /** The entries of a file that holds one JSON array. */
 export async function readJsonArray(path: string, encoding: string): Promise<unknown[]> {
   await checkFile(path, MAX_JSON_BYTES);
-  const source = await text(readText(path, encoding));
+  const source = nullForNaN(await text(readText(path, encoding)));
   let content: unknown;
   try {
     content = JSON.parse(source);

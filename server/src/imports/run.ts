@@ -71,8 +71,8 @@ export async function runImport(
 
   try {
     await services.db.transaction(async (tx) => {
-      // Imports take turns, so that each compares its rows with what the last one left.
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('import'))`);
+      // Imports of one kind take turns, so that each compares its rows with what the last one left.
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`import ${importer.name}`}))`);
       const now = services.clock.now();
       const run = { tx, now, actor, encoding, reject, stopIfRejected, progress };
       summary = await importer.apply(run, paths);

@@ -1,0 +1,71 @@
+import { normalizeServiceNumber } from '@companion/core/people/identifiers';
+import { foldForMatching } from '@companion/core/people/names';
+import { quoted } from './faults';
+import { unguardFormula } from './formulas';
+
+/** A cell as a file gives it. Only a workbook has cells that are not text. */
+export type RawCell = string | number | boolean | Date | null;
+export type Cell = Exclude<RawCell, null>;
+
+/** Gives a filled cell's value, or throws a BadCell. */
+export type CellReader<Value> = (cell: Cell) => Value;
+
+/** Its message is the cause, and reads on from the cell's quoted value. */
+export class BadCell extends Error {}
+
+// Most cells need no tidying, and one test is cheaper than four replacements.
+const PLAIN = /^[\dA-Za-zЄІЇА-яєіїҐґ](?: ?[\w@.\-ЄІЇА-яєіїҐґ])*$/;
+const INVISIBLE = /\p{Cf}/gu;
+const STANDS_FOR_NOTHING = /^(?:[-–—]*|NULL|\\N|[Nn]\/[Aa]|[Нн]\/[Дд]|[Нн]емає)$/;
+const SPREADSHEET_ERROR = /^#(?:#+|N\/A|Н\/Д|[\p{Lu}/0]+[!?])$/u;
+// The last part is what Ukrainian in UTF-8 looks like when read as windows-1251.
+const GARBLED = /[\p{Cc}\p{Cs}\uFFFD]|\?\?|[РС][ЂЃЉЊЋЌЏђѓљњћќџѕј°±µ]/u;
+
+/** The cell without stray or invisible spaces. Null when it says nothing. */
+export function tidy(cell: RawCell): Cell | null {
+  if (typeof cell !== 'string') return cell;
+  const text = PLAIN.test(cell)
+    ? cell
+    : unguardFormula(cell.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim());
+  return STANDS_FOR_NOTHING.test(text) ? null : text;
+}
+
+export function showCell(cell: Cell): string {
+  return quoted(cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '####') : String(cell));
+}
+
+export function textOf(cell: Cell, maxLength: number): string {
+  if (cell instanceof Date) throw new BadCell('was turned into a date by the spreadsheet');
+  if (typeof cell === 'boolean') throw new BadCell('is a true-or-false cell, not text');
+  const text = String(cell);
+  if (text.length > maxLength) throw new BadCell(`is longer than ${maxLength} characters`);
+  if (SPREADSHEET_ERROR.test(text)) throw new BadCell('is a spreadsheet error, not a value');
+  if (GARBLED.test(text)) throw new BadCell('has characters damaged by a wrong encoding');
+  return text;
+}
+
+/** The form in which a header or a fixed word is looked up. */
+export function spellingKey(text: string): string {
+  return normalizeServiceNumber(foldForMatching(text)).replace(/[-_'.:*]/g, '');
+}
+
+/** A reader of fixed words, in any case and spacing, with look-alike letters. */
+export function oneOf<Value>(
+  choices: (readonly [Value, ...spellings: string[]])[],
+  cause: string,
+): CellReader<Value> {
+  const exact = new Map(
+    choices.flatMap(([value, ...spellings]) =>
+      [String(value), ...spellings].map((spelling) => [spelling, value] as const),
+    ),
+  );
+  const loose = new Map([...exact].map(([spelling, value]) => [spellingKey(spelling), value]));
+  return (cell) => {
+    const text = String(cell);
+    // Digits must match exactly: dropping the dot from 1.2 would make it another number.
+    const value =
+      exact.get(text) ?? (/\p{L}/u.test(text) ? loose.get(spellingKey(text)) : undefined);
+    if (value === undefined) throw new BadCell(cause);
+    return value;
+  };
+}
