@@ -1,0 +1,48 @@
+import { eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Api, Caller } from '../platform/api';
+import { ApiError } from '../platform/errors';
+import type { Services } from '../platform/services';
+import { users } from '../records/tables';
+import { sessions } from './tables';
+import type { Tokens } from './tokens';
+
+export function signInRequired(): ApiError {
+  return new ApiError(401, 'signInRequired', { uk: 'Увійдіть знову', en: 'Sign in again' });
+}
+
+/**
+ * Enforces each route's `config.access`, and refuses to start with a route that declares none.
+ * The sign-in and the role are read at every request, so a change holds at once.
+ */
+export function enforceAccess(api: Api, { db }: Services, tokens: Tokens): void {
+  const findCaller = db
+    .select({ userId: users.id, sessionId: sessions.id, role: users.role, unitId: users.unitId })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('find_caller');
+
+  async function admit(request: FastifyRequest): Promise<void> {
+    const sessionId = tokens.readBearer(request.headers.authorization);
+    const [caller] = sessionId ? await findCaller.execute({ sessionId }) : [];
+    if (!caller) throw signInRequired();
+    const { access } = request.routeOptions.config;
+    if (access !== 'member' && access !== caller.role) {
+      throw new ApiError(403, 'forbidden', {
+        uk: 'Ваша роль не дає доступу до цієї дії',
+        en: 'Your role does not allow this',
+      });
+    }
+    request.caller = caller;
+  }
+
+  api.decorateRequest('caller', null as unknown as Caller);
+  api.addHook('onRoute', (route) => {
+    const access = route.config?.access;
+    if (!access) throw new Error(`${route.url} declares no access`);
+    const security = access === 'public' ? [] : [{ bearer: [] }];
+    route.schema = Object.assign({ security, 'x-access': access }, route.schema);
+    if (access !== 'public') route.onRequest = [route.onRequest ?? [], admit].flat();
+  });
+}

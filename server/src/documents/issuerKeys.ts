@@ -1,0 +1,95 @@
+import { randomBytes } from 'node:crypto';
+import { keyIdOf } from '@companion/core/pass/trust';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Queryable } from '../platform/database';
+import { OperatorError } from '../platform/errors';
+import type { Services } from '../platform/services';
+import { nodePublicKey } from './nodeSignatures';
+import { afterLastCredential } from './passes';
+import { issuerKeys } from './tables';
+
+const SEED_PURPOSE = 'issuer key';
+
+export type IssuerKey = typeof issuerKeys.$inferSelect;
+
+export function unsealSeed({ secrets }: Pick<Services, 'secrets'>, key: IssuerKey): Buffer {
+  const seed = secrets.unseal(SEED_PURPOSE, key.sealedSeed);
+  if (!seed) throw new OperatorError('SECRET_KEY is not the one that protects this database’s keys.');
+  return seed;
+}
+
+/** Oldest first. */
+export function listKeys(db: Queryable): Promise<IssuerKey[]> {
+  return db.select().from(issuerKeys).orderBy(issuerKeys.publishedAt, issuerKeys.state);
+}
+
+/**
+ * Runs one change to the keys, alone, and under the right SECRET_KEY. Before and after it there
+ * is an active key and a spare, so that offline verifiers know the next key before it signs.
+ */
+export function changeKeys<Result>(
+  services: Services,
+  change: (tx: Queryable, keys: IssuerKey[]) => Promise<Result>,
+): Promise<Result> {
+  return services.db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('issuer keys'))`);
+    await replenish(tx, services);
+    const result = await change(tx, await listKeys(tx));
+    await replenish(tx, services);
+    return result;
+  });
+}
+
+export function ensureKeys(services: Services): Promise<void> {
+  return changeKeys(services, async () => {});
+}
+
+async function replenish(tx: Queryable, services: Services): Promise<void> {
+  const keys = await listKeys(tx);
+  for (const key of keys) unsealSeed(services, key);
+  const spares = keys.filter((key) => key.state === 'spare');
+  if (!keys.some((key) => key.state === 'active')) {
+    const next = spares.shift()?.id ?? (await publishKey(tx, services));
+    await activateKey(tx, services.clock.now(), next);
+  }
+  if (spares.length === 0) await publishKey(tx, services);
+}
+
+/** Adds a spare to the trust list, and gives its id. */
+export async function publishKey(tx: Queryable, services: Services): Promise<string> {
+  const seed = randomBytes(32);
+  const publicKey = Buffer.from(nodePublicKey(seed));
+  const id = Buffer.from(keyIdOf(publicKey)).toString('base64url');
+  // A command line would take this id for an option.
+  if (id.startsWith('-')) return publishKey(tx, services);
+  await tx.insert(issuerKeys).values({
+    id,
+    publicKey,
+    sealedSeed: services.secrets.seal(SEED_PURPOSE, seed),
+    state: 'spare',
+    publishedAt: services.clock.now(),
+  });
+  return id;
+}
+
+/** Makes the key sign, and retires the one that did. */
+export async function activateKey(tx: Queryable, now: Date, id: string): Promise<void> {
+  await tx
+    .update(issuerKeys)
+    .set({ state: 'retired', keepUntil: afterLastCredential(now) })
+    .where(eq(issuerKeys.state, 'active'));
+  await tx
+    .update(issuerKeys)
+    .set({ state: 'active', keepUntil: null })
+    .where(eq(issuerKeys.id, id));
+}
+
+export async function dropKey(tx: Queryable, id: string): Promise<void> {
+  await tx.delete(issuerKeys).where(eq(issuerKeys.id, id));
+}
+
+export async function dropSpentKeys(db: Queryable, now: Date): Promise<void> {
+  await db
+    .delete(issuerKeys)
+    .where(and(eq(issuerKeys.state, 'retired'), lt(issuerKeys.keepUntil, now)));
+}
