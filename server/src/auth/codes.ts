@@ -112,7 +112,10 @@ export async function redeemCode(
 ): Promise<boolean> {
   const { db, clock } = services;
   const ofPair = eq(signInCodes.pairDigest, pairDigestOf(services, pair));
-  const latest = db.select({ id: max(signInCodes.id) }).from(signInCodes).where(ofPair);
+  const latest = db
+    .select({ id: max(signInCodes.id) })
+    .from(signInCodes)
+    .where(ofPair);
   const [stored] = await db
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })

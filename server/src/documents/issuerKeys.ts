@@ -14,7 +14,8 @@ export type IssuerKey = typeof issuerKeys.$inferSelect;
 
 export function unsealSeed({ secrets }: Pick<Services, 'secrets'>, key: IssuerKey): Buffer {
   const seed = secrets.unseal(SEED_PURPOSE, key.sealedSeed);
-  if (!seed) throw new OperatorError('SECRET_KEY is not the one that protects this database’s keys.');
+  if (!seed)
+    throw new OperatorError('SECRET_KEY is not the one that protects this database’s keys.');
   return seed;
 }
 

@@ -2,7 +2,14 @@ import type { CommandLine, Operator } from '../cli/operator';
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';
-import { activateKey, changeKeys, dropKey, listKeys, publishKey, type IssuerKey } from './issuerKeys';
+import {
+  activateKey,
+  changeKeys,
+  dropKey,
+  listKeys,
+  publishKey,
+  type IssuerKey,
+} from './issuerKeys';
 
 const DAYS_PUBLISHED_BEFORE_SIGNING = 14;
 const DAY_MS = 24 * 3600_000;
@@ -52,7 +59,9 @@ export function addKeyCommands({ program, operate }: CommandLine): void {
     .option('--compromised', 'drop it from the trust list at once, with every pass that it signed')
     .action((id: string, { compromised = false }) =>
       operate((operator) =>
-        applyChange(operator, 'keys.retire', (tx, all) => retire(tx, findKey(all, id), compromised)),
+        applyChange(operator, 'keys.retire', (tx, all) =>
+          retire(tx, findKey(all, id), compromised),
+        ),
       ),
     );
 }

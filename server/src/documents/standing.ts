@@ -5,7 +5,11 @@ import type { users } from '../records/tables';
 
 export type Standing = Pick<
   typeof users.$inferSelect,
-  'suspended' | 'documentIssuedAt' | 'documentRevoked' | 'defenderIdValidUntil' | 'defenderIdRevoked'
+  | 'suspended'
+  | 'documentIssuedAt'
+  | 'documentRevoked'
+  | 'defenderIdValidUntil'
+  | 'defenderIdRevoked'
 >;
 
 /** Null when the member holds no military document. */
@@ -27,6 +31,7 @@ export function credentialExpiry(record: Standing, kind: DocumentKind, now: Date
   const fullLife = Math.floor(now.getTime() / 1000) + CREDENTIAL_LIFE_SECONDS;
   if (kind === 'document') return documentStatusOf(record) === 'valid' ? fullLife : null;
   const { suspended, defenderIdValidUntil } = record;
-  if (suspended || !defenderIdValidUntil || defenderIdStatusOf(record, now) !== 'valid') return null;
+  if (suspended || !defenderIdValidUntil || defenderIdStatusOf(record, now) !== 'valid')
+    return null;
   return Math.min(fullLife, endOfKyivDay(defenderIdValidUntil).getTime() / 1000);
 }

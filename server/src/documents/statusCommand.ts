@@ -30,12 +30,16 @@ export function addStatusCommand({ program, operate }: CommandLine): void {
     .argument('<service-number>')
     .requiredOption('--reason <text>', 'why, for the audit log')
     .addOption(
-      new Option('--document <status>', '"suspended" stops both codes; "valid" ends a suspension')
-        .choices(DOCUMENT_STATUSES),
+      new Option(
+        '--document <status>',
+        '"suspended" stops both codes; "valid" ends a suspension',
+      ).choices(DOCUMENT_STATUSES),
     )
     .addOption(new Option('--defender-id <status>').choices(['valid', 'revoked']))
     .addOption(
-      new Option('--lift-suspension', 'end a suspension, but keep a revocation').conflicts('document'),
+      new Option('--lift-suspension', 'end a suspension, but keep a revocation').conflicts(
+        'document',
+      ),
     )
     .option('--discharged', 'stop both codes and end every sign-in')
     .addOption(new Option('--reinstated', 'undo a discharge').conflicts('discharged'))

@@ -19,7 +19,10 @@ export function addAuditCommand({ program, operate }: CommandLine): void {
   program
     .command('audit')
     .description('Print the audit log, oldest first, as a line of JSON for each entry')
-    .option('--since <time>', 'from this UTC date or time on, as 2027-01-06 or 2027-01-06T08:00:00Z')
+    .option(
+      '--since <time>',
+      'from this UTC date or time on, as 2027-01-06 or 2027-01-06T08:00:00Z',
+    )
     .option('--subject <subject>', 'only for this service number or key')
     .option('--action <action>', 'only this action, such as "status"')
     .action((options: AuditOptions) =>
@@ -41,7 +44,7 @@ function filterOf({ since, subject, action }: AuditOptions): SQL | undefined {
 }
 
 async function* linesOf(db: Queryable, filter: SQL | undefined): AsyncGenerator<string> {
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const entries = await db
       .select()
       .from(auditLog)

@@ -1,0 +1,117 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import sse from '@fastify/sse';
+import fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { enforceAccess } from './auth/access';
+import { accountRoutes } from './auth/accountRoutes';
+import { limitFloods } from './auth/floodLimit';
+import { signInRoutes } from './auth/signInRoutes';
+import { ACCESS_LIFE_SECONDS, createTokens } from './auth/tokens';
+import { benefitsRoutes } from './benefits/routes';
+import { demoRoutes } from './demo/routes';
+import { checkpointRoutes } from './documents/checkpointRoutes';
+import { holderRoutes } from './documents/holderRoutes';
+import { feedRoutes } from './feed/routes';
+import type { Api } from './platform/api';
+import { serveApiDocs } from './platform/apiDocs';
+import { replyToError } from './platform/errorReplies';
+import { eventRoutes } from './platform/eventRoutes';
+import { healthRoutes } from './platform/healthRoutes';
+import { mediaRoutes } from './platform/mediaRoutes';
+import type { Services } from './platform/services';
+import { serveWebApp } from './platform/webApp';
+import { reportsRoutes } from './reports/routes';
+import { statisticsRoutes } from './statistics/routes';
+import { surveysRoutes } from './surveys/routes';
+import { trainingRoutes } from './training/routes';
+
+const FEATURES = [
+  accountRoutes,
+  holderRoutes,
+  checkpointRoutes,
+  reportsRoutes,
+  feedRoutes,
+  trainingRoutes,
+  surveysRoutes,
+  benefitsRoutes,
+  statisticsRoutes,
+  mediaRoutes,
+];
+
+export async function buildApp(services: Services, demo: boolean): Promise<FastifyInstance> {
+  const { logLevel, trustProxy } = services.settings;
+  const app = fastify({
+    logger: { level: logLevel },
+    // Fastify's own lines hold the network address and the query, which may be a name.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy,
+    requestTimeout: 120_000,
+    routerOptions: { maxParamLength: 200 },
+    frameworkErrors: replyToError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyToError);
+  app.decorateRequest('language', {
+    getter(this: FastifyRequest) {
+      const first = this.headers['accept-language']?.match(/(?:^|,)\s*(uk|en)\b/i)?.[1];
+      return first?.toLowerCase() === 'en' ? 'en' : 'uk';
+    },
+  });
+  if (logLevel === 'debug') {
+    app.addHook('onResponse', async ({ method, routeOptions, log }, { statusCode, elapsedTime }) =>
+      log.debug({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) }),
+    );
+  }
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
+        mediaSrc: ["'self'", 'blob:', 'https:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        frameAncestors: ["'none'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await serveApiDocs(app);
+  await app.register((api) => serveApi(api.withTypeProvider(), services, demo), { prefix: '/api' });
+  await serveWebApp(app);
+  return app;
+}
+
+async function serveApi(api: Api, services: Services, demo: boolean): Promise<void> {
+  const tokens = createTokens(services);
+  await api.register(sse, { heartbeatInterval: 20_000 });
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await limitFloods(api, services, tokens);
+  enforceAccess(api, services, tokens);
+
+  // Many clients name JSON as the type of a body that they do not send.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  );
+  api.addHook('onRequest', (_request, reply, done) => {
+    const now = services.clock.now();
+    reply.headers({
+      'cache-control': 'no-store',
+      date: now.toUTCString(),
+      'server-time': now.getTime(),
+    });
+    done();
+  });
+
+  healthRoutes(api, services, demo);
+  signInRoutes(api, services, tokens);
+  eventRoutes(api, services, ACCESS_LIFE_SECONDS);
+  for (const addRoutes of FEATURES) addRoutes(api, services);
+  if (demo) demoRoutes(api, services);
+}

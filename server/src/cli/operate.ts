@@ -1,0 +1,39 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { CommanderError } from 'commander';
+import { readSettings } from '../platform/settings';
+import { holdDataDirectory, type Hold } from './dataDirectory';
+import { forwardCommand } from './forwarding';
+import type { Invocation, Output } from './invocation';
+import type { Operator } from './operator';
+import { operatorOf } from './operatorCommands';
+import { withServices } from './withServices';
+
+const RETRY_DELAY_MS = 250;
+
+/** Does an operator's work in this process, or in the server that has the embedded database open. */
+export async function operate(
+  invocation: Invocation,
+  output: Output,
+  work: (operator: Operator) => Promise<void>,
+): Promise<void> {
+  const settings = readSettings(process.env);
+  const workHere = (hold?: Hold): Promise<void> =>
+    withServices(settings, 'command', hold, (services) =>
+      work(operatorOf(services, invocation, output)),
+    );
+  if (settings.databaseUrl) return workHere();
+
+  for (let attempt = 0; ; attempt++) {
+    const { hold, holder } = await holdDataDirectory(settings.dataDir);
+    if (hold) {
+      output.err.write(`No DATABASE_URL: using the demo database in ${settings.dataDir}.\n`);
+      return workHere(hold);
+    }
+    const exitCode = await forwardCommand(holder, invocation, output);
+    if (exitCode === 0) return;
+    if (exitCode !== null) throw new CommanderError(exitCode, 'forwarded', '');
+    if (attempt === 0)
+      output.err.write(`Waiting for process ${holder.pid}, which has the database…\n`);
+    await sleep(RETRY_DELAY_MS);
+  }
+}

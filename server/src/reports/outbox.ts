@@ -1,0 +1,6 @@
+/* eslint-disable @typescript-eslint/no-unused-vars */
+import type { Services } from '../platform/services';
+
+export function startPushRelay(services: Services): () => Promise<void> {
+  return async () => {};
+}

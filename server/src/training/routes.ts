@@ -1,0 +1,5 @@
+/* eslint-disable @typescript-eslint/no-unused-vars */
+import type { Api } from '../platform/api';
+import type { Services } from '../platform/services';
+
+export function trainingRoutes(api: Api, services: Services): void {}
