@@ -1,6 +1,6 @@
 import type { ErrorReply } from '@companion/core/api/common';
 import { isAxiosError, isCancel } from 'axios';
-import i18next from 'i18next';
+import { i18n } from '@/lib/services/i18n';
 import { SignedOutError, StorageError } from '@/lib/services/storage/types';
 
 function replyOf(error: unknown): Partial<ErrorReply> | undefined {
@@ -32,8 +32,8 @@ export function isRetryable(error: unknown): boolean {
 
 /** What to tell the member, in their language. */
 export function errorMessage(error: unknown): string {
-  if (error instanceof StorageError) return i18next.t('account:errors.storage');
-  if (error instanceof SignedOutError) return i18next.t('account:errors.signedOut');
-  if (isUnreachable(error)) return i18next.t('account:errors.unreachable');
-  return replyOf(error)?.message ?? i18next.t('account:errors.unexpected');
+  if (error instanceof StorageError) return i18n.t('account:errors.storage');
+  if (error instanceof SignedOutError) return i18n.t('account:errors.signedOut');
+  if (isUnreachable(error)) return i18n.t('account:errors.unreachable');
+  return replyOf(error)?.message ?? i18n.t('account:errors.unexpected');
 }

@@ -1,5 +1,5 @@
 import { AxiosError, create, isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
-import i18next from 'i18next';
+import { i18n } from '@/lib/services/i18n';
 import { noteServerTime } from '@/lib/services/clock';
 import { noteConnection } from '@/lib/stores/connection';
 import { isUnreachable } from './errors';
@@ -7,6 +7,8 @@ import { isUnreachable } from './errors';
 // Empty in the web build, which the server itself serves.
 const ORIGIN = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
 const TIMEOUT_MS = 15_000;
+
+const sentAt = new WeakMap<object, number>();
 
 /** The address of a path on our server, such as `/api/media/…`. A full address stays as it is. */
 export function serverUrl(path: string): string {
@@ -20,7 +22,7 @@ function acceptOurs(response: AxiosResponse): AxiosResponse {
     noteConnection(false);
     throw new AxiosError('The reply is not from our server', AxiosError.ERR_NETWORK);
   }
-  void noteServerTime(serverTime);
+  noteServerTime(serverTime, sentAt.get(response.config));
   noteConnection(true);
   return response;
 }
@@ -32,7 +34,8 @@ export function createHttpClient(): AxiosInstance {
     allowAbsoluteUrls: false,
   });
   client.interceptors.request.use((request) => {
-    request.headers.set('Accept-Language', i18next.language);
+    request.headers.set('Accept-Language', i18n.language);
+    sentAt.set(request, Date.now());
     return request;
   });
   client.interceptors.response.use(acceptOurs, (error: unknown) => {

@@ -1,0 +1,36 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AppFrame } from '@/components/shell/AppFrame';
+import { openStorage } from '@/lib/services/openStorage';
+import { queryClient } from '@/lib/services/queryClient';
+import { startSyncTriggers } from '@/lib/services/syncTriggers';
+import { useSession } from '@/lib/stores/session';
+
+// Storage is read while React is still starting.
+void openStorage();
+
+function Routes(): ReactElement {
+  const signedIn = useSession(({ user }) => user !== null);
+  useEffect(startSyncTriggers, []);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={signedIn}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+      <Stack.Screen name="verify" options={{ presentation: 'fullScreenModal' }} />
+    </Stack>
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  const opening = useSession(({ storage }) => storage === 'opening');
+  return (
+    <QueryClientProvider client={queryClient}>
+      <AppFrame>{!opening && <Routes />}</AppFrame>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,44 @@
+import * as Brightness from 'expo-brightness';
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+// Two documents can overlap while one slides over the other. Each effect therefore counts its
+// holders and applies changes in order, or "restore" could save, and keep, full brightness.
+function shared(apply: () => Promise<() => Promise<void>>): () => () => void {
+  let holders = 0;
+  let undo: (() => Promise<void>) | null = null;
+  let changes: Promise<unknown> = Promise.resolve();
+
+  const settle = async () => {
+    if (holders > 0) undo ??= await apply();
+    else await undo?.().finally(() => (undo = null));
+  };
+  const count = (change: number) => {
+    holders += change;
+    // A phone that refuses must still show the code.
+    changes = Promise.allSettled([changes.then(settle)]);
+  };
+
+  return () => {
+    count(1);
+    return () => count(-1);
+  };
+}
+
+/** Full brightness, for scanners in daylight. Returns the way back. */
+export const raiseBrightness = shared(async () => {
+  const before = await Brightness.getBrightnessAsync();
+  await Brightness.setBrightnessAsync(1);
+  // Android overrides brightness per window; setting the old level would leave it pinned there.
+  return Platform.OS === 'android'
+    ? Brightness.restoreSystemBrightnessAsync
+    : () => Brightness.setBrightnessAsync(before);
+});
+
+/** Blocks screenshots and screen recording. Returns the way back. */
+export const blockCapture = shared(async () => {
+  await ScreenCapture.preventScreenCaptureAsync();
+  return () => ScreenCapture.allowScreenCaptureAsync();
+});
+
+export const canSetBrightness: boolean = true;

@@ -1,0 +1,6 @@
+// A page can neither set the brightness nor block a screenshot.
+const unavailable = (): (() => void) => () => undefined;
+
+export const raiseBrightness = unavailable;
+export const blockCapture = unavailable;
+export const canSetBrightness = false;
