@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.test.ts',
+  projects: [
+    { name: 'app', testMatch: '*.test.ts', testIgnore: 'package.test.ts' },
+    { name: 'package', testMatch: 'package.test.ts', timeout: 1_200_000 },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: '50%',

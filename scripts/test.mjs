@@ -32,6 +32,6 @@ await step('Unit and API tests on the embedded database', 'vitest run', embedded
 await testOnPostgres();
 await step('App unit tests', 'npm test --silent -w mobile');
 if (!findBrowser()) await step('Installing a browser', 'playwright install chromium');
-await step('Browser tests', 'playwright test', embedded);
+await step('Browser tests', 'playwright test --project app', embedded);
 await step('Android and iOS bundles', 'npm run --silent build:native -w mobile');
 announce('All checks passed');

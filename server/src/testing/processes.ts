@@ -2,11 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { serverPath } from '../paths';
 
+const BUILT = serverPath('bin/service-companion.js');
+
 type Settings = Record<string, string>;
 
 /** Starts the built command (`npm run build:server`) with these settings and no others. */
-export function spawnCli(args: string[], settings: Settings, cwd?: string) {
-  const child = spawn(process.execPath, [serverPath('bin/service-companion.js'), ...args], {
+export function spawnCli(args: string[], settings: Settings, cwd?: string, bin = BUILT) {
+  const child = spawn(process.execPath, [bin, ...args], {
     env: { PATH: process.env.PATH, ...settings },
     cwd,
   });
@@ -24,8 +26,12 @@ export function runCli(args: string[], settings: Settings = {}, input = '') {
 }
 
 /** Starts `demo` or `serve` on a free port, unless PORT is given, and waits until it answers. */
-export async function startServerProcess(command: 'demo' | 'serve', settings: Settings) {
-  const { child, output, ended } = spawnCli([command], { PORT: '0', ...settings });
+export async function startServerProcess(
+  command: 'demo' | 'serve',
+  settings: Settings,
+  bin = BUILT,
+) {
+  const { child, output, ended } = spawnCli([command], { PORT: '0', ...settings }, undefined, bin);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const address = /is at (http\S+)\n/.exec(output.stdout)?.[1];
