@@ -7,6 +7,8 @@ import { queryClient } from '@/lib/services/queryClient';
 import { startSyncTriggers } from '@/lib/services/syncTriggers';
 import { useSession } from '@/lib/stores/session';
 
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
 // Storage is read while React is still starting.
 void openStorage();
 

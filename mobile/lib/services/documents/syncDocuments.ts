@@ -23,6 +23,7 @@ function belongTogether(fields: Held['fields'], pass: QrToken): boolean {
 }
 
 async function refresh(session: Session, kind: DocumentKind): Promise<void> {
+  if (session.signal.aborted) return;
   const fields = await fetchFields(kind);
   if (!fields) return keepDocument(session, kind, null);
 
@@ -45,12 +46,16 @@ async function refresh(session: Session, kind: DocumentKind): Promise<void> {
 function syncerOf(kind: DocumentKind): () => Promise<void> {
   return oneAtATime(async () => {
     const session = requireSession();
+    const finish = (error?: unknown) => {
+      if (!session.signal.aborted) changeSlot(kind, { syncing: false, error });
+    };
+    changeSlot(kind, { syncing: true });
     try {
       // One tab at a time, so that an older reply never overwrites a revocation.
       await tabs.exclusively(`${kind}:${session.id}`, () => refresh(session, kind));
-      changeSlot(kind, { error: undefined });
+      finish();
     } catch (error) {
-      if (!session.signal.aborted) changeSlot(kind, { error });
+      finish(error);
       throw error;
     }
   });

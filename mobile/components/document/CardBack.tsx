@@ -1,0 +1,92 @@
+import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { fixedColors, space } from '@/constants/theme';
+import type { Stop } from '@/lib/services/documents/standing';
+import type { Held } from '@/lib/stores/documents';
+import { useLanguage } from '@/lib/stores/preferences';
+import { CardText } from './CardText';
+import { Portrait } from './Portrait';
+import { rankNameOf } from './rankName';
+
+interface CardBackProps {
+  held: Held;
+  stop: Stop | null;
+  onFlip: () => void;
+}
+
+function detailsOf(fields: Held['fields']) {
+  const { serviceNumber } = fields;
+  if ('validUntil' in fields) {
+    return [
+      ['serviceNumber', serviceNumber],
+      ['idNumber', fields.number],
+      ['validUntil', dottedDate(fields.validUntil)],
+    ] as const;
+  }
+  return [
+    ['serviceNumber', serviceNumber],
+    ['birthDate', dottedDate(fields.birthDate)],
+    ['issuedAt', dottedDate(kyivDate(new Date(fields.issuedAt)))],
+    ['unit', `${fields.unitName} (${fields.unitCode})`],
+    ['position', fields.position],
+    ['issuer', fields.issuer],
+  ] as const;
+}
+
+const WIDE_FIELDS = ['unit', 'position', 'issuer'];
+
+export function CardBack({ held: { fields, photo }, stop, onFlip }: CardBackProps): ReactElement {
+  const { t } = useTranslation('document');
+  const language = useLanguage();
+  const details = [['status', t(`statuses.${stop ?? 'valid'}`)] as const, ...detailsOf(fields)];
+
+  return (
+    <>
+      {/* A tap anywhere turns the card; the button below does it for a reader or a keyboard. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={onFlip} style={styles.face}>
+        <View style={styles.holder}>
+          <Portrait photo={photo} width={132} />
+          <CardText variant="title" centered style={styles.name}>
+            {fields.fullName}
+          </CardText>
+          <CardText variant="caption" centered>
+            {rankNameOf(fields, language)}
+          </CardText>
+        </View>
+        <View style={styles.details}>
+          {details.map(
+            ([field, value]) =>
+              value && (
+                <View key={field} style={WIDE_FIELDS.includes(field) ? styles.wide : styles.half}>
+                  <CardText variant="overline" muted>
+                    {t(`fields.${field}`)}
+                  </CardText>
+                  <CardText variant="strong">{value}</CardText>
+                </View>
+              ),
+          )}
+        </View>
+      </Pressable>
+      <Button variant="outlineOnBlack" icon="flip" label={t('turnBack')} onPress={onFlip} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { gap: space.lg },
+  holder: { alignItems: 'center', gap: 2 },
+  name: { alignSelf: 'stretch', marginTop: space.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.md,
+    paddingTop: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: fixedColors.borderOnBlack,
+  },
+  half: { flexGrow: 1, minWidth: '45%' },
+  wide: { width: '100%' },
+});

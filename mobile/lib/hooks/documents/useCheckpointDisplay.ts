@@ -1,0 +1,25 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId } from 'react';
+import { raiseBrightness } from '@/lib/services/display';
+import { usePreferences } from '@/lib/stores/preferences';
+
+/** Keeps the screen awake while a code shows, and bright unless night mode is on. */
+export function useCheckpointDisplay(codeShows: boolean): void {
+  const tag = useId();
+  const night = usePreferences(({ nightBrightness }) => nightBrightness);
+
+  useEffect(() => (codeShows && !night ? raiseBrightness() : undefined), [codeShows, night]);
+
+  useEffect(() => {
+    if (!codeShows) return;
+    // A battery saver may refuse; the code shows all the same.
+    const awake = activateKeepAwakeAsync(tag).then(
+      () => true,
+      () => false,
+    );
+    return () =>
+      void Promise.allSettled([
+        awake.then((held) => (held ? deactivateKeepAwake(tag) : undefined)),
+      ]);
+  }, [codeShows, tag]);
+}

@@ -1,0 +1,28 @@
+import { minuteOf } from '@companion/core/pass/code';
+import { nobleSigner } from '@companion/core/pass/nobleSignatures';
+import { presentCode } from '@companion/core/pass/present';
+import { base64urlnopad } from '@scure/base';
+import { useEffect, useState } from 'react';
+import { currentSession } from '@/lib/services/account/session';
+
+/** The text of this minute's QR, signed on the phone. Null for the instant before the first one. */
+export function usePassCode(credential: string, time: Date): string | null {
+  const minute = minuteOf(time);
+  const [signed, setSigned] = useState<{ minute: number; code: string } | null>(null);
+
+  useEffect(() => {
+    const session = currentSession();
+    if (!session) return;
+    let wanted = true;
+    const bytes = base64urlnopad.decode(credential);
+    void presentCode(bytes, new Date(minute * 60_000), nobleSigner(session.deviceSeed)).then(
+      (code) => wanted && setSigned({ minute, code }),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [credential, minute]);
+
+  // The last minute's code is still valid, and keeping it until the next is ready avoids a blink.
+  return signed && Math.abs(minute - signed.minute) <= 1 ? signed.code : null;
+}
