@@ -1,0 +1,84 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { rowOf, type Fault } from '../imports/faults';
+import type { ImportRun } from '../imports/run';
+import type { RecordColumn } from './columns';
+import { inBatches } from './cursor';
+
+/** A fault that shows only beside the stored record `u` or the other rows of the file. */
+interface Check {
+  column: RecordColumn;
+  when: SQL;
+  cause: SQL;
+}
+
+function needed(column: RecordColumn, when: SQL, purpose: string): Check {
+  const empty = sql`i.${sql.identifier(column)} is null`;
+  return { column, when: sql`${empty} and ${when}`, cause: sql`${`is needed ${purpose}`}::text` };
+}
+
+const isNew = sql`u.id is null`;
+const FOR_NEW = 'for a new service number';
+
+const CHECKS: Check[] = [
+  {
+    column: 'service_number',
+    when: sql`twice.service_number is not null`,
+    cause: sql`format('"%s" is also in row %s', i.service_number,
+      case i.line when twice.first then twice.last else twice.first end)`,
+  },
+  {
+    column: 'service_number',
+    when: sql`${isNew} and padded.service_number is not null`,
+    cause: sql`format('"%s" has lost its leading zeros: this address belongs to "%s"',
+      i.service_number, padded.service_number)`,
+  },
+  ...(['email', 'last_name', 'first_name', 'birth_date', 'rank'] as const).map((column) =>
+    needed(column, isNew, FOR_NEW),
+  ),
+  { ...needed('unit_code', isNew, FOR_NEW), when: sql`${isNew} and i.unit_id is null` },
+  needed('issuer', sql`i.document_status is not null and u.issuer is null`, 'with a document'),
+  needed(
+    'defender_id_number',
+    sql`i.defender_id_valid_until is not null and u.defender_id_number is null`,
+    'with defender_id_valid_until',
+  ),
+  needed(
+    'defender_id_valid_until',
+    sql`i.defender_id_number <> coalesce(u.defender_id_number, '')`,
+    'with defender_id_number',
+  ),
+];
+
+/** Rejects the rows of `incoming` that fail a check, and leaves only good rows in it. */
+export async function dropBadRecords(run: ImportRun, path: string): Promise<void> {
+  const { tx } = run;
+  const causes = CHECKS.map(({ when, cause }) => sql`case when ${when} then ${cause} end`);
+  const failing = CHECKS.map(({ when }) => sql`(${when})`);
+  await tx.execute(sql`
+    create temporary table faulty as
+    select distinct on (i.line) i.line, json_build_array(${sql.join(causes, sql`, `)}) as causes
+    from incoming i
+    left join users u using (service_number)
+    left join (
+      select service_number, min(line) as first, max(line) as last
+      from incoming group by service_number having count(*) > 1
+    ) as twice on twice.service_number = i.service_number
+    left join users padded
+      on padded.email = i.email and ltrim(padded.service_number, '0') = i.service_number
+    where i.rejected is null and (${sql.join(failing, sql` or `)})`);
+
+  const listed = sql`select * from faulty order by line`;
+  for await (const rows of inBatches<{ line: number; causes: (string | null)[] }>(tx, listed)) {
+    for (const { line, causes } of rows) {
+      const faults = CHECKS.flatMap(({ column }, index): Fault[] => {
+        const cause = causes[index];
+        return cause ? [{ column, cause }] : [];
+      });
+      run.reject(rowOf(path, line), faults);
+    }
+  }
+
+  await tx.execute(sql`delete from incoming where rejected`);
+  await tx.execute(sql`delete from incoming where line in (select line from faulty)`);
+  await tx.execute(sql`drop table faulty`);
+}
