@@ -16,10 +16,12 @@ test('a flood is refused, whatever address it claims, and never touches a sign-i
   expect(refused).toMatchObject({ status: 429, body: { code: 'tooManyRequests' } });
   expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
 
-  const { refreshToken } = member.tokens;
   expect((await member.get('/document')).status).toBe(200);
-  expect((await server.guest.post('/auth/refresh', { refreshToken })).status).toBe(200);
-  expect((await server.guest.post('/auth/refresh', { refreshToken: 'guess' })).status).toBe(429);
+
+  const refresh = (refreshToken: string) => server.guest.post('/auth/refresh', { refreshToken });
+  for (let count = 0; count < 10; count++) await refresh('guess');
+  expect((await refresh('guess')).status).toBe(429);
+  expect((await refresh(member.tokens.refreshToken)).status).toBe(200);
 });
 
 test('behind a trusted proxy, each client has its own allowance and cannot choose another', async () => {

@@ -22,7 +22,10 @@ const tags = ['Signing in'];
 export function signInRoutes(api: Api, services: Services, tokens: Tokens): void {
   const { db, clock } = services;
   // The flood limit reads the refresh token in the body, to count the request as its sign-in's.
-  const withRefreshToken = { access: 'public', rateLimit: { hook: 'preValidation' } } as const;
+  const withRefreshToken = {
+    config: { access: 'public', rateLimit: { hook: 'preValidation' } },
+    bodyLimit: 1024,
+  } as const;
 
   api.post(
     '/auth/code',
@@ -53,7 +56,7 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
   api.post(
     '/auth/refresh',
     {
-      config: withRefreshToken,
+      ...withRefreshToken,
       schema: {
         tags,
         summary: 'Trade a refresh token for a new pair; may be repeated if the reply is lost',
@@ -75,7 +78,7 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
   api.post(
     '/auth/sign-out',
     {
-      config: withRefreshToken,
+      ...withRefreshToken,
       schema: {
         tags,
         summary: 'End this device’s sign-in, named by its access token or its refresh token',
