@@ -30,7 +30,7 @@ export const post = postCard.extend({
 });
 export type Post = z.infer<typeof post>;
 
-/** `GET /posts/tags`: one page of the published posts' tags, the most used first. */
+/** `GET /posts/tags`: one page of the published posts' tags, in alphabetical order. */
 export const postTag = z.string();
 
 /** `/editor/posts` */

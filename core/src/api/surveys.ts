@@ -38,7 +38,7 @@ export type Survey = z.infer<typeof survey>;
  */
 export const surveySubmission = z.object({
   /** Made by the phone, so that a retry is told from a second attempt. */
-  id: z.uuid(),
+  id: z.uuid().toLowerCase(),
   /** By question id: the chosen options' indexes, a point of the scale, or text. */
   answers: z.record(z.uuid(), z.union([optionIndexes, z.int(), z.string().max(MAX_TEXT_ANSWER)])),
 });

@@ -23,7 +23,7 @@ export const enrollment = z.object({
 });
 export type Enrollment = z.infer<typeof enrollment>;
 
-export const lessonParams = z.object({ id: z.uuid(), lessonId: z.uuid() });
+export const lessonParams = z.object({ id: z.uuid(), lessonId: z.uuid().toLowerCase() });
 
 /** `GET /certificates`: a page of the caller's, those of deleted courses too, newest first. */
 export const certificate = z.object({
@@ -104,7 +104,7 @@ export type TestResult = z.infer<typeof testResult>;
 
 export const lessonInput = z.object({
   /** Send a saved lesson's id back, so that members keep their progress. A new one has none. */
-  id: z.uuid().optional(),
+  id: z.uuid().toLowerCase().optional(),
   title,
   body: markdown,
   videoUrl: optionalMediaLink,

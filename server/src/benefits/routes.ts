@@ -1,5 +1,51 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
-import type { Api } from '../platform/api';
+import { offer, offersQuery, offerUse } from '@companion/core/api/benefits';
+import { idParams, pageOf } from '@companion/core/api/common';
+import { editorRoutes } from '../editing/editorRoutes';
+import type { Api, Caller } from '../platform/api';
 import type { Services } from '../platform/services';
+import { editableOffers } from './editing';
+import { claimOffer, listOffers, readOffer } from './offers';
 
-export function benefitsRoutes(api: Api, services: Services): void {}
+const config = { access: 'member' } as const;
+const tags = ['benefits'];
+
+export function benefitsRoutes(api: Api, services: Services): void {
+  const { db, clock } = services;
+  const visitOf = ({ userId }: Caller) => ({ userId, now: clock.now() });
+
+  api.get(
+    '/offers',
+    {
+      config,
+      schema: {
+        summary: 'Offers that are active and have not expired',
+        tags,
+        querystring: offersQuery,
+        response: { 200: pageOf(offer) },
+      },
+    },
+    ({ caller, query }) => listOffers(db, visitOf(caller), query),
+  );
+
+  api.get(
+    '/offers/:id',
+    { config, schema: { summary: 'One offer', tags, params: idParams, response: { 200: offer } } },
+    ({ caller, params }) => readOffer(db, visitOf(caller), params.id),
+  );
+
+  api.post(
+    '/offers/:id/use',
+    {
+      config,
+      schema: {
+        summary: "The caller's personal code, or the partner's link",
+        tags,
+        params: idParams,
+        response: { 200: offerUse },
+      },
+    },
+    ({ caller, params }) => claimOffer(db, visitOf(caller), params.id),
+  );
+
+  editorRoutes(api, services, editableOffers);
+}

@@ -1,0 +1,46 @@
+import { offerInput, offerRow, type OfferInput } from '@companion/core/api/benefits';
+import type { Saved } from '@companion/core/api/editing';
+import { eq } from 'drizzle-orm';
+import type { Edit, Editable } from '../editing/editorRoutes';
+import { newestFirst } from '../editing/newestFirst';
+import type { Queryable } from '../platform/database';
+import { offers } from './tables';
+
+export const editableOffers: Editable<OfferInput> = {
+  name: 'offers',
+  table: offers,
+  input: offerInput,
+  row: offerRow,
+  create: createOffer,
+
+  async list(db, cursor) {
+    const query = newestFirst(offers.createdAt, offers.id, cursor);
+    const rows = await db
+      .select()
+      .from(offers)
+      .where(query.where)
+      .orderBy(...query.orderBy)
+      .limit(query.limit);
+    return query.page(rows, (row) => row.createdAt);
+  },
+
+  async read(db, id) {
+    const [offer] = await db.select().from(offers).where(eq(offers.id, id));
+    return offer;
+  },
+
+  async replace(db, id, input) {
+    const [offer] = await db.update(offers).set(input).where(eq(offers.id, id)).returning();
+    return offer;
+  },
+};
+
+export async function createOffer(
+  db: Queryable,
+  input: OfferInput,
+  { now }: Edit,
+): Promise<Saved<OfferInput>> {
+  const offer = { ...input, id: crypto.randomUUID() };
+  await db.insert(offers).values({ ...offer, createdAt: now });
+  return offer;
+}

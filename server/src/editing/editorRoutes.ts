@@ -1,0 +1,123 @@
+import { cursorQuery, idParams, pageOf, type Page } from '@companion/core/api/common';
+import type { EditorResource, Saved } from '@companion/core/api/editing';
+import { eq } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
+import { noContent, type Api } from '../platform/api';
+import type { Queryable } from '../platform/database';
+import { found } from './found';
+import type { Services } from '../platform/services';
+
+/** A course may hold 30 long lessons, in a script that takes two or three bytes a letter. */
+const MAX_INPUT_BYTES = 2 * 1024 * 1024;
+
+export interface Edit {
+  editorId: string;
+  now: Date;
+}
+
+/** One kind of content, as its editors see it. `read` and `replace` give nothing for an unknown id. */
+export interface Editable<Input> {
+  name: EditorResource;
+  table: PgTable & { id: PgColumn };
+  input: z.ZodObject & z.ZodType<Input>;
+  row: z.ZodObject;
+  list(
+    db: Queryable,
+    cursor: string | undefined,
+    now: Date,
+  ): Promise<Page<Record<string, unknown>>>;
+  read(db: Queryable, id: string): Promise<Saved<Input> | undefined>;
+  create(db: Queryable, input: Input, edit: Edit): Promise<Saved<Input>>;
+  replace(db: Queryable, id: string, input: Input, edit: Edit): Promise<Saved<Input> | undefined>;
+}
+
+/** List, read, create, replace and delete, under `/editor/NAME`. */
+export function editorRoutes<Input extends Record<string, unknown>>(
+  api: Api,
+  { db, clock }: Services,
+  resource: Editable<Input>,
+): void {
+  const { name, table } = resource;
+  const path = `/editor/${name}`;
+  const config = { access: 'editor' } as const;
+  const tags = ['editor'];
+  const body: z.ZodObject = resource.input;
+  const saved = body.safeExtend({ id: z.string() });
+
+  api.get(
+    path,
+    {
+      config,
+      schema: {
+        summary: `List ${name}, unpublished ones too`,
+        tags,
+        querystring: cursorQuery,
+        response: { 200: pageOf(resource.row) },
+      },
+    },
+    ({ query }) => resource.list(db, query.cursor, clock.now()),
+  );
+
+  api.get(
+    `${path}/:id`,
+    {
+      config,
+      schema: {
+        summary: `Read one of the ${name}`,
+        tags,
+        params: idParams,
+        response: { 200: saved },
+      },
+    },
+    async ({ params }) => found(await resource.read(db, params.id)),
+  );
+
+  api.post(
+    path,
+    {
+      config,
+      bodyLimit: MAX_INPUT_BYTES,
+      schema: { summary: `Add to the ${name}`, tags, body, response: { 201: saved } },
+    },
+    async (request, reply) => {
+      const edit = { editorId: request.caller.userId, now: clock.now() };
+      return reply.code(201).send(await resource.create(db, request.body as Input, edit));
+    },
+  );
+
+  api.put(
+    `${path}/:id`,
+    {
+      config,
+      bodyLimit: MAX_INPUT_BYTES,
+      schema: {
+        summary: `Replace one of the ${name}`,
+        tags,
+        params: idParams,
+        body,
+        response: { 200: saved },
+      },
+    },
+    async (request) => {
+      const edit = { editorId: request.caller.userId, now: clock.now() };
+      return found(await resource.replace(db, request.params.id, request.body as Input, edit));
+    },
+  );
+
+  api.delete(
+    `${path}/:id`,
+    {
+      config,
+      schema: { summary: `Delete one of the ${name}`, tags, params: idParams, response: noContent },
+    },
+    async ({ params }, reply) => {
+      const [deleted] = await db
+        .delete(table)
+        .where(eq(table.id, params.id))
+        .returning({ id: table.id });
+      found(deleted);
+      return reply.code(204).send();
+    },
+  );
+}
