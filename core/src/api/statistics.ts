@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { cursorQuery, isoDate } from './common';
 import { requiredText } from './editing';
 
+export const MAX_COUNT = 100_000_000;
+
 /**
  * Both dates are included. With no `to`, the range ends on the latest date up to today that has a
  * figure; with no `from`, it is 30 days long. So the home screen asks with neither.
@@ -20,7 +22,7 @@ export const hitStat = z.object({
   date: isoDate,
   /** See `statistics/categories.ts`. */
   category: requiredText(60),
-  count: z.int().min(0).max(1_000_000),
+  count: z.int().min(0).max(MAX_COUNT),
 });
 export type HitStat = z.infer<typeof hitStat>;
 

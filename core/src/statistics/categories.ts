@@ -24,6 +24,13 @@ const NAMES = new Map<string, Bilingual>([
 ]);
 
 export const STAT_CATEGORIES: readonly string[] = [...NAMES.keys()];
+const BY_LOWER_CASE = new Map(STAT_CATEGORIES.map((name) => [name.toLowerCase(), name]));
+
+/** The known category that a source's column stands for, whatever its case, or else its name. */
+export function categoryOf(column: string): string {
+  const name = column.trim();
+  return BY_LOWER_CASE.get(name.toLowerCase()) ?? name;
+}
 
 /** A category that a source adds later is shown under its own name. */
 export function categoryName(category: string, language: Language): string {
