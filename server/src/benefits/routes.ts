@@ -7,7 +7,7 @@ import { editableOffers } from './editing';
 import { claimOffer, listOffers, readOffer } from './offers';
 
 const config = { access: 'member' } as const;
-const tags = ['benefits'];
+const tags = ['Benefits'];
 
 export function benefitsRoutes(api: Api, services: Services): void {
   const { db, clock } = services;

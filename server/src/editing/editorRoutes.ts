@@ -41,7 +41,7 @@ export function editorRoutes<Input extends Record<string, unknown>>(
   const { name, table } = resource;
   const path = `/editor/${name}`;
   const config = { access: 'editor' } as const;
-  const tags = ['editor'];
+  const tags = ['Editor'];
   const body: z.ZodObject = resource.input;
   const saved = body.safeExtend({ id: z.string() });
 

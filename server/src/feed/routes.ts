@@ -8,7 +8,7 @@ import { editablePosts } from './editing';
 import { listPosts, listTags, readPost } from './posts';
 
 const config = { access: 'member' } as const;
-const tags = ['feed'];
+const tags = ['Feed'];
 
 export function feedRoutes(api: Api, services: Services): void {
   const { db } = services;

@@ -1,4 +1,7 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
 import type { CommandLine } from '../cli/operator';
+import { addFileImport } from '../imports/command';
+import { statisticsImporter } from './importStatistics';
 
-export function addStatisticsCommands(commandLine: CommandLine): void {}
+export function addStatisticsCommands(commandLine: CommandLine): void {
+  addFileImport(commandLine, statisticsImporter, 'daily counts, from JSON files of running totals');
+}

@@ -14,7 +14,7 @@ export function statisticsRoutes(api: Api, services: Services): void {
       config: { access: 'member' },
       schema: {
         summary: 'Daily counts between two dates, both included; by default the latest 30 days',
-        tags: ['statistics'],
+        tags: ['Statistics'],
         querystring: statisticsQuery,
         response: { 200: pageOf(hitStat) },
       },

@@ -17,7 +17,7 @@ import { listComments, listSurveys, readResults, readSurvey } from './reading';
 const MAX_SUBMISSION_BYTES = 128 * 1024;
 
 const config = { access: 'member' } as const;
-const tags = ['surveys'];
+const tags = ['Surveys'];
 
 export function surveysRoutes(api: Api, services: Services): void {
   const { db, clock } = services;

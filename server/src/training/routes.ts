@@ -18,7 +18,7 @@ import { editableCourses } from './editing';
 import { completeLesson, submitTest } from './progress';
 
 const config = { access: 'member' } as const;
-const tags = ['training'];
+const tags = ['Training'];
 
 export function trainingRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
