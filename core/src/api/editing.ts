@@ -71,6 +71,8 @@ export const optionIndexes = z
   .max(MAX_OPTIONS);
 
 export const questionFields = {
+  /** The server gives it, and ignores one that is sent. */
+  id: z.uuid().optional(),
   text: requiredText(500),
   options: z.array(requiredText(200)).max(MAX_OPTIONS),
 };

@@ -12,6 +12,8 @@ import { readsTheSame } from '../editing/questions';
 import type { Queryable } from '../platform/database';
 import { courses } from './tables';
 
+type StoredCourse = typeof courses.$inferSelect;
+
 export const editableCourses: Editable<CourseInput> = {
   name: 'courses',
   table: courses,
@@ -47,13 +49,13 @@ export async function createCourse(
   db: Queryable,
   input: CourseInput,
   { now }: Edit,
-): Promise<typeof courses.$inferSelect> {
+): Promise<StoredCourse> {
   const course = { ...withIds(input, []), id: crypto.randomUUID(), createdAt: now };
   await db.insert(courses).values(course);
   return course;
 }
 
-async function readCourse(db: Queryable, id: string) {
+async function readCourse(db: Queryable, id: string): Promise<StoredCourse | undefined> {
   const [course] = await db.select().from(courses).where(eq(courses.id, id));
   return course;
 }
