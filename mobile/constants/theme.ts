@@ -60,6 +60,7 @@ export const fonts = {
 
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32 },
+  headline: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 28 },
   title: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
   heading: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },

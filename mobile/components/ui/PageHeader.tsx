@@ -1,5 +1,7 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { router, type Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,15 +40,20 @@ export function PageHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const inTab = use(BottomTabBarHeightContext) !== undefined;
+
+  const leave = () => {
+    // Opened from elsewhere, a page is alone in its tab, and plain "back" would leave it stuck there.
+    if (backTo && inTab && navigation?.getState().index === 0) router.replace(backTo);
+    else goBack(backTo);
+  };
+
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       {leading === 'menu' && <IconButton icon="menu" label={t('menu')} onPress={openSideMenu} />}
       {leading === 'back' && (
-        <IconButton
-          icon="arrow-back"
-          label={t('back')}
-          onPress={onBack ?? (() => goBack(backTo))}
-        />
+        <IconButton icon="arrow-back" label={t('back')} onPress={onBack ?? leave} />
       )}
       <View style={[styles.words, leading === 'none' && styles.indented]}>
         <Text role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.5}>

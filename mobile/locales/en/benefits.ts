@@ -1,4 +1,36 @@
 import type { Translation } from '../translation';
 import type uk from '../uk/benefits';
 
-export default {} satisfies Translation<typeof uk>;
+export default {
+  title: 'Benefits',
+  offer: 'Offer',
+  category: 'Category',
+  categories: {
+    travel: 'Travel',
+    delivery: 'Delivery',
+    fuel: 'Fuel',
+    equipment: 'Equipment',
+    medicine: 'Medicine',
+    labTests: 'Lab tests',
+    onlineShopping: 'Online shopping',
+    other: 'Other',
+  },
+  empty: 'No offers',
+  emptyHint: 'Choose another category or look again later.',
+  myCodes: 'My codes',
+  noCodes: 'No saved codes',
+  noCodesHint: 'Open an offer and tap "Use".',
+  hasCode: 'You have a code',
+  partner: 'Partner',
+  validUntil: 'Valid until',
+  terms: 'Terms',
+  how: 'How to get it',
+  modes: { personal: 'With a personal code', link: "On the partner's page" },
+  use: 'Use',
+  ended: 'This offer has ended.',
+  yourCode: 'Your personal code',
+  codeHint: 'The code never changes, and it is under "My codes" with no connection too.',
+  copy: 'Copy',
+  copied: 'Copied',
+  copyFailed: 'Not copied. Try again?',
+} satisfies Translation<typeof uk>;

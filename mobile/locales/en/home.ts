@@ -1,4 +1,19 @@
 import type { Translation } from '../translation';
 import type uk from '../uk/home';
 
-export default {} satisfies Translation<typeof uk>;
+export default {
+  showDocument: 'Show document',
+  surveys: 'Open surveys',
+  continueLearning: 'Continue learning',
+  latestPosts: 'Latest posts',
+  statistics: {
+    title: 'Enemy losses',
+    today: 'Today, {{date}}',
+    latest: 'No figures for today yet. The latest are for {{date}}',
+    category: 'Category in the chart',
+    total: '{{category}} in 30 days: {{total}}',
+    chart: 'Chart by day. {{summary}}',
+    empty: 'No figures yet',
+    emptyHint: 'They will appear with the next update.',
+  },
+} satisfies Translation<typeof uk>;

@@ -1,4 +1,10 @@
 import type { Translation } from '../translation';
 import type uk from '../uk/pulse';
 
-export default {} satisfies Translation<typeof uk>;
+export default {
+  topic: 'Topic',
+  kinds: { article: 'Article', video: 'Video' },
+  empty: 'No posts yet',
+  emptyHint: 'New articles and videos will appear here.',
+  videoFailed: 'The video could not be loaded. It needs a connection.',
+} satisfies Translation<typeof uk>;

@@ -1,4 +1,50 @@
 import type { Translation } from '../translation';
 import type uk from '../uk/training';
 
-export default {} satisfies Translation<typeof uk>;
+export default {
+  course: 'Course',
+  syllabus: 'Syllabus',
+  start: 'Start the course',
+  completed: 'Course completed',
+  progress: 'Lessons done: {{done}} of {{total}}',
+  lessonCount_one: '{{count}} lesson',
+  lessonCount_other: '{{count}} lessons',
+  empty: 'No courses yet',
+  emptyHint: 'New courses will appear here.',
+  lesson: {
+    title: 'Lesson',
+    number: 'Lesson {{order}}',
+    numberDone: 'Lesson {{order}} · done',
+    numberOf: 'Lesson {{order}} of {{total}}',
+    next: 'Next lesson',
+    toTest: 'Go to the test',
+    notMarked: 'The lesson was not marked as done.',
+    gone: 'This lesson is gone',
+    goneHint: 'Go back to the course: its syllabus has changed.',
+  },
+  test: {
+    title: 'Test',
+    take: 'Take the test',
+    passMark: 'pass mark {{percent}}%',
+    best: 'best score {{percent}}%',
+    rules: 'The pass mark is {{percent}}%. You can retake the test as often as you like.',
+    submit: 'Finish the test',
+    passed: 'Test passed',
+    failed: 'Test failed',
+    score:
+      '{{correctCount}} of {{questionCount}} right: {{score}}%. The pass mark is {{passPercent}}%.',
+    retake: 'Retake the test',
+    toCourse: 'Back to the course',
+  },
+  certificates: {
+    title: 'My certificates',
+    heading: 'Certificate',
+    forCourse: 'has completed the course',
+    number: 'No. {{number}}',
+    share: 'Share',
+    download: 'Save as an image',
+    shareFailed: 'The image could not be made. Try again.',
+    empty: 'No certificates yet',
+    emptyHint: "Pass any course's test to earn your first.",
+  },
+} satisfies Translation<typeof uk>;

@@ -1,1 +1,7 @@
-export default {};
+export default {
+  topic: 'Тема',
+  kinds: { article: 'Стаття', video: 'Відео' },
+  empty: 'Дописів ще немає',
+  emptyHint: 'Нові статті й відео з’являться тут.',
+  videoFailed: 'Не вдалося завантажити відео. Для нього потрібен зв’язок.',
+};

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { fixedColors, radius } from '@/constants/theme';
+import { serverUrl } from '@/lib/api/http';
+
+/** It never starts by itself, and it stops when its screen is left: sound can be a danger. */
+export function VideoPlayer({ url, title }: { url: string; title: string }): ReactElement {
+  const { t } = useTranslation(['pulse', 'common']);
+  const source = serverUrl(url);
+  const player = useVideoPlayer(source);
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const navigation = useNavigation();
+
+  useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
+
+  return (
+    <>
+      <View role="group" aria-label={title} style={styles.frame}>
+        <VideoView player={player} playsInline style={styles.video} />
+      </View>
+      {status === 'error' && (
+        <Banner icon="cloud-off" message={t('videoFailed')}>
+          <Button
+            variant="outline"
+            label={t('common:retry')}
+            onPress={() => void player.replaceAsync(source)}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: fixedColors.black,
+  },
+  video: { position: 'absolute', width: '100%', height: '100%' },
+});

@@ -1,0 +1,35 @@
+import type { SurveySubmission } from '@companion/core/api/surveys';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { errorMessage } from '@/lib/api/errors';
+import { askToConfirm } from '@/lib/services/confirm';
+import { feedback } from '@/lib/services/feedback';
+import { cancelQueued } from '@/lib/services/outbox';
+import type { OutboxItem } from '@/lib/stores/outbox';
+
+/** Answers that the server would not take: why, and whatever was typed, until they are discarded. */
+export function RefusedAnswers({ item }: { item: OutboxItem<SurveySubmission> }): ReactElement {
+  const { t } = useTranslation(['surveys', 'common']);
+  const typed = Object.values(item.body.answers)
+    .filter((answer) => typeof answer === 'string')
+    .join('\n\n');
+
+  const discard = async () => {
+    const sure = await askToConfirm({
+      title: t('discardQuestion'),
+      confirmLabel: t('common:delete'),
+      destructive: true,
+    });
+    if (sure) await cancelQueued(item.id).catch((error) => feedback.error(errorMessage(error)));
+  };
+
+  return (
+    <Banner variant="warning" title={t('common:notSent')} message={item.refusal?.message}>
+      {typed ? <Text selectable>{typed}</Text> : null}
+      <Button variant="outline" label={t('discard')} onPress={discard} />
+    </Banner>
+  );
+}

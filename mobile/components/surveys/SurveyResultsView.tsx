@@ -1,0 +1,78 @@
+import type { SurveyResults } from '@companion/core/api/surveys';
+import { SCALE_POINTS } from '@companion/core/surveys/answers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Columns } from '@/components/content/onDemand';
+import { Card } from '@/components/ui/Card';
+import { MissingData } from '@/components/ui/QueryStates';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useSurveyResults } from '@/lib/hooks/content/useSurveys';
+
+interface QuestionResultProps {
+  question: SurveyResults['questions'][number];
+  responseCount: number;
+}
+
+function QuestionResult({
+  question: { text, kind, options, counts },
+  responseCount,
+}: QuestionResultProps) {
+  const { t } = useTranslation('surveys');
+  const most = Math.max(...counts);
+  const labels =
+    kind === 'scale'
+      ? SCALE_POINTS.map((point) => t('point', { point }))
+      : options.map((option, index) => `${index + 1}. ${option}`);
+  return (
+    <Card>
+      <Text variant="strong">{text}</Text>
+      <View>
+        <Columns
+          label={t('chart', { question: text })}
+          values={counts}
+          isMarked={(index) => counts[index] === most}
+        />
+        <View aria-hidden style={styles.axis}>
+          {counts.map((_, index) => (
+            <Text key={index} variant="caption" tone="muted" centered style={styles.grow}>
+              {index + 1}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {counts.map((count, index) => (
+        <View key={index} style={styles.row}>
+          <Text variant="caption" style={styles.grow}>
+            {labels[index]}
+          </Text>
+          <Text variant="label">{`${count} · ${Math.round((count * 100) / responseCount)}%`}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function SurveyResultsView({ surveyId }: { surveyId: string }): ReactElement {
+  const { t } = useTranslation('surveys');
+  const query = useSurveyResults(surveyId);
+  if (!query.data) return <MissingData query={query} />;
+  const { questions, responseCount } = query.data;
+  return (
+    <>
+      <Text tone="muted">{t('responses', { count: responseCount })}</Text>
+      {questions
+        .filter(({ kind }) => kind !== 'text')
+        .map((question) => (
+          <QuestionResult key={question.id} question={question} responseCount={responseCount} />
+        ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: space.md },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import type { Survey, SurveyResults, SurveySubmission } from '@companion/core/api/surveys';
+import type { Answers } from '@companion/core/surveys/answers';
+import { randomUUID } from 'expo-crypto';
+import type { PageQuery } from '@/components/ui/QueryStates';
+import {
+  answersPath,
+  fetchSurvey,
+  fetchSurveyResults,
+  fetchSurveys,
+  type SurveyFilter,
+} from '@/lib/api/surveys';
+import { useOutbox, type Outbox } from '@/lib/hooks/useOutbox';
+import { enqueue, onDelivered } from '@/lib/services/outbox';
+import { queryClient } from '@/lib/services/queryClient';
+import { listedItem, useContent, useContentList, type ContentList } from './contentQuery';
+
+const surveyKeys = {
+  all: ['surveys'],
+  lists: ['surveys', 'list'],
+  list: (status: SurveyFilter) => ['surveys', 'list', { status }],
+  one: (id: string) => ['surveys', 'one', id],
+  results: (id: string) => ['surveys', 'results', id],
+};
+
+const listedSurvey = (id: string) => listedItem<Survey>(surveyKeys.lists, id);
+
+// Without this the empty form would show again between the delivery and the next fetch.
+onDelivered(({ kind, id }) => {
+  if (kind !== 'survey') return;
+  const survey = queryClient.getQueryData<Survey>(surveyKeys.one(id)) ?? listedSurvey(id);
+  if (survey) queryClient.setQueryData(surveyKeys.one(id), { ...survey, answered: true });
+});
+
+export function useSurveys(status: SurveyFilter): ContentList<Survey> {
+  return useContentList(surveyKeys.list(status), (cursor) => fetchSurveys({ status, cursor }));
+}
+
+export function useSurvey(id: string): PageQuery<Survey> {
+  return useContent(surveyKeys.one(id), () => fetchSurvey(id), listedSurvey(id));
+}
+
+export function useSurveyResults(id: string): PageQuery<SurveyResults> {
+  return useContent(surveyKeys.results(id), () => fetchSurveyResults(id));
+}
+
+/** Answers that are still on this phone. Each item's id is its survey's. */
+export function useUnsentAnswers(): Outbox<SurveySubmission> {
+  return useOutbox('survey');
+}
+
+/** Resolves once the answers are stored; the outbox sends them when it can. */
+export async function queueAnswers(surveyId: string, answers: Answers): Promise<void> {
+  await enqueue<SurveySubmission>({
+    id: surveyId,
+    kind: 'survey',
+    path: answersPath(surveyId),
+    body: { id: randomUUID(), answers },
+    refreshes: surveyKeys.all,
+  });
+}
