@@ -4,15 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
 
-function ToastCard({
-  icon,
-  type,
-  text1,
-  isVisible,
-}: ToastConfigParams<unknown> & { icon: IconName }) {
+interface ToastCardProps extends ToastConfigParams<{ onPress?: () => void }> {
+  icon: IconName;
+}
+
+function ToastCard({ icon, type, text1, isVisible, hide, props }: ToastCardProps) {
   const styles = useStyles();
   const tone = type === 'error' ? 'onDanger' : 'onPrimary';
 
@@ -22,12 +22,20 @@ function ToastCard({
 
   // The library only slides a toast out of sight, where a screen reader would still find it.
   if (!isVisible) return null;
+
+  const press = () => {
+    hide();
+    props.onPress?.();
+  };
   return (
-    <View role="alert" style={[styles.toast, type === 'error' && styles.error]}>
-      <Icon name={icon} tone={tone} />
-      <Text variant="label" tone={tone} style={styles.message}>
-        {text1}
-      </Text>
+    <View role="alert" style={styles.bounds}>
+      <Touchable onPress={press} style={[styles.toast, type === 'error' && styles.error]}>
+        <Icon name={icon} tone={tone} />
+        <Text variant="label" tone={tone} style={styles.message}>
+          {text1}
+        </Text>
+        {props.onPress && <Icon name="chevron-right" tone={tone} />}
+      </Touchable>
     </View>
   );
 }
@@ -44,8 +52,8 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = makeStyles((palette) => ({
+  bounds: { maxWidth: '90%' },
   toast: {
-    maxWidth: '90%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

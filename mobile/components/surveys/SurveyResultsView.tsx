@@ -1,14 +1,17 @@
 import type { SurveyResults } from '@companion/core/api/surveys';
 import { SCALE_POINTS } from '@companion/core/surveys/answers';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Columns } from '@/components/content/onDemand';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { MissingData } from '@/components/ui/QueryStates';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useSurveyResults } from '@/lib/hooks/content/useSurveys';
+import { useUser } from '@/lib/stores/session';
 
 interface QuestionResultProps {
   question: SurveyResults['questions'][number];
@@ -57,6 +60,7 @@ function QuestionResult({
 export function SurveyResultsView({ surveyId }: { surveyId: string }): ReactElement {
   const { t } = useTranslation('surveys');
   const query = useSurveyResults(surveyId);
+  const { role } = useUser();
   if (!query.data) return <MissingData query={query} />;
   const { questions, responseCount } = query.data;
   return (
@@ -67,6 +71,14 @@ export function SurveyResultsView({ surveyId }: { surveyId: string }): ReactElem
         .map((question) => (
           <QuestionResult key={question.id} question={question} responseCount={responseCount} />
         ))}
+      {role === 'editor' && questions.some(({ kind }) => kind === 'text') && (
+        <Button
+          variant="outline"
+          icon="notes"
+          label={t('comments')}
+          onPress={() => router.push(`/surveys/comments/${surveyId}`)}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { Page } from '@companion/core/api/common';
-import type { Survey, SurveyResults } from '@companion/core/api/surveys';
+import type { Survey, SurveyComment, SurveyResults } from '@companion/core/api/surveys';
 import { api } from './client';
 
 export type SurveyFilter = 'open' | 'closed';
@@ -17,6 +17,14 @@ export async function fetchSurvey(id: string): Promise<Survey> {
 
 export async function fetchSurveyResults(id: string): Promise<SurveyResults> {
   return (await api.get(`/surveys/${id}/results`)).data;
+}
+
+export async function fetchSurveyComments(
+  id: string,
+  cursor?: string,
+): Promise<Page<SurveyComment>> {
+  return (await api.get(`/surveys/${encodeURIComponent(id)}/comments`, { params: { cursor } }))
+    .data;
 }
 
 /** Answers are posted by the outbox. */

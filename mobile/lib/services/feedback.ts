@@ -19,8 +19,14 @@ export const feedback = {
     vibrate('success');
     Toast.show({ type: 'success', text1: message });
   },
-  info(message: string): void {
-    Toast.show({ type: 'info', text1: message });
+  /** With `onPress` the toast is a button, and stays long enough to be reached. */
+  info(message: string, onPress?: () => void): void {
+    Toast.show({
+      type: 'info',
+      text1: message,
+      props: { onPress },
+      visibilityTime: onPress ? 8000 : 3000,
+    });
   },
   error(message: string): void {
     vibrate('error');

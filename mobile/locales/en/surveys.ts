@@ -36,6 +36,8 @@ export default {
   resultsPrivate: 'Only the organisers see the results.',
   closed: 'This survey has closed',
   tooFew: 'To keep answers anonymous, results are shown only from {{minimum}} responses up.',
+  comments: 'Written answers',
+  noComments: 'No written answers',
   discard: 'Discard answers',
   discardQuestion: 'Discard the unsent answers?',
   point: 'Rated {{point}}',

@@ -1,10 +1,17 @@
-import type { Survey, SurveyResults, SurveySubmission } from '@companion/core/api/surveys';
+import type {
+  Survey,
+  SurveyComment,
+  SurveyResults,
+  SurveySubmission,
+} from '@companion/core/api/surveys';
 import type { Answers } from '@companion/core/surveys/answers';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { PageQuery } from '@/components/ui/QueryStates';
 import {
   answersPath,
   fetchSurvey,
+  fetchSurveyComments,
   fetchSurveyResults,
   fetchSurveys,
   type SurveyFilter,
@@ -12,6 +19,7 @@ import {
 import { useOutbox, type Outbox } from '@/lib/hooks/useOutbox';
 import { enqueue, onDelivered } from '@/lib/services/outbox';
 import { queryClient } from '@/lib/services/queryClient';
+import { cursorPaging } from '@/lib/utils/paging';
 import { listedItem, useContent, useContentList, type ContentList } from './contentQuery';
 
 const surveyKeys = {
@@ -20,6 +28,7 @@ const surveyKeys = {
   list: (status: SurveyFilter) => ['surveys', 'list', { status }],
   one: (id: string) => ['surveys', 'one', id],
   results: (id: string) => ['surveys', 'results', id],
+  comments: (id: string) => ['surveys', 'comments', id],
 };
 
 const listedSurvey = (id: string) => listedItem<Survey>(surveyKeys.lists, id);
@@ -41,6 +50,15 @@ export function useSurvey(id: string): PageQuery<Survey> {
 
 export function useSurveyResults(id: string): PageQuery<SurveyResults> {
   return useContent(surveyKeys.results(id), () => fetchSurveyResults(id));
+}
+
+/** Other people's words, so they are never stored on the phone. */
+export function useSurveyComments(id: string): ContentList<SurveyComment> {
+  return useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: surveyKeys.comments(id),
+    queryFn: ({ pageParam }) => fetchSurveyComments(id, pageParam),
+  });
 }
 
 /** Answers that are still on this phone. Each item's id is its survey's. */
