@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { changesBetween } from './changes';
+import { PAYLOAD_SCHEMAS } from './payloads';
+import { tidyText } from './text';
+import { transferRefusal } from './transfer';
+import type { ReportType } from './transitions';
+
+const phone = '+380671234567';
+const complete = {
+  contract: { termId: 'combat-24', termVersion: 1, phone, consent: true },
+  returnAfterLeave: { leftOn: '2026-11-02', reason: 'Хворіла мати', phone },
+  corpsTransfer: { targetUnitCode: 'А0002', phone },
+};
+
+test('untouched optional fields are dropped, and the rest is stored in one spelling', () => {
+  const typed = { targetUnitCode: 'в/ч a-0002', phone: '067 123 45 67', note: '  ' };
+  expect(PAYLOAD_SCHEMAS.corpsTransfer.parse(typed)).toEqual(complete.corpsTransfer);
+});
+
+test.each<[ReportType, object, string]>([
+  ['contract', { termId: '' }, 'termRequired'],
+  ['contract', { consent: false }, 'consentRequired'],
+  ['contract', { consent: undefined }, 'consentRequired'],
+  ['contract', { phone: '067' }, 'phoneInvalid'],
+  ['contract', { startDate: '2027-02-29' }, 'dateInvalid'],
+  ['contract', { startDate: '9999-12-31' }, 'dateInvalid'],
+  ['contract', { note: 'я'.repeat(2001) }, 'textTooLong'],
+  ['returnAfterLeave', { leftOn: undefined }, 'dateInvalid'],
+  ['returnAfterLeave', { reason: ' \u200B\n' }, 'reasonRequired'],
+  ['corpsTransfer', { targetUnitCode: 'в/ч' }, 'unitRequired'],
+])('%s, case %#', (type, change, refusal) => {
+  const { error } = PAYLOAD_SCHEMAS[type].safeParse({ ...complete[type], ...change });
+  expect(error?.issues.map((issue) => issue.message)).toEqual([refusal]);
+});
+
+test('tidying keeps letters, line breaks, markup and emoji', () => {
+  const text = 'Ґанок, п’ять, обʼєкт\n<b>&amp;</b> 👩‍🚒';
+  expect(tidyText(` ${text}\0\r\n`)).toBe(text);
+});
+
+test('tidy text is always something that PostgreSQL can store', () => {
+  const codeUnit = fc.oneof(fc.nat(0x7f), fc.integer({ min: 0xd700, max: 0xe000 }));
+  fc.assert(
+    fc.property(fc.array(codeUnit), (units) => {
+      expect(tidyText(String.fromCharCode(...units))).not.toMatch(/[\0\p{Surrogate}]/u);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test('changes list what was edited, added and removed', () => {
+  const before = { ...complete.contract, note: 'Стара' };
+  const after = { ...complete.contract, termVersion: 2, startDate: '2027-05-01' };
+  expect(changesBetween(before, before)).toEqual([]);
+  expect(changesBetween(before, after)).toEqual([
+    { field: 'termId', before: 'combat-24', after: 'combat-24' },
+    { field: 'startDate', before: null, after: '2027-05-01' },
+    { field: 'note', before: 'Стара', after: null },
+  ]);
+});
+
+test.each([
+  [{ code: 'А0002', corps: 16 }, null],
+  [{ code: 'А0003', corps: 19 }, null],
+  [{ code: 'А0001', corps: 16 }, 'ownUnit'],
+  [{ code: 'А0004', corps: null }, 'outsideCorps'],
+  [{ code: 'А0005', corps: 20 }, 'outsideCorps'],
+  [undefined, 'unknownUnit'],
+])('a transfer from А0001 to %j: %s', (target, refusal) => {
+  expect(transferRefusal(target, 'А0001')).toBe(refusal);
+});

@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { SPECIFIED_MOVES } from './testing/specifiedMoves';
+import { canMove, isOpen, needsComment, REPORT_STATUSES } from './transitions';
+
+test('of every status, action and party, only the specified moves are allowed', () => {
+  const allowed = (['author', 'reviewer'] as const).flatMap((by) =>
+    REPORT_STATUSES.flatMap((from) =>
+      REPORT_STATUSES.filter((to) => canMove(from, to, by)).map((to) => `${by}: ${from} → ${to}`),
+    ),
+  );
+  expect(new Set(allowed)).toEqual(new Set(SPECIFIED_MOVES));
+});
+
+test('rejecting and returning need a comment', () => {
+  expect(REPORT_STATUSES.filter(needsComment)).toEqual(['returned', 'rejected']);
+});
+
+test('approved, rejected and withdrawn are final', () => {
+  expect(REPORT_STATUSES.filter((status) => !isOpen(status))).toEqual([
+    'approved',
+    'rejected',
+    'withdrawn',
+  ]);
+});
