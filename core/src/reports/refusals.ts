@@ -24,10 +24,6 @@ export const REFUSALS = {
     uk: 'Щоб відхилити чи повернути рапорт, додайте коментар',
     en: 'Add a comment to reject or return a report',
   },
-  payloadUnexpected: {
-    uk: 'Зміст рапорту можна змінити лише під час подання',
-    en: 'A report’s content can change only when it is submitted',
-  },
 
   termInactive: {
     uk: 'Цей контракт зараз не пропонується. Оберіть інший',

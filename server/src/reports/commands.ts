@@ -1,4 +1,7 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
 import type { CommandLine } from '../cli/operator';
+import { addFileImport } from '../imports/command';
+import { termsImporter } from './importTerms';
 
-export function addTermCommands(commandLine: CommandLine): void {}
+export function addTermCommands(commandLine: CommandLine): void {
+  addFileImport(commandLine, termsImporter, 'Add, change or retire contract terms, from JSON');
+}

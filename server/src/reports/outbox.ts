@@ -1,6 +1,119 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
+import { setTimeout as pause } from 'node:timers/promises';
+import { STATUS_CHANGED } from '@companion/core/reports/notices';
+import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { sessions } from '../auth/tables';
+import { loggable } from '../platform/errors';
 import type { Services } from '../platform/services';
+import { users } from '../records/tables';
+import { pushOutbox, reports } from './tables';
 
+const POLL_MS = 1000;
+const BATCH_SIZE = 20;
+const TIMEOUT_MS = 10_000;
+/** How long a claimed push is left to its process. If that one dies, another then sends it. */
+const LEASE_MS = 60_000;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 15 * 60_000;
+const GIVE_UP_MS = 72 * 3600_000;
+
+type Push = typeof pushOutbox.$inferSelect;
+type RelayServices = Pick<Services, 'db' | 'clock'>;
+
+/** Posts the outbox to PUSH_RELAY_URL, if one is set, until the returned function is called. */
 export function startPushRelay(services: Services): () => Promise<void> {
-  return async () => {};
+  const { pushRelayUrl } = services.settings;
+  const stop = new AbortController();
+
+  async function run(url: string): Promise<void> {
+    while (!stop.signal.aborted) {
+      const claimed = await deliverDuePushes(services, url).catch((error: unknown) => {
+        console.error('The push outbox could not be read', loggable(error));
+        return 0;
+      });
+      // Stopping cuts the pause short, by rejecting it.
+      if (claimed < BATCH_SIZE) await pause(POLL_MS, null, stop).catch(() => null);
+    }
+  }
+
+  const running = pushRelayUrl ? run(pushRelayUrl) : undefined;
+  return async () => {
+    stop.abort();
+    await running;
+  };
+}
+
+/** Claims one batch and tries each push once. Any number of processes may do so at once. */
+export async function deliverDuePushes(services: RelayServices, url: string): Promise<number> {
+  const { db, clock } = services;
+  const now = clock.now();
+  const due = db
+    .$with('due')
+    .as(
+      db
+        .select({ id: pushOutbox.id })
+        .from(pushOutbox)
+        .where(lte(pushOutbox.nextAttemptAt, now))
+        .orderBy(pushOutbox.nextAttemptAt)
+        .limit(BATCH_SIZE)
+        .for('update', { skipLocked: true }),
+    );
+  const claimed = await db
+    .with(due)
+    .update(pushOutbox)
+    .set({
+      attempts: sql`${pushOutbox.attempts} + 1`,
+      nextAttemptAt: new Date(now.getTime() + LEASE_MS),
+    })
+    .where(inArray(pushOutbox.id, db.select().from(due)))
+    .returning();
+  await Promise.all(claimed.map((push) => deliver(services, url, push)));
+  return claimed.length;
+}
+
+async function deliver({ db, clock }: RelayServices, url: string, push: Push): Promise<void> {
+  // Read at each attempt, so that nothing goes to a phone that has since signed out or opted out.
+  const devices = await db
+    .select({ token: sessions.pushToken, language: users.language })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.userId))
+    .innerJoin(sessions, eq(sessions.userId, users.id))
+    .where(and(eq(reports.id, push.reportId), isNotNull(sessions.pushToken)));
+  const message = devices[0] && {
+    id: push.id,
+    tokens: devices.map((device) => device.token),
+    title: STATUS_CHANGED[devices[0].language],
+    data: { reportId: push.reportId },
+  };
+  const failure = message && (await post(url, message));
+
+  const now = clock.now().getTime();
+  const thisPush = eq(pushOutbox.id, push.id);
+  if (!failure || now - push.createdAt.getTime() >= GIVE_UP_MS) {
+    await db.delete(pushOutbox).where(thisPush);
+  } else {
+    const wait = Math.min(FIRST_RETRY_MS * 2 ** (push.attempts - 1), LONGEST_RETRY_MS);
+    await db
+      .update(pushOutbox)
+      .set({ nextAttemptAt: new Date(now + wait) })
+      .where(thisPush);
+  }
+  if (failure) console.error('The push relay failed', { failure, attempts: push.attempts });
+}
+
+/** Why the relay did not accept the message, or null if it did. */
+async function post(url: string, message: { id: string }): Promise<string | null> {
+  try {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'idempotency-key': message.id },
+      body: JSON.stringify(message),
+      redirect: 'manual',
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    await response.body?.cancel();
+    return response.ok ? null : `HTTP ${response.status}`;
+  } catch (error) {
+    const { code, type } = loggable(error);
+    return typeof code === 'string' ? code : type;
+  }
 }

@@ -1,5 +1,204 @@
-/* eslint-disable @typescript-eslint/no-unused-vars */
-import type { Api } from '../platform/api';
+import { idParams, pageOf } from '@companion/core/api/common';
+import {
+  draftChange,
+  newReport,
+  offeredTerm,
+  queueCounts,
+  queueItem,
+  queueSearch,
+  report,
+  reportsQuery,
+  reviewerAvailability,
+  termsQuery,
+  transitionRequest,
+  unit,
+  unitsQuery,
+  type Report,
+} from '@companion/core/api/reports';
+import { kyivDate, type IsoDate } from '@companion/core/time/kyiv';
+import { z } from 'zod';
+import { noContent, type Api, type Caller } from '../platform/api';
+import { wholeList } from '../platform/paging';
 import type { Services } from '../platform/services';
+import { deleteDraft, fileReport, saveDraft } from './filing';
+import { renderPdf } from './print/pdf';
+import { printoutOf } from './print/wording';
+import { countQueue, listQueue } from './queue';
+import { hasReviewer, listOwnReports, loadReport, readReport } from './reading';
+import { refuse } from './refuse';
+import { termsOnOffer } from './terms';
+import { transitionReport } from './transition';
+import { listUnits } from './units';
 
-export function reportsRoutes(api: Api, services: Services): void {}
+const tags = ['reports'];
+const config = { access: 'member' } as const;
+
+export function reportsRoutes(api: Api, services: Services): void {
+  const { db, clock } = services;
+  const today = (): IsoDate => kyivDate(clock.now());
+  const read = (caller: Caller, id: string): Promise<Report> =>
+    readReport(db, caller, id, clock.now());
+
+  api.get(
+    '/contract-terms',
+    {
+      config,
+      schema: {
+        summary: 'The contract terms on offer, each judged for the caller',
+        tags,
+        querystring: termsQuery,
+        response: { 200: pageOf(offeredTerm) },
+      },
+    },
+    async ({ caller, query }) =>
+      wholeList(await termsOnOffer(db, caller.userId, today(), query.startDate)),
+  );
+
+  api.get(
+    '/units',
+    {
+      config,
+      schema: {
+        summary: 'Units that a report can name',
+        tags,
+        querystring: unitsQuery,
+        response: { 200: pageOf(unit) },
+      },
+    },
+    ({ caller, query }) => listUnits(db, caller.unitId, query),
+  );
+
+  api.get(
+    '/reports',
+    {
+      config,
+      schema: {
+        summary: 'The caller’s own reports or, with scope=unit, the reviewer’s queue',
+        tags,
+        querystring: reportsQuery,
+        response: { 200: z.union([pageOf(queueItem), pageOf(report)]) },
+      },
+    },
+    ({ caller, query }) => {
+      if (query.scope !== 'unit') return listOwnReports(db, caller.userId, query.cursor);
+      if (caller.role !== 'reviewer') throw refuse(403, 'reviewersOnly');
+      return listQueue(db, caller, query, today());
+    },
+  );
+
+  api.get(
+    '/reports/counts',
+    {
+      config: { access: 'reviewer' },
+      schema: {
+        summary: 'How many open reports each filter of the queue holds',
+        tags,
+        querystring: queueSearch,
+        response: { 200: queueCounts },
+      },
+    },
+    ({ caller, query }) => countQueue(db, caller, query, today()),
+  );
+
+  api.get(
+    '/reports/reviewers',
+    {
+      config,
+      schema: {
+        summary: 'Whether anyone in the unit can review the caller’s reports',
+        tags,
+        response: { 200: reviewerAvailability },
+      },
+    },
+    async ({ caller }) => ({ available: await hasReviewer(db, caller) }),
+  );
+
+  api.post(
+    '/reports',
+    {
+      config,
+      schema: {
+        summary: 'Submit a report or save it as a draft; safe to repeat',
+        tags,
+        body: newReport,
+        response: { 200: report, 201: report },
+      },
+    },
+    async ({ caller, body }, reply) => {
+      const isNew = await fileReport(services, caller.userId, body);
+      return reply.code(isNew ? 201 : 200).send(await read(caller, body.id));
+    },
+  );
+
+  api.get(
+    '/reports/:id',
+    {
+      config,
+      schema: {
+        summary: 'A report with its timeline, for its author or a reviewer of its unit',
+        tags,
+        params: idParams,
+        response: { 200: report },
+      },
+    },
+    ({ caller, params }) => read(caller, params.id),
+  );
+
+  api.post(
+    '/reports/:id/transition',
+    {
+      config,
+      schema: {
+        summary: 'Submit, withdraw, open or decide a report; safe to repeat',
+        tags,
+        params: idParams,
+        body: transitionRequest,
+        response: { 200: report },
+      },
+    },
+    async ({ caller, params, body }) => {
+      await transitionReport(services, caller.userId, params.id, body);
+      return read(caller, params.id);
+    },
+  );
+
+  api.put(
+    '/reports/:id/draft',
+    {
+      config,
+      schema: {
+        summary: 'Save a draft again, unless it has changed elsewhere',
+        tags,
+        params: idParams,
+        body: draftChange,
+        response: { 200: report },
+      },
+    },
+    async ({ caller, params, body }) => {
+      await saveDraft(services, caller.userId, params.id, body);
+      return read(caller, params.id);
+    },
+  );
+
+  api.delete(
+    '/reports/:id',
+    { config, schema: { summary: 'Delete a draft', tags, params: idParams, response: noContent } },
+    async ({ caller, params }, reply) => {
+      await deleteDraft(services, caller.userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/reports/:id/pdf',
+    { config, schema: { summary: 'The printed report, as a PDF', tags, params: idParams } },
+    async ({ caller, params }, reply) => {
+      const printout = printoutOf(await loadReport(db, caller, params.id));
+      const pdf = await renderPdf(printout, clock.now());
+      return reply
+        .type('application/pdf')
+        .header('content-disposition', `attachment; filename="raport-${params.id}.pdf"`)
+        .send(pdf);
+    },
+  );
+}

@@ -1,0 +1,108 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { DAY, HOUR, MINUTE } from '../testing/testClock';
+import { deliverDuePushes } from './outbox';
+import { pushOutbox } from './tables';
+import { openOffice, type Office } from './testing/office';
+import { decide, move, submit } from './testing/requests';
+
+type Answer = number | 'hang up';
+
+async function startRelay() {
+  const relay = { received: [] as any[], answer: 204 as Answer };
+  const server = createServer(async (request, response) => {
+    relay.received.push(await json(request));
+    if (relay.answer === 'hang up') request.socket.destroy();
+    else response.writeHead(relay.answer, { location: '/elsewhere' }).end();
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/push`;
+  return Object.assign(relay, { url, close: () => server.close() });
+}
+
+let relay: Awaited<ReturnType<typeof startRelay>>;
+let office: Office;
+
+beforeEach(async () => {
+  relay = await startRelay();
+  office = await openOffice({ settings: { PUSH_RELAY_URL: relay.url } });
+  await office.member.patch('/me', { pushToken: 'phone-1', language: 'en' });
+  vi.spyOn(console, 'error').mockReturnValue();
+});
+afterEach(async () => {
+  await office.close();
+  relay.close();
+});
+
+const waiting = () => office.db.select().from(pushOutbox);
+const eventually = <Value>(read: () => Promise<Value>) => expect.poll(read, { timeout: 60_000 });
+const untilEmpty = () => eventually(waiting).toEqual([]);
+
+/** Waits until that attempt has failed and the next is set for so many seconds on. */
+function untilRetryIn(attempts: number, seconds: number) {
+  const nextAttemptAt = new Date(office.clock.now().getTime() + seconds * 1000);
+  return eventually(waiting).toMatchObject([{ attempts, nextAttemptAt }]);
+}
+
+test('each change is posted once, and says only that a status changed', async () => {
+  const submitted = await submit(office.member);
+  await move(office.reviewer, submitted, 'approved');
+  await decide(office.reviewer, submitted, 'rejected', 'Таємний коментар');
+  const rivals = Array.from({ length: 4 }, () => deliverDuePushes(office.services, relay.url));
+  await Promise.all(rivals);
+  await untilEmpty();
+
+  const message = {
+    id: expect.any(String),
+    tokens: ['phone-1'],
+    title: 'The status of your report has changed',
+    data: { reportId: submitted.id },
+  };
+  expect(relay.received).toEqual([message, message, message]);
+  expect(new Set(relay.received.map(({ id }) => id)).size).toBe(3);
+});
+
+test('a push that fails is tried again, ever later, under the same id', async () => {
+  relay.answer = 503;
+  await submit(office.member);
+  await untilRetryIn(1, 2);
+  for (const [index, answer] of (['hang up', 307] as const).entries()) {
+    relay.answer = answer;
+    office.clock.advance(MINUTE);
+    await untilRetryIn(index + 2, 2 ** (index + 2));
+  }
+  relay.answer = 200;
+  office.clock.advance(MINUTE);
+  await untilEmpty();
+  expect(relay.received).toEqual(Array(4).fill(relay.received[0]));
+});
+
+test('a push is given up after three days', async () => {
+  relay.answer = 500;
+  await submit(office.member);
+  await untilRetryIn(1, 2);
+  office.clock.advance(3 * DAY);
+  await untilEmpty();
+  expect(relay.received).toHaveLength(2);
+});
+
+test('nothing more goes to a phone that has signed out', async () => {
+  relay.answer = 500;
+  await submit(office.member);
+  await untilRetryIn(1, 2);
+  await office.member.post('/auth/sign-out');
+  office.clock.advance(HOUR);
+  await untilEmpty();
+  expect(relay.received).toHaveLength(1);
+});
+
+test('a change whose push cannot be queued is not made at all', async () => {
+  const submitted = await submit(office.member);
+  await untilEmpty();
+  await office.db.execute('alter table push_outbox add constraint is_full check (false)');
+  expect((await move(office.member, submitted, 'withdrawn')).status).toBeGreaterThanOrEqual(500);
+  expect((await office.member.get(`/reports/${submitted.id}`)).body).toEqual(submitted);
+});

@@ -1,0 +1,117 @@
+import type { Page } from '@companion/core/api/common';
+import type {
+  QueueCounts,
+  QueueItem,
+  QueueSearch,
+  QueueStatus,
+  ReportsQuery,
+} from '@companion/core/api/reports';
+import { fullNameOf } from '@companion/core/people/names';
+import { isOverdue } from '@companion/core/reports/dueDates';
+import { isWaiting } from '@companion/core/reports/transitions';
+import type { IsoDate } from '@companion/core/time/kyiv';
+import { and, count, eq, getTableColumns, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Queryable } from '../platform/database';
+import { readCursor, toPage } from '../platform/paging';
+import type { Person } from './access';
+import { END_OF_WAITING, firstRankOf } from './queueRank';
+import { timesOf } from './reading';
+import { hasEveryWord } from './search';
+import { COUNTED_STATUSES, reports, statusIn, type Signatory } from './tables';
+
+const PAGE_SIZE = 30;
+const queueCursor = z.tuple([z.int(), z.uuid()]);
+
+const { payload, contract, comment, searchText, draftFingerprint, ...summary } =
+  getTableColumns(reports);
+const cardColumns = {
+  ...summary,
+  // Only a draft has none.
+  signatory: sql<Signatory>`${reports.signatory}`,
+  term: sql<QueueItem['term']>`case when ${contract} is not null then jsonb_build_object(
+    'title', ${contract} #> '{term,title}', 'months', ${contract} #> '{term,months}') end`,
+};
+
+function reviewableBy({ unitId, userId }: Person, search: string | undefined): SQL | undefined {
+  return and(
+    eq(reports.unitId, unitId),
+    sql`${reports.status} <> 'draft'`,
+    ne(reports.userId, userId),
+    hasEveryWord(searchText, search),
+  );
+}
+
+function inStatus(status: QueueStatus, today: IsoDate): SQL {
+  if (status === 'waiting') return lt(reports.queueRank, END_OF_WAITING);
+  if (status === 'overdue') return lt(reports.queueRank, firstRankOf(today));
+  return eq(reports.status, status);
+}
+
+export async function listQueue(
+  db: Queryable,
+  reviewer: Person,
+  { status, type, q, cursor }: ReportsQuery,
+  today: IsoDate,
+): Promise<Page<QueueItem>> {
+  const after = readCursor(cursor, queueCursor);
+  const rows = await db
+    .select(cardColumns)
+    .from(reports)
+    .where(
+      and(
+        reviewableBy(reviewer, q),
+        status ? inStatus(status, today) : undefined,
+        type ? eq(reports.type, type) : undefined,
+        after ? sql`(${reports.queueRank}, ${reports.id}) > (${after[0]}, ${after[1]})` : undefined,
+      ),
+    )
+    .orderBy(reports.queueRank, reports.id)
+    .limit(PAGE_SIZE + 1);
+
+  const { items, nextCursor } = toPage(rows, PAGE_SIZE, (row) => [row.queueRank, row.id]);
+  return {
+    nextCursor,
+    items: items.map(({ signatory, submissions, queueRank, ...row }) => ({
+      ...row,
+      ...timesOf(row),
+      member: {
+        fullName: fullNameOf(signatory),
+        rankId: signatory.rankId,
+        serviceNumber: signatory.serviceNumber,
+      },
+      overdue: isOverdue(row, today),
+      resubmitted: submissions > 1,
+    })),
+  };
+}
+
+export async function countQueue(
+  db: Queryable,
+  reviewer: Person,
+  { type, q }: QueueSearch,
+  today: IsoDate,
+): Promise<QueueCounts> {
+  const cells = await db
+    .select({
+      status: reports.status,
+      type: reports.type,
+      total: count(),
+      overdue: sql`count(*) filter (where ${inStatus('overdue', today)})`.mapWith(Number),
+    })
+    .from(reports)
+    .where(and(reviewableBy(reviewer, q), statusIn(reports.status, COUNTED_STATUSES)))
+    .groupBy(reports.status, reports.type);
+
+  const byStatus = { waiting: 0, overdue: 0, submitted: 0, inReview: 0, returned: 0 };
+  const byType = { contract: 0, returnAfterLeave: 0, corpsTransfer: 0 };
+  for (const cell of cells) {
+    const waiting = isWaiting(cell.status) ? cell.total : 0;
+    byType[cell.type] += waiting;
+    if (type && type !== cell.type) continue;
+    byStatus.waiting += waiting;
+    byStatus.overdue += cell.overdue;
+    byStatus[cell.status as (typeof COUNTED_STATUSES)[number]] += cell.total;
+  }
+  return { byStatus, byType };
+}

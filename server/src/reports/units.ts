@@ -1,0 +1,42 @@
+import type { Page } from '@companion/core/api/common';
+import type { Unit, UnitsQuery } from '@companion/core/api/reports';
+import { tidyText } from '@companion/core/reports/text';
+import { TRANSFER_CORPS } from '@companion/core/reports/transfer';
+import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Queryable } from '../platform/database';
+import { readCursor, toPage } from '../platform/paging';
+import { units } from '../records/tables';
+import { hasEveryWord } from './search';
+
+const PAGE_SIZE = 100;
+const shown = { code: units.code, name: units.name, corps: units.corps };
+
+export async function findUnit(db: Queryable, code: string): Promise<Unit | undefined> {
+  const [unit] = await db.select(shown).from(units).where(eq(units.code, code));
+  return unit;
+}
+
+export async function listUnits(
+  db: Queryable,
+  ownUnitId: string,
+  query: UnitsQuery,
+): Promise<Page<Unit>> {
+  const after = readCursor(query.cursor, z.string().overwrite(tidyText));
+  const name = sql`translate(lower(${units.name} collate "und-x-icu"), '’ʼ', '''''')`;
+  const rows = await db
+    .select(shown)
+    .from(units)
+    .where(
+      and(
+        query.for
+          ? and(inArray(units.corps, [...TRANSFER_CORPS]), ne(units.id, ownUnitId))
+          : undefined,
+        hasEveryWord(sql`${name} || ' ' || ${units.code}`, query.q),
+        after === null ? undefined : gt(units.code, after),
+      ),
+    )
+    .orderBy(units.code)
+    .limit(PAGE_SIZE + 1);
+  return toPage(rows, PAGE_SIZE, (unit) => unit.code);
+}
