@@ -151,6 +151,56 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_service_number_unique" UNIQUE("service_number")
 );
 --> statement-breakpoint
+CREATE TABLE "contract_terms" (
+	"id" text PRIMARY KEY NOT NULL,
+	"term" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"report_id" uuid NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_events" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"report_id" uuid NOT NULL,
+	"from_status" text NOT NULL,
+	"to_status" text NOT NULL,
+	"actor_id" uuid,
+	"actor_name" text,
+	"comment" text,
+	"moved_to_unit" text,
+	"revision" jsonb,
+	"fingerprint" text,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"version" integer NOT NULL,
+	"payload" jsonb NOT NULL,
+	"draft_fingerprint" text,
+	"contract" jsonb,
+	"requested_unit" jsonb,
+	"signatory" jsonb,
+	"search_text" text,
+	"submissions" integer DEFAULT 0 NOT NULL,
+	"reviewer_id" uuid,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"due_on" date,
+	"queue_rank" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "hit_stats" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"date" date NOT NULL,
@@ -231,6 +281,12 @@ ALTER TABLE "post_tags" ADD CONSTRAINT "post_tags_post_id_posts_id_fk" FOREIGN K
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_outbox" ADD CONSTRAINT "push_outbox_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_events" ADD CONSTRAINT "report_events_report_id_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_events" ADD CONSTRAINT "report_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reviewer_id_users_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_participations" ADD CONSTRAINT "survey_participations_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_participations" ADD CONSTRAINT "survey_participations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -250,6 +306,13 @@ CREATE INDEX "post_tags_by_time" ON "post_tags" USING btree ("tag","listed_at","
 CREATE INDEX "posts_by_time" ON "posts" USING btree ("listed_at","id");--> statement-breakpoint
 CREATE INDEX "audit_log_subject_id_index" ON "audit_log" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "users_reviewers" ON "users" USING btree ("unit_id") WHERE "users"."role" = 'reviewer';--> statement-breakpoint
+CREATE INDEX "push_outbox_next_attempt_at_index" ON "push_outbox" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "report_events_report_id_id_index" ON "report_events" USING btree ("report_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_one_open_per_type" ON "reports" USING btree ("user_id","type") WHERE "reports"."status" in ('draft', 'submitted', 'inReview', 'returned');--> statement-breakpoint
+CREATE INDEX "reports_own" ON "reports" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_queue" ON "reports" USING btree ("unit_id","queue_rank","id") WHERE "reports"."status" <> 'draft';--> statement-breakpoint
+CREATE INDEX "reports_queue_by_status" ON "reports" USING btree ("unit_id","status","queue_rank","id");--> statement-breakpoint
+CREATE INDEX "reports_counts" ON "reports" USING btree ("unit_id","status","type","queue_rank","user_id") WHERE "reports"."status" in ('submitted', 'inReview', 'returned');--> statement-breakpoint
 CREATE INDEX "surveys_by_time" ON "surveys" USING btree ("opens_at","id");--> statement-breakpoint
 CREATE INDEX "certificates_by_course" ON "certificates" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "courses_by_time" ON "courses" USING btree ("created_at","id");--> statement-breakpoint

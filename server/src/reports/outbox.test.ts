@@ -1,27 +1,10 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../testing/testClock';
 import { deliverDuePushes } from './outbox';
 import { pushOutbox } from './tables';
 import { openOffice, type Office } from './testing/office';
+import { startRelay } from './testing/relay';
 import { decide, move, submit } from './testing/requests';
-
-type Answer = number | 'hang up';
-
-async function startRelay() {
-  const relay = { received: [] as any[], answer: 204 as Answer };
-  const server = createServer(async (request, response) => {
-    relay.received.push(await json(request));
-    if (relay.answer === 'hang up') request.socket.destroy();
-    else response.writeHead(relay.answer, { location: '/elsewhere' }).end();
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/push`;
-  return Object.assign(relay, { url, close: () => server.close() });
-}
 
 let relay: Awaited<ReturnType<typeof startRelay>>;
 let office: Office;

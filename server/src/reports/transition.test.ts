@@ -156,6 +156,8 @@ test('a decision is audited once, and changes no service record', async () => {
 test('the author and the unit’s reviewers hear of a change, and nobody else', async () => {
   const { member, reviewer, secondReviewer, outsideReviewer } = office;
   const listeners = [member, reviewer, secondReviewer, outsideReviewer];
+  // The clock has moved, and an ordinary request renews the access token.
+  await Promise.all(listeners.map((listener) => listener.get('/me')));
   const streams = await Promise.all(listeners.map((listener) => listener.openEvents()));
   await accepted(member.post('/reports', filing('corpsTransfer', {}, false)));
   const { id, userId } = await submit(member);
