@@ -1,0 +1,1 @@
+export { ConsoleMenu as default } from '@/components/console/ConsoleMenu';

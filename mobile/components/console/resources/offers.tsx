@@ -1,0 +1,80 @@
+import { offerInput, type OfferInput, type OfferRow } from '@companion/core/api/benefits';
+import { CODE_MODES, OFFER_CATEGORIES } from '@companion/core/benefits/offers';
+import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CheckboxField } from '@/components/forms/CheckboxField';
+import { ChipField } from '@/components/forms/ChipField';
+import { DateField } from '@/components/forms/DateField';
+import { TextField } from '@/components/forms/TextField';
+import { consoleForm } from '@/lib/schemas/consoleForm';
+import { now } from '@/lib/services/clock';
+import { i18n } from '@/lib/services/i18n';
+import { LinkField } from '../fields/LinkField';
+import type { Resource } from '../resource';
+import { statusPill } from '../statusPill';
+
+function OfferFields(): ReactElement {
+  const { t } = useTranslation(['console', 'benefits']);
+  const { control } = useFormContext<OfferInput>();
+  const codeMode = useWatch({ control, name: 'codeMode' });
+  return (
+    <>
+      <TextField control={control} name="title" label={t('field.title')} />
+      <TextField control={control} name="partner" label={t('offers.partner')} />
+      <ChipField
+        control={control}
+        name="category"
+        label={t('field.category')}
+        options={OFFER_CATEGORIES.map((value) => ({
+          value,
+          label: t(`benefits:categories.${value}`),
+        }))}
+      />
+      <TextField control={control} name="terms" label={t('offers.terms')} multiline />
+      <ChipField
+        control={control}
+        name="codeMode"
+        label={t('offers.codeMode')}
+        options={CODE_MODES.map((value) => ({ value, label: t(`offers.codeModes.${value}`) }))}
+      />
+      <LinkField
+        control={control}
+        name="link"
+        label={t('offers.link')}
+        optional={codeMode !== 'link'}
+      />
+      <DateField control={control} name="validUntil" label={t('offers.validUntil')} />
+      <CheckboxField control={control} name="active" label={t('field.published')} />
+    </>
+  );
+}
+
+function statusOf({ active, validUntil }: OfferRow): 'published' | 'draft' | 'expired' {
+  if (validUntil < kyivDate(now())) return 'expired';
+  return active ? 'published' : 'draft';
+}
+
+export const offers: Resource<'offers'> = {
+  icon: 'redeem',
+  summarise: (offer) => ({
+    title: offer.title,
+    detail: i18n.t('console:offers.summary', {
+      partner: offer.partner,
+      date: dottedDate(offer.validUntil),
+    }),
+    status: statusPill(statusOf(offer)),
+  }),
+  schema: consoleForm(offerInput),
+  blank: () => ({
+    title: '',
+    partner: '',
+    terms: '',
+    codeMode: 'personal',
+    link: '',
+    validUntil: '',
+    active: false,
+  }),
+  Fields: OfferFields,
+};

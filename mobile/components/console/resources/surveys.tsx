@@ -1,0 +1,132 @@
+import {
+  surveyInput,
+  type SurveyInput,
+  type SurveyQuestionInput,
+} from '@companion/core/api/surveys';
+import { hasOptions, QUESTION_KINDS } from '@companion/core/surveys/answers';
+import { surveyStatusAt, type SurveyStatus } from '@companion/core/surveys/lifecycle';
+import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
+import { addWeeks } from 'date-fns/addWeeks';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { CheckboxField } from '@/components/forms/CheckboxField';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { TextField } from '@/components/forms/TextField';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { consoleForm } from '@/lib/schemas/consoleForm';
+import { now } from '@/lib/services/clock';
+import { i18n } from '@/lib/services/i18n';
+import { SURVEY_DAYS } from '@/lib/utils/surveyDays';
+import { BLANK_OPTIONS, OptionsField } from '../fields/OptionsField';
+import { PartList } from '../fields/PartList';
+import { QuestionFields } from '../fields/QuestionFields';
+import { SurveyDayField } from '../fields/SurveyDayField';
+import type { FieldsProps, Resource } from '../resource';
+import { statusPill } from '../statusPill';
+
+const BLANK_QUESTION: SurveyQuestionInput = { text: '', kind: 'single', options: BLANK_OPTIONS };
+
+const NEXT_STATUSES = { draft: ['draft', 'open'], open: ['open', 'closed'] } as const;
+
+function stageOf({ status, opensAt, closesAt }: SurveyInput): SurveyStatus {
+  const schedule = { status, opensAt: new Date(opensAt), closesAt: new Date(closesAt) };
+  return surveyStatusAt(schedule, now());
+}
+
+function EditableQuestion({ question }: { question: number }): ReactElement {
+  const { t } = useTranslation('console');
+  const { control } = useFormContext<SurveyInput>();
+  const kind = useWatch({ control, name: `questions.${question}.kind` });
+  return (
+    <>
+      <QuestionFields question={question} kinds={QUESTION_KINDS} />
+      {hasOptions(kind) && <OptionsField question={question} label={t('question.options')} />}
+    </>
+  );
+}
+
+function FrozenQuestions({ questions }: Pick<SurveyInput, 'questions'>): ReactElement {
+  const { t } = useTranslation('console');
+  return (
+    <Section title={t('surveys.questions')}>
+      <Banner icon="lock-outline" message={t('surveys.frozen')} />
+      {questions.map(({ text, kind, options }, index) => (
+        <Card key={index}>
+          <ListRow title={text} subtitle={options.join(' · ') || t(`question.kinds.${kind}`)} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+function SurveyFields({ saved }: FieldsProps<'surveys'>): ReactElement {
+  const { t } = useTranslation('console');
+  const { control } = useFormContext<SurveyInput>();
+  const stage = saved ? stageOf(saved) : 'draft';
+  return (
+    <>
+      <TextField control={control} name="title" label={t('field.title')} />
+      {stage === 'draft' && <SurveyDayField name="opensAt" />}
+      {stage !== 'closed' && (
+        <>
+          <SurveyDayField name="closesAt" />
+          <ChoiceField
+            control={control}
+            name="status"
+            label={t('surveys.status')}
+            options={NEXT_STATUSES[stage].map((value) => ({
+              value,
+              label: t(`status.${value}`),
+              description: t(`surveys.statusEffect.${value}`),
+            }))}
+          />
+        </>
+      )}
+      <CheckboxField
+        control={control}
+        name="resultsPublic"
+        label={t('surveys.resultsPublic')}
+        hint={t('surveys.resultsPublicHint')}
+      />
+      {saved && stage !== 'draft' ? (
+        <FrozenQuestions questions={saved.questions} />
+      ) : (
+        <PartList name="questions" title={t('surveys.questions')} blank={BLANK_QUESTION}>
+          {(at) => <EditableQuestion question={at} />}
+        </PartList>
+      )}
+    </>
+  );
+}
+
+export const surveys: Resource<'surveys'> = {
+  icon: 'poll',
+  summarise: ({ title, opensAt, closesAt, status, responseCount }) => ({
+    title,
+    detail: i18n.t('console:surveys.summary', {
+      first: dottedDate(SURVEY_DAYS.opensAt.dayOf(opensAt)),
+      last: dottedDate(SURVEY_DAYS.closesAt.dayOf(closesAt)),
+      responses: responseCount,
+    }),
+    status: statusPill(status),
+  }),
+  schema: consoleForm(surveyInput, (survey) => ({
+    ...survey,
+    questions: survey.questions.map((question) =>
+      hasOptions(question.kind) ? question : { ...question, options: [] },
+    ),
+  })),
+  blank: () => ({
+    title: '',
+    opensAt: SURVEY_DAYS.opensAt.instantOf(kyivDate(now())),
+    closesAt: SURVEY_DAYS.closesAt.instantOf(kyivDate(addWeeks(now(), 2))),
+    status: 'draft',
+    resultsPublic: false,
+    questions: [BLANK_QUESTION],
+  }),
+  Fields: SurveyFields,
+};

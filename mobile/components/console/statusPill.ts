@@ -1,0 +1,14 @@
+import type { PillProps } from '@/components/ui/Pill';
+import { i18n } from '@/lib/services/i18n';
+
+const LOOKS = {
+  published: { icon: 'visibility', variant: 'solid' },
+  draft: { icon: 'edit-note', variant: 'quiet' },
+  open: { icon: 'how-to-vote', variant: 'solid' },
+  closed: { icon: 'lock-outline', variant: 'outline' },
+  expired: { icon: 'event-busy', variant: 'outline' },
+} satisfies Record<string, Omit<PillProps, 'label'>>;
+
+export function statusPill(status: keyof typeof LOOKS): PillProps {
+  return { ...LOOKS[status], label: i18n.t(`console:status.${status}`) };
+}

@@ -1,0 +1,63 @@
+import type { OfferInput, OfferRow } from '@companion/core/api/benefits';
+import type { Page } from '@companion/core/api/common';
+import type { EditorResource } from '@companion/core/api/editing';
+import type { PostInput, PostRow } from '@companion/core/api/feed';
+import type { HitStat, HitStatRow } from '@companion/core/api/statistics';
+import type { SurveyInput, SurveyRow } from '@companion/core/api/surveys';
+import type { CourseInput, CourseRow } from '@companion/core/api/training';
+import type { PickedImage } from '@/lib/services/images/types';
+import { api } from './client';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+interface Shapes {
+  posts: { row: PostRow; entry: PostInput };
+  courses: { row: CourseRow; entry: CourseInput };
+  surveys: { row: SurveyRow; entry: SurveyInput };
+  offers: { row: OfferRow; entry: OfferInput };
+  statistics: { row: HitStatRow; entry: HitStat };
+}
+
+/** A line of a resource's list. */
+export type Row<Name extends EditorResource> = Shapes[Name]['row'];
+/** All that an editor enters for one item. */
+export type Entry<Name extends EditorResource> = Shapes[Name]['entry'];
+
+export async function fetchRows<Name extends EditorResource>(
+  name: Name,
+  cursor?: string,
+): Promise<Page<Row<Name>>> {
+  return (await api.get<Page<Row<Name>>>(`/editor/${name}`, { params: { cursor } })).data;
+}
+
+const entryPath = (name: EditorResource, id: string): string =>
+  `/editor/${name}/${encodeURIComponent(id)}`;
+
+export async function fetchEntry<Name extends EditorResource>(
+  name: Name,
+  id: string,
+): Promise<Entry<Name>> {
+  return (await api.get<Entry<Name>>(entryPath(name, id))).data;
+}
+
+/** Creates the entry when it has no id yet. */
+export async function saveEntry<Name extends EditorResource>(
+  name: Name,
+  id: string | undefined,
+  entry: Entry<Name>,
+): Promise<void> {
+  await (id ? api.put(entryPath(name, id), entry) : api.post(`/editor/${name}`, entry));
+}
+
+export async function deleteEntry(name: EditorResource, id: string): Promise<void> {
+  await api.delete(entryPath(name, id));
+}
+
+/** Gives the path at which the server now serves the image. */
+export async function uploadImage({ bytes, contentType }: PickedImage): Promise<string> {
+  const reply = await api.post<{ url: string }>('/media', bytes, {
+    headers: { 'Content-Type': contentType },
+    timeout: UPLOAD_TIMEOUT_MS,
+  });
+  return reply.data.url;
+}

@@ -1,0 +1,4 @@
+export interface PickedImage {
+  bytes: ArrayBuffer;
+  contentType: string;
+}
