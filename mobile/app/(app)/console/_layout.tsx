@@ -1,1 +1,8 @@
-export { SectionStack as default } from '@/components/shell/SectionStack';
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SectionStack } from '@/components/shell/SectionStack';
+import { useUser } from '@/lib/stores/session';
+
+export default function ConsoleLayout(): ReactElement {
+  return useUser().role === 'editor' ? <SectionStack /> : <Redirect href="/" />;
+}
