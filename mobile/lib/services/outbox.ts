@@ -12,6 +12,7 @@ import { tabs } from './storage/tabs';
 type DeliveryListener = (item: OutboxItem, reply: unknown) => void;
 
 const deliveryListeners = new Set<DeliveryListener>();
+const refusalListeners = new Set<(item: OutboxItem) => void>();
 const followedSessions = new WeakSet<Session>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let failedRounds = 0;
@@ -91,6 +92,7 @@ async function send(session: Session, waiting: OutboxItem): Promise<void> {
     if (isRetryable(error) || code === null) throw error;
     const refusal = { code, message: errorMessage(error) };
     await amend(session, item.id, { mayHaveArrived: false, refusal });
+    refusalListeners.forEach((listener) => listener(item));
     // Whatever made the server refuse, this phone did not know of it.
     void queryClient.invalidateQueries({ queryKey: item.refreshes });
     return;
@@ -136,7 +138,7 @@ export const drainOutbox = oneAtATime(async (): Promise<void> => {
  * Resolves once the write is stored, and sends it after that. Rejects if it could not be stored.
  * Resolves to false, changing nothing, if a write with that id is still pending.
  */
-export async function enqueue<Body>(write: QueuedWrite<Body>): Promise<boolean> {
+export async function enqueue<Body, Shown>(write: QueuedWrite<Body, Shown>): Promise<boolean> {
   const item = { ...write, queuedAt: now().toISOString(), mayHaveArrived: false, refusal: null };
   const items = await change(requireSession(), (all) =>
     all.some((other) => other.id === write.id && isPending(other))
@@ -166,4 +168,10 @@ export async function countUnsent(): Promise<number> {
 export function onDelivered(listener: DeliveryListener): () => void {
   deliveryListeners.add(listener);
   return () => deliveryListeners.delete(listener);
+}
+
+/** Hears that an item has become "Not sent". Returns the way to stop. */
+export function onRefused(listener: (item: OutboxItem) => void): () => void {
+  refusalListeners.add(listener);
+  return () => refusalListeners.delete(listener);
 }

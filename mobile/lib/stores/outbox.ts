@@ -2,17 +2,19 @@ import type { QueryKey } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 /** A POST that the server applies once, however often it arrives. */
-export interface QueuedWrite<Body = unknown> {
+export interface QueuedWrite<Body = unknown, Shown = unknown> {
   /** What the write is about. It replaces a refused write with the same id. */
   id: string;
   kind: 'report' | 'survey';
   path: string;
   body: Body;
+  /** What screens need to describe it, beyond the body. Never sent. */
+  shown?: Shown;
   /** The queries that are out of date once it has arrived. */
   refreshes: QueryKey;
 }
 
-export interface OutboxItem<Body = unknown> extends QueuedWrite<Body> {
+export interface OutboxItem<Body = unknown, Shown = unknown> extends QueuedWrite<Body, Shown> {
   queuedAt: string;
   /** It has left the phone with no answer yet, so only the server knows whether it arrived. */
   mayHaveArrived: boolean;

@@ -1,4 +1,90 @@
 import type { Translation } from '../translation';
 import type uk from '../uk/queue';
 
-export default {} satisfies Translation<typeof uk>;
+export default {
+  title: 'Review queue',
+  linkHint: 'Reports from your unit',
+  search: 'Name or service number',
+  statusFilter: 'Status',
+  typeFilter: 'Type of report',
+  allTypes: 'All types',
+  status: {
+    waiting: 'Waiting',
+    overdue: 'Overdue',
+    submitted: 'New',
+    inReview: 'In review',
+    returned: 'Returned',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
+  },
+  type: { contract: 'Contracts', returnAfterLeave: 'Returns', corpsTransfer: 'Transfers' },
+  resubmitted: 'resubmitted',
+  empty: 'No reports are waiting',
+  emptyHint: 'New ones from your unit appear here by themselves.',
+  noMatch: 'No reports found',
+  noMatchHint: 'Try another filter, or check the name or number.',
+  goneHint: 'It may have followed its author to another unit.',
+  birthDate: 'Date of birth',
+  contractEnd: 'Current contract ends',
+  discharged: 'This member has been discharged.',
+  termOutdated:
+    'This contract was changed or retired after submission. The report can still be approved as agreed.',
+  checks: {
+    title: 'Rule checks',
+    passed: {
+      rankCategory: 'The contract is open to this rank',
+      tooYoung: 'Has reached the minimum age',
+      tooOld: 'Is within the maximum age',
+      ageAtEnd: 'Ends by the age limit',
+      startTooLate: 'Starts within a year',
+    },
+    failed: {
+      rankCategory: 'The contract is not open to this rank',
+      tooYoung: 'Is under the minimum age',
+      tooOld: 'Is over the maximum age',
+      ageAtEnd: 'Ends after the age limit',
+      startTooLate: 'Starts more than a year ahead',
+    },
+  },
+  changes: {
+    title: 'Changed since the return',
+    none: 'Resubmitted with no changes.',
+    before: 'Was: {{value}}',
+    after: 'Now: {{value}}',
+    empty: 'not given',
+  },
+  startReview: 'Start the review',
+  next: 'Next report',
+  skip: 'Skip to the next report',
+  backToQueue: 'Back to the queue',
+  comment: 'Comment',
+  decision: {
+    approved: {
+      action: 'Approve',
+      title: 'Approve this report?',
+      effect: 'The decision is final.',
+      done: 'Report approved',
+    },
+    rejected: {
+      action: 'Reject',
+      title: 'Reject this report?',
+      effect: 'The decision is final. Say why.',
+      done: 'Report rejected',
+    },
+    returned: {
+      action: 'Return',
+      title: 'Return for correction?',
+      effect: 'Say what to correct before resubmitting.',
+      done: 'Report returned',
+    },
+  },
+  reasons: {
+    phone: 'Give a phone number where we can reach you.',
+    dates: 'Check the date that you gave.',
+    detail: 'Describe the circumstances in more detail.',
+    noPost: 'There is no vacant post.',
+    requirements: 'The requirements for the post are not met.',
+    serviceNeeds: 'The needs of the service do not allow it now.',
+  },
+} satisfies Translation<typeof uk>;

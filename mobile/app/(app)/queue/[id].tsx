@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ReviewScreen } from '@/components/queue/ReviewScreen';
+
+export default function ReviewRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <ReviewScreen key={id} id={id} />;
+}

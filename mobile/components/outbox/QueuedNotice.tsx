@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { errorMessage } from '@/lib/api/errors';
+import { askToConfirm } from '@/lib/services/confirm';
+import { feedback } from '@/lib/services/feedback';
+import { cancelQueued, drainOutbox } from '@/lib/services/outbox';
+import { useOutboxView, type OutboxItem } from '@/lib/stores/outbox';
+
+interface QueuedNoticeProps {
+  item: OutboxItem;
+  /** Said in place of the server's own words for a refusal. */
+  reason?: string;
+  /** Cancels a pending item and keeps its text, in place of discarding it. */
+  takeBack?: () => Promise<boolean>;
+  onCancelled?: () => void;
+}
+
+/** "Pending sending" or "Not sent" for one queued write, with what the member can do about it. */
+export function QueuedNotice({
+  item,
+  reason,
+  takeBack,
+  onCancelled,
+}: QueuedNoticeProps): ReactElement {
+  const { t } = useTranslation(['reports', 'common']);
+  const delay = useOutboxView((view) => view.delay);
+
+  async function cancel(): Promise<void> {
+    const keepText = item.refusal ? undefined : takeBack;
+    const confirmed = await askToConfirm({
+      title: t(item.refusal ? 'outbox.discardTitle' : 'outbox.cancelTitle'),
+      message: t(keepText ? 'outbox.textKept' : 'outbox.textLost'),
+      confirmLabel: t(item.refusal ? 'outbox.discard' : 'outbox.cancel'),
+      cancelLabel: t('outbox.keep'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    try {
+      if (!(await (keepText?.() ?? cancelQueued(item.id)))) {
+        return feedback.error(t('outbox.tooLate'));
+      }
+      feedback.success(t(item.refusal ? 'outbox.discarded' : 'outbox.cancelled'));
+      onCancelled?.();
+    } catch (error) {
+      feedback.error(errorMessage(error));
+    }
+  }
+
+  if (item.refusal) {
+    return (
+      <Banner variant="danger" title={t('common:notSent')} message={reason ?? item.refusal.message}>
+        <Button variant="outlineOnBlack" label={t('outbox.discard')} onPress={cancel} />
+      </Banner>
+    );
+  }
+  return (
+    <Banner
+      variant="warning"
+      icon="schedule"
+      title={t('common:pendingSending')}
+      message={t(item.mayHaveArrived ? 'outbox.awaitingReply' : 'outbox.waiting')}
+    >
+      {delay ? (
+        <Text variant="caption" tone="muted">
+          {t('outbox.lastAttempt', { reason: delay })}
+        </Text>
+      ) : null}
+      <Button variant="outline" label={t('outbox.sendNow')} onPress={() => void drainOutbox()} />
+      {!item.mayHaveArrived && (
+        <Button variant="plain" label={t('outbox.cancel')} onPress={cancel} />
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,79 @@
+import { REPORT_TYPES } from '@companion/core/reports/transitions';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Input } from '@/components/ui/Input';
+import { useQueueCounts } from '@/lib/hooks/queue/useQueue';
+import { useQueueFilters, type QueueFilters } from '@/lib/stores/queueFilters';
+
+const SEARCH_PAUSE_MS = 250;
+const LONGEST_SEARCH = 100;
+
+const STATUSES: readonly QueueFilters['status'][] = [
+  'waiting',
+  'overdue',
+  'submitted',
+  'inReview',
+  'returned',
+  'approved',
+  'rejected',
+  'withdrawn',
+];
+
+const counted = (label: string, count: number | undefined) =>
+  count === undefined ? label : `${label} · ${count}`;
+
+export function QueueFilterBar(): ReactElement {
+  const { t } = useTranslation('queue');
+  const { status, type, q } = useQueueFilters();
+  const counts = useQueueCounts();
+  const [search, setSearch] = useState(q);
+  const byStatus: Partial<Record<QueueFilters['status'], number>> = counts?.byStatus ?? {};
+  // The server counts types among all waiting reports, which would mislead under another filter.
+  const byType = status === 'waiting' ? counts?.byType : undefined;
+
+  useEffect(() => {
+    const pause = setTimeout(() => useQueueFilters.setState({ q: search.trim() }), SEARCH_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [search]);
+
+  return (
+    <>
+      <Input
+        aria-label={t('search')}
+        placeholder={t('search')}
+        inputMode="search"
+        autoCorrect={false}
+        maxLength={LONGEST_SEARCH}
+        value={search}
+        onChangeText={setSearch}
+      />
+      <View>
+        <ChipGroup
+          scrolls
+          label={t('statusFilter')}
+          value={status}
+          onChange={(chosen) => useQueueFilters.setState({ status: chosen })}
+          options={STATUSES.map((value) => ({
+            value,
+            label: counted(t(`status.${value}`), byStatus[value]),
+          }))}
+        />
+        <ChipGroup
+          scrolls
+          label={t('typeFilter')}
+          value={type}
+          onChange={(chosen) => useQueueFilters.setState({ type: chosen })}
+          options={[
+            { value: undefined, label: t('allTypes') },
+            ...REPORT_TYPES.map((value) => ({
+              value,
+              label: counted(t(`type.${value}`), byType?.[value]),
+            })),
+          ]}
+        />
+      </View>
+    </>
+  );
+}

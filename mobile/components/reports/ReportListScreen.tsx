@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListPage } from '@/components/ui/ListPage';
+import { ListRow } from '@/components/ui/ListRow';
+import { MissingData } from '@/components/ui/QueryStates';
+import { Section } from '@/components/ui/Section';
+import { useOwnReports } from '@/lib/hooks/reports/useOwnReports';
+import type { ReportEntry, Standing } from '@/lib/services/reports/entries';
+import { useUser } from '@/lib/stores/session';
+import { ReportCard } from './ReportCard';
+import { useWording } from './wording';
+
+function withHeadings(entries: ReportEntry[]): (ReportEntry | Standing)[] {
+  return entries.flatMap((entry, index) =>
+    entry.standing === entries[index - 1]?.standing ? [entry] : [entry.standing, entry],
+  );
+}
+
+export function ReportListScreen(): ReactElement {
+  const { t } = useTranslation(['reports', 'queue']);
+  const words = useWording();
+  const { role } = useUser();
+  const query = useOwnReports();
+
+  return (
+    <ListPage
+      title={t('title')}
+      leading="menu"
+      query={query}
+      items={withHeadings(query.data ?? [])}
+      keyOf={(item) => (typeof item === 'string' ? item : item.id)}
+      renderItem={(item) =>
+        typeof item === 'string' ? (
+          <Section title={words.standing(item)} />
+        ) : (
+          <ReportCard entry={item} />
+        )
+      }
+      above={
+        role === 'reviewer' && (
+          <Card>
+            <ListRow
+              icon="fact-check"
+              title={t('queue:title')}
+              subtitle={t('queue:linkHint')}
+              onPress={() => router.push('/queue')}
+            />
+          </Card>
+        )
+      }
+      empty={
+        query.dataUpdatedAt ? (
+          <EmptyState icon="description" title={t('empty')} message={t('emptyHint')} />
+        ) : (
+          <MissingData query={query} />
+        )
+      }
+      footer={<Button icon="add" label={t('new')} onPress={() => router.push('/reports/new')} />}
+    />
+  );
+}

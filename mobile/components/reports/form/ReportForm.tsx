@@ -1,0 +1,147 @@
+import type { ReportPayload } from '@companion/core/reports/payloads';
+import { REFUSALS } from '@companion/core/reports/refusals';
+import { isOpen, type ReportType } from '@companion/core/reports/transitions';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
+import { useZodForm } from '@/components/forms/useZodForm';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { errorMessage, isUnreachable } from '@/lib/api/errors';
+import { useKeptTyping } from '@/lib/hooks/reports/useKeptTyping';
+import { useReportContext } from '@/lib/hooks/reports/useReportContext';
+import { contentOf, reportFormSchema } from '@/lib/schemas/reportForm';
+import { feedback } from '@/lib/services/feedback';
+import type { ReportEntry, Typing } from '@/lib/services/reports/entries';
+import { keepDraft, submitReport } from '@/lib/services/reports/filing';
+import { useWording } from '../wording';
+import { STEPS } from './steps';
+import { useStepBack } from './useStepBack';
+
+interface ReportFormProps {
+  type: ReportType;
+  start: Typing;
+  continued: ReportEntry | undefined;
+  onFiling: (filing: boolean) => void;
+  onFiled: (id: string) => void;
+}
+
+export function ReportForm(props: ReportFormProps): ReactElement {
+  const { type, start, continued, onFiling, onFiled } = props;
+  const { t } = useTranslation(['reports', 'common']);
+  const words = useWording();
+  const { context, choices } = useReportContext(type);
+  const form = useZodForm(reportFormSchema(type, context), start.values);
+  const typingKept = useKeptTyping(form, type, start.reportId);
+  const allowLeaving = useLeaveGuard(!typingKept);
+  const [stepIndex, setStepIndex] = useState(0);
+  const stepBack = useStepBack(stepIndex, setStepIndex);
+
+  const steps = STEPS[type];
+  const step = steps[stepIndex] ?? steps[0];
+  const lastStep = stepIndex === steps.length - 1;
+  const report = continued?.report;
+  const refusal = continued?.queued?.refusal;
+
+  // "Continue" is no submit, so the form would leave an error in place after it is put right.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, errors }) {
+          const flagged = Object.keys(errors ?? {}) as (keyof ReportPayload)[];
+          if (name && flagged.length > 0) void form.trigger(flagged);
+        },
+      }),
+    [form],
+  );
+
+  const file = useMutation({
+    async mutationFn({ payload, submit }: { payload: ReportPayload; submit: boolean }) {
+      const filing = { id: start.reportId, content: contentOf(type, payload, context), continued };
+      if (submit) return { id: filing.id, filed: await submitReport(filing) };
+      await keepDraft(filing);
+      return { id: filing.id, filed: true };
+    },
+    gcTime: 0,
+    onMutate: () => onFiling(true),
+    onSuccess({ id, filed }, { submit }) {
+      if (!filed) feedback.error(REFUSALS.openReportExists[words.language]);
+      else if (submit) feedback.vibrate('success');
+      else feedback.success(t('draft.saved'));
+      allowLeaving();
+      onFiled(id);
+    },
+    onError(error) {
+      onFiling(false);
+      const stays = isUnreachable(error) && typingKept;
+      feedback.error(stays ? t('draft.keptOnPhone') : errorMessage(error));
+    },
+  });
+
+  function showFirstError(): void {
+    const invalid = (field: keyof ReportPayload) => form.getFieldState(field).error;
+    const index = steps.findIndex(({ fields }) => fields.some(invalid));
+    const message = steps[index]?.fields.map(invalid).find(Boolean)?.message;
+    if (index >= 0) setStepIndex(index);
+    // The field may be out of sight, far down a list of terms.
+    if (message) feedback.error(message);
+  }
+
+  async function advance(): Promise<void> {
+    if (lastStep) {
+      const submit = (payload: ReportPayload) => file.mutate({ payload, submit: true });
+      return form.handleSubmit(submit, showFirstError)();
+    }
+    if (await form.trigger(step.fields, { shouldFocus: true })) setStepIndex(stepIndex + 1);
+    else showFirstError();
+  }
+
+  const progress = t('form.step', { step: stepIndex + 1, total: steps.length });
+  const canBeDraft = !report || report.status === 'draft' || !isOpen(report.status);
+  return (
+    <Page
+      key={step.name}
+      title={t(`type.${type}`)}
+      subtitle={`${progress} · ${t(`form.steps.${step.name}`)}`}
+      backTo="/reports"
+      onBack={stepBack}
+      query={stepIndex === 0 ? choices : undefined}
+      footer={
+        <Button
+          icon={lastStep ? 'send' : undefined}
+          label={t(lastStep ? 'form.submit' : 'common:continue')}
+          disabled={file.isPending}
+          onPress={advance}
+        />
+      }
+    >
+      <ProgressBar label={progress} done={stepIndex + 1} total={steps.length} />
+      {!typingKept && <Banner variant="danger" message={t('form.typingNotKept')} />}
+      {!lastStep && refusal && (
+        <Banner variant="warning" title={t('common:notSent')} message={words.refusal(refusal)} />
+      )}
+      {!lastStep && report?.status === 'returned' && report.comment ? (
+        <Banner
+          variant="warning"
+          icon="undo"
+          title={t('reviewerComment')}
+          message={report.comment}
+        />
+      ) : null}
+      <step.Body type={type} form={form} context={context} />
+      {canBeDraft && (
+        <Button
+          variant="outline"
+          label={t('draft.save')}
+          busy={file.isPending && !file.variables.submit}
+          disabled={file.isPending}
+          onPress={() => file.mutate({ payload: form.getValues(), submit: false })}
+        />
+      )}
+    </Page>
+  );
+}

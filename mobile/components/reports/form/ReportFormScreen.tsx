@@ -1,0 +1,69 @@
+import { REFUSALS } from '@companion/core/reports/refusals';
+import type { ReportType } from '@companion/core/reports/transitions';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page } from '@/components/ui/Page';
+import { Spinner } from '@/components/ui/Spinner';
+import { useStoredTyping } from '@/lib/hooks/reports/useKeptTyping';
+import { useOwnReports } from '@/lib/hooks/reports/useOwnReports';
+import { formStart, openEntryOf } from '@/lib/services/reports/entries';
+import { useLanguage } from '@/lib/stores/preferences';
+import { ReportForm } from './ReportForm';
+
+/** Puts the report's own screen on the list, with no form left behind it to go back to. */
+function showReport(id: string): void {
+  router.dismissTo('/reports');
+  router.push({ pathname: '/reports/[id]', params: { id } });
+}
+
+/** Opens the form on a new report, or on the draft, returned or refused one of that type. */
+export function ReportFormScreen({ type }: { type: ReportType }): ReactElement {
+  const { t } = useTranslation('reports');
+  const language = useLanguage();
+  const entries = useOwnReports().data;
+  const typing = useStoredTyping(type);
+  const [freshId] = useState(randomUUID);
+  // From the moment of filing, the open report of this type is the form's own.
+  const [filing, setFiling] = useState(false);
+  const frame = { title: t(`type.${type}`), backTo: '/reports' } as const;
+
+  if (typing.data === undefined) return <Page {...frame} query={typing} />;
+  if (!entries) {
+    return (
+      <Page {...frame}>
+        <Spinner />
+      </Page>
+    );
+  }
+
+  const open = openEntryOf(entries, type);
+  if (open?.blocks && !filing) {
+    return (
+      <Page {...frame}>
+        <EmptyState
+          icon="pending-actions"
+          title={REFUSALS.openReportExists[language]}
+          message={t('form.blockedHint')}
+        >
+          <Button label={t('form.showOpen')} onPress={() => showReport(open.entry.id)} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  const start = formStart(entries, open?.entry, typing.data, freshId);
+  return (
+    <ReportForm
+      // A draft can come to light after the form has opened.
+      key={start.reportId}
+      type={type}
+      start={start}
+      continued={open?.entry}
+      onFiling={setFiling}
+      onFiled={showReport}
+    />
+  );
+}

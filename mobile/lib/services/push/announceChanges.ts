@@ -1,0 +1,36 @@
+import type { Report } from '@companion/core/api/reports';
+import type { Vault } from '@/lib/services/storage/lease';
+import { usePreferences } from '@/lib/stores/preferences';
+import { notices } from './notices';
+
+/** By report id, how many of its events this device has seen. */
+type SeenEvents = Record<string, number>;
+
+const ENTRY = 'seenReportEvents';
+
+function unseenEvents(report: Report, seen: SeenEvents): Report['events'] {
+  return report.events.slice(seen[report.id] ?? 0);
+}
+
+/**
+ * Shows a notice for each report that a reviewer has moved since this device last looked. The
+ * stream, polling and the background sync all end here, so each change is announced once.
+ */
+export async function announceChanges(vault: Vault, reports: Report[]): Promise<void> {
+  const known = await vault.read<SeenEvents>(ENTRY);
+  if (known && reports.every((report) => unseenEvents(report, known).length === 0)) return;
+
+  let moved: Report[] = [];
+  await vault.update<SeenEvents>(ENTRY, (seen) => {
+    // What happened before this sign-in is no news.
+    moved = reports.filter(
+      (report) =>
+        seen &&
+        unseenEvents(report, seen).some(({ actorId }) => actorId && actorId !== report.userId),
+    );
+    const counts = reports.map(({ id, events }) => [id, Math.max(events.length, seen?.[id] ?? 0)]);
+    return { ...seen, ...Object.fromEntries(counts) };
+  });
+  if (!usePreferences.getState().notifications) return;
+  await Promise.all(moved.map(({ id }) => notices.show(id)));
+}

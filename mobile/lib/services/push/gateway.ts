@@ -1,0 +1,32 @@
+import type { ReportChanged } from '@companion/core/api/reports';
+import { changeUser } from '@/lib/api/account';
+import { useLiveStatus } from '@/lib/stores/liveStatus';
+import { openEventStream } from './eventStream';
+
+/** `connected` means that messages may have been missed before it. */
+export type PushMessage = { kind: 'connected' } | { kind: 'report'; change: ReportChanged };
+
+export interface PushGateway {
+  /** Gives the server this device's push token, or takes it back with null. */
+  register(token: string | null): Promise<void>;
+  /** Returns the way to stop. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+}
+
+/** The gateway with no vendor: messages come from our own server's event stream. */
+export const pushGateway: PushGateway = {
+  register: (pushToken) => changeUser({ pushToken }),
+  onMessage: (handler) =>
+    openEventStream({
+      onEvent({ event, data }) {
+        if (event === 'ready') {
+          useLiveStatus.setState({ connected: true });
+          handler({ kind: 'connected' });
+        }
+        if (event === 'report') {
+          handler({ kind: 'report', change: JSON.parse(data) as ReportChanged });
+        }
+      },
+      onDown: () => useLiveStatus.setState({ connected: false }),
+    }),
+};

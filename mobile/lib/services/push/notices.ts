@@ -1,0 +1,69 @@
+import * as Notifications from 'expo-notifications';
+import { i18n } from '@/lib/services/i18n';
+import type { NoticePermission, Notices } from './types';
+
+const CHANNEL = 'reports';
+
+Notifications.setNotificationHandler({
+  async handleNotification({ request: { trigger } }) {
+    // An open app announces each change itself, so the relay's copy would be a second one.
+    const shown = !(trigger && 'type' in trigger && trigger.type === 'push');
+    return {
+      shouldShowBanner: shown,
+      shouldShowList: shown,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    };
+  },
+});
+
+/** Android needs it before it will ask for permission. Silent, since noise can be a danger. */
+function createChannel(): Promise<unknown> {
+  return Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t('reports:push.channel'),
+    importance: Notifications.AndroidImportance.HIGH,
+    sound: null,
+  });
+}
+
+function permissionOf(answer: Notifications.NotificationPermissionsStatus): NoticePermission {
+  if (answer.granted) return 'granted';
+  return answer.canAskAgain ? 'askable' : 'blocked';
+}
+
+export const notices: Notices = {
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async askPermission() {
+    await createChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+
+  deviceToken: () =>
+    Notifications.getDevicePushTokenAsync().then(
+      ({ data }) => String(data),
+      () => null,
+    ),
+
+  async show(reportId) {
+    await createChannel();
+    await Notifications.scheduleNotificationAsync({
+      // A later change of the same report replaces the earlier notice.
+      identifier: `report-${reportId}`,
+      content: { title: i18n.t('reports:push.statusChanged'), data: { reportId }, sound: false },
+      trigger: { channelId: CHANNEL },
+    });
+  },
+
+  onTap(handler) {
+    const open = (tap: Notifications.NotificationResponse | null) => {
+      const reportId = tap?.notification.request.content.data?.reportId;
+      if (typeof reportId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      handler(reportId);
+    };
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};

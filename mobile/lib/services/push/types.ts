@@ -1,0 +1,13 @@
+/** `blocked` can be changed only in the system's settings. */
+export type NoticePermission = 'granted' | 'askable' | 'blocked';
+
+/** How a platform tells the member that a report's status changed. */
+export interface Notices {
+  permission(): Promise<NoticePermission>;
+  askPermission(): Promise<NoticePermission>;
+  /** Null where the platform has no push service, or this build is not set up for one. */
+  deviceToken(): Promise<string | null>;
+  show(reportId: string): Promise<void>;
+  /** Also hears the tap that started the app. Returns the way to stop. */
+  onTap(handler: (reportId: string) => void): () => void;
+}

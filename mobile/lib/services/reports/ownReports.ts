@@ -1,0 +1,70 @@
+import type { Report } from '@companion/core/api/reports';
+import { queryOptions } from '@tanstack/react-query';
+import {
+  fetchOwnReports,
+  fetchReviewerAvailability,
+  fetchTerms,
+  fetchTransferUnits,
+} from '@/lib/api/reports';
+import { requireSession } from '@/lib/services/account/session';
+import { announceChanges } from '@/lib/services/push/announceChanges';
+import { queryClient } from '@/lib/services/queryClient';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** The start of every key here. */
+export const REPORTS_KEY = ['reports'] as const;
+
+/** The member's reports in full. The list and the detail screen both draw from it. */
+export const ownReportsQuery = queryOptions({
+  queryKey: [...REPORTS_KEY, 'own'],
+  async queryFn() {
+    const { vault } = requireSession();
+    const reports = await fetchOwnReports();
+    // A notice that cannot be shown must not keep the news itself off the screen.
+    void Promise.allSettled([announceChanges(vault, reports)]);
+    return reports;
+  },
+  meta: { persist: true },
+});
+
+export const termsQuery = queryOptions({
+  queryKey: [...REPORTS_KEY, 'terms'],
+  queryFn: fetchTerms,
+  staleTime: 0,
+  meta: { persist: true },
+});
+
+export const transferUnitsQuery = queryOptions({
+  queryKey: [...REPORTS_KEY, 'transferUnits'],
+  queryFn: fetchTransferUnits,
+  staleTime: DAY_MS,
+  meta: { persist: true },
+});
+
+export const reviewerAvailabilityQuery = queryOptions({
+  queryKey: [...REPORTS_KEY, 'reviewers'],
+  queryFn: fetchReviewerAvailability,
+});
+
+/** Shows the server's reply at once, since the network may be gone before a refetch. */
+export function storeOwnReport(report: Report): void {
+  queryClient.setQueryData(ownReportsQuery.queryKey, (reports = []) => {
+    if (!reports.some(({ id }) => id === report.id)) return [report, ...reports];
+    return reports.map((old) =>
+      old.id === report.id && old.version <= report.version ? report : old,
+    );
+  });
+}
+
+export function forgetOwnReport(id: string): void {
+  queryClient.setQueryData(ownReportsQuery.queryKey, (reports) =>
+    reports?.filter((report) => report.id !== id),
+  );
+}
+
+export async function refreshOwnReports(): Promise<void> {
+  // A first fetch is never restarted, and it may have been answered before the change.
+  await Promise.allSettled([queryClient.ensureQueryData(ownReportsQuery)]);
+  await queryClient.invalidateQueries({ queryKey: ownReportsQuery.queryKey, refetchType: 'all' });
+}

@@ -1,0 +1,44 @@
+import type { Page } from '@companion/core/api/common';
+import type { QueueItem, Report, ReportChanged } from '@companion/core/api/reports';
+import type { InfiniteData } from '@tanstack/react-query';
+import { queryClient } from '@/lib/services/queryClient';
+
+type QueuePages = InfiniteData<Page<QueueItem>>;
+
+/** Other people's reports live under these keys, in memory only. None may be marked `persist`. */
+export const queueKeys = {
+  all: ['queue'],
+  lists: ['queue', 'list'],
+  counts: ['queue', 'counts'],
+  report: (id: string) => ['queue', 'report', id],
+} as const;
+
+const holds = (list: QueuePages | undefined, id: string) =>
+  list?.pages.some(({ items }) => items.some((item) => item.id === id)) ?? false;
+
+/**
+ * Brings the queue up to date with one change. A row that is loaded changes where it stands, so
+ * that a decision deep in the queue neither refetches the pages above it nor loses the place.
+ */
+export function applyToQueue({ reportId, status, version, actorId }: ReportChanged): void {
+  const outdate = (queryKey: readonly unknown[]) =>
+    void queryClient.invalidateQueries({ queryKey });
+  const reorders = status === 'submitted' || actorId === null;
+  const changed = (item: QueueItem) =>
+    item.id === reportId && item.version < version ? { ...item, status, version } : item;
+
+  for (const [key, list] of queryClient.getQueriesData<QueuePages>({ queryKey: queueKeys.lists })) {
+    const { isInvalidated, fetchStatus } = queryClient.getQueryState(key) ?? {};
+    const patchable = list && holds(list, reportId);
+    if (patchable) {
+      const pages = list.pages.map((page) => ({ ...page, items: page.items.map(changed) }));
+      queryClient.setQueryData<QueuePages>(key, { ...list, pages });
+    }
+    // A fetch under way would put back the pages that it started with.
+    if (!patchable || reorders || isInvalidated || fetchStatus === 'fetching') outdate(key);
+  }
+
+  const open = queryClient.getQueryData<Report>(queueKeys.report(reportId));
+  if (!open || open.version < version) outdate(queueKeys.report(reportId));
+  outdate(queueKeys.counts);
+}

@@ -1,0 +1,20 @@
+import type { ReportType } from '@companion/core/reports/transitions';
+import { requireSession } from '@/lib/services/account/session';
+import type { Typing } from './entries';
+
+export interface TypingStore {
+  read(): Promise<Typing | null>;
+  write(typing: Typing): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** The unsaved text of one type's form, encrypted. Like the queue, it outlasts a forced sign-out. */
+export function typingStore(type: ReportType): TypingStore {
+  const { vault, userId } = requireSession();
+  const entry = `outbox:${userId}:typing:${type}`;
+  return {
+    read: () => vault.read<Typing>(entry),
+    write: (typing) => vault.write(entry, typing),
+    clear: () => vault.remove(entry),
+  };
+}
