@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useOutboxView, type OutboxItem, type QueuedWrite } from '@/lib/stores/outbox';
 
-export interface Outbox<Body, Shown> {
+export interface Outbox<Body, Shown = unknown> {
   /** Oldest first. One with a `refusal` is "Not sent"; the others are "Pending sending". */
   items: OutboxItem<Body, Shown>[];
   /** False until the queue has been read from the vault. */
