@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import { createOffer } from './support/editorConsole';
+import { expect, test } from './support/fixtures';
+import { goOffline, link, openFromMenu, press, shown } from './support/navigation';
+
+async function takeCode(page: Page): Promise<string> {
+  await press(page, 'Use');
+  const code = await page.getByTestId('offer-code').innerText();
+  await press(page, 'Close');
+  return code;
+}
+
+test('check 11: "Use" gives the same personal code every time, offline too', async ({
+  openPhone,
+  signIn,
+}) => {
+  const editor = await openPhone();
+  await signIn(editor, 'editor@example.org');
+  await createOffer(editor, { title: 'Cheaper diesel' });
+
+  const page = await openPhone({ permissions: ['clipboard-read', 'clipboard-write'] });
+  const otherPhone = await openPhone();
+  for (const phone of [page, otherPhone]) {
+    await signIn(phone, 'member@example.org');
+    await openFromMenu(phone, 'Benefits');
+    await link(phone, 'Cheaper diesel').click();
+    await expect(shown(phone, 'Show the code at the till.')).toBeVisible();
+  }
+
+  const code = await takeCode(page);
+  expect(code).toMatch(/^[\w-]{8,}$/);
+  expect(await takeCode(page)).toBe(code);
+  expect(await takeCode(otherPhone)).toBe(code);
+
+  await goOffline(page);
+  await page.goto('/benefits');
+  await page.getByRole('radio', { name: 'My codes' }).click();
+  await link(page, 'Cheaper diesel').click();
+  await press(page, 'Use');
+  await press(page, 'Copy');
+  await expect(shown(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(code);
+});
+
+test("offers filter by category, hide once expired, and can open the partner's page", async ({
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone();
+  await signIn(page, 'editor@example.org');
+  await createOffer(page, { title: 'Cheaper diesel' });
+  await createOffer(page, { title: 'Old tickets', category: 'Travel', validUntil: '2024-01-01' });
+  await createOffer(page, {
+    title: 'Train tickets',
+    category: 'Travel',
+    link: 'https://example.org/tickets',
+  });
+
+  await page.goto('/benefits');
+  await expect(link(page, 'Obrii')).toHaveCount(2);
+  await page.getByRole('radio', { name: 'Travel' }).click();
+  await expect(link(page, 'Obrii')).toHaveText([/Train tickets/]);
+
+  // The partner's site is not ours to visit, so the browser only notes what it was asked to open.
+  const opened: string[] = [];
+  await page.exposeFunction('noteOpened', (url: string) => opened.push(url));
+  await page.evaluate('void (window.open = window.noteOpened)');
+  await link(page, 'Train tickets').click();
+  await press(page, 'Use');
+  await expect.poll(() => opened).toEqual(['https://example.org/tickets']);
+});

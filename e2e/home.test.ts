@@ -1,0 +1,111 @@
+import { createCourse, createPost, createStatistic, createSurvey } from './support/editorConsole';
+import { expect, test } from './support/fixtures';
+import { goOffline, link, openTab, press, shown } from './support/navigation';
+
+test('check 1: a new member signs in to an empty app, sees Home and has no reports', async ({
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone();
+  await signIn(page, 'member@example.org');
+
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+  await expect(shown(page, /Last updated/)).toBeVisible();
+  // Empty blocks hide, which leaves the way to the document.
+  await expect(link(page, /./)).toHaveText([/Show document.*Коваленко/]);
+
+  await openTab(page, 'Reports');
+  await expect(shown(page, 'No reports yet')).toBeVisible();
+
+  await openTab(page, 'Home');
+  await link(page, 'Show document').click();
+  await expect(page).toHaveURL('/document');
+});
+
+test('Home gathers figures, three surveys, the course in hand and five posts, offline too', async ({
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone();
+  await signIn(page, 'editor@example.org');
+  await createStatistic(page, { count: 870 });
+  for (const number of [1, 2, 3, 4]) {
+    await createSurvey(page, {
+      title: `Survey ${number}`,
+      questions: [{ text: 'How is it?', kind: 'scale' }],
+    });
+  }
+  for (const number of [1, 2, 3, 4, 5, 6]) await createPost(page, { title: `Post ${number}` });
+  await createCourse(page, {
+    title: 'Leadership',
+    questions: [{ text: 'Why?', options: ['Yes', 'No'], correct: [0] }],
+  });
+
+  await page.goto('/training');
+  await press(page, 'Refresh');
+  await link(page, 'Leadership').click();
+  await press(page, 'Start the course');
+  await press(page, 'Go to the test');
+  await expect(page).toHaveURL(/\/test$/);
+  await openTab(page, 'Home');
+  await press(page, 'Refresh');
+
+  const expectBlocks = async () => {
+    await expect(shown(page, /^Today, /)).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Personnel in 30 days: 870' })).toBeVisible();
+    await expect(link(page, /^Survey \d/)).toHaveCount(3);
+    await expect(link(page, 'Leadership')).toContainText('Lessons done: 1 of 1');
+    await expect(link(page, /^Post \d/)).toContainText(
+      ['6', '5', '4', '3', '2'].map((number) => `Post ${number}`),
+    );
+    await expect(link(page, 'Post 1')).toHaveCount(0);
+  };
+  await expectBlocks();
+
+  await goOffline(page);
+  // The cache is written a moment after it changes.
+  await expect(async () => {
+    await page.reload();
+    await expect(link(page, 'Post 6')).toBeVisible({ timeout: 5000 });
+  }).toPass();
+  await press(page, 'Refresh');
+  await expect(shown(page, 'Showing saved data')).toBeVisible();
+  await expect(shown(page, /Last updated/)).toBeVisible();
+  await expectBlocks();
+});
+
+test('with no figure for today, the card names the latest date', async ({ openPhone, signIn }) => {
+  const page = await openPhone();
+  await signIn(page, 'editor@example.org');
+  await createStatistic(page, { count: 12, category: 'Tanks', date: '2025-03-01' });
+  await page.goto('/');
+  await press(page, 'Refresh');
+  await expect(
+    shown(page, 'No figures for today yet. The latest are for 01.03.2025'),
+  ).toBeVisible();
+});
+
+test('the menu offers each person only what is theirs', async ({ openPhone, signIn }) => {
+  const everyone = ['Verify a code', 'Surveys', 'Benefits'];
+  const menus = {
+    'member@example.org': ["Defender's ID", ...everyone, 'Settings'],
+    'reviewer@example.org': [...everyone, 'Review queue', 'Settings'],
+    'editor@example.org': [...everyone, 'Editor console', 'Settings'],
+  };
+  for (const [email, links] of Object.entries(menus)) {
+    const page = await openPhone();
+    await signIn(page, email);
+    await press(page, 'Menu');
+    await expect(page.getByRole('dialog').getByRole('link')).toHaveText(
+      links.map((name) => new RegExp(name)),
+    );
+  }
+});
+
+test('an unknown address says so and leads home', async ({ openPhone, signIn }) => {
+  const page = await openPhone();
+  await signIn(page, 'member@example.org');
+  await page.goto('/no-such-page');
+  await press(page, 'Go to Home');
+  await expect(link(page, 'Show document')).toBeVisible();
+});

@@ -1,0 +1,43 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { startCrashReports } from '@/lib/services/crashReports';
+import { useSession } from '@/lib/stores/session';
+import { CrashScreen } from './CrashScreen';
+
+const mockSdk = { getCrashlytics: jest.fn(), recordError: jest.fn(), setUserId: jest.fn() };
+jest.mock('@react-native-firebase/crashlytics', () => mockSdk);
+jest.mock('expo-router', () => ({ SplashScreen: { hideAsync: jest.fn() } }));
+jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
+
+const configure = (crashReports: boolean) =>
+  Object.assign(Constants, { expoConfig: { extra: { crashReports } } });
+
+beforeEach(() => jest.clearAllMocks());
+
+test('without Firebase it offers a retry and reports nothing', () => {
+  configure(false);
+  const retry = jest.fn();
+  startCrashReports();
+  render(<CrashScreen error={new Error('Broken')} retry={retry} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  expect(retry).toHaveBeenCalled();
+  expect(mockSdk.getCrashlytics).not.toHaveBeenCalled();
+});
+
+test('with Firebase it reports where the error was, but not what it said', () => {
+  configure(true);
+  render(<CrashScreen error={new TypeError('No rank for Коваленко')} retry={jest.fn()} />);
+  const [[, reported]] = mockSdk.recordError.mock.calls;
+  expect(reported.message).toBe('TypeError');
+  expect(reported.stack).toContain('CrashScreen.test');
+  expect(reported.stack).not.toContain('Коваленко');
+});
+
+test('reports carry the id of whoever is signed in, and nothing else about them', () => {
+  configure(true);
+  const stop = startCrashReports();
+  useSession.setState({ user: { id: 'opaque-id', fullName: 'Коваленко' } as never });
+  useSession.setState({ user: null });
+  stop();
+  expect(mockSdk.setUserId.mock.calls.map(([, id]) => id)).toEqual(['', 'opaque-id', '']);
+});
