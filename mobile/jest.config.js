@@ -4,7 +4,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'expo',
   '@expo',
-  '@formatjs',
   '@native-html',
   '@noble',
   '@scure',

@@ -7,10 +7,11 @@ import { CrashScreen } from './CrashScreen';
 const mockSdk = { getCrashlytics: jest.fn(), recordError: jest.fn(), setUserId: jest.fn() };
 jest.mock('@react-native-firebase/crashlytics', () => mockSdk);
 jest.mock('expo-router', () => ({ SplashScreen: { hideAsync: jest.fn() } }));
+jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const configure = (crashReports: boolean) =>
-  Object.assign(Constants, { expoConfig: { extra: { crashReports } } });
+  Object.assign(Constants.expoConfig!, { extra: { crashReports } });
 
 beforeEach(() => jest.clearAllMocks());
 
