@@ -138,7 +138,9 @@ export const drainOutbox = oneAtATime(async (): Promise<void> => {
  * Resolves once the write is stored, and sends it after that. Rejects if it could not be stored.
  * Resolves to false, changing nothing, if a write with that id is still pending.
  */
-export async function enqueue<Body, Shown>(write: QueuedWrite<Body, Shown>): Promise<boolean> {
+export async function enqueue<Body, Shown = unknown>(
+  write: QueuedWrite<Body, Shown>,
+): Promise<boolean> {
   const item = { ...write, queuedAt: now().toISOString(), mayHaveArrived: false, refusal: null };
   const items = await change(requireSession(), (all) =>
     all.some((other) => other.id === write.id && isPending(other))
