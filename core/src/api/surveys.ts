@@ -65,6 +65,9 @@ export const surveyQuestionInput = z
   );
 export type SurveyQuestionInput = z.infer<typeof surveyQuestionInput>;
 
+/** PostgreSQL prints early years with offsets that a Date cannot read back. */
+const modernTime = isoTime.regex(/^2/);
+
 /**
  * `/editor/surveys`. An `open` survey opens at `opensAt` and closes at `closesAt` by itself.
  * Once it has opened: 409 `surveyFrozen` for other questions or `draft`; an opening time stays as
@@ -73,8 +76,8 @@ export type SurveyQuestionInput = z.infer<typeof surveyQuestionInput>;
 export const surveyInput = z
   .object({
     title,
-    opensAt: isoTime,
-    closesAt: isoTime,
+    opensAt: modernTime,
+    closesAt: modernTime,
     status: z.enum(SURVEY_STATUSES),
     resultsPublic: z.boolean(),
     questions: z.array(surveyQuestionInput).min(1).max(30),

@@ -1,7 +1,8 @@
-import { isoDate } from '@companion/core/api/common';
 import { MAX_COUNT } from '@companion/core/api/statistics';
 import { categoryOf } from '@companion/core/statistics/categories';
 import type { IsoDate } from '@companion/core/time/kyiv';
+import { BadCell } from '../imports/cells';
+import { readDate } from '../imports/dates';
 import { quoted, type Fault } from '../imports/faults';
 
 /** One entry of a file: a date's running totals, with whatever is wrong in it. */
@@ -13,8 +14,6 @@ export interface TotalsRow {
 
 const NUMBER = /^\s*-?\d+(\.\d+)?\s*$/;
 const CATEGORY_NAME = /^[^\p{C}]{1,60}$/u;
-/** pandas writes a date column as midnight. */
-const MIDNIGHT = /[T ]00:00(:00(\.0+)?)?Z?$/;
 const NOT_CATEGORIES = new Set(['date', 'day']);
 
 const isNumeric = (cell: unknown) =>
@@ -40,11 +39,13 @@ function cellsOf(entry: unknown): [column: string, cell: unknown][] {
 }
 
 function readRow(cells: [string, unknown][], categories: Set<string>): TotalsRow {
-  const written = cells.find(([column]) => column.toLowerCase() === 'date')?.[1];
-  const date = typeof written === 'string' ? written.trim().replace(MIDNIGHT, '') : '';
-  const row: TotalsRow = { date, totals: new Map(), faults: [] };
-  if (!isoDate.safeParse(date).success) {
-    const cause = written == null ? 'is missing' : `${show(written)} is not a date like 2026-08-31`;
+  const row: TotalsRow = { date: '', totals: new Map(), faults: [] };
+  const written = cells.find(([column]) => column.toLowerCase() === 'date')?.[1] ?? null;
+  try {
+    row.date = readDate(typeof written === 'string' ? written.trim() : '');
+  } catch (error) {
+    if (!(error instanceof BadCell)) throw error;
+    const cause = isBlank(written) ? 'is missing' : `${show(written)} ${error.message}`;
     row.faults.push({ column: 'date', cause });
   }
   for (const [column, cell] of cells) {
