@@ -17,7 +17,11 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   setupFiles: ['<rootDir>/testing/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    // cborg exports itself to `import` only.
+    '^cborg$': '<rootDir>/../node_modules/cborg/cborg.js',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   testTimeout: 60_000,
 };

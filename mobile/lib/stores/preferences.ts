@@ -2,7 +2,6 @@ import type { Language } from '@companion/core/people/language';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 export interface Preferences {
   language: Language;
@@ -11,30 +10,29 @@ export interface Preferences {
   notifications: boolean;
 }
 
-/** Settings of this device. They hold nothing personal, so they outlast a sign-out. */
-export const usePreferences = create<Preferences>()(
-  persist(
-    (): Preferences => ({
-      language: getLocales()[0].languageCode === 'en' ? 'en' : 'uk',
-      nightBrightness: false,
-      notifications: true,
-    }),
-    {
-      name: 'device.preferences',
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
-    },
-  ),
-);
+// Stored by hand: zustand's middleware uses `import.meta`, which Metro's web scripts cannot run.
+const STORAGE_KEY = 'device.preferences';
 
-/** Reads the stored settings. Unreadable ones leave the defaults in place. */
+/** Settings of this device. They hold nothing personal, so they outlast a sign-out. */
+export const usePreferences = create<Preferences>(() => ({
+  language: getLocales()[0].languageCode === 'en' ? 'en' : 'uk',
+  nightBrightness: false,
+  notifications: true,
+}));
+
 export async function loadPreferences(): Promise<void> {
-  await usePreferences.persist.rehydrate();
+  try {
+    const stored = await AsyncStorage.getItem(STORAGE_KEY);
+    if (stored) usePreferences.setState(JSON.parse(stored));
+  } catch {
+    // Unreadable settings must not keep the document from opening: the defaults stay.
+  }
 }
 
 /** Applies at once, and rejects if the change could not be stored. */
 export async function setPreferences(change: Partial<Preferences>): Promise<void> {
-  await usePreferences.setState(change);
+  usePreferences.setState(change);
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState()));
 }
 
 export function useLanguage(): Language {
