@@ -312,6 +312,8 @@ CREATE UNIQUE INDEX "reports_one_open_per_type" ON "reports" USING btree ("user_
 CREATE INDEX "reports_own" ON "reports" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_queue" ON "reports" USING btree ("unit_id","queue_rank","id") WHERE "reports"."status" <> 'draft';--> statement-breakpoint
 CREATE INDEX "reports_queue_by_status" ON "reports" USING btree ("unit_id","status","queue_rank","id");--> statement-breakpoint
+CREATE INDEX "reports_queue_by_type" ON "reports" USING btree ("unit_id","type","queue_rank","id");--> statement-breakpoint
+CREATE INDEX "reports_search" ON "reports" USING gin (array_to_tsvector(string_to_array(left("unit_id"::text, 8) || replace("search_text", ' ', ' ' || left("unit_id"::text, 8)), ' '))) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "reports_counts" ON "reports" USING btree ("unit_id","status","type","queue_rank","user_id") WHERE "reports"."status" in ('submitted', 'inReview', 'returned');--> statement-breakpoint
 CREATE INDEX "surveys_by_time" ON "surveys" USING btree ("opens_at","id");--> statement-breakpoint
 CREATE INDEX "certificates_by_course" ON "certificates" USING btree ("course_id");--> statement-breakpoint

@@ -56,7 +56,6 @@ export type OfferedTerm = z.infer<typeof offeredTerm>;
 /** `GET /units` → pages of `unit`, by code. `for=transfer` keeps those that the caller may ask for. */
 export const unitsQuery = cursorQuery.extend({
   for: filter(z.literal('transfer')),
-  q: searchText.optional(),
 });
 export type UnitsQuery = z.infer<typeof unitsQuery>;
 
@@ -181,7 +180,7 @@ export type TransitionRequest = z.infer<typeof transitionRequest>;
 export const QUEUE_STATUSES = ['waiting', 'overdue', ...REPORT_STATUSES] as const;
 export type QueueStatus = (typeof QUEUE_STATUSES)[number];
 
-/** `q` finds words of the member's name, or their service number. */
+/** `q` finds the starts of the member's names, or any part of their service number. */
 export const queueSearch = z.object({ type: filter(reportType), q: searchText.optional() });
 export type QueueSearch = z.infer<typeof queueSearch>;
 

@@ -6,6 +6,6 @@ const VISIBLE = /[^\s\u00AD\u200B-\u200F\u2060\u2800\u3164]/;
 
 /** Typed text as it is stored. Text with nothing visible in it becomes empty. */
 export function tidyText(text: string): string {
-  const tidy = text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').trim();
+  const tidy = text.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC').trim();
   return VISIBLE.test(tidy) ? tidy : '';
 }

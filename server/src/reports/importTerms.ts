@@ -10,7 +10,9 @@ import { contractTerms } from './tables';
 
 const MAX_MONTHS = 240;
 
-const wording = (max: number) => z.string().overwrite(tidyText).min(1, 'is empty').max(max);
+// An editor that swaps one kind of space for another must not make members agree again.
+const plainText = (text: string): string => tidyText(text).replace(/\p{Zs}/gu, ' ');
+const wording = (max: number) => z.string().overwrite(plainText).min(1, 'is empty').max(max);
 const bilingual = (max: number) => z.strictObject({ uk: wording(max), en: wording(max) });
 const day = z.iso.date('must be a date written YYYY-MM-DD, or null').nullable().default(null);
 const age = z.int().min(16).max(100).nullable().default(null);

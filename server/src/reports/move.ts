@@ -1,5 +1,5 @@
 import type { Revision } from '@companion/core/api/reports';
-import { foldForMatching, fullNameOf } from '@companion/core/people/names';
+import { fullNameOf } from '@companion/core/people/names';
 import { reviewDueOn } from '@companion/core/reports/dueDates';
 import { isDecision, type ReportStatus } from '@companion/core/reports/transitions';
 import { kyivDate } from '@companion/core/time/kyiv';
@@ -10,6 +10,7 @@ import type { Settings } from '../platform/settings';
 import { announcement } from './announce';
 import type { Actor } from './locks';
 import { queueRankOf } from './queueRank';
+import { searchTextOf } from './search';
 import { pushOutbox, reportEvents, reports, type ReportRow } from './tables';
 
 export interface Move {
@@ -82,7 +83,7 @@ function submittedFields(
     requestedUnit,
     unitId: actor.unitId,
     signatory: { lastName, firstName, patronymic, serviceNumber, rankId, position, unitCode },
-    searchText: `${foldForMatching(fullNameOf(actor))} ${serviceNumber}`,
+    searchText: searchTextOf(actor),
     submissions: submissions + 1,
     submittedAt: at,
     dueOn: reviewDueOn(type, kyivDate(at)),

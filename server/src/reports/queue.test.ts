@@ -67,14 +67,18 @@ test('waiting reports come first, by due date, and filters agree with their coun
 test('search takes names and numbers as people type them, and no wildcards', async () => {
   await submit(office.member);
   const { id } = await submit(await office.signIn('id-only@example.org'));
-  const lettered = await submit(await office.enlist({ serviceNumber: 'АВ-77' }));
+  const lettered = await submit(
+    await office.enlist({ serviceNumber: 'АВ-77', lastName: 'Нечуй-Левицький' }),
+  );
   const found = async (text: string) => (await queue(`q=${encodeURIComponent(text)}`)).ids;
 
-  for (const text of ['ДЕМ’ЯН', 'демʼяненко', ' ївга  дем ', '00100002']) {
+  for (const text of ['ДЕМ’ЯН', 'демʼяненко', ' ївга  дем ', '00100002', '0002']) {
     expect(await found(text), text).toEqual([id]);
   }
-  expect(await found('ab-77')).toEqual([lettered.id]);
-  for (const text of ['%', '_', '\\', 'Ївга Коваленко']) expect(await found(text)).toEqual([]);
+  for (const text of ['ab-77', 'левиц', 'нечуй-лев'])
+    expect(await found(text)).toEqual([lettered.id]);
+  for (const text of ['%', '_', '\\', "':* | !'", 'Ївга Коваленко'])
+    expect(await found(text)).toEqual([]);
   expect((await counts('q=Ївга')).byStatus.waiting).toBe(1);
 });
 
@@ -107,7 +111,7 @@ test('open reports follow their member to another unit, and closed ones stay', a
   expect((await stream.next())?.data).toMatchObject({ reportId: open.id, actorId: null });
   stream.close();
   expect((await queue()).ids).toEqual([closed.id]);
-  expect((await queue('', outsideReviewer)).ids).toEqual([open.id]);
+  expect((await queue('q=Коваленко', outsideReviewer)).ids).toEqual([open.id]);
   expect(await outcome(move(reviewer, open, 'approved'))).toBe('404 reportNotFound');
   expect((await accepted(move(outsideReviewer, open, 'approved'))).events.slice(2)).toMatchObject([
     { fromStatus: 'inReview', toStatus: 'inReview', movedToUnit: 'А0003', actorId: null },

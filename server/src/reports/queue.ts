@@ -17,7 +17,7 @@ import { readCursor, toPage } from '../platform/paging';
 import type { Person } from './access';
 import { END_OF_WAITING, firstRankOf } from './queueRank';
 import { timesOf } from './reading';
-import { hasEveryWord } from './search';
+import { searchKeysOf, searchQueryOf } from './search';
 import { COUNTED_STATUSES, reports, statusIn, type Signatory } from './tables';
 
 const PAGE_SIZE = 30;
@@ -34,11 +34,14 @@ const cardColumns = {
 };
 
 function reviewableBy({ unitId, userId }: Person, search: string | undefined): SQL | undefined {
+  const words = searchQueryOf(unitId, search);
+  const matches = sql`select id from ${reports} where ${searchKeysOf(reports)} @@ ${words}::tsquery`;
   return and(
     eq(reports.unitId, unitId),
     sql`${reports.status} <> 'draft'`,
     ne(reports.userId, userId),
-    hasEveryWord(searchText, search),
+    // As an array, so that the planner starts from the matches and not from the whole queue.
+    words ? sql`${reports.id} = any(array(${matches}))` : undefined,
   );
 }
 

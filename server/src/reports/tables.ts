@@ -25,6 +25,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/columns';
 import { units, users } from '../records/tables';
+import { searchKeysOf } from './search';
 
 /** With literals, not parameters, so that a query can be matched to a partial index. */
 export function statusIn(column: AnyPgColumn, statuses: readonly ReportStatus[]): SQL {
@@ -66,7 +67,7 @@ export const reports = pgTable(
     contract: jsonb().$type<AgreedContract>(),
     requestedUnit: jsonb().$type<Unit>(),
     signatory: jsonb().$type<Signatory>(),
-    /** The signatory's name and service number, folded for matching. */
+    /** See `searchTextOf`. */
     searchText: text(),
     submissions: integer().notNull().default(0),
     reviewerId: uuid().references(() => users.id),
@@ -87,6 +88,9 @@ export const reports = pgTable(
       .on(report.unitId, report.queueRank, report.id)
       .where(sql`${report.status} <> 'draft'`),
     index('reports_queue_by_status').on(report.unitId, report.status, report.queueRank, report.id),
+    index('reports_queue_by_type').on(report.unitId, report.type, report.queueRank, report.id),
+    // With `fastupdate`, every search would also read through the latest writes of all units.
+    index('reports_search').using('gin', searchKeysOf(report)).with({ fastupdate: 'off' }),
     index('reports_counts')
       .on(report.unitId, report.status, report.type, report.queueRank, report.userId)
       .where(statusIn(report.status, COUNTED_STATUSES)),

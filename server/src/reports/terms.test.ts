@@ -73,7 +73,10 @@ test('the reviewer sees the member, the rule checks and an overlap', async () =>
 
 describe('import terms', () => {
   test('raises a version only when what members agree to has changed', async () => {
-    const same = await office.importTerms(await sampleTerms());
+    const resaved = JSON.stringify(await sampleTerms())
+      .normalize('NFD')
+      .replaceAll(' ', '\u00A0');
+    const same = await office.importTerms(Buffer.from(resaved));
     expect(same.stdout).toContain('0 added, 0 changed, 6 unchanged');
 
     const rankCategories = ['officer', 'nco', 'private'];

@@ -2,12 +2,11 @@ import type { Page } from '@companion/core/api/common';
 import type { Unit, UnitsQuery } from '@companion/core/api/reports';
 import { tidyText } from '@companion/core/reports/text';
 import { TRANSFER_CORPS } from '@companion/core/reports/transfer';
-import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
 import { units } from '../records/tables';
-import { hasEveryWord } from './search';
 
 const PAGE_SIZE = 100;
 const shown = { code: units.code, name: units.name, corps: units.corps };
@@ -23,7 +22,6 @@ export async function listUnits(
   query: UnitsQuery,
 ): Promise<Page<Unit>> {
   const after = readCursor(query.cursor, z.string().overwrite(tidyText));
-  const name = sql`translate(lower(${units.name} collate "und-x-icu"), '’ʼ', '''''')`;
   const rows = await db
     .select(shown)
     .from(units)
@@ -32,7 +30,6 @@ export async function listUnits(
         query.for
           ? and(inArray(units.corps, [...TRANSFER_CORPS]), ne(units.id, ownUnitId))
           : undefined,
-        hasEveryWord(sql`${name} || ' ' || ${units.code}`, query.q),
         after === null ? undefined : gt(units.code, after),
       ),
     )

@@ -43,7 +43,7 @@ export async function startFleet(databaseUrl: string, size: number, more = {}) {
         `with enlisted as (
            insert into users (service_number, email, last_name, first_name, birth_date, rank_id,
              unit_id, role, issuer, document_issued_at, defender_id_number, defender_id_valid_until)
-           select gen_random_uuid(), gen_random_uuid() || '@example.org', 'Новак', 'Іван',
+           select floor(random() * 1e15)::bigint, gen_random_uuid() || '@example.org', 'Новак', 'Іван',
              '1995-01-01', 2, units.id, $2, 'Міністерство оборони', now(), 'D-' || n, '2099-01-01'
            from units, generate_series(1, $1) as n where code = 'А0001' returning id)
          insert into sessions (user_id, device_public_key, push_token, signed_in_at, last_used_at)
