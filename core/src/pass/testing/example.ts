@@ -6,6 +6,8 @@ import { keyIdOf, openTrustList } from '../trust';
 import type { Claims } from '../types';
 import vectors from './vectors.json';
 
+export { vectors };
+
 const { example } = vectors;
 
 export const issuerSeed = base64urlnopad.decode(example.issuerSeed);
