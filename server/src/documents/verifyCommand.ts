@@ -54,7 +54,7 @@ async function verify(code: string | undefined, options: { trust: string; at?: D
 export function addVerifyCommand(program: Command): void {
   program
     .command('verify')
-    .description('judge a code with no database or network; exit 0 only if it is valid')
+    .description('Judge a code with no database or network; exit 0 only if it is valid')
     .argument('[code]', 'the text of a QR; without it, each line of standard input is judged')
     .requiredOption('--trust <file>', 'a saved reply of GET /api/trust')
     .option('--at <time>', 'judge as at this ISO 8601 time, not now', parseTime)
