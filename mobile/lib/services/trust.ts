@@ -25,6 +25,7 @@ async function readStored(): Promise<void> {
 /** The list on this phone, without touching the network. An unreadable one counts as none. */
 export async function loadTrust(): Promise<Trust | null> {
   await (loading ??= readStored().catch(() => (loading = undefined)));
+  if (!useTrust.getState().loaded) useTrust.setState({ loaded: true });
   return useTrust.getState().trust;
 }
 

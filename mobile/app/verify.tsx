@@ -1,0 +1,1 @@
+export { Verifier as default } from '@/components/verify/Verifier';
