@@ -1,0 +1,60 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+// What a browser gets from a camera when it asks for no size.
+const WIDTH = 640;
+const HEIGHT = 480;
+const HEADER = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
+const NO_COLOUR = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+const SURROUND = 16;
+
+/** What a camera aimed at that code would frame: the code and some of the screen around it. */
+export async function screenshotOf(
+  page: Page,
+  testId: 'pass-code' | 'photo-code',
+): Promise<Buffer> {
+  const code = page.getByTestId(testId).filter({ visible: true });
+  await code.locator('svg').waitFor();
+  await code.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = (await code.boundingBox())!;
+  return page.screenshot({
+    clip: {
+      x: x - SURROUND,
+      y: y - SURROUND,
+      width: width + 2 * SURROUND,
+      height: height + 2 * SURROUND,
+    },
+  });
+}
+
+/** A one-frame video for Chromium's fake camera, which reads the file afresh for every frame. */
+export class FakeCamera {
+  private readonly folder = mkdtempSync(join(tmpdir(), 'camera-'));
+  readonly file = join(this.folder, 'view.y4m');
+
+  constructor() {
+    writeFileSync(this.file, '');
+    this.lookAway();
+  }
+
+  async aimAt(picture: Buffer): Promise<void> {
+    const framed = sharp(picture).resize(WIDTH, HEIGHT, { fit: 'contain' });
+    this.write(await framed.removeAlpha().greyscale().raw().toBuffer());
+  }
+
+  lookAway(): void {
+    this.write(Buffer.alloc(WIDTH * HEIGHT));
+  }
+
+  remove(): void {
+    rmSync(this.folder, { recursive: true });
+  }
+
+  private write(brightness: Buffer): void {
+    // In place, since Chromium holds the file open while the camera runs.
+    writeFileSync(this.file, Buffer.concat([HEADER, brightness, NO_COLOUR]), { flag: 'r+' });
+  }
+}
