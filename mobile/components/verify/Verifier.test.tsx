@@ -1,0 +1,238 @@
+import { photoCodeOf, photoHashOf } from '@companion/core/pass/photo';
+import { exampleClaims, exampleCode, shownAt, vectors } from '@companion/core/pass/testing/example';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { notificationAsync } from 'expo-haptics';
+import { AppState, Linking } from 'react-native';
+import { publicApi } from '@/lib/api/client';
+import { Line, setPhoneTime } from '@/lib/services/checkpoint/testing/phone';
+import { resetClock } from '@/lib/services/clock';
+import { Verifier } from './Verifier';
+
+jest.mock('expo-camera', () => ({
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+  CameraView: 'CameraView',
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
+
+const { code } = vectors.example;
+const { fullName } = exampleClaims;
+const holder = { kind: 'document', fullName, rankId: 3, photoUrl: null };
+const codeNamed = (name: string) => vectors.cases.find((each) => each.name === name)!.code;
+const permission = (status: string) => ({ status, granted: status === 'granted' }) as never;
+
+let line: Line;
+
+const findCamera = () => screen.UNSAFE_queryByType('CameraView' as never);
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const expectVerdict = async (word: string) => expect(await screen.findByText(word)).toBeTruthy();
+
+async function scan(data: string, frames = 1) {
+  const { onBarcodeScanned } = findCamera()!.props;
+  await act(async () => {
+    for (let frame = 0; frame < frames; frame++) onBarcodeScanned({ data });
+  });
+}
+
+async function answer(url: string, body: unknown) {
+  await act(async () => (await line.next(url)).answer(body));
+}
+
+/** Opens the scanner, which fetches the trust list; then the network goes, unless `online`. */
+async function open({ online = false, access = 'granted' } = {}) {
+  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(permission(access));
+  render(<Verifier />);
+  await answer('/trust', vectors.trust);
+  line.isDown = !online;
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  line = new Line();
+  publicApi.defaults.adapter = line.adapter;
+  setPhoneTime(shownAt);
+  await resetClock();
+});
+
+describe('with no network', () => {
+  test.each([
+    ['a live document', 'Valid', 'Military document', 'success', true],
+    ['a screenshot from two minutes ago', 'Expired', /made 2 min ago/, 'warning', true],
+    ['73 hours after the last sync', 'Expired', /does not mean .* revoked/, 'warning', true],
+    ['withdrawn', 'Invalid', 'This code was withdrawn', 'error', true],
+    ['signed by an unknown key', 'Cannot check', 'An update is needed', 'warning', false],
+    ['a copied credential on another phone', 'Invalid', /signature does not/, 'error', false],
+    ['cut short', 'Invalid', 'The code is damaged', 'error', false],
+    ['a web link', 'Invalid', 'This is not a document code', 'error', false],
+  ])('%s reads "%s"', async (name, word, detail, vibration, showsHolder) => {
+    await open();
+    await scan(codeNamed(name));
+    await expectVerdict(word);
+    expect(screen.getByText(detail)).toBeTruthy();
+    expect(screen.queryByText(fullName) !== null).toBe(showsHolder);
+    expect(jest.mocked(notificationAsync).mock.calls).toEqual([[vibration]]);
+  });
+
+  test('a code from a clock that runs ahead shows the gap', async () => {
+    await open();
+    await scan(await exampleCode({}, new Date(+shownAt + 5 * 3_600_000)));
+    expect(await screen.findByText(/5 h ahead of this phone/)).toBeTruthy();
+  });
+
+  test('an unknown rank and a missing photo do not spoil the verdict', async () => {
+    await open();
+    await scan(await exampleCode({ rankId: 999, photoHash: null }));
+    await expectVerdict('Valid');
+    expect(screen.getByText('Unknown rank')).toBeTruthy();
+    expect(screen.getByText(/This document has no photo/)).toBeTruthy();
+    expect(screen.queryByText('Scan the photo code')).toBeNull();
+  });
+
+  test('a list over a day old is called out', async () => {
+    await open();
+    const later = new Date(+shownAt + 30 * 3_600_000);
+    setPhoneTime(later);
+    await scan(await exampleCode({}, later));
+    expect(await screen.findByText(/updated 31 h ago. This phone knows of no later/)).toBeTruthy();
+  });
+
+  test('"My clock is right now" needs a confirmation, and cannot go behind the list', async () => {
+    await open();
+    const early = new Date(Date.parse(vectors.trust.issuedAt) - 600_000);
+    setPhoneTime(early);
+    const screenshot = await exampleCode({}, early);
+    await scan(screenshot);
+    await press('My clock is right now');
+    await expectVerdict('Cannot check');
+    await press('Yes, the time is right');
+    await scan(screenshot);
+    await expectVerdict('Cannot check');
+  });
+
+  test("a photo is shown for its own valid pass, and never for the next person's", async () => {
+    const portrait = Uint8Array.of(1, 2, 3);
+    const pass = await exampleCode({ photoHash: photoHashOf(portrait) });
+    await open();
+    await scan(pass);
+    await press('Scan the photo code');
+    await scan(pass);
+    expect(screen.getByText('That is a document code. Ask for the photo code')).toBeTruthy();
+    await scan(photoCodeOf(portrait));
+    expect(screen.getByTestId('holder-photo')).toBeTruthy();
+
+    await press('Scan next');
+    await scan(code);
+    await expectVerdict('Photo not checked');
+    expect(screen.queryByTestId('holder-photo')).toBeNull();
+  });
+});
+
+describe('with a network', () => {
+  test('thirty frames give one check, and the next scan clears it', async () => {
+    await open({ online: true });
+    await scan(code, 30);
+    await expectVerdict('Valid');
+    expect(line.urls.filter((url) => url === '/qr-verify')).toHaveLength(1);
+    expect(notificationAsync).toHaveBeenCalledTimes(1);
+
+    await press('Scan next');
+    expect(screen.queryByText(fullName)).toBeNull();
+    await scan(codeNamed('withdrawn'));
+    await expectVerdict('Invalid');
+  });
+
+  test('the verdict does not wait for the server, and says who gave it', async () => {
+    await open({ online: true });
+    await scan(code);
+    await expectVerdict('Valid');
+    expect(screen.getByText(/Asking the server/)).toBeTruthy();
+    await answer('/qr-verify', { verdict: 'valid', reason: null, holder });
+    expect(screen.getByText(/Confirmed by the server/)).toBeTruthy();
+  });
+
+  test('a refusal by the server interrupts the photo scan, vibrates and renews the list', async () => {
+    await open({ online: true });
+    await scan(code);
+    await press('Scan the photo code');
+    await answer('/qr-verify', { verdict: 'invalid', reason: 'withdrawn', holder });
+    await expectVerdict('Invalid');
+    expect(screen.getByText(/The server changed the result/)).toBeTruthy();
+    expect(notificationAsync).toHaveBeenLastCalledWith('error');
+    expect(line.urls).toEqual(['/trust', '/qr-verify', '/trust']);
+  });
+
+  test('the server vouches for a key that this phone has not met', async () => {
+    await open({ online: true });
+    await scan(codeNamed('signed by an unknown key'));
+    await answer('/qr-verify', { verdict: 'valid', reason: null, holder });
+    await expectVerdict('Valid');
+    expect(screen.getByText(fullName)).toBeTruthy();
+  });
+
+  test("a late answer about one person never lands on the next one's verdict", async () => {
+    await open({ online: true });
+    await scan(code);
+    await press('Scan next');
+    await scan(codeNamed('withdrawn'));
+    await answer('/qr-verify', { verdict: 'valid', reason: null, holder });
+    await expectVerdict('Invalid');
+  });
+});
+
+describe('the camera', () => {
+  test('is explained before it is asked for', async () => {
+    await open({ access: 'undetermined' });
+    expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+    jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission('granted'));
+    await press('Allow the camera');
+    expect(findCamera()).not.toBeNull();
+  });
+
+  test('when denied, offers the settings and resumes on return', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await open({ access: 'denied' });
+    await press('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+    expect(findCamera()).toBeNull();
+
+    jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(permission('granted'));
+    const [, onChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+    await act(async () => onChange('active'));
+    expect(findCamera()).not.toBeNull();
+  });
+
+  test('when it fails to start, says so and can be tried again', async () => {
+    await open();
+    act(() => findCamera()!.props.onMountError({ message: 'In use' }));
+    expect(screen.getByText('The camera does not start')).toBeTruthy();
+    jest.mocked(Camera.requestCameraPermissionsAsync).mockResolvedValue(permission('granted'));
+    await press('Try again');
+    expect(findCamera()).not.toBeNull();
+  });
+
+  test('and its torch are off under a verdict, and back for the next scan', async () => {
+    await open();
+    fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
+    await scan(code);
+    expect(findCamera()).toBeNull();
+    await press('Scan next');
+    expect(findCamera()!.props.enableTorch).toBe(true);
+  });
+});
+
+test('a hand scanner under a Ukrainian layout gets advice, not a verdict', async () => {
+  await open({ access: 'denied' });
+  await press('Enter a code');
+  const type = (text: string) =>
+    act(async () => fireEvent(screen.getByLabelText('Document or photo code'), 'submitEditing', { nativeEvent: { text } }));
+  await type(code);
+  await expectVerdict('Valid');
+  await type('ІС1Ж9КП3СЕ');
+  expect(screen.getByText(/Switch the keyboard layout/)).toBeTruthy();
+  expect(screen.queryByTestId('verdict')).toBeNull();
+});

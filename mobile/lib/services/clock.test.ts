@@ -1,0 +1,62 @@
+import { setPhoneTime, startPhone, wipeStorage } from './checkpoint/testing/phone';
+
+const NOON = Date.parse('2027-01-06T12:00:00Z');
+const HOUR = 3_600_000;
+
+beforeEach(async () => {
+  await wipeStorage();
+  setPhoneTime(NOON);
+});
+
+test("a phone that synced two hours slow keeps the server's time after a restart", async () => {
+  setPhoneTime(NOON - 2 * HOUR);
+  (await startPhone()).noteServerTime(NOON);
+  setPhoneTime(NOON - HOUR);
+  const phone = await startPhone();
+  expect(phone.now()).toEqual(new Date(NOON + HOUR));
+  expect(phone.isClockBehindMark()).toBe(false);
+});
+
+test.each([
+  [120, false],
+  [121, true],
+])('a clock turned back %i s is behind the mark after a restart: %s', async (seconds, behind) => {
+  (await startPhone()).now();
+  setPhoneTime(NOON - seconds * 1000);
+  const phone = await startPhone();
+  expect(phone.isClockBehindMark()).toBe(behind);
+  expect(phone.latestSeenTime()).toEqual(new Date(NOON));
+});
+
+test('a sync resets the mark, and tells whoever shows the time', async () => {
+  const phone = await startPhone();
+  phone.now();
+  setPhoneTime(NOON - HOUR);
+  const listener = jest.fn();
+  phone.onClockSet(listener);
+  phone.noteServerTime(NOON - HOUR);
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect((await startPhone()).isClockBehindMark()).toBe(false);
+});
+
+test('"My clock is right now" clears both the mark and the offset', async () => {
+  const phone = await startPhone();
+  phone.noteServerTime(NOON + 5 * HOUR);
+  await phone.resetClock();
+  expect((await startPhone()).latestSeenTime()).toEqual(new Date(NOON));
+});
+
+test('a reply that waited while the app slept does not set the clock', async () => {
+  const phone = await startPhone();
+  phone.noteServerTime(NOON - HOUR, NOON - HOUR);
+  expect(phone.now()).toEqual(new Date(NOON));
+});
+
+test('damaged or full storage leaves a working clock', async () => {
+  await (await startPhone()).storage.setItem('device.clock', '{"offs');
+  const phone = await startPhone();
+  phone.storage.setItem.mockRejectedValue(new Error('Disk full'));
+  expect(phone.now()).toEqual(new Date(NOON));
+  phone.noteServerTime(NOON + HOUR);
+  expect(phone.now()).toEqual(new Date(NOON + HOUR));
+});
