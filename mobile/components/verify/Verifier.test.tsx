@@ -29,7 +29,8 @@ const permission = (status: string) => ({ status, granted: status === 'granted' 
 let line: Line;
 
 const findCamera = () => screen.UNSAFE_queryByType('CameraView' as never);
-const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const expectVerdict = async (word: string) => expect(await screen.findByText(word)).toBeTruthy();
 
 async function scan(data: string, frames = 1) {
@@ -229,7 +230,11 @@ test('a hand scanner under a Ukrainian layout gets advice, not a verdict', async
   await open({ access: 'denied' });
   await press('Enter a code');
   const type = (text: string) =>
-    act(async () => fireEvent(screen.getByLabelText('Document or photo code'), 'submitEditing', { nativeEvent: { text } }));
+    act(async () =>
+      fireEvent(screen.getByLabelText('Document or photo code'), 'submitEditing', {
+        nativeEvent: { text },
+      }),
+    );
   await type(code);
   await expectVerdict('Valid');
   await type('ІС1Ж9КП3СЕ');

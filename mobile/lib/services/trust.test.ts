@@ -28,7 +28,10 @@ test('the list is there after a restart, with no request', async () => {
 
 test('an unchanged list is not sent again, but its age is renewed', async () => {
   await sync(await startPhone(), list, { headers: { etag: '"1"' } });
-  const request = await sync(await startPhone(), '', { status: 304, serverTime: (issuedAt + 600) * 1000 });
+  const request = await sync(await startPhone(), '', {
+    status: 304,
+    serverTime: (issuedAt + 600) * 1000,
+  });
   expect(request.headers.get('If-None-Match')).toBe('"1"');
 
   const trust = await (await startPhone()).loadTrust();

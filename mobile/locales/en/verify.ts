@@ -57,14 +57,14 @@ export default {
     notOurs: 'Ask them to open their document in Service Companion.',
     malformed: 'Ask them to open their document again, then scan again.',
     unknownKey:
-      'This phone does not yet know the key that signed the code. That is no sign of forgery. Connect to a network and scan again.',
+      'This phone does not yet know the key that signed the code. The document is neither confirmed nor refuted. Connect to a network and scan again.',
     unknownToServer:
       'The server does not know the key that signed the code. Ask the holder to connect to a network to refresh their document.',
     badSignature: 'The code was changed, or copied from another phone. Do not rely on it.',
     withdrawn:
       'The document is suspended or revoked, or the holder signed out on that phone. If it is in force, a new code will appear once they connect.',
     clockWrong:
-      'That is no sign of forgery. Correct the date and time, or connect to a network, and scan again.',
+      'The document is neither confirmed nor refuted. Correct the date and time, or connect to a network, and scan again.',
     passExpired:
       'It was good until {{time}}. That does not mean the document is revoked: the holder needs to connect to a network.',
     staleOld:

@@ -57,7 +57,9 @@ export async function startPhone() {
   await freshStorage.multiSet(stored);
 
   const line = new Line();
-  jest.requireActual<typeof import('@/lib/api/client')>('@/lib/api/client').publicApi.defaults.adapter = line.adapter;
+  jest.requireActual<typeof import('@/lib/api/client')>(
+    '@/lib/api/client',
+  ).publicApi.defaults.adapter = line.adapter;
   const phone = {
     line,
     storage: freshStorage,
