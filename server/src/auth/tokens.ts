@@ -15,7 +15,7 @@ export interface Tokens {
   readRefresh(token: unknown): SessionGeneration | null;
 }
 
-export function createTokens({ secrets, clock }: Services): Tokens {
+export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clock'>): Tokens {
   const key = secrets.key('access token');
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // Expiry is judged below, by the service's clock.
