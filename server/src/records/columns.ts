@@ -3,7 +3,7 @@ import type { DocumentStatus } from '@companion/core/api/documents';
 import { oneOf, textOf, type Cell } from '../imports/cells';
 import { readDate } from '../imports/dates';
 import type { Columns } from '../imports/header';
-import type { Values } from '../imports/table';
+import type { Values } from '../imports/rows';
 import {
   readCorps,
   readDefenderIdNumber,

@@ -6,7 +6,7 @@ import { mergeRecords } from './mergeRecords';
 import { unitsShortOfReviewers } from './reviewers';
 import { stageRecords } from './stageRecords';
 
-/** From this many written rows, the server's queries are planned on fresh statistics. */
+/** From this many new rows, later queries are planned on fresh statistics. */
 const ANALYZE_ROWS = 10_000;
 
 export const recordsImporter: Importer = {
@@ -26,6 +26,7 @@ export const recordsImporter: Importer = {
       if (index === paths.length - 1) run.stopIfRejected();
       const merged = await mergeRecords(run, path);
       await tx.execute(sql`drop table incoming`);
+      if (merged.added >= ANALYZE_ROWS) await tx.execute(sql`analyze users`);
       counts.added += merged.added;
       counts.changed += merged.changed;
       counts.unchanged += merged.unchanged;
@@ -33,7 +34,6 @@ export const recordsImporter: Importer = {
       heldBack = heldBack.concat(merged.heldBack);
     }
 
-    if (counts.added + counts.changed >= ANALYZE_ROWS) await tx.execute(sql`analyze users`);
     notes.push(...(await unitsShortOfReviewers(tx)));
     // Last, because it locks reports that their reviewers may be deciding.
     if (counts.changed > 0) await moveOpenReports(tx, run.now);

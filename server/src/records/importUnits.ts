@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { quoted, rowOf } from '../imports/faults';
 import type { Importer, ImportRun } from '../imports/run';
-import { readTable, type TableRow } from '../imports/table';
+import type { TableRow } from '../imports/rows';
+import { readTable } from '../imports/table';
 import { UNIT_COLUMNS } from './columns';
 import { unitsShortOfReviewers } from './reviewers';
 import { units } from './tables';

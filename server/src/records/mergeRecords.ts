@@ -53,10 +53,14 @@ export async function mergeRecords(run: ImportRun, path: string): Promise<Merged
   const changed = await updateStored(run);
   const signInsEnded = await stopWhatNoLongerHolds(run);
   await auditChanges(run, path);
-  const added = await insertNew(run, path);
-  const unchanged = (await countOf(tx, sql`select from incoming`)) - added - changed;
   await tx.execute(sql`drop table changes`);
-  return { added, changed, unchanged, signInsEnded, heldBack };
+  // Apart from the insert: one that reads `users` as it fills it can be planned as quadratic.
+  const known = await countOf(
+    tx,
+    sql`delete from incoming i using users u where u.service_number = i.service_number returning 1`,
+  );
+  const added = await insertNew(run, path);
+  return { added, changed, unchanged: known - changed, signInsEnded, heldBack };
 }
 
 async function countOf(tx: Queryable, query: SQL): Promise<number> {
@@ -164,7 +168,6 @@ function auditChanges(run: ImportRun, path: string): Promise<void> {
 }
 
 async function insertNew(run: ImportRun, path: string): Promise<number> {
-  const isNew = sql`not exists (select from users u where u.service_number = i.service_number)`;
   await audit(
     run,
     path,
@@ -172,7 +175,7 @@ async function insertNew(run: ImportRun, path: string): Promise<number> {
         from incoming i, lateral (values
           ('status', nullif(document_status, 'valid')), ('role', nullif(role, 'member'))
         ) as change (action, new)
-        where (document_status <> 'valid' or role <> 'member') and new is not null and ${isNew}`,
+        where (document_status <> 'valid' or role <> 'member') and new is not null`,
   );
   const copied = REPLACED.filter(({ stored }) => stored.value !== 'role');
   return countOf(
@@ -182,6 +185,6 @@ async function insertNew(run: ImportRun, path: string): Promise<number> {
         select service_number, coalesce(role, 'member'), ${issuedAt(sql`i`, run.now)},
           ${is(sql`document_status`, 'suspended')}, ${is(sql`document_status`, 'revoked')},
           ${list(copied.map(({ given }) => sql`${given}`))}
-        from incoming i where ${isNew} returning 1`,
+        from incoming i order by service_number collate "C" returning 1`,
   );
 }

@@ -63,7 +63,7 @@ export async function stageRecords(run: ImportRun, path: string, notes: string[]
     writing.catch(() => {});
   }
   await writing;
-  await tx.execute(sql`analyze incoming (service_number, rejected, document_status)`);
+  await tx.execute(sql`analyze incoming (service_number, email, rejected, document_status)`);
 }
 
 function implausible({ unit_code, unit_id, birth_date }: Staged, thisYear: number): Fault[] {
