@@ -32,13 +32,11 @@ export function rowReader<Table extends Columns>(
   const fields = names.flatMap((name, index) =>
     name ? [{ name, index, read: remembering((columns[name] as Column).read) }] : [],
   );
-  // Rows copied from one template share a shape, which keeps them fast to fill and to serialise.
-  const template = Object.fromEntries(fields.map(({ name }) => [name, undefined]));
 
   return (cells, row) => {
     if (cells.every(isEmpty) || isColumnNumbering(cells)) return null;
 
-    const values: Record<string, unknown> = { ...template };
+    const values: Record<string, unknown> = {};
     const faults: Fault[] = [];
     for (const { name, index, read } of fields) {
       const cell = cells[index] ?? '';

@@ -65,7 +65,7 @@ export async function dropBadRecords(run: ImportRun, path: string): Promise<void
     ) as twice on twice.service_number = i.service_number
     left join users padded
       on padded.email = i.email and ltrim(padded.service_number, '0') = i.service_number
-    where i.rejected is null and (${sql.join(failing, sql` or `)})`);
+    where not i.rejected and (${sql.join(failing, sql` or `)})`);
 
   const listed = sql`select * from faulty order by line`;
   for await (const rows of inBatches<{ line: number; causes: (string | null)[] }>(tx, listed)) {

@@ -1,10 +1,12 @@
 import { basename } from 'node:path';
 import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { quoted, rowOf, type Fault } from '../imports/faults';
+import type { TableRow } from '../imports/rows';
 import type { ImportRun } from '../imports/run';
 import { readTable } from '../imports/table';
-import { RECORD_COLUMNS, type RecordValues } from './columns';
+import type { Queryable } from '../platform/database';
+import { RECORD_COLUMNS, type RecordColumn, type RecordValues } from './columns';
 import { units } from './tables';
 
 const MAX_RECORD_ROWS = 5_000_000;
@@ -13,52 +15,48 @@ const PROGRESS_ROWS = 100_000;
 const MIN_AGE = 14;
 const MAX_AGE = 100;
 
-type Staged = RecordValues & { line?: number; unit_id?: string; rejected?: boolean };
+/** The columns of `incoming` that are not text. */
+const SQL_TYPES: Record<string, string> = {
+  line: 'int',
+  rejected: 'boolean',
+  unit_id: 'uuid',
+  rank: 'smallint',
+  birth_date: 'date',
+  defender_id_valid_until: 'date',
+  contract_end: 'date',
+};
+const COPIED = (Object.keys(RECORD_COLUMNS) as RecordColumn[]).filter(
+  (name) => name !== 'unit_code',
+);
+const STAGED = ['line', 'rejected', 'unit_id', ...COPIED];
+const typeOf = (column: string): SQL => sql.raw(SQL_TYPES[column] ?? 'text');
+
+type Row = TableRow<typeof RECORD_COLUMNS>;
 
 /**
  * Streams a file into the temporary table `incoming`, where null means "leave as it is".
- * A row with a bad cell is rejected here, and only its number is kept, to find its duplicates.
+ * A row with a bad cell is rejected here, but staged too, so that its duplicates are found.
  */
 export async function stageRecords(run: ImportRun, path: string, notes: string[]): Promise<void> {
   const { tx, encoding } = run;
-  await tx.execute(sql`
-    create temporary table incoming (
-      line int, rejected boolean, birth_date date, defender_id_valid_until date, contract_end date,
-      unit_id uuid, rank smallint, service_number text, email text, last_name text,
-      first_name text, patronymic text, position text, role text, issuer text,
-      document_status text, defender_id_number text
-    )`);
+  const definitions = STAGED.map((name) => sql`${sql.identifier(name)} ${typeOf(name)}`);
+  await tx.execute(sql`create temporary table incoming (${sql.join(definitions, sql`, `)})`);
   const unitIds = new Map((await tx.select().from(units)).map(({ code, id }) => [code, id]));
   const thisYear = Number(kyivDate(run.now).slice(0, 4));
 
   const file = { path, encoding, maxRows: MAX_RECORD_ROWS, notes };
-  let writing: Promise<unknown> = Promise.resolve();
+  let writing = Promise.resolve();
   let count = 0;
   for await (const batch of readTable(RECORD_COLUMNS, file)) {
-    const staged: Staged[] = [];
     for (const { row, values, faults } of batch) {
-      const record: Staged = values;
-      record.line = row;
-      record.unit_id = unitIds.get(values.unit_code ?? '');
-      faults.push(...implausible(record, thisYear));
-      if (faults.length === 0) {
-        staged.push(record);
-      } else {
-        run.reject(rowOf(path, row), faults);
-        staged.push({ line: row, rejected: true, service_number: values.service_number });
-      }
+      faults.push(...implausible(values, unitIds, thisYear));
+      if (faults.length > 0) run.reject(rowOf(path, row), faults);
       count += 1;
       if (count % PROGRESS_ROWS === 0) run.progress(`${basename(path)}: ${count} rows read`);
     }
     // The database takes one batch while the next is being read.
-    const json = JSON.stringify(staged);
     await writing;
-    writing = tx
-      .execute(
-        sql`insert into incoming
-            select * from json_populate_recordset(null::incoming, ${json}::text::json)`,
-      )
-      .execute();
+    writing = writeBatch(tx, batch, unitIds);
     // Its failure is thrown where it is awaited, and must not count as unhandled until then.
     writing.catch(() => {});
   }
@@ -66,9 +64,24 @@ export async function stageRecords(run: ImportRun, path: string, notes: string[]
   await tx.execute(sql`analyze incoming (service_number, email, rejected, document_status)`);
 }
 
-function implausible({ unit_code, unit_id, birth_date }: Staged, thisYear: number): Fault[] {
+/** Each column goes as one text, a line for a row: a cell that has been read holds no line break. */
+async function writeBatch(tx: Queryable, batch: Row[], unitIds: Map<string, string>): Promise<void> {
+  const columns = [
+    batch.map(({ row }) => row),
+    batch.map(({ faults }) => faults.length > 0),
+    batch.map(({ values }) => unitIds.get(values.unit_code ?? '')),
+    ...COPIED.map((name) => batch.map(({ values }) => values[name])),
+  ];
+  const arrays = STAGED.map(
+    (name, index) =>
+      sql`unnest(string_to_array(${columns[index]?.join('\n')}, chr(10), ''))::${typeOf(name)}`,
+  );
+  await tx.execute(sql`insert into incoming select ${sql.join(arrays, sql`, `)}`);
+}
+
+function implausible({ unit_code, birth_date }: RecordValues, unitIds: Map<string, string>, thisYear: number): Fault[] {
   const faults: Fault[] = [];
-  if (unit_code && !unit_id) {
+  if (unit_code && !unitIds.has(unit_code)) {
     const cause = `${quoted(unit_code)} is not a known unit: import the units first`;
     faults.push({ column: 'unit_code', cause });
   }

@@ -1,0 +1,168 @@
+import { truncateSync } from 'node:fs';
+import { afterAll, describe, expect, test } from 'vitest';
+import { RECORD_COLUMNS } from '../records/columns';
+import { MAX_CSV_BYTES } from './csv';
+import { describeFault } from './faults';
+import { readTable } from './table';
+import { scratchFolder, workbook } from './testing/files';
+import { MAX_WORKBOOK_BYTES } from './workbook';
+
+const folder = scratchFolder();
+afterAll(folder.remove);
+
+async function readPath(path: string, encoding = 'utf-8', maxRows = 100_000) {
+  const notes: string[] = [];
+  const rows = [];
+  for await (const batch of readTable(RECORD_COLUMNS, { path, encoding, maxRows, notes })) {
+    rows.push(...batch);
+  }
+  return {
+    notes,
+    good: rows.filter(({ faults }) => !faults.length).map(({ row, values }) => ({ row, ...values })),
+    faults: rows.flatMap(({ row, faults }) => faults.map((each) => describeFault(`${row}`, each))),
+  };
+}
+
+const read = (content: string | Buffer, encoding?: string) =>
+  readPath(folder.write('table.csv', content), encoding);
+const readSheets = (sheets: Parameters<typeof workbook>[0]) =>
+  readPath(folder.write('table.XLSX', workbook(sheets)));
+
+const ONE_ROW = [{ row: 2, service_number: '007', last_name: 'Ґава' }];
+const TEXT = 'service_number,last_name\n007,Ґава\n';
+const IN_WINDOWS_1251 = Buffer.from('service_number,last_name\n007,\xA5\xE0\xE2\xE0', 'latin1');
+
+describe('CSV', () => {
+  test.each([',', ';', '\t'])('is read as an office saves it, with %j between cells', async (gap) => {
+    const lines = [
+      'Список особового складу "А0001", станом на 01.01.2027',
+      '',
+      '№| ОСОБИСТИЙ  НОМЕР |Ім’я|"Дата\nнародження"|Звання|Посада|Примітка',
+      '1|2|3|4|5|6|7',
+      '1| аб 007 |Iгор|15.03.1994|Cтарший  Солдат|"Водій, електрик; ""Мотор"""|будь-що',
+      '||||||',
+      '2|008|В’ячеслав|-|Major|Оператор "Лелеки"',
+    ];
+    const { good, faults, notes } = await read(lines.join('\r\n').replaceAll('|', gap));
+    expect(faults).toEqual([]);
+    expect(good).toEqual([
+      {
+        row: 5,
+        service_number: 'АБ007',
+        first_name: 'Ігор',
+        birth_date: '1994-03-15',
+        rank: 3,
+        position: 'Водій, електрик; "Мотор"',
+      },
+      {
+        row: 7,
+        service_number: '008',
+        first_name: 'В’ячеслав',
+        rank: 16,
+        position: 'Оператор "Лелеки"',
+      },
+    ]);
+    expect(notes).toEqual(['Ignored columns of table.csv: "№", "Примітка".']);
+  });
+
+  test('is UTF-8 unless a byte-order mark or the option says otherwise', async () => {
+    expect((await read(Buffer.from(`\uFEFF${TEXT}`, 'utf16le'))).good).toEqual(ONE_ROW);
+    expect((await read(`\uFEFF${TEXT}`, 'windows-1251')).good).toEqual(ONE_ROW);
+    expect((await read(IN_WINDOWS_1251, 'windows-1251')).good).toEqual(ONE_ROW);
+    await expect(read(IN_WINDOWS_1251)).rejects.toThrow('--encoding windows-1251');
+    expect((await read(TEXT, 'windows-1251')).faults[0]).toContain('wrong encoding');
+  });
+
+  test('keeps every letter across the pieces in which it is read', async () => {
+    const lines = Array.from({ length: 20_000 }, (_, index) => `${index},Ґалаґан-Їжак`);
+    const { good } = await read(['service_number,last_name', ...lines].join('\r\n'));
+    expect(good).toEqual(
+      lines.map((_, at) => ({ row: at + 2, service_number: `${at}`, last_name: 'Ґалаґан-Їжак' })),
+    );
+  });
+
+  test('skips the header where two files were joined', async () => {
+    const { good, faults } = await read(`${TEXT}service_number,last_name\n008,Сова`);
+    expect([good.map(({ row }) => row), faults]).toEqual([[2, 4], []]);
+  });
+
+  test('never lets a stray comma or quote move a value to another column or person', async () => {
+    const header = 'service_number,position,issuer';
+    const { good, faults } = await read(
+      `${header}\n1,Водій, електрик,МОУ\n2,"Стрілець,МОУ\n3,Водій",МОУ\n4,Кухар,МОУ`,
+    );
+    expect(faults).toEqual([
+      expect.stringMatching(/^2: has more cells than the header/),
+      '3: has a stray quote that swallows the next row',
+    ]);
+    expect(good.map(({ service_number }) => service_number)).toEqual(['4']);
+    await expect(read(`${header}\n1,a,b\n2,"c,d\n3,e,f`)).rejects.toThrow(
+      'row 3: a quote is never closed',
+    );
+  });
+
+  test.each([
+    ['', 'has no header'],
+    ['name,age\nIvan,30', 'must name service_number (Особистий номер)'],
+    ['service_number,rank,Звання\n1,2,3', 'row 1: the header has column rank twice'],
+    [`service_number,position\n1,${'я'.repeat(100_000)}`, 'longer than 100000 bytes'],
+  ])('names what is wrong with a whole file (%#)', async (content, cause) => {
+    await expect(read(content)).rejects.toThrow(cause);
+  });
+});
+
+describe('XLSX', () => {
+  const header = ['Особистий номер', 'Дата народження', 'Звання', 'По батькові'];
+
+  test('is read from the one sheet that has the table, with its rows’ own numbers', async () => {
+    const { good } = await readSheets({
+      Cover: [['Таємно']],
+      List: [['Список'], [], header, [], ['007', { day: 34408 }, 3]],
+    });
+    expect(good).toEqual([{ row: 5, service_number: '007', birth_date: '1994-03-15', rank: 3 }]);
+  });
+
+  test('refuses a cell that the spreadsheet has changed', async () => {
+    const { faults } = await readSheets({
+      List: [header, [7], ['008', null, null, { error: '#N/A' }], ['009', null, null, { day: 1e4 }]],
+    });
+    expect(faults).toEqual([
+      expect.stringMatching(/^2, column service_number: "7" is stored as a number/),
+      '3, column patronymic: "#N/A" is a spreadsheet error, not a value',
+      expect.stringMatching(/^4, column patronymic: .* turned into a date/),
+    ]);
+  });
+
+  test('does not choose between sheets', async () => {
+    await expect(readSheets({ Serving: [header], Left: [header] })).rejects.toThrow(
+      'several sheets: "Serving", "Left"',
+    );
+  });
+
+  test.each([
+    '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
+    '<row r="999999999"></row>',
+  ])('refuses a small file that would fill the memory (%#)', async (row) => {
+    const List = `<worksheet><sheetData>${row}</sheetData></worksheet>`;
+    await expect(readSheets({ List })).rejects.toThrow('Save the sheet as CSV');
+  });
+
+  test('names a file that is not a workbook', async () => {
+    await expect(readPath(folder.write('text.xlsx', TEXT))).rejects.toThrow('read as XLSX');
+    await expect(readPath(folder.write('old.xls', TEXT))).rejects.toThrow('not CSV or XLSX');
+  });
+});
+
+test('a file past a limit, or absent, is refused', async () => {
+  for (const [name, limit] of [
+    ['huge.csv', MAX_CSV_BYTES],
+    ['huge.xlsx', MAX_WORKBOOK_BYTES],
+  ] as const) {
+    const path = folder.write(name, '');
+    truncateSync(path, limit + 1);
+    await expect(readPath(path)).rejects.toThrow(`over the limit of ${limit / 1e6} MB`);
+  }
+  await expect(readPath(folder.write('long.csv', TEXT), 'utf-8', 1)).rejects.toThrow('of 1 rows');
+  await expect(readPath(`${folder.path}/absent.csv`)).rejects.toThrow('does not exist');
+  await expect(readPath(folder.path)).rejects.toThrow('not a file');
+});
