@@ -18,7 +18,9 @@ async function readPath(path: string, encoding = 'utf-8', maxRows = 100_000) {
   }
   return {
     notes,
-    good: rows.filter(({ faults }) => !faults.length).map(({ row, values }) => ({ row, ...values })),
+    good: rows
+      .filter(({ faults }) => !faults.length)
+      .map(({ row, values }) => ({ row, ...values })),
     faults: rows.flatMap(({ row, faults }) => faults.map((each) => describeFault(`${row}`, each))),
   };
 }
@@ -33,37 +35,40 @@ const TEXT = 'service_number,last_name\n007,Ґава\n';
 const IN_WINDOWS_1251 = Buffer.from('service_number,last_name\n007,\xA5\xE0\xE2\xE0', 'latin1');
 
 describe('CSV', () => {
-  test.each([',', ';', '\t'])('is read as an office saves it, with %j between cells', async (gap) => {
-    const lines = [
-      'Список особового складу "А0001", станом на 01.01.2027',
-      '',
-      '№| ОСОБИСТИЙ  НОМЕР |Ім’я|"Дата\nнародження"|Звання|Посада|Примітка',
-      '1|2|3|4|5|6|7',
-      '1| аб 007 |Iгор|15.03.1994|Cтарший  Солдат|"Водій, електрик; ""Мотор"""|будь-що',
-      '||||||',
-      '2|008|В’ячеслав|-|Major|Оператор "Лелеки"',
-    ];
-    const { good, faults, notes } = await read(lines.join('\r\n').replaceAll('|', gap));
-    expect(faults).toEqual([]);
-    expect(good).toEqual([
-      {
-        row: 5,
-        service_number: 'АБ007',
-        first_name: 'Ігор',
-        birth_date: '1994-03-15',
-        rank: 3,
-        position: 'Водій, електрик; "Мотор"',
-      },
-      {
-        row: 7,
-        service_number: '008',
-        first_name: 'В’ячеслав',
-        rank: 16,
-        position: 'Оператор "Лелеки"',
-      },
-    ]);
-    expect(notes).toEqual(['Ignored columns of table.csv: "№", "Примітка".']);
-  });
+  test.each([',', ';', '\t'])(
+    'is read as an office saves it, with %j between cells',
+    async (gap) => {
+      const lines = [
+        'Список особового складу "А0001", станом на 01.01.2027',
+        '',
+        '№| ОСОБИСТИЙ  НОМЕР |Ім’я|"Дата\nнародження"|Звання|Посада|Примітка',
+        '1|2|3|4|5|6|7',
+        '1| аб 007 |Iгор|15.03.1994|Cтарший  Солдат|"Водій, електрик; ""Мотор"""|будь-що',
+        '||||||',
+        '2|008|В’ячеслав|-|Major|Оператор "Лелеки"',
+      ];
+      const { good, faults, notes } = await read(lines.join('\r\n').replaceAll('|', gap));
+      expect(faults).toEqual([]);
+      expect(good).toEqual([
+        {
+          row: 5,
+          service_number: 'АБ007',
+          first_name: 'Ігор',
+          birth_date: '1994-03-15',
+          rank: 3,
+          position: 'Водій, електрик; "Мотор"',
+        },
+        {
+          row: 7,
+          service_number: '008',
+          first_name: 'В’ячеслав',
+          rank: 16,
+          position: 'Оператор "Лелеки"',
+        },
+      ]);
+      expect(notes).toEqual(['Ignored columns of table.csv: "№", "Примітка".']);
+    },
+  );
 
   test('is UTF-8 unless a byte-order mark or the option says otherwise', async () => {
     expect((await read(Buffer.from(`\uFEFF${TEXT}`, 'utf16le'))).good).toEqual(ONE_ROW);
@@ -124,7 +129,12 @@ describe('XLSX', () => {
 
   test('refuses a cell that the spreadsheet has changed', async () => {
     const { faults } = await readSheets({
-      List: [header, [7], ['008', null, null, { error: '#N/A' }], ['009', null, null, { day: 1e4 }]],
+      List: [
+        header,
+        [7],
+        ['008', null, null, { error: '#N/A' }],
+        ['009', null, null, { day: 1e4 }],
+      ],
     });
     expect(faults).toEqual([
       expect.stringMatching(/^2, column service_number: "7" is stored as a number/),
@@ -139,13 +149,13 @@ describe('XLSX', () => {
     );
   });
 
-  test.each([
-    '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
-    '<row r="999999999"></row>',
-  ])('refuses a small file that would fill the memory (%#)', async (row) => {
-    const List = `<worksheet><sheetData>${row}</sheetData></worksheet>`;
-    await expect(readSheets({ List })).rejects.toThrow('Save the sheet as CSV');
-  });
+  test.each(['<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>', '<row r="999999999"></row>'])(
+    'refuses a small file that would fill the memory (%#)',
+    async (row) => {
+      const List = `<worksheet><sheetData>${row}</sheetData></worksheet>`;
+      await expect(readSheets({ List })).rejects.toThrow('Save the sheet as CSV');
+    },
+  );
 
   test('names a file that is not a workbook', async () => {
     await expect(readPath(folder.write('text.xlsx', TEXT))).rejects.toThrow('read as XLSX');

@@ -9,7 +9,7 @@ const MAX_TYPED_LENGTH = 300;
 
 const ROUNDED = /^\d+(?:[.,]\d+)?[eе]\+\d+$|^\d[.,]\d+[eе]\d+$/i;
 // The two ways in which people make a spreadsheet keep leading zeros.
-const KEPT_AS_TEXT = /^'(.+)$|^="(.+)"$/;
+const KEPT_AS_TEXT = /^'(\d+)$|^="([\p{L}\d][\p{L}\d/-]*)"$/u;
 
 /** A number that identifies, and so must arrive exactly as it was written. */
 function identifierText(cell: Cell): string {

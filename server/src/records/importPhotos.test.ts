@@ -23,7 +23,9 @@ function importPhotos(name: string, files: Record<string, Buffer | string>, ...f
 test('a photo is turned upright, loses its metadata, and withdraws no pass', async () => {
   const { number, member, verdicts } = await registry.enlist();
   // Black on the left of the file, which its orientation tag says is the top.
-  const sideways = await sharp({ create: { width: 400, height: 600, channels: 3, background: 'black' } })
+  const sideways = await sharp({
+    create: { width: 400, height: 600, channels: 3, background: 'black' },
+  })
     .extend({ right: 400, background: 'white' })
     .png()
     .toBuffer();
@@ -43,7 +45,12 @@ test('a photo is turned upright, loses its metadata, and withdraws no pass', asy
   for (const stored of [image, Buffer.from(readPhotoCode(photoCode)!)]) {
     const { exif, xmp, icc, width, height } = await sharp(stored).metadata();
     expect([exif, xmp, icc, width / height]).toEqual([undefined, undefined, undefined, 3 / 4]);
-    const corners = await sharp(stored).resize(2, 2, { fit: 'fill' }).threshold().greyscale().raw().toBuffer();
+    const corners = await sharp(stored)
+      .resize(2, 2, { fit: 'fill' })
+      .threshold()
+      .greyscale()
+      .raw()
+      .toBuffer();
     expect([...corners]).toEqual([0, 0, 255, 255]);
   }
 
@@ -54,7 +61,9 @@ test('a photo is turned upright, loses its metadata, and withdraws no pass', asy
 
 test('one bad file stops the import, unless it is skipped', async () => {
   const before = await storedPhotos();
-  const jpeg = await sharp(await face('a')).jpeg().toBuffer();
+  const jpeg = await sharp(await face('a'))
+    .jpeg()
+    .toBuffer();
   const files = {
     '00100001.jpg': jpeg,
     '00100002.jpg': jpeg.subarray(0, jpeg.length / 2),

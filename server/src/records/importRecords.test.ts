@@ -116,7 +116,14 @@ describe('a status', () => {
   test('set by command survives an import: a discharge, and a revoked defender’s ID', async () => {
     const [left, lost] = [await registry.enlist(), await registry.enlist()];
     await registry.server.run('status', left.number, '--discharged', '--reason', 'Order 1');
-    await registry.server.run('status', lost.number, '--defender-id', 'revoked', '--reason', 'Lost');
+    await registry.server.run(
+      'status',
+      lost.number,
+      '--defender-id',
+      'revoked',
+      '--reason',
+      'Lost',
+    );
     const summary = await change(
       'service_number,document_status,defender_id_number,defender_id_valid_until',
       `${left.number},valid,,`,

@@ -65,7 +65,11 @@ export async function stageRecords(run: ImportRun, path: string, notes: string[]
 }
 
 /** Each column goes as one text, a line for a row: a cell that has been read holds no line break. */
-async function writeBatch(tx: Queryable, batch: Row[], unitIds: Map<string, string>): Promise<void> {
+async function writeBatch(
+  tx: Queryable,
+  batch: Row[],
+  unitIds: Map<string, string>,
+): Promise<void> {
   const columns = [
     batch.map(({ row }) => row),
     batch.map(({ faults }) => faults.length > 0),
@@ -79,7 +83,11 @@ async function writeBatch(tx: Queryable, batch: Row[], unitIds: Map<string, stri
   await tx.execute(sql`insert into incoming select ${sql.join(arrays, sql`, `)}`);
 }
 
-function implausible({ unit_code, birth_date }: RecordValues, unitIds: Map<string, string>, thisYear: number): Fault[] {
+function implausible(
+  { unit_code, birth_date }: RecordValues,
+  unitIds: Map<string, string>,
+  thisYear: number,
+): Fault[] {
   const faults: Fault[] = [];
   if (unit_code && !unitIds.has(unit_code)) {
     const cause = `${quoted(unit_code)} is not a known unit: import the units first`;

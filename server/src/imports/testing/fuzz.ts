@@ -31,7 +31,8 @@ function damaged(original: Buffer) {
   const edits = fc.array(fc.tuple(place, fc.nat(6), insert), { minLength: 1, maxLength: 4 });
   return edits.map((all) =>
     all.reduce(
-      (bytes, [at, cut, put]) => Buffer.concat([bytes.subarray(0, at), put, bytes.subarray(at + cut)]),
+      (bytes, [at, cut, put]) =>
+        Buffer.concat([bytes.subarray(0, at), put, bytes.subarray(at + cut)]),
       original,
     ),
   );
@@ -56,7 +57,10 @@ function cellProperty() {
   const readers = Object.values({ ...UNIT_COLUMNS, ...RECORD_COLUMNS }).map(({ read }) => read);
   const seeds = [...SAMPLE_ROWS.slice(1).flat(), '15.03.1994', '15 березня 1994 р.', '16'];
   const text = fc.oneof(
-    { weight: 6, arbitrary: fc.oneof(...seeds.map((seed) => damaged(Buffer.from(seed)))).map(String) },
+    {
+      weight: 6,
+      arbitrary: fc.oneof(...seeds.map((seed) => damaged(Buffer.from(seed)))).map(String),
+    },
     { weight: 2, arbitrary: fc.string({ unit: fc.constantFrom(...TRICKY) }) },
     { weight: 1, arbitrary: fc.string({ unit: 'binary' }) },
   );
