@@ -1,7 +1,7 @@
 import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { fixedColors, space } from '@/constants/theme';
 import type { Stop } from '@/lib/services/documents/standing';
@@ -41,6 +41,7 @@ const WIDE_FIELDS = ['unit', 'position', 'issuer'];
 export function CardBack({ held: { fields, photo }, stop, onFlip }: CardBackProps): ReactElement {
   const { t } = useTranslation('document');
   const language = useLanguage();
+  const largeText = useWindowDimensions().fontScale > 1.15;
   const details = [['status', t(`statuses.${stop ?? 'valid'}`)] as const, ...detailsOf(fields)];
 
   return (
@@ -60,7 +61,10 @@ export function CardBack({ held: { fields, photo }, stop, onFlip }: CardBackProp
           {details.map(
             ([field, value]) =>
               value && (
-                <View key={field} style={WIDE_FIELDS.includes(field) ? styles.wide : styles.half}>
+                <View
+                  key={field}
+                  style={largeText || WIDE_FIELDS.includes(field) ? styles.wide : styles.half}
+                >
                   <CardText variant="overline" muted>
                     {t(`fields.${field}`)}
                   </CardText>
@@ -87,6 +91,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: fixedColors.borderOnBlack,
   },
-  half: { flexGrow: 1, minWidth: '45%' },
+  half: { flexGrow: 1, flexBasis: 130 },
   wide: { width: '100%' },
 });

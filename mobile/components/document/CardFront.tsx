@@ -18,11 +18,20 @@ interface CardFrontProps {
   kind: DocumentKind;
   held: Held;
   stop: Stop | null;
+  /** Repeated here on a short screen, where its banner is out of sight. */
+  warning: string | null;
   onFlip: () => void;
   children: ReactNode;
 }
 
-export function CardFront({ kind, held, stop, onFlip, children }: CardFrontProps): ReactElement {
+export function CardFront({
+  kind,
+  held,
+  stop,
+  warning,
+  onFlip,
+  children,
+}: CardFrontProps): ReactElement {
   const { t } = useTranslation('document');
   const { compact } = useCardLayout();
   const language = useLanguage();
@@ -33,6 +42,14 @@ export function CardFront({ kind, held, stop, onFlip, children }: CardFrontProps
   return (
     <>
       <Touchable testID="flip-card" onPress={onFlip} style={styles.holder}>
+        {compact && warning && (
+          <View style={styles.hint}>
+            <Icon name="warning-amber" size={16} color={fixedColors.white} />
+            <CardText {...scaling} variant="label" style={styles.words}>
+              {warning}
+            </CardText>
+          </View>
+        )}
         {!compact && (
           <View style={styles.row}>
             <CardText {...scaling} variant="overline" muted style={styles.words}>

@@ -38,6 +38,7 @@ export function FlipCard({ front, back }: { front: Face; back: Face }): ReactEle
   const rotateY = turn.interpolate({ inputRange: [-1, 1], outputRange: ['-90deg', '90deg'] });
   return (
     <Animated.View
+      testID="document-card"
       style={[styles.card, { padding, transform: [{ perspective: 1200 }, { rotateY }] }]}
     >
       <Rosette />

@@ -37,6 +37,7 @@ export function HeldDocument({
   const standing = standingOf(held, useSeconds(latestSeenTime, onShow));
   const { state } = standing;
   const stop = state === 'active' || state === 'needsSync' ? null : state;
+  const warning = standing.state === 'active' ? standing.warning : null;
   const ranOut = held.pass !== null && (state === 'needsSync' || state === 'expired');
 
   return (
@@ -52,7 +53,13 @@ export function HeldDocument({
       <ClockWarning />
       <FlipCard
         front={(flip) => (
-          <CardFront kind={kind} held={held} stop={stop} onFlip={flip}>
+          <CardFront
+            kind={kind}
+            held={held}
+            stop={stop}
+            warning={warning && t(`warning.${warning}.title`)}
+            onFlip={flip}
+          >
             {standing.state === 'active' && (
               <CodePanel
                 credential={standing.credential}

@@ -54,7 +54,7 @@ export default {
   verifiedAt: 'Перевірено {{time}}',
   hoursAndMinutes: '{{hours}}\u00A0год\u00A0{{minutes}}\u00A0хв',
   minutes: '{{minutes}}\u00A0хв',
-  worksOffline: 'Без мережі: {{left}}',
+  worksOffline: 'Діє офлайн {{left}}',
   offlineLeft: 'Офлайн, ще {{left}}',
   warning: {
     sync: {

@@ -1,0 +1,32 @@
+// What a released version left on a phone. Every later version must open it: add a file for each
+// new format, and never regenerate an old one. The member and the keys are a test server's.
+import { phone, startApp } from './testing/phone';
+import { judgeCode } from '@companion/core/pass/judge';
+import { nobleSigner, nobleVerify } from '@companion/core/pass/nobleSignatures';
+import { presentCode } from '@companion/core/pass/present';
+import release010 from './testing/storage-0.1.0.json';
+
+test.each([['0.1.0', release010]])('storage from %s opens with no network', async (_, saved) => {
+  Object.entries(saved.keychain).forEach((entry) => phone.keychain.set(...entry));
+  Object.entries(saved.disk).forEach((entry) => phone.disk.set(...entry));
+  jest.setSystemTime(Date.parse(saved.savedAt) + 3600_000);
+  const app = await startApp();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(app.useSession.getState().user?.fullName).toBe('Коваленко Олександр Миколайович');
+  expect(app.requireSession().tokens.refreshToken).toBeTruthy();
+  expect(app.queryClient.getQueryData(['fixture'])).toBe('Збережено');
+  expect(await jest.requireActual('./outbox').countUnsent()).toBe(1);
+  const { usePreferences } = jest.requireActual('@/lib/stores/preferences');
+  expect(usePreferences.getState()).toMatchObject({ language: 'uk', nightBrightness: true });
+
+  const trust = await jest.requireActual('./trust').loadTrust();
+  const sign = nobleSigner(app.requireSession().deviceSeed);
+  for (const [kind, { held }] of Object.entries(app.useDocumentSlots.getState())) {
+    expect(held?.photo).toMatch(/^data:image\/webp;base64,./);
+    const credential = new Uint8Array(Buffer.from(held!.pass!.credential, 'base64url'));
+    const code = await presentCode(credential, new Date(), sign);
+    const judgement = await judgeCode(code, trust, new Date(), nobleVerify);
+    expect(judgement).toMatchObject({ verdict: 'valid', claims: { kind } });
+  }
+});

@@ -1,0 +1,84 @@
+import { phone, signInAs, startApp, type Reply, type Sent } from './testing/phone';
+
+const mockTasks = new Map<string, () => Promise<unknown>>();
+
+jest.mock('expo-task-manager', () => ({ defineTask: mockTasks.set.bind(mockTasks) }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
+}));
+
+// Push and the event stream are native, and have tests of their own.
+jest.mock('./reportSync', () => ({ syncReports: async () => undefined }));
+
+const MINUTE = 60_000;
+
+/** A member with no documents and no reports. */
+function emptyAccount({ path }: Sent): Reply {
+  if (path === '/document' || path === '/defender-id') return { status: 404 };
+  const issuedAt = new Date().toISOString();
+  const data = { id: 'anna', items: [], nextCursor: null, issuedAt, keys: [], withdrawn: '' };
+  return { status: 200, data };
+}
+
+const timesAsked = (wanted: string) => phone.sent.filter(({ path }) => path === wanted).length;
+
+async function openApp() {
+  const app = await startApp();
+  const { AppState } = jest.requireActual('react-native');
+  jest.requireActual('./syncTriggers').startSyncTriggers();
+  await jest.advanceTimersByTimeAsync(0);
+  const comeToFront = () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]: any) => listener('active'));
+  return { app, comeToFront };
+}
+
+test('the trust list is synced signed out, and documents at sign-in and in the foreground', async () => {
+  phone.answer = emptyAccount;
+  const { app, comeToFront } = await openApp();
+  expect(phone.sent.map(({ path }) => path)).toEqual(['/trust']);
+
+  await signInAs(app, 'anna');
+  await jest.advanceTimersByTimeAsync(10 * MINUTE);
+  expect(['/document', '/defender-id', '/trust'].map(timesAsked)).toEqual([1, 1, 2]);
+
+  comeToFront();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(['/document', '/defender-id', '/trust'].map(timesAsked)).toEqual([2, 2, 3]);
+});
+
+test('it syncs when our server answers, whatever the system says, and asks little until then', async () => {
+  await signInAs(await startApp(), 'anna');
+  const { app } = await openApp();
+  await jest.advanceTimersByTimeAsync(10 * MINUTE);
+  expect(timesAsked('/document')).toBe(1);
+  expect(timesAsked('/health')).toBeLessThan(30);
+
+  phone.answer = emptyAccount;
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(app.useDocumentSlots.getState().document.held).toBeNull();
+});
+
+test('a line that drops one route does not make the sync spin', async () => {
+  await signInAs(await startApp(), 'anna');
+  phone.answer = (sent) =>
+    sent.path === '/document' ? Promise.reject(new Error()) : emptyAccount(sent);
+  await openApp();
+  await jest.advanceTimersByTimeAsync(10 * MINUTE);
+  expect(timesAsked('/document')).toBeGreaterThan(5);
+  expect(timesAsked('/document')).toBeLessThan(30);
+});
+
+test('the background task syncs with no screen, and a locked keychain costs it nothing', async () => {
+  await signInAs(await startApp(), 'anna');
+  phone.answer = emptyAccount;
+  phone.locked = true;
+  await startApp();
+  jest.requireActual('./backgroundSync');
+  const [runTask] = mockTasks.values();
+  await runTask!();
+  expect(timesAsked('/document')).toBe(0);
+
+  phone.locked = false;
+  expect(await runTask!()).toBe('success');
+  expect((await startApp()).useDocumentSlots.getState().document.held).toBeNull();
+});
