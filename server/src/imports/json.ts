@@ -20,10 +20,13 @@ export async function readJsonArray(path: string, encoding: string): Promise<unk
   try {
     content = JSON.parse(source);
   } catch (error) {
-    const fault = rootCause(error).message.replace(
-      /at position (\d+).*/,
-      (_, position: string) => `on line ${source.slice(0, Number(position)).split('\n').length}`,
-    );
+    const fault = rootCause(error)
+      .message.replace(/[\s\p{Cc}]+/gu, ' ')
+      .replace(/ is not valid JSON$/, '')
+      .replace(
+        /at position (\d+).*/,
+        (_, position: string) => `on line ${source.slice(0, Number(position)).split('\n').length}`,
+      );
     throw new OperatorError(`${basename(path)} is not valid JSON: ${fault}.`);
   }
   if (!Array.isArray(content)) {

@@ -3,9 +3,9 @@ import { stringify } from 'csv-stringify/sync';
 import { expect, test } from 'vitest';
 import { serverPath } from '../paths';
 import { startTestServer } from '../testing/testServer';
-import { NEW_RECORD_HEADER, newRecord, useRegistry } from './testing/registry';
+import { NEW_RECORD_HEADER, newRecord, openRegistry } from './testing/registry';
 
-const registry = useRegistry();
+const registry = openRegistry();
 
 const POSITIONS = ['=1+1', '+380', '-2+3', '@SUM(A1)', '\t=A1', '＝1', "''=1", 'Водій;=1', 'a,"b"'];
 

@@ -7,9 +7,9 @@ import { expect, test } from 'vitest';
 import { drawPortrait } from '../demo/portraits';
 import { preparePhoto } from './portraits';
 import { photos } from './tables';
-import { useRegistry } from './testing/registry';
+import { openRegistry } from './testing/registry';
 
-const registry = useRegistry();
+const registry = openRegistry();
 const face = (seed: string) => drawPortrait(seed, { feminine: false });
 const storedPhotos = () => registry.server.db.select().from(photos).orderBy(photos.userId);
 

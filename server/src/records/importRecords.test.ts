@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { NEW_RECORD_HEADER, newRecord, useRegistry } from './testing/registry';
+import { NEW_RECORD_HEADER, newRecord, openRegistry } from './testing/registry';
 
-const registry = useRegistry();
+const registry = openRegistry();
 const { change, importLines, exported, audit } = registry;
 
 describe('rows', () => {

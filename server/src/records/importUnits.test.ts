@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { units } from './tables';
-import { useRegistry } from './testing/registry';
+import { openRegistry } from './testing/registry';
 
-const registry = useRegistry();
+const registry = openRegistry();
 const unit = async (code: string) =>
   (await registry.server.db.select().from(units).where(eq(units.code, code)))[0];
 

@@ -50,16 +50,17 @@ export async function mergeRecords(run: ImportRun, path: string): Promise<Merged
   const { tx } = run;
   const heldBack = await listHeldBack(tx, path);
   await findChanges(tx);
-  const changed = await updateStored(run);
-  const signInsEnded = await stopWhatNoLongerHolds(run);
-  await auditChanges(run, path);
-  await tx.execute(sql`drop table changes`);
   // Apart from the insert: one that reads `users` as it fills it can be planned as quadratic.
   const known = await countOf(
     tx,
     sql`delete from incoming i using users u where u.service_number = i.service_number returning 1`,
   );
   const added = await insertNew(run, path);
+  await auditChanges(run, path);
+  // Last, so that the rows of members who are using the service stay locked only briefly.
+  const changed = await updateStored(run);
+  const signInsEnded = await stopWhatNoLongerHolds(run);
+  await tx.execute(sql`drop table changes`);
   return { added, changed, unchanged: known - changed, signInsEnded, heldBack };
 }
 

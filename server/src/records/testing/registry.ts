@@ -10,7 +10,7 @@ export const newRecord = (number: string) =>
   `${number},n${number}@example.org,Новак,Іван,01.02.2000,солдат,А0001`;
 
 /** One test server for the file, with an operator's shortcuts. */
-export function useRegistry() {
+export function openRegistry() {
   const folder = scratchFolder();
   let server: TestServer;
   beforeAll(async () => {

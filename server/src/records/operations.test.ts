@@ -1,0 +1,86 @@
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { decide, submit } from '../reports/testing/requests';
+import { Client, signInAt } from '../testing/client';
+import { hasPostgres } from '../testing/postgres';
+import { setUpByTheGuide } from './testing/guide';
+
+const MEMBER = { serviceNumber: '00100001', email: 'member@example.org' };
+const REVIEWER = { serviceNumber: '00100003', email: 'reviewer@example.org' };
+const PATIENCE_MS = 300_000;
+
+describe.runIf(hasPostgres)('the operator’s guide, as written', { timeout: PATIENCE_MS }, () => {
+  let machine: Awaited<ReturnType<typeof setUpByTheGuide>>;
+  let url: string;
+
+  const signIn = (pair: typeof MEMBER) => signInAt(url, pair, machine.lastCode);
+  const verify = async (show: () => Promise<string>) =>
+    (await new Client(url).post('/qr-verify', { code: await show() })).body;
+
+  beforeEach(async () => {
+    machine = await setUpByTheGuide();
+    url = await machine.startServer();
+    await machine.follow('Import');
+  }, PATIENCE_MS);
+  afterEach(() => machine.close());
+
+  test('leads from an empty PostgreSQL to a valid code, and then to a revoked one', async () => {
+    const member = await signIn(MEMBER);
+    const [document, id] = [await member.fetchPass(), await member.fetchPass('defenderId')];
+    const { verdict, holder } = await verify(document);
+    expect([verdict, holder.fullName]).toEqual(['valid', 'Коваленко Олександр Миколайович']);
+    expect((await fetch(url + holder.photoUrl)).headers.get('content-type')).toBe('image/webp');
+
+    await machine.follow('Revoke a document');
+    expect(await verify(document)).toMatchObject({ verdict: 'invalid', reason: 'withdrawn' });
+    expect(await machine.follow('The audit log')).toContain('Order 12');
+
+    await expect(machine.follow('Rotate the key')).rejects.toThrow('0 of the 14 days');
+    await machine.type('service-companion keys activate --force');
+    expect((await verify(id)).verdict).toBe('valid');
+
+    await machine.follow('A lost phone');
+    expect((await member.get('/me')).status).toBe(401);
+    expect((await verify(id)).reason).toBe('withdrawn');
+  });
+
+  test('brings back records, reports and keys after a wipe, and good passes still verify', async () => {
+    const [member, reviewer] = [await signIn(MEMBER), await signIn(REVIEWER)];
+    const { id } = await decide(reviewer, await submit(member, 'corpsTransfer'), 'approved');
+    const report = (await member.get(`/reports/${id}`)).body;
+    const [document, defenderId] = [await member.fetchPass(), await member.fetchPass('defenderId')];
+    const recordsAndKeys = () =>
+      machine.type('service-companion export records; service-companion keys list');
+    const before = await recordsAndKeys();
+    await machine.follow('Back up');
+
+    const unknownToTheDump = await reviewer.fetchPass();
+    await machine.follow('Revoke a document');
+    await machine.follow('The audit log');
+    await machine.stopServer();
+    await machine.type('dropdb --force companion');
+
+    await machine.follow('Restore');
+    expect(await recordsAndKeys()).toBe(before);
+    expect(JSON.parse(await machine.follow('Reapply later changes'))).toMatchObject({
+      action: 'status',
+      subject: MEMBER.serviceNumber,
+      details: { to: expect.stringContaining('document revoked') },
+    });
+    await machine.follow('Revoke a document');
+    url = await machine.startServer();
+
+    expect(await verify(defenderId)).toMatchObject({
+      verdict: 'valid',
+      holder: { photoUrl: expect.any(String) },
+    });
+    expect(await verify(unknownToTheDump)).toMatchObject({
+      verdict: 'valid',
+      holder: { photoUrl: null },
+    });
+    expect((await verify(document)).reason).toBe('withdrawn');
+    expect((await member.via(url).get('/me')).status).toBe(401);
+    const again = await signIn(MEMBER);
+    expect((await again.get(`/reports/${id}`)).body).toEqual(report);
+    expect((await verify(await again.fetchPass('defenderId'))).verdict).toBe('valid');
+  });
+});
