@@ -125,7 +125,6 @@ export default {
   },
   push: {
     channel: 'Report status',
-    statusChanged: 'Your report’s status has changed',
     setting: 'Notifications',
     settingHint: 'When a report’s status changes. Always silent.',
     blocked: 'Notifications for this app are turned off in the phone’s settings.',

@@ -1,7 +1,7 @@
 export default {
   title: 'Черга рапортів',
   linkHint: 'Рапорти вашої частини',
-  search: 'Прізвище або особистий номер',
+  search: 'Прізвище або номер',
   statusFilter: 'Статус',
   typeFilter: 'Тип рапорту',
   allTypes: 'Усі типи',

@@ -19,6 +19,7 @@ import type { ReportEntry, Typing } from '@/lib/services/reports/entries';
 import { keepDraft, submitReport } from '@/lib/services/reports/filing';
 import { useWording } from '../wording';
 import { STEPS } from './steps';
+import { SubmitButton } from './SubmitButton';
 import { useStepBack } from './useStepBack';
 
 interface ReportFormProps {
@@ -91,11 +92,11 @@ export function ReportForm(props: ReportFormProps): ReactElement {
     if (message) feedback.error(message);
   }
 
+  function submit(): void {
+    void form.handleSubmit((payload) => file.mutate({ payload, submit: true }), showFirstError)();
+  }
+
   async function advance(): Promise<void> {
-    if (lastStep) {
-      const submit = (payload: ReportPayload) => file.mutate({ payload, submit: true });
-      return form.handleSubmit(submit, showFirstError)();
-    }
     if (await form.trigger(step.fields, { shouldFocus: true })) setStepIndex(stepIndex + 1);
     else showFirstError();
   }
@@ -111,12 +112,11 @@ export function ReportForm(props: ReportFormProps): ReactElement {
       onBack={stepBack}
       query={stepIndex === 0 ? choices : undefined}
       footer={
-        <Button
-          icon={lastStep ? 'send' : undefined}
-          label={t(lastStep ? 'form.submit' : 'common:continue')}
-          disabled={file.isPending}
-          onPress={advance}
-        />
+        lastStep ? (
+          <SubmitButton disabled={file.isPending} onPress={submit} />
+        ) : (
+          <Button label={t('common:continue')} disabled={file.isPending} onPress={advance} />
+        )
       }
     >
       <ProgressBar label={progress} done={stepIndex + 1} total={steps.length} />

@@ -1,8 +1,12 @@
+import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '@/lib/services/i18n';
+import { usePreferences } from '@/lib/stores/preferences';
 import type { NoticePermission, Notices } from './types';
 
 const CHANNEL = 'reports';
+// With its push service out of reach, a phone may never answer, and a sync waits for this.
+const TOKEN_WAIT_MS = 10_000;
 
 Notifications.setNotificationHandler({
   async handleNotification({ request: { trigger } }) {
@@ -40,17 +44,24 @@ export const notices: Notices = {
   },
 
   deviceToken: () =>
-    Notifications.getDevicePushTokenAsync().then(
-      ({ data }) => String(data),
-      () => null,
-    ),
+    new Promise((resolve) => {
+      setTimeout(() => resolve(null), TOKEN_WAIT_MS);
+      Notifications.getDevicePushTokenAsync().then(
+        ({ data }) => resolve(String(data)),
+        () => resolve(null),
+      );
+    }),
 
   async show(reportId) {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       // A later change of the same report replaces the earlier notice.
       identifier: `report-${reportId}`,
-      content: { title: i18n.t('reports:push.statusChanged'), data: { reportId }, sound: false },
+      content: {
+        title: STATUS_CHANGED[usePreferences.getState().language],
+        data: { reportId },
+        sound: false,
+      },
       trigger: { channelId: CHANNEL },
     });
   },

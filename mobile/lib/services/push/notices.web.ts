@@ -1,5 +1,6 @@
+import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import { feedback } from '@/lib/services/feedback';
-import { i18n } from '@/lib/services/i18n';
+import { usePreferences } from '@/lib/stores/preferences';
 import type { Notices } from './types';
 
 const tapHandlers = new Set<(reportId: string) => void>();
@@ -11,7 +12,7 @@ export const notices: Notices = {
   deviceToken: async () => null,
 
   async show(reportId) {
-    feedback.info(i18n.t('reports:push.statusChanged'), () =>
+    feedback.info(STATUS_CHANGED[usePreferences.getState().language], () =>
       tapHandlers.forEach((handler) => handler(reportId)),
     );
   },

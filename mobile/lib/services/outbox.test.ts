@@ -1,0 +1,146 @@
+import { phone, signInAs, startApp, type Reply, type Sent } from './testing/phone';
+
+const OK: Reply = { status: 200, data: {} };
+const REFUSED: Reply = { status: 409, data: { code: 'termInactive', message: 'Not on offer' } };
+
+async function launch() {
+  return {
+    ...(await startApp()),
+    ...jest.requireActual<typeof import('./outbox')>('./outbox'),
+    ...jest.requireActual<typeof import('@/lib/stores/outbox')>('@/lib/stores/outbox'),
+  };
+}
+
+let app: Awaited<ReturnType<typeof launch>>;
+
+beforeEach(async () => {
+  app = await launch();
+  await signInAs(app, 'anna');
+});
+
+async function file(id: string, text = `secret ${id}`) {
+  const write = { id, path: '/reports', body: { id, text }, refreshes: ['reports'] };
+  const added = await app.enqueue({ kind: 'report', ...write });
+  await app.drainOutbox();
+  return added;
+}
+
+function serve(answerWrite: (request: Sent) => Reply | Promise<Reply>) {
+  phone.answer = (request) => (request.path === '/reports' ? answerWrite(request) : OK);
+}
+const noReply = () => Promise.reject(new Error('timeout'));
+const writes = () => phone.sent.filter(({ path }) => path === '/reports').map(({ body }) => body);
+const queue = () => app.useOutboxView.getState().items;
+
+test('a write made with no signal is encrypted, outlasts a restart and is sent once', async () => {
+  await file('a');
+  expect([...phone.disk.values()].join()).not.toContain('secret');
+
+  app = await launch();
+  expect(await app.countUnsent()).toBe(1);
+  serve(() => OK);
+  await Promise.all([app.drainOutbox(), app.drainOutbox()]);
+  expect(writes()).toEqual([{ id: 'a', text: 'secret a' }]);
+  expect(await (await launch()).countUnsent()).toBe(0);
+});
+
+test('writes go oldest first, one at a time', async () => {
+  for (const id of ['a', 'b', 'c']) await file(id);
+  const log: string[] = [];
+  serve(async ({ body }) => {
+    log.push(`start ${body.id}`);
+    await app.countUnsent();
+    log.push(`end ${body.id}`);
+    return OK;
+  });
+  await app.drainOutbox();
+  expect(log.join()).toBe('start a,end a,start b,end b,start c,end c');
+});
+
+test.each<[string, () => Reply | Promise<Reply>]>([
+  ['no reply', noReply],
+  ['429', () => ({ status: 429, data: { code: 'tooMany', message: 'Wait' } })],
+  ['500', () => ({ status: 500, data: { code: 'internal', message: 'Sorry' } })],
+  ['a portal’s 200', () => ({ status: 200, data: '<html>', foreign: true })],
+  ['a portal’s 403', () => ({ status: 403, data: '<html>', foreign: true })],
+])('after %s the same request is retried with no prompting', async (_, failure) => {
+  serve(failure);
+  await file('a');
+  expect(queue()).toMatchObject([{ refusal: null }]);
+  expect(app.useOutboxView.getState().delay).toBeTruthy();
+
+  serve(() => OK);
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(queue()).toEqual([]);
+  expect(new Set(writes().map((body) => JSON.stringify(body))).size).toBe(1);
+  expect(app.currentSession()).not.toBeNull();
+});
+
+test('neither a refused write nor a failing one holds up the next', async () => {
+  for (const id of ['refused', 'failing', 'good']) await file(id);
+  serve(({ body }) => ({ refused: REFUSED, failing: { status: 500 } })[body.id as string] ?? OK);
+  await app.drainOutbox();
+  await app.drainOutbox();
+  expect(queue()).toMatchObject([
+    { id: 'refused', body: { text: 'secret refused' }, refusal: REFUSED.data },
+    { id: 'failing', refusal: null },
+  ]);
+  expect(writes().map(({ id }) => id)).toEqual(['refused', 'failing', 'good', 'failing']);
+});
+
+test('a second write replaces a refused one, but never a pending one', async () => {
+  await file('a', 'first');
+  expect(await file('a', 'second')).toBe(false);
+  serve(() => REFUSED);
+  await app.drainOutbox();
+  serve(() => OK);
+  expect(await file('a', 'third')).toBe(true);
+  expect(writes().map(({ text }) => text)).toEqual(['first', 'third']);
+});
+
+test('a write that never left can be cancelled, even while the server is being found', async () => {
+  await file('a');
+  let cancelled = false;
+  phone.answer = async () => {
+    cancelled = await app.cancelQueued('a');
+    return OK;
+  };
+  await app.drainOutbox();
+  expect(cancelled).toBe(true);
+  expect(writes()).toEqual([]);
+});
+
+test('a write that may have arrived cannot be cancelled, even after a restart', async () => {
+  serve(noReply);
+  await file('a');
+  app = await launch();
+  expect(await app.cancelQueued('a')).toBe(false);
+  expect(queue()).toHaveLength(1);
+});
+
+test('a write that cannot be stored is refused at once, and the queue is unharmed', async () => {
+  await file('a');
+  phone.full = true;
+  serve(() => OK);
+  await expect(file('b')).rejects.toThrow('The device storage failed');
+  await app.drainOutbox();
+  expect(queue()).toMatchObject([{ id: 'a' }]);
+
+  phone.full = false;
+  await app.drainOutbox();
+  expect(writes()).toMatchObject([{ id: 'a' }]);
+});
+
+test('after a forced sign-out the queue waits for its own member', async () => {
+  await file('a');
+  await app.endRefusedSession(app.requireSession());
+  serve(() => OK);
+  await signInAs(app, 'borys');
+  await app.drainOutbox();
+  expect([queue(), writes()]).toEqual([[], []]);
+
+  await app.endRefusedSession(app.requireSession());
+  await signInAs(app, 'anna');
+  await app.drainOutbox();
+  expect(phone.sent.at(-1)).toMatchObject({ path: '/reports', token: 'access-anna' });
+});

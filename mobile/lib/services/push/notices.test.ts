@@ -1,0 +1,117 @@
+import { phone, signInAs, startApp } from '../testing/phone';
+
+const mockSystem = {
+  granted: true,
+  token: 'device-token' as string | null,
+  shown: [] as unknown[],
+  lastTap: null as unknown,
+};
+
+jest.mock('expo/fetch', () => ({}));
+jest.mock('expo-notifications', () => {
+  const permission = async () => ({ granted: mockSystem.granted, canAskAgain: true });
+  return {
+    AndroidImportance: {},
+    setNotificationHandler: () => undefined,
+    setNotificationChannelAsync: async () => null,
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: () => ((mockSystem.granted = true), permission()),
+    getDevicePushTokenAsync: async () =>
+      mockSystem.token ? { data: mockSystem.token } : Promise.reject(new Error('No push service')),
+    scheduleNotificationAsync: async ({ content }: any) => mockSystem.shown.push(content),
+    getLastNotificationResponse: () => mockSystem.lastTap,
+    clearLastNotificationResponse: () => (mockSystem.lastTap = null),
+    addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
+  };
+});
+
+/** Who made each move of the member's one report. */
+let actors: (string | null)[];
+
+async function launch() {
+  const load = jest.requireActual;
+  const app = {
+    ...(await startApp()),
+    ...load<typeof import('../reportSync')>('../reportSync'),
+    ...load<typeof import('./notices')>('./notices'),
+    ...load<typeof import('./registration')>('./registration'),
+    ...load<typeof import('@/lib/stores/preferences')>('@/lib/stores/preferences'),
+  };
+  await app.setPreferences({ language: 'en' });
+  return app;
+}
+
+let app: Awaited<ReturnType<typeof launch>>;
+const tokensSent = () =>
+  phone.sent.filter(({ path }) => path === '/me').map(({ body }) => body.pushToken);
+
+beforeEach(async () => {
+  Object.assign(mockSystem, { granted: true, token: 'device-token', shown: [], lastTap: null });
+  actors = ['anna', 'reviewer'];
+  phone.answer = ({ path }) => {
+    const report = { id: 'r1', userId: 'anna', events: actors.map((actorId) => ({ actorId })) };
+    return { status: 200, data: { items: path === '/reports' ? [report] : [], nextCursor: null } };
+  };
+  app = await launch();
+  await signInAs(app, 'anna');
+});
+
+test('a background sync announces what was missed, once, and says nothing private', async () => {
+  await app.syncReports();
+  expect(mockSystem.shown).toEqual([]);
+
+  actors.push('reviewer');
+  await (await launch()).syncReports();
+  const title = 'The status of your report has changed';
+  expect(mockSystem.shown).toEqual([{ title, data: { reportId: 'r1' }, sound: false }]);
+  await (await launch()).syncReports();
+  expect(mockSystem.shown).toHaveLength(1);
+});
+
+test('the member’s own move and a change of unit are not announced', async () => {
+  await app.syncReports();
+  actors.push('anna', null);
+  await app.syncReports();
+  expect(mockSystem.shown).toEqual([]);
+});
+
+test('turning notifications off takes the token back and silences changes', async () => {
+  await app.syncReports();
+  await app.syncReports();
+  await app.setPreferences({ notifications: false });
+  actors.push('reviewer');
+  await app.syncReports();
+  expect(tokensSent()).toEqual(['device-token', null]);
+  expect(mockSystem.shown).toEqual([]);
+});
+
+test('the token goes to the server once permission is given', async () => {
+  mockSystem.granted = false;
+  await app.syncReports();
+  expect(tokensSent()).not.toContain('device-token');
+  await app.offerNotifications();
+  expect(tokensSent().at(-1)).toBe('device-token');
+});
+
+test('with no push service the sync succeeds and keeps the last token', async () => {
+  await app.syncReports();
+  mockSystem.token = null;
+  await app.syncReports();
+  expect(tokensSent()).toEqual(['device-token']);
+});
+
+test('a push service that never answers does not hold the sync up', async () => {
+  const system = jest.requireMock('expo-notifications');
+  system.getDevicePushTokenAsync = () => new Promise(() => undefined);
+  const sync = app.syncReports();
+  await jest.advanceTimersByTimeAsync(10_000);
+  await expect(sync).resolves.toBeUndefined();
+});
+
+test('the tap that started the app opens its report, once', () => {
+  mockSystem.lastTap = { notification: { request: { content: { data: { reportId: 'r1' } } } } };
+  const open = jest.fn();
+  app.notices.onTap(open);
+  app.notices.onTap(open);
+  expect(open.mock.calls).toEqual([['r1']]);
+});
