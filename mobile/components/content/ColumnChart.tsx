@@ -21,7 +21,7 @@ export function ColumnChart({ label, values, isMarked }: ColumnChartProps): Reac
   const bars = values.map((value, index) => ({
     // A zero keeps a sliver, which tells it from a gap.
     value: value === null ? 0 : Math.max(value, highest / 50),
-    frontColor: isMarked(index) ? palette.primary : palette.border,
+    frontColor: isMarked(index) ? palette.primary : palette.chart,
   }));
 
   return (
@@ -35,7 +35,7 @@ export function ColumnChart({ label, values, isMarked }: ColumnChartProps): Reac
         const share = width / values.length;
         const barWidth = Math.min(WIDEST_BAR, share * 0.7);
         return (
-          <View aria-hidden>
+          <View aria-hidden style={{ paddingLeft: (share - barWidth) / 2 }}>
             <BarChart
               data={bars}
               maxValue={highest}
@@ -43,11 +43,11 @@ export function ColumnChart({ label, values, isMarked }: ColumnChartProps): Reac
               width={width}
               barWidth={barWidth}
               spacing={share - barWidth}
-              initialSpacing={(share - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={2}
               barBorderTopRightRadius={2}
-              xAxisColor={palette.border}
+              xAxisThickness={0}
               yAxisThickness={0}
               yAxisLabelWidth={0}
               hideYAxisText

@@ -13,7 +13,7 @@ export function CourseSummary({ course }: { course: CourseCard }): ReactElement 
       <ListRow
         icon="school"
         title={course.title}
-        subtitle={`${course.authorName} · ${t('lessonCount', { count: course.lessonIds.length })}`}
+        subtitle={`${t('lessonCount', { count: course.lessonIds.length })} · ${course.authorName}`}
       />
       <CourseProgress course={course} />
     </Card>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -7,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { size } from '@/constants/theme';
+import { pressKeys } from './pressKeys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -17,6 +19,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
   return (
     <Pressable
       {...props}
+      {...(Platform.OS === 'web' && pressKeys(role, props.disabled))}
       role={role}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
