@@ -29,7 +29,7 @@ async function axeFindings(page: Page): Promise<string[]> {
 
 for (const look of LOOKS) {
   for (const { role, email, screens } of VISITORS) {
-    test(`a ${role}'s screens are accessible at 320 px (${look.language}, ${look.colorScheme})`, async ({
+    test(`the ${role}'s screens are accessible at 320 px (${look.language}, ${look.colorScheme})`, async ({
       server,
       openPhone,
       signIn,

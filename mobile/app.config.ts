@@ -39,7 +39,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     googleServicesFile: iosFirebaseFile,
-    infoPlist: { CFBundleAllowMixedLocalizations: true, RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      RCTAsyncStorageExcludeFromBackup: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,

@@ -1,6 +1,10 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
 import { reportError } from '@/lib/services/crashReports';
+
+// Hides the tabs that are not in front. They would otherwise only be covered, and still take focus.
+enableScreens();
 
 /** A browser needs no gesture or keyboard provider, but its page must name its language. */
 export function PlatformRoot({ children }: PropsWithChildren): ReactNode {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { Button } from './Button';
-import { PageFrame, pageContent, type PageFrameProps } from './PageFrame';
+import { PageFrame, pageContent, scrollerTabIndex, type PageFrameProps } from './PageFrame';
 import { MissingData, StaleNotice, usePullToRefresh, type PageQuery } from './QueryStates';
 
 /** A query's result; an infinite query's also brings paging. */
@@ -49,6 +49,7 @@ export function ListPage<Item>({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
+        tabIndex={scrollerTabIndex}
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetching && !query.error) loadMore();
         }}

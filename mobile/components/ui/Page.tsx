@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { KeyboardScroll } from './keyboard';
-import { PageFrame, pageContent, type PageFrameProps } from './PageFrame';
+import { PageFrame, pageContent, scrollerTabIndex, type PageFrameProps } from './PageFrame';
 import { MissingData, StaleNotice, usePullToRefresh, type PageQuery } from './QueryStates';
 
 interface PageProps<Data> extends Omit<PageFrameProps, 'children'> {
@@ -35,6 +35,7 @@ export function Page<Data>({
         contentContainerStyle={[pageContent.padded, contentStyle]}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        tabIndex={scrollerTabIndex}
       >
         <StaleNotice query={query} />
         {content()}

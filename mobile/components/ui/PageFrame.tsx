@@ -70,6 +70,9 @@ export const pageContent = StyleSheet.create({
   padded: { flexGrow: 1, gap: space.md, padding: space.lg },
 });
 
+/** A keyboard can scroll a page of plain text only if the page takes focus. */
+export const scrollerTabIndex = Platform.OS === 'web' ? 0 : undefined;
+
 const useStyles = makeStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   underFooter: { backgroundColor: palette.card },
