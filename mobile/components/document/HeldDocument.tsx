@@ -6,7 +6,8 @@ import { TimeInUse } from '@/components/clock/TimeInUse';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { useSeconds } from '@/lib/hooks/documents/useSeconds';
-import { isClockBehindMark, latestSeenTime } from '@/lib/services/clock';
+import { useClock } from '@/lib/hooks/useClock';
+import { latestSeenTime } from '@/lib/services/clock';
 import { standingOf } from '@/lib/services/documents/standing';
 import type { Held } from '@/lib/stores/documents';
 import { CardBack } from './CardBack';
@@ -23,6 +24,16 @@ interface HeldDocumentProps {
   syncing?: boolean;
   unsaved?: boolean;
   refresh: () => Promise<void>;
+}
+
+/** A pass also seems to run out when the clock jumps ahead. The clock warning, if up, offers the same. */
+function ClockCheck(): ReactElement | null {
+  if (useClock().isBehindMark) return null;
+  return (
+    <Card>
+      <TimeInUse />
+    </Card>
+  );
 }
 
 export function HeldDocument({
@@ -77,11 +88,7 @@ export function HeldDocument({
         <Banner variant="warning" title={t('unsaved.title')} message={t('unsaved.message')} />
       )}
       <Freshness syncedAt={held.fields.syncedAt} standing={standing} />
-      {ranOut && !isClockBehindMark() && (
-        <Card>
-          <TimeInUse />
-        </Card>
-      )}
+      {ranOut && <ClockCheck />}
     </>
   );
 }

@@ -1,0 +1,16 @@
+import type { Page } from '@playwright/test';
+import type { TestServer } from '../../server/src/testing/testServer';
+
+/** Goes through the sign-in screens, and ends on Home. */
+export async function signInOn(page: Page, server: TestServer, email: string) {
+  const { serviceNumber } = await server.recordOf(email);
+  await page.goto(`${server.url}/sign-in`);
+  await page.getByTestId('service-number').fill(serviceNumber);
+  await page.getByTestId('email').fill(email);
+  await page.getByTestId('send-code').click();
+  const field = page.getByTestId('sign-in-code');
+  await field.waitFor();
+  await field.fill((await server.lastCode(email))!);
+  await page.getByTestId('sign-in').click();
+  await page.waitForURL(`${server.url}/`);
+}
