@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   button,
   closeSurvey,
@@ -15,8 +14,7 @@ import {
 } from './support/editorConsole';
 import { test } from './support/editorFixtures';
 import { expect } from './support/fixtures';
-
-const shown = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
+import { openFromMenu, shown } from './support/navigation';
 
 test('check 10: a deleted post leaves the feed after a refresh', async ({
   editor,
@@ -53,8 +51,7 @@ test('an edited post shows in the console and on Home with no reload', async ({ 
   await editor.goto('/');
   await button(editor, 'Refresh').click();
   await expect(shown(editor, 'First title')).toBeVisible();
-  await button(editor, 'Menu').click();
-  await shown(editor, 'Editor console').click();
+  await openFromMenu(editor, 'Editor console');
   await editor.getByRole('button', { name: /^Posts/ }).click();
   await editor.getByRole('button', { name: 'First title' }).click();
   await expect(field(editor, 'Tags')).toHaveValue('rights, leave');
@@ -123,7 +120,7 @@ test('a survey is drafted, opened with its questions frozen, closed and deleted'
   ]);
 
   await openEntry(editor, 'surveys', 'Meals');
-  await expect(shown(editor, 'Questions cannot change')).toBeVisible();
+  await expect(shown(editor, 'once a survey has opened')).toBeVisible();
   await expect(field(editor, 'Question text')).toHaveCount(0);
   await closeSurvey(editor, 'Meals');
   await expect(editor.getByRole('button', { name: 'Meals' })).toContainText('Closed');

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { goBack } from '@/components/ui/PageHeader';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { Entry } from '@/lib/api/console';
 import { errorMessage } from '@/lib/api/errors';
@@ -33,7 +34,7 @@ export function EntryForm<Name extends EditorResource>(props: EntryFormProps<Nam
 
   const [initial] = useState(() => (saved as DefaultValues<Entry<Name>> | undefined) ?? blank());
   const form = useZodForm(schema, initial);
-  const { isDirty, isSubmitted } = form.formState;
+  const { isDirty, isSubmitted, errors } = form.formState;
   const uploading = useIsUploading();
   const allowLeaving = useLeaveGuard(isDirty || uploading);
   const saving = useSaveEntry(props.name, id);
@@ -57,7 +58,7 @@ export function EntryForm<Name extends EditorResource>(props: EntryFormProps<Nam
         onSuccess: () => finish(t('saved')),
         onError: () => feedback.vibrate('error'),
       }),
-    () => feedback.error(t('checkFields')),
+    () => feedback.vibrate('error'),
   );
 
   const confirmDeleting = async (entryId: string) => {
@@ -94,6 +95,11 @@ export function EntryForm<Name extends EditorResource>(props: EntryFormProps<Nam
         <>
           {saving.error && (
             <Banner variant="danger" title={t('notSaved')} message={errorMessage(saving.error)} />
+          )}
+          {Object.keys(errors).length > 0 && (
+            <Text role="alert" variant="caption" tone="danger" centered>
+              {t('checkFields')}
+            </Text>
           )}
           <Button
             label={t('common:save')}

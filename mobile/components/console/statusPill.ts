@@ -2,9 +2,9 @@ import type { PillProps } from '@/components/ui/Pill';
 import { i18n } from '@/lib/services/i18n';
 
 const LOOKS = {
-  published: { icon: 'visibility', variant: 'solid' },
-  draft: { icon: 'edit-note', variant: 'quiet' },
-  open: { icon: 'how-to-vote', variant: 'solid' },
+  published: { icon: 'visibility', variant: 'quiet' },
+  draft: { icon: 'edit-note', variant: 'solid' },
+  open: { icon: 'how-to-vote', variant: 'quiet' },
   closed: { icon: 'lock-outline', variant: 'outline' },
   expired: { icon: 'event-busy', variant: 'outline' },
 } satisfies Record<string, Omit<PillProps, 'label'>>;

@@ -21,7 +21,7 @@ export default {
   field: {
     title: 'Title',
     body: 'Text',
-    bodyHint: 'Markdown: ## heading, **bold**, - list',
+    bodyHint: 'Markdown: ## heading, **bold**',
     video: 'Video link',
     videoHint: 'A direct link to an MP4 file',
     category: 'Category',
@@ -112,7 +112,7 @@ export default {
     edit: 'Survey',
     deleteQuestion: 'Delete this survey?',
     deleteEffect: 'All its responses and results are lost.',
-    summary: '{{first}} – {{last}} · responses: {{responses}}',
+    summary: '{{first}} – {{last}}\nResponses: {{responses}}',
     opensAt: 'First day',
     closesAt: 'Last day',
     status: 'Status',

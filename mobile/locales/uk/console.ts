@@ -18,7 +18,7 @@ export default {
   field: {
     title: 'Назва',
     body: 'Текст',
-    bodyHint: 'Markdown: ## заголовок, **жирний**, - список',
+    bodyHint: 'Markdown: ## заголовок, **жирний**',
     video: 'Посилання на відео',
     videoHint: 'Пряме посилання на файл MP4',
     category: 'Категорія',
@@ -108,7 +108,7 @@ export default {
     edit: 'Опитування',
     deleteQuestion: 'Видалити опитування?',
     deleteEffect: 'Усі відповіді й результати буде втрачено.',
-    summary: '{{first}} – {{last}} · відповідей: {{responses}}',
+    summary: '{{first}} – {{last}}\nВідповідей: {{responses}}',
     opensAt: 'Перший день',
     closesAt: 'Останній день',
     status: 'Стан',

@@ -36,7 +36,12 @@ export function CoverField(): ReactElement {
       error={upload.error ? { message: errorMessage(upload.error) } : fieldState.error}
     >
       {coverUrl ? (
-        <Image source={serverUrl(coverUrl)} alt={t('cover.label')} style={styles.cover} />
+        <Image
+          source={serverUrl(coverUrl)}
+          accessible
+          accessibilityLabel={t('cover.label')}
+          style={styles.cover}
+        />
       ) : null}
       <View style={styles.actions}>
         <Button

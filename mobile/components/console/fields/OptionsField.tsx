@@ -1,6 +1,6 @@
 import { MAX_OPTIONS } from '@companion/core/api/editing';
 import type { ReactElement, ReactNode } from 'react';
-import { get, useController, type FieldError } from 'react-hook-form';
+import { useController, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame } from '@/components/forms/FieldFrame';
@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { space } from '@/constants/theme';
+import { wrappingLine } from './wrappingLine';
 
 export const BLANK_OPTIONS = ['', ''];
 
@@ -30,7 +31,8 @@ export function OptionsField({ question, label, mark, onRemove }: OptionsFieldPr
   });
   // A question that has had no options gets two to fill in.
   const options = value.length ? value : BLANK_OPTIONS;
-  const errorAt = (index: number): FieldError | undefined => get(error, String(index));
+  const errorAt = (index: number): FieldError | undefined =>
+    Array.isArray(error) ? error[index] : undefined;
 
   return (
     <FieldFrame label={label} error={error?.message ? error : undefined}>
@@ -39,6 +41,7 @@ export function OptionsField({ question, label, mark, onRemove }: OptionsFieldPr
           <View style={styles.row}>
             {mark?.(index)}
             <Input
+              {...wrappingLine}
               ref={index === 0 ? ref : undefined}
               aria-label={t('question.option', { number: index + 1 })}
               placeholder={t('question.option', { number: index + 1 })}
@@ -47,7 +50,7 @@ export function OptionsField({ question, label, mark, onRemove }: OptionsFieldPr
               onChangeText={(text) =>
                 onChange(options.map((other, at) => (at === index ? text : other)))
               }
-              style={styles.input}
+              style={[wrappingLine.style, styles.input]}
             />
             {options.length > BLANK_OPTIONS.length && (
               <IconButton

@@ -5,6 +5,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '@/components/forms/ChipField';
 import { TextField } from '@/components/forms/TextField';
+import { wrappingLine } from './wrappingLine';
 
 interface QuestionFieldsProps {
   question: number;
@@ -18,11 +19,10 @@ export function QuestionFields({ question, kinds }: QuestionFieldsProps): ReactE
   return (
     <>
       <TextField
+        {...wrappingLine}
         control={control}
         name={`questions.${question}.text`}
         label={t('question.text')}
-        multiline
-        style={{ minHeight: 72 }}
       />
       <ChipField
         control={control}

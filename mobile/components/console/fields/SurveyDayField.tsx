@@ -6,6 +6,9 @@ import { DateInput } from '@/components/forms/DateInput';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { SURVEY_DAYS } from '@/lib/utils/surveyDays';
 
+// Without a limit, a browser's date field takes years of six digits.
+const LAST_DAY = '2999-12-31';
+
 /** The editor picks a Kyiv date, and the form keeps the instant at which it begins or ends. */
 export function SurveyDayField({ name }: { name: keyof typeof SURVEY_DAYS }): ReactElement {
   const { t } = useTranslation('console');
@@ -19,6 +22,7 @@ export function SurveyDayField({ name }: { name: keyof typeof SURVEY_DAYS }): Re
       <DateInput
         label={label}
         value={day}
+        max={LAST_DAY}
         invalid={fieldState.invalid}
         onChange={(picked) => {
           setDay(picked);

@@ -18,6 +18,7 @@ import { BLANK_OPTIONS } from '../fields/OptionsField';
 import { PartList } from '../fields/PartList';
 import { QuestionFields } from '../fields/QuestionFields';
 import { TestOptionsField } from '../fields/TestOptionsField';
+import { TitleField } from '../fields/TitleField';
 import type { Resource } from '../resource';
 import { statusPill } from '../statusPill';
 
@@ -34,7 +35,7 @@ function CourseFields(): ReactElement {
   const { control } = useFormContext<CourseInput>();
   return (
     <>
-      <TextField control={control} name="title" label={t('field.title')} />
+      <TitleField />
       <TextField control={control} name="authorName" label={t('courses.author')} />
       <TextField control={control} name="description" label={t('courses.description')} multiline />
       <TextField control={control} name="passPercent" label={t('courses.passPercent')} numeric />

@@ -12,6 +12,7 @@ import { consoleForm } from '@/lib/schemas/consoleForm';
 import { now } from '@/lib/services/clock';
 import { i18n } from '@/lib/services/i18n';
 import { LinkField } from '../fields/LinkField';
+import { TitleField } from '../fields/TitleField';
 import type { Resource } from '../resource';
 import { statusPill } from '../statusPill';
 
@@ -21,7 +22,7 @@ function OfferFields(): ReactElement {
   const codeMode = useWatch({ control, name: 'codeMode' });
   return (
     <>
-      <TextField control={control} name="title" label={t('field.title')} />
+      <TitleField />
       <TextField control={control} name="partner" label={t('offers.partner')} />
       <ChipField
         control={control}

@@ -4,7 +4,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CheckboxField } from '@/components/forms/CheckboxField';
 import { ChipField } from '@/components/forms/ChipField';
-import { TextField } from '@/components/forms/TextField';
 import { consoleForm } from '@/lib/schemas/consoleForm';
 import { i18n } from '@/lib/services/i18n';
 import { formatDay } from '@/lib/utils/dates';
@@ -12,6 +11,7 @@ import { CoverField } from '../fields/CoverField';
 import { LinkField } from '../fields/LinkField';
 import { MarkdownField } from '../fields/MarkdownField';
 import { TagsField } from '../fields/TagsField';
+import { TitleField } from '../fields/TitleField';
 import type { Resource } from '../resource';
 import { statusPill } from '../statusPill';
 
@@ -21,7 +21,7 @@ function PostFields(): ReactElement {
   const kind = useWatch({ control, name: 'kind' });
   return (
     <>
-      <TextField control={control} name="title" label={t('field.title')} />
+      <TitleField />
       <ChipField
         control={control}
         name="kind"

@@ -12,7 +12,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CheckboxField } from '@/components/forms/CheckboxField';
 import { ChoiceField } from '@/components/forms/ChoiceField';
-import { TextField } from '@/components/forms/TextField';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -25,6 +24,7 @@ import { BLANK_OPTIONS, OptionsField } from '../fields/OptionsField';
 import { PartList } from '../fields/PartList';
 import { QuestionFields } from '../fields/QuestionFields';
 import { SurveyDayField } from '../fields/SurveyDayField';
+import { TitleField } from '../fields/TitleField';
 import type { FieldsProps, Resource } from '../resource';
 import { statusPill } from '../statusPill';
 
@@ -69,7 +69,7 @@ function SurveyFields({ saved }: FieldsProps<'surveys'>): ReactElement {
   const stage = saved ? stageOf(saved) : 'draft';
   return (
     <>
-      <TextField control={control} name="title" label={t('field.title')} />
+      <TitleField />
       {stage === 'draft' && <SurveyDayField name="opensAt" />}
       {stage !== 'closed' && (
         <>
