@@ -102,7 +102,7 @@ test('a cover is uploaded, and a broken file is refused', async ({ editor, read,
 
   const create = { width: 640, height: 360, channels: 3, background: 'grey' } as const;
   await chooseCover(editor, await sharp({ create }).jpeg().toBuffer());
-  await expect(editor.getByRole('img', { name: 'Cover' })).toBeVisible();
+  await expect(editor.getByRole('img', { name: 'Cover' })).toHaveJSProperty('naturalWidth', 640);
   await saveEntry(editor);
 
   const [{ coverUrl }] = (await read('/posts')).items;

@@ -1,9 +1,8 @@
 import type { PostInput } from '@companion/core/api/feed';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,9 +36,9 @@ export function CoverField(): ReactElement {
     >
       {coverUrl ? (
         <Image
-          source={serverUrl(coverUrl)}
+          source={{ uri: serverUrl(coverUrl) }}
+          aria-label={t('cover.label')}
           accessible
-          accessibilityLabel={t('cover.label')}
           style={styles.cover}
         />
       ) : null}
