@@ -1,7 +1,10 @@
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
 import pg from 'pg';
+import { postgresProgram, startCluster } from '../../../scripts/postgres.mjs';
 
-export { postgresProgram, startCluster } from '../../../scripts/postgres.mjs';
+export { postgresProgram, startCluster };
 
 const serverUrl = process.env.TEST_DATABASE_URL;
 
@@ -27,3 +30,12 @@ export async function createScratchDatabase(clusterUrl = serverUrl!) {
     drop: async () => void (await queryOnce(clusterUrl, `drop database ${name} with (force)`)),
   };
 }
+
+const runProgram = (name: string, ...args: string[]) =>
+  promisify(execFile)(postgresProgram(name), args);
+
+export const saveDump = (file: string, url: string) =>
+  runProgram('pg_dump', '--format=custom', '--file', file, url);
+
+export const restoreDump = (file: string, url: string) =>
+  runProgram('pg_restore', '--no-owner', '--single-transaction', '--dbname', url, file);

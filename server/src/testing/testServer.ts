@@ -15,7 +15,7 @@ import { readSettings } from '../platform/settings';
 import { users } from '../records/tables';
 import { startServer } from '../server';
 import { Client, signInAt } from './client';
-import { createScratchDatabase, hasPostgres } from './postgres';
+import { createScratchDatabase, hasPostgres, restoreDump } from './postgres';
 import { TestClock } from './testClock';
 
 export interface TestServerOptions {
@@ -24,6 +24,8 @@ export interface TestServerOptions {
   /** Whether the server says that it is a demo, and has the demo's routes. */
   demo?: boolean;
   ticking?: boolean;
+  /** A `pg_dump` file to start from, on PostgreSQL. */
+  dump?: string;
   /** Environment settings, such as PUSH_RELAY_URL. */
   settings?: Record<string, string>;
 }
@@ -49,6 +51,7 @@ async function openInMemory() {
 export async function startTestServer(options: TestServerOptions = {}) {
   const { seed = 'samples', demo = false, ticking = false } = options;
   const scratch = hasPostgres ? await createScratchDatabase() : undefined;
+  if (options.dump) await restoreDump(options.dump, scratch!.url);
   const connection = await (scratch ? openPostgres(scratch.url) : openInMemory());
   const settings = readSettings({
     PORT: '0',
