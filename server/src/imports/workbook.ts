@@ -63,7 +63,8 @@ function checkedCopy(name: string, workbook: Buffer): Buffer {
     const xml = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('latin1');
     cells += cellsSpanned(xml);
     if (!(cells <= MAX_CELLS)) throw tooLarge;
-    parts[partName] = Buffer.from(xml.replace(ERROR_TYPE, '$1str'), 'latin1');
+    const marked = xml.replace(ERROR_TYPE, '$1str');
+    if (marked.length > xml.length) parts[partName] = Buffer.from(marked, 'latin1');
   }
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }

@@ -29,6 +29,7 @@ test.each([
   ['service_number', '1.23E+11', 'rounded by a spreadsheet'],
   ['service_number', '1,23E+11', 'rounded by a spreadsheet'],
   ['service_number', '100001.0', 'letters, digits'],
+  ['service_number', 'Ü100001', 'letters, digits'],
   ['defender_id_number', '1E+11', 'rounded by a spreadsheet'],
   ['email', 'Ivan ivan@example.org', 'not one email address'],
   ['email', 'a@example.org;b@example.org', 'not one email address'],

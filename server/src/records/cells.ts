@@ -7,6 +7,8 @@ const MAX_NAME_LENGTH = 60;
 const MAX_CODE_LENGTH = 32;
 const MAX_TYPED_LENGTH = 300;
 
+// Only what a member can type on an English or Ukrainian keyboard.
+const KEY = /^[\dA-ZА-ЯЄІЇҐ][\dA-ZА-ЯЄІЇҐ/-]*$/;
 const ROUNDED = /^\d+(?:[.,]\d+)?[eе]\+\d+$|^\d[.,]\d+[eе]\d+$/i;
 // The two ways in which people make a spreadsheet keep leading zeros.
 const KEPT_AS_TEXT = /^'(\d+)$|^="([\p{L}\d][\p{L}\d/-]*)"$/u;
@@ -25,7 +27,7 @@ function identifierText(cell: Cell): string {
 
 export function readServiceNumber(cell: Cell): string {
   const { data } = serviceNumber.safeParse(identifierText(cell));
-  if (data === undefined || !/^[\p{L}\d][\p{L}\d/-]*$/u.test(data)) {
+  if (data === undefined || !KEY.test(data)) {
     throw new BadCell(`must be up to ${MAX_CODE_LENGTH} letters, digits, dashes and slashes`);
   }
   return data;
@@ -48,7 +50,7 @@ export function readEmail(cell: Cell): string {
 
 export function readUnitCode(cell: Cell): string {
   const code = normalizeUnitCode(textOf(cell, MAX_TYPED_LENGTH));
-  if (code.length > MAX_CODE_LENGTH || !/^[\p{L}\d][\p{L}\d/]*$/u.test(code)) {
+  if (code.length > MAX_CODE_LENGTH || !KEY.test(code)) {
     throw new BadCell(`must be up to ${MAX_CODE_LENGTH} letters and digits`);
   }
   return code;
