@@ -6,15 +6,22 @@ import { openStorage } from '@/lib/services/openStorage';
 import { queryClient } from '@/lib/services/queryClient';
 import { startSyncTriggers } from '@/lib/services/syncTriggers';
 import { useSession } from '@/lib/stores/session';
+import { finishStartUpSoon, useStartedUp } from '@/lib/stores/startUp';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 // Storage is read while React is still starting.
 void openStorage();
 
+function SyncTriggers(): null {
+  const startedUp = useStartedUp();
+  useEffect(() => (startedUp ? startSyncTriggers() : undefined), [startedUp]);
+  return null;
+}
+
 function Routes(): ReactElement {
   const signedIn = useSession(({ user }) => user !== null);
-  useEffect(startSyncTriggers, []);
+  useEffect(finishStartUpSoon, []);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={signedIn}>
@@ -33,6 +40,7 @@ export default function RootLayout(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <AppFrame>{!opening && <Routes />}</AppFrame>
+      <SyncTriggers />
     </QueryClientProvider>
   );
 }

@@ -83,7 +83,7 @@ export function startSyncTriggers(): () => void {
       void sync();
     }),
   ];
-  void sync();
+  void restoreSession().then(sync);
 
   return () => {
     stopped = true;

@@ -30,7 +30,8 @@ export default {
   },
   demo: {
     title: 'Demo',
-    message: 'All people and documents are invented. Pick a person below.',
+    message:
+      'All people and documents are invented, and so are the statistics. Contract terms are illustrations, not legal advice. Pick a person below.',
     people: 'Sign in as',
     mailbox: 'Demo mailbox: {{code}}',
     mailboxHint: 'The demo sends no real mail.',

@@ -4,13 +4,15 @@ import { errorMessage } from '@/lib/api/errors';
 import { syncDocument } from '@/lib/services/documents/syncDocuments';
 import { feedback } from '@/lib/services/feedback';
 import { useDocumentSlots } from '@/lib/stores/documents';
+import { useStartedUp } from '@/lib/stores/startUp';
 
 const REFRESH_MS = 60_000;
 
 /** Refreshes a document now and each minute while it shows. Returns a refresh for the member to ask for. */
 export function useDocumentRefresh(kind: DocumentKind, onShow: boolean): () => Promise<void> {
+  const active = useStartedUp() && onShow;
   useEffect(() => {
-    if (!onShow) return;
+    if (!active) return;
     // A failure needs no toast here: the screen says how old the document is.
     const refresh = () => {
       if (!useDocumentSlots.getState()[kind].syncing)
@@ -23,7 +25,7 @@ export function useDocumentRefresh(kind: DocumentKind, onShow: boolean): () => P
       clearTimeout(first);
       clearInterval(later);
     };
-  }, [kind, onShow]);
+  }, [kind, active]);
 
   return () => syncDocument[kind]().catch((error: unknown) => feedback.error(errorMessage(error)));
 }

@@ -2,7 +2,7 @@ import { minuteOf } from '@companion/core/pass/code';
 import { nobleSigner } from '@companion/core/pass/nobleSignatures';
 import { presentCode } from '@companion/core/pass/present';
 import { base64urlnopad } from '@scure/base';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { currentSession } from '@/lib/services/account/session';
 
 /** The text of this minute's QR, signed on the phone. Null for the instant before the first one. */
@@ -10,7 +10,7 @@ export function usePassCode(credential: string, time: Date): string | null {
   const minute = minuteOf(time);
   const [signed, setSigned] = useState<{ minute: number; code: string } | null>(null);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const session = currentSession();
     if (!session) return;
     let wanted = true;
