@@ -7,6 +7,8 @@ export const MAX_FRONT_FONT_SCALE = 1.3;
 
 const SHORT_SCREEN = 700;
 const BORDER = 1;
+/** The header and the longest name with its rank, at normal text size. */
+const TEXT_HEIGHT = 160;
 
 interface CardLayout {
   /** On a short screen the front keeps only what a checkpoint needs. */
@@ -17,9 +19,12 @@ interface CardLayout {
 
 /** Worked out from the window, not measured, so that the code is drawn once and in the first frame. */
 export function useCardLayout(): CardLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const compact = height < SHORT_SCREEN;
   const padding = compact ? space.md : space.lg;
-  const codeSize = Math.min(width, MAX_PAGE_WIDTH) - 2 * (space.lg + padding + BORDER);
+  const fullWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * (space.lg + padding + BORDER);
+  // On a short screen the code gives up the height that larger text takes, and so stays whole.
+  const growth = Math.max(0, Math.min(fontScale, MAX_FRONT_FONT_SCALE) - 1);
+  const codeSize = fullWidth - (compact ? Math.round(growth * TEXT_HEIGHT) : 0);
   return { compact, padding, codeSize };
 }

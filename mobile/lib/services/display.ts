@@ -38,7 +38,13 @@ export const raiseBrightness = shared(async () => {
 /** Blocks screenshots and screen recording. Returns the way back. */
 export const blockCapture = shared(async () => {
   await ScreenCapture.preventScreenCaptureAsync();
-  return () => ScreenCapture.allowScreenCaptureAsync();
+  // Android hides a blocked screen in its app switcher too; iOS has to be asked.
+  const blursSwitcher = Platform.OS === 'ios';
+  if (blursSwitcher) await ScreenCapture.enableAppSwitcherProtectionAsync(1);
+  return async () => {
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (blursSwitcher) await ScreenCapture.disableAppSwitcherProtectionAsync();
+  };
 });
 
 export const canSetBrightness: boolean = true;

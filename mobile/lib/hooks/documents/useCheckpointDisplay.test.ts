@@ -4,7 +4,7 @@ import { setPreferences } from '@/lib/stores/preferences';
 import { useCheckpointDisplay } from './useCheckpointDisplay';
 
 const DIM = 0.3;
-const mockScreen = { brightness: DIM, awake: new Set<string>(), capturable: true };
+const mockScreen = { brightness: DIM, awake: new Set<string>(), capturable: true, blurred: false };
 
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: async () => mockScreen.brightness,
@@ -17,6 +17,8 @@ jest.mock('expo-keep-awake', () => ({
 jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: async () => (mockScreen.capturable = false),
   allowScreenCaptureAsync: async () => (mockScreen.capturable = true),
+  enableAppSwitcherProtectionAsync: async () => (mockScreen.blurred = true),
+  disableAppSwitcherProtectionAsync: async () => (mockScreen.blurred = false),
 }));
 
 const showCode = () => renderHook(useCheckpointDisplay, { initialProps: true });
@@ -56,7 +58,7 @@ test('night mode leaves the brightness alone', async () => {
 
 test('screenshots are blocked until the document is left', async () => {
   const leave = blockCapture();
-  await waitFor(() => expect(mockScreen.capturable).toBe(false));
+  await waitFor(() => expect(mockScreen).toMatchObject({ capturable: false, blurred: true }));
   leave();
-  await waitFor(() => expect(mockScreen.capturable).toBe(true));
+  await waitFor(() => expect(mockScreen).toMatchObject({ capturable: true, blurred: false }));
 });
