@@ -39,6 +39,7 @@ test.each([
   ['last_name', 'я'.repeat(61), 'longer than 60'],
   ['position', '#ЗНАЧ!', 'spreadsheet error'],
   ['position', 'Водій\0', 'damaged'],
+  ['unit_code', '-в/ч', 'letters and digits'],
   ['rank', '1.2', 'not a rank'],
   ['rank', 'ст. солдат', 'not a rank'],
   ['role', 'admin', 'member, reviewer or editor'],

@@ -50,7 +50,7 @@ export function readEmail(cell: Cell): string {
 
 export function readUnitCode(cell: Cell): string {
   const code = normalizeUnitCode(textOf(cell, MAX_TYPED_LENGTH));
-  if (code.length > MAX_CODE_LENGTH || !KEY.test(code)) {
+  if (code.length > MAX_CODE_LENGTH || !KEY.test(code) || code.startsWith('В/Ч')) {
     throw new BadCell(`must be up to ${MAX_CODE_LENGTH} letters and digits`);
   }
   return code;
