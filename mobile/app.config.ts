@@ -64,7 +64,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'uk', favicon: './assets/icon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BLACK }],
     ['expo-camera', { ...cameraWithoutMicrophone, recordAudioAndroid: false }],
     [

@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 // The browser's QR decoder ships with the app, so that scanning works offline.
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, so opening the document does not start the rest of the app.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Zod re-exports its messages in some fifty languages, 290 KB that Metro cannot shake out. The app
 // words its own (components/forms/issueMessage.ts).
 config.resolver.resolveRequest = (context, name, platform) =>

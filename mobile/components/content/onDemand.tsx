@@ -1,4 +1,4 @@
-// The heavy libraries. Each has one lazy import, which keeps it out of the web build's shared script.
+// The heavy libraries, which the web build fetches only when a screen needs them.
 import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 import { Spinner } from '@/components/ui/Spinner';
 

@@ -16,7 +16,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
     void SplashScreen.hideAsync();
   }, [error]);
 
-  // In a browser the cause may be a screen's script that a new release replaced.
+  // In a browser the cause may be a script, loaded on demand, that a new release replaced.
   const restart = () => (Platform.OS === 'web' ? window.location.reload() : void retry());
 
   return (

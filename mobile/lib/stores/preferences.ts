@@ -1,7 +1,7 @@
 import type { Language } from '@companion/core/people/language';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
+import { deviceLanguage } from '@/lib/services/deviceLanguage';
 
 export interface Preferences {
   language: Language;
@@ -15,7 +15,7 @@ const STORAGE_KEY = 'device.preferences';
 
 /** Settings of this device. They hold nothing personal, so they outlast a sign-out. */
 export const usePreferences = create<Preferences>(() => ({
-  language: getLocales()[0].languageCode === 'en' ? 'en' : 'uk',
+  language: deviceLanguage() === 'en' ? 'en' : 'uk',
   nightBrightness: false,
   notifications: true,
 }));
