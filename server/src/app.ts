@@ -16,6 +16,7 @@ import { feedRoutes } from './feed/routes';
 import type { Api } from './platform/api';
 import { serveApiDocs } from './platform/apiDocs';
 import { replyToError } from './platform/errorReplies';
+import { notFound } from './platform/errors';
 import { eventRoutes } from './platform/eventRoutes';
 import { healthRoutes } from './platform/healthRoutes';
 import { mediaRoutes } from './platform/mediaRoutes';
@@ -38,6 +39,16 @@ const FEATURES = [
   statisticsRoutes,
   mediaRoutes,
 ];
+
+/** In place of Helmet's, most of which concern pages and would outweigh a typical reply. */
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
 export async function buildApp(services: Services, demo: boolean): Promise<FastifyInstance> {
   const { logLevel, trustProxy } = services.settings;
@@ -99,14 +110,19 @@ async function serveApi(api: Api, services: Services, demo: boolean): Promise<vo
     { parseAs: 'string' },
     (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
   );
+  api.addHook('onRoute', (route) => {
+    route.config = Object.assign({ helmet: { skipRoute: true } }, route.config);
+  });
   api.addHook('onRequest', (_request, reply, done) => {
     const now = services.clock.now();
-    reply.headers({
-      'cache-control': 'no-store',
-      date: now.toUTCString(),
-      'server-time': now.getTime(),
-    });
+    reply
+      .headers(API_HEADERS)
+      .header('date', now.toUTCString())
+      .header('server-time', now.getTime());
     done();
+  });
+  api.setNotFoundHandler(() => {
+    throw notFound();
   });
 
   healthRoutes(api, services, demo);

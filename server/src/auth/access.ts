@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Api, Caller } from '../platform/api';
+import { batchLookups } from '../platform/batching';
 import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { users } from '../records/tables';
@@ -16,16 +17,20 @@ export function signInRequired(): ApiError {
  * The sign-in and the role are read at every request, so a change holds at once.
  */
 export function enforceAccess(api: Api, { db }: Services, tokens: Tokens): void {
-  const findCaller = db
+  const findCallers = db
     .select({ userId: users.id, sessionId: sessions.id, role: users.role, unitId: users.unitId })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('find_caller');
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
+    .prepare('find_callers');
+  const findCaller = batchLookups(
+    (sessionIds) => findCallers.execute({ sessionIds }),
+    (caller) => caller.sessionId,
+  );
 
   async function admit(request: FastifyRequest): Promise<void> {
     const sessionId = tokens.readBearer(request.headers.authorization);
-    const [caller] = sessionId ? await findCaller.execute({ sessionId }) : [];
+    const caller = sessionId && (await findCaller(sessionId));
     if (!caller) throw signInRequired();
     const { access } = request.routeOptions.config;
     if (access !== 'member' && access !== caller.role) {

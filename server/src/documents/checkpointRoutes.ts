@@ -9,6 +9,7 @@ import { judgeCode, replyOf } from '@companion/core/pass/judge';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../platform/api';
+import { batchLookups } from '../platform/batching';
 import type { Services } from '../platform/services';
 import { photos } from '../records/tables';
 import { createCredentialIssuer } from './credentials';
@@ -18,21 +19,30 @@ import { passes, trustState } from './tables';
 import { createTrustCache, type TrustSnapshot } from './trustCache';
 
 const tags = ['Checkpoint'];
+const ONLY_ROW = '';
 
 export function checkpointRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
   const trustAt = createTrustCache(services);
   const issue = createCredentialIssuer(services, trustAt);
-  const findRevision = db.select().from(trustState).prepare('find_trust_revision');
-  const findPhotoOwner = db
-    .select({ userId: photos.userId })
+  const readTrustState = db.select().from(trustState).prepare('read_trust_state');
+  const findTrustState = batchLookups(
+    () => readTrustState.execute(),
+    () => ONLY_ROW,
+  );
+  const findPhotoOwners = db
+    .select({ passId: passes.id, userId: photos.userId })
     .from(passes)
     .innerJoin(photos, eq(photos.userId, passes.userId))
-    .where(eq(passes.id, sql.placeholder('passId')))
-    .prepare('find_photo_owner');
+    .where(sql`${passes.id} = any(${sql.placeholder('passIds')})`)
+    .prepare('find_photo_owners');
+  const findPhotoOwner = batchLookups(
+    (passIds) => findPhotoOwners.execute({ passIds: passIds.map((id) => Buffer.from(id, 'hex')) }),
+    (owner) => owner.passId.toString('hex'),
+  );
 
   async function currentTrust(): Promise<TrustSnapshot> {
-    const [state] = await findRevision.execute();
+    const state = await findTrustState(ONLY_ROW);
     if (!state) throw new Error('The trust state has no row');
     return trustAt(state.revision);
   }
@@ -88,10 +98,10 @@ export function checkpointRoutes(api: Api, services: Services): void {
       const issuedAt = Math.floor(now.getTime() / 1000);
       const judgement = await judgeCode(body.code, { ...trust, issuedAt }, now, nodeVerify);
       // After a restore the database may not know a good pass: it is valid, with no photo.
-      const [owner] =
+      const owner =
         judgement.verdict === 'valid' && judgement.claims
-          ? await findPhotoOwner.execute({ passId: Buffer.from(judgement.claims.passId) })
-          : [];
+          ? await findPhotoOwner(Buffer.from(judgement.claims.passId).toString('hex'))
+          : undefined;
       return replyOf(judgement, owner ? photoUrlOf(services, owner.userId) : null);
     },
   );

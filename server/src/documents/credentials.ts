@@ -6,6 +6,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import { signInRequired } from '../auth/access';
 import { sessions } from '../auth/tables';
 import type { Caller } from '../platform/api';
+import { batchLookups } from '../platform/batching';
+import type { Database } from '../platform/database';
 import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { photos, users } from '../records/tables';
@@ -16,33 +18,50 @@ import type { TrustCache } from './trustCache';
 
 export type CredentialIssuer = (caller: Caller, kind: DocumentKind) => Promise<QrToken>;
 
-export function createCredentialIssuer(services: Services, trustAt: TrustCache): CredentialIssuer {
-  const { db, clock } = services;
-  const findHolding = db
+/** All that a credential is made from, read in one snapshot with the trust revision. */
+function holdingLookup(db: Database, kind: DocumentKind) {
+  const findHoldings = db
     .select({
-      record: users,
+      sessionId: sessions.id,
+      lastName: users.lastName,
+      firstName: users.firstName,
+      patronymic: users.patronymic,
+      rankId: users.rankId,
+      suspended: users.suspended,
+      documentIssuedAt: users.documentIssuedAt,
+      documentRevoked: users.documentRevoked,
+      defenderIdValidUntil: users.defenderIdValidUntil,
+      defenderIdRevoked: users.defenderIdRevoked,
       devicePublicKey: sessions.devicePublicKey,
       passId: passes.id,
       photoHash: photos.hash,
-      revision: trustState.revision,
+      revision: sql<string>`(select ${trustState.revision} from ${trustState})`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .crossJoin(trustState)
     .leftJoin(photos, eq(photos.userId, users.id))
-    .leftJoin(
-      passes,
-      and(eq(passes.sessionId, sessions.id), eq(passes.kind, sql.placeholder('kind'))),
-    )
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('find_holding');
+    .leftJoin(passes, and(eq(passes.sessionId, sessions.id), eq(passes.kind, kind)))
+    .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
+    .prepare('find_holdings');
+  return batchLookups(
+    (sessionIds) => findHoldings.execute({ sessionIds }),
+    (holding) => holding.sessionId,
+  );
+}
+
+export function createCredentialIssuer(services: Services, trustAt: TrustCache): CredentialIssuer {
+  const { db, clock } = services;
+  const findHolding = {
+    document: holdingLookup(db, 'document'),
+    defenderId: holdingLookup(db, 'defenderId'),
+  };
 
   return async function issue({ userId, sessionId, ...rest }, kind): Promise<QrToken> {
     const now = clock.now();
-    const [holding] = await findHolding.execute({ sessionId, kind });
+    const holding = await findHolding[kind](sessionId);
     if (!holding) throw signInRequired();
-    const { record, devicePublicKey, passId, photoHash, revision } = holding;
-    const expiresAt = credentialExpiry(record, kind, now);
+    const { rankId, devicePublicKey, passId, photoHash, revision } = holding;
+    const expiresAt = credentialExpiry(holding, kind, now);
     if (expiresAt === null) {
       throw new ApiError(403, 'documentNotValid', {
         uk: 'У вас немає такого чинного документа',
@@ -61,8 +80,7 @@ export function createCredentialIssuer(services: Services, trustAt: TrustCache):
     }
 
     const issuedAt = Math.floor(now.getTime() / 1000);
-    const { rankId } = record;
-    const fullName = fullNameOf(record);
+    const fullName = fullNameOf(holding);
     const credential = await issueCredential(
       { issuedAt, expiresAt, passId, devicePublicKey, kind, fullName, rankId, photoHash },
       (await trustAt(revision)).issuer,
