@@ -7,9 +7,12 @@ import sharp from 'sharp';
 // What a browser gets from a camera when it asks for no size.
 const WIDTH = 640;
 const HEIGHT = 480;
-const HEADER = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
+const HEADER = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\n`);
+const FRAME = Buffer.from('FRAME\n');
 const NO_COLOUR = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
 const SURROUND = 16;
+// No hand is still. In one frozen frame, a dense code can fall on the pixels so that it never reads.
+const MARGINS = [0, 9, 18, 27];
 
 /** What a camera aimed at that code would frame: the code and some of the screen around it. */
 export async function screenshotOf(
@@ -30,7 +33,17 @@ export async function screenshotOf(
   });
 }
 
-/** A one-frame video for Chromium's fake camera, which reads the file afresh for every frame. */
+function frameOf(picture: Buffer, margin: number): Promise<Buffer> {
+  return sharp(picture)
+    .resize(WIDTH, HEIGHT - 2 * margin, { fit: 'contain' })
+    .extend({ top: margin, bottom: margin })
+    .removeAlpha()
+    .greyscale()
+    .raw()
+    .toBuffer();
+}
+
+/** A looping video for Chromium's fake camera, which reads the file afresh for every frame. */
 export class FakeCamera {
   private readonly folder = mkdtempSync(join(tmpdir(), 'camera-'));
   readonly file = join(this.folder, 'view.y4m');
@@ -41,20 +54,20 @@ export class FakeCamera {
   }
 
   async aimAt(picture: Buffer): Promise<void> {
-    const framed = sharp(picture).resize(WIDTH, HEIGHT, { fit: 'contain' });
-    this.write(await framed.removeAlpha().greyscale().raw().toBuffer());
+    this.write(await Promise.all(MARGINS.map((margin) => frameOf(picture, margin))));
   }
 
   lookAway(): void {
-    this.write(Buffer.alloc(WIDTH * HEIGHT));
+    this.write(MARGINS.map(() => Buffer.alloc(WIDTH * HEIGHT)));
   }
 
   remove(): void {
     rmSync(this.folder, { recursive: true });
   }
 
-  private write(brightness: Buffer): void {
+  private write(frames: Buffer[]): void {
+    const video = [HEADER, ...frames.flatMap((brightness) => [FRAME, brightness, NO_COLOUR])];
     // In place, since Chromium holds the file open while the camera runs.
-    writeFileSync(this.file, Buffer.concat([HEADER, brightness, NO_COLOUR]), { flag: 'r+' });
+    writeFileSync(this.file, Buffer.concat(video), { flag: 'r+' });
   }
 }

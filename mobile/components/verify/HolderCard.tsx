@@ -3,10 +3,12 @@ import { findRank } from '@companion/core/people/ranks';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fixedColors, radius, space } from '@/constants/theme';
 import { usePreferences } from '@/lib/stores/preferences';
 import { NightText } from './NightText';
+
+const NARROW_SCREEN = 380;
 
 interface HolderCardProps {
   claims: Claims;
@@ -17,6 +19,8 @@ export function HolderCard({ claims, photo }: HolderCardProps): ReactElement {
   const { t } = useTranslation('verify');
   const language = usePreferences((preferences) => preferences.language);
   const { fullName, rankId } = claims;
+  // Beside the photo on a narrow phone, a larger size would break a long surname in two.
+  const isCramped = useWindowDimensions().width < NARROW_SCREEN && photo !== null;
   return (
     <View style={styles.card}>
       {photo ? (
@@ -30,10 +34,10 @@ export function HolderCard({ claims, photo }: HolderCardProps): ReactElement {
         />
       ) : null}
       <View style={styles.words}>
-        <NightText variant="title" style={!photo && styles.largeName}>
+        <NightText variant={isCramped ? 'heading' : 'title'} style={!photo && styles.largeName}>
           {fullName}
         </NightText>
-        <NightText variant="heading" style={styles.rank}>
+        <NightText variant="strong" style={styles.rank}>
           {findRank(rankId)?.[language] ?? t('holder.unknownRank')}
         </NightText>
       </View>
@@ -43,7 +47,7 @@ export function HolderCard({ claims, photo }: HolderCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  photo: { width: '42%', maxWidth: 180, aspectRatio: 3 / 4, borderRadius: radius.card },
+  photo: { width: '40%', maxWidth: 180, aspectRatio: 3 / 4, borderRadius: radius.card },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: space.xs },
   largeName: { fontSize: 22, lineHeight: 28 },
   rank: { color: fixedColors.mutedOnBlack },

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardAvoider } from '@/components/ui/keyboard';
 import { goBack } from '@/components/ui/PageHeader';
-import { fixedColors, size, space } from '@/constants/theme';
+import { fixedColors, space } from '@/constants/theme';
 import { NightText } from './NightText';
 
 interface NightFrameProps {
@@ -73,12 +73,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     backgroundColor: fixedColors.black,
   },
-  title: { flex: 1, paddingVertical: (size.control - 22) / 2 },
+  title: { flex: 1, paddingVertical: space.md },
   body: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: fixedColors.borderOnBlack,
     backgroundColor: fixedColors.black,
   },
 });

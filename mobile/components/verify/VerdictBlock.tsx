@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -18,6 +17,7 @@ const LOOKS = {
 } as const;
 
 const SMALL_SCREEN = 700;
+const LONG_WORD = 9;
 
 /** A colour, an icon and a word, each enough by itself at arm's length. */
 export function VerdictBlock({ check }: { check: Check }): ReactElement {
@@ -44,7 +44,7 @@ export function VerdictBlock({ check }: { check: Check }): ReactElement {
         aria-level={2}
         centered
         maxFontSizeMultiplier={1}
-        style={[styles.word, word.length > 9 && styles.longWord, { color: ink }]}
+        style={[styles.word, word.length > LONG_WORD && styles.longWord, { color: ink }]}
       >
         {word}
       </Text>
@@ -58,6 +58,6 @@ export function VerdictBlock({ check }: { check: Check }): ReactElement {
 const styles = StyleSheet.create({
   block: { alignItems: 'center', padding: space.sm, borderRadius: radius.frame },
   roomy: { gap: space.xs, paddingVertical: space.xl },
-  word: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 50 },
-  longWord: { fontSize: 32, lineHeight: 38 },
+  word: { fontFamily: fonts.bold, fontSize: 42, lineHeight: 48 },
+  longWord: { fontSize: 31, lineHeight: 37 },
 });

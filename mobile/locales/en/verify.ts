@@ -3,7 +3,7 @@ import type uk from '../uk/verify';
 
 export default {
   title: 'Verify a document',
-  aim: 'Point the camera at the document’s QR code',
+  aim: 'Point the camera at the QR code',
   aimAtPhoto: 'Ask for the photo code and point the camera at it',
   checking: 'Checking…',
   torch: 'Torch',
