@@ -69,7 +69,7 @@ test('a scanned link is neither opened nor sent anywhere, and the scanner outliv
   await expect(page.locator('video')).toBeHidden();
 
   await guard.press('Close');
-  await page.getByRole('button', { name: "Verify without an account" }).click();
+  await page.getByRole('button', { name: 'Verify without an account' }).click();
   await guard.expectText('Point the camera');
   await guard.scan(link);
   await guard.expectVerdict('Invalid');

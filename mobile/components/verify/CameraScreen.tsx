@@ -26,8 +26,9 @@ const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
 const HELP = { scanning: 'aim', scanningPhoto: 'aimAtPhoto', judging: 'checking' } as const;
 
 // Outside the component: in a browser, expo-camera keeps the first handler that it is given.
-function onScanned({ data }: BarcodeScanningResult): void {
-  void takeScanned(data);
+function onScanned({ data, raw }: BarcodeScanningResult): void {
+  // On Android, `data` is the text tidied for display.
+  void takeScanned(raw ?? data);
 }
 
 export function CameraScreen({ onType }: { onType: () => void }): ReactElement {

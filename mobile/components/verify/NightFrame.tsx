@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardAvoider } from '@/components/ui/keyboard';
 import { goBack } from '@/components/ui/PageHeader';
 import { fixedColors, space } from '@/constants/theme';
+import { useSession } from '@/lib/stores/session';
 import { NightText } from './NightText';
 
 interface NightFrameProps {
@@ -28,6 +29,7 @@ export function NightFrame({
   children,
 }: NightFrameProps): ReactElement {
   const { t } = useTranslation(['verify', 'common']);
+  const signedIn = useSession(({ user }) => user !== null);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoider behavior="padding" style={styles.screen}>
@@ -38,7 +40,7 @@ export function NightFrame({
           icon="close"
           label={t('common:close')}
           color={fixedColors.white}
-          onPress={() => goBack()}
+          onPress={() => goBack(signedIn ? '/' : '/sign-in')}
         />
         <NightText
           role="heading"

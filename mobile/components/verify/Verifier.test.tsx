@@ -5,7 +5,7 @@ import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
 import { AppState, Linking } from 'react-native';
 import { publicApi } from '@/lib/api/client';
-import { Line, setPhoneTime } from '@/lib/services/checkpoint/testing/phone';
+import { Line, setPhoneTime } from '@/lib/services/checkpoint/testing/verifierPhone';
 import { resetClock } from '@/lib/services/clock';
 import { Verifier } from './Verifier';
 

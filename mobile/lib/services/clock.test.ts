@@ -1,4 +1,4 @@
-import { setPhoneTime, startPhone, wipeStorage } from './checkpoint/testing/phone';
+import { setPhoneTime, startPhone, wipeStorage } from './checkpoint/testing/verifierPhone';
 
 const NOON = Date.parse('2027-01-06T12:00:00Z');
 const HOUR = 3_600_000;
@@ -59,4 +59,13 @@ test('damaged or full storage leaves a working clock', async () => {
   expect(phone.now()).toEqual(new Date(NOON));
   phone.noteServerTime(NOON + HOUR);
   expect(phone.now()).toEqual(new Date(NOON + HOUR));
+});
+
+test('a read that fails while the phone is locked loses neither mark nor offset', async () => {
+  (await startPhone()).noteServerTime(NOON + HOUR);
+  setPhoneTime(NOON - HOUR);
+  const phone = await startPhone({ locked: true });
+  phone.now();
+  await phone.loadClock();
+  expect([phone.now(), phone.latestSeenTime()]).toEqual([new Date(NOON), new Date(NOON + HOUR)]);
 });

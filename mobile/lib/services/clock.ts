@@ -40,14 +40,22 @@ async function restart(offset: number): Promise<void> {
   await saving;
 }
 
+function parseState(text: string | null): ClockState {
+  try {
+    const { offset, mark } = JSON.parse(text ?? '');
+    return { offset: Number(offset) || 0, mark: Number(mark) || 0 };
+  } catch {
+    return { offset: 0, mark: 0 };
+  }
+}
+
 /** Reads the offset and the mark that the last run left. Await it before showing or judging a code. */
 export async function loadClock(): Promise<void> {
-  const stored: Partial<ClockState> | null = await AsyncStorage.getItem(STORAGE_KEY)
-    .then((text) => JSON.parse(text ?? 'null'))
-    .catch(() => null);
-  // The server may have answered first, and its word is newer.
   if (saved) return;
-  state = { offset: Number(stored?.offset) || 0, mark: Number(stored?.mark) || 0 };
+  const [read] = await Promise.allSettled([AsyncStorage.getItem(STORAGE_KEY)]);
+  // A failed read may pass, so nothing is written over it. And the server may have answered meanwhile.
+  if (read.status === 'rejected' || saved) return;
+  state = parseState(read.value);
   saved = state;
 }
 

@@ -1,5 +1,5 @@
 import { vectors } from '@companion/core/pass/testing/example';
-import { startPhone, wipeStorage, type Exchange } from './checkpoint/testing/phone';
+import { startPhone, wipeStorage, type Exchange } from './checkpoint/testing/verifierPhone';
 
 type Phone = Awaited<ReturnType<typeof startPhone>>;
 

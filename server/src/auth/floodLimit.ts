@@ -12,7 +12,8 @@ export async function limitFloods(api: Api, { settings }: Services, tokens: Toke
     max: settings.requestsPerMinute,
     timeWindow: 60_000,
     cache: CALLERS_TRACKED,
-    keyGenerator: ({ headers, body, ip }) =>
+    keyGenerator: ({ caller, headers, body, ip }) =>
+      caller?.sessionId ??
       tokens.readBearer(headers.authorization) ??
       tokens.readRefresh((body as { refreshToken?: unknown } | null)?.refreshToken)?.sessionId ??
       normalizeIP(ip),

@@ -4,7 +4,7 @@ import { judgeCode, type Judgement } from '@companion/core/pass/judge';
 import { nobleVerify } from '@companion/core/pass/nobleSignatures';
 import type { Trust } from '@companion/core/pass/trust';
 import { askServerVerdict } from '@/lib/api/checkpoint';
-import { latestSeenTime, now } from '@/lib/services/clock';
+import { latestSeenTime, loadClock, now } from '@/lib/services/clock';
 import { loadTrust } from '@/lib/services/trust';
 import type { Check } from '@/lib/stores/checkpoint';
 
@@ -30,6 +30,7 @@ export function photoStateOf({
 
 /** Never touches the network. */
 export async function judgeOnPhone(code: string): Promise<Check> {
+  await loadClock();
   const trust = (await loadTrust()) ?? NO_TRUST;
   const at = now();
   // The mark is one more time that the clock cannot truly be before.

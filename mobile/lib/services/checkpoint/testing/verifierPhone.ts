@@ -49,7 +49,7 @@ export function setPhoneTime(time: Date | number): void {
 }
 
 /** Starts the app's services afresh, as a restart does: only storage is carried over. */
-export async function startPhone() {
+export async function startPhone({ locked = false } = {}) {
   const storage = jest.requireMock('@react-native-async-storage/async-storage');
   const stored = await storage.multiGet(await storage.getAllKeys());
   jest.resetModules();
@@ -66,6 +66,7 @@ export async function startPhone() {
     ...jest.requireActual<typeof import('../../clock')>('../../clock'),
     ...jest.requireActual<typeof import('../../trust')>('../../trust'),
   };
+  if (locked) freshStorage.getItem.mockRejectedValueOnce(new Error('Locked'));
   await phone.loadClock();
   return phone;
 }
