@@ -34,8 +34,10 @@ export function accountRoutes(api: Api, { db, clock }: Services): void {
       },
     },
     async ({ caller, body: { language, pushToken } }) => {
-      if (language) await db.update(users).set({ language }).where(eq(users.id, caller.userId));
-      if (pushToken !== undefined) await claimPushToken(db, caller.sessionId, pushToken);
+      await db.transaction(async (tx) => {
+        if (language) await tx.update(users).set({ language }).where(eq(users.id, caller.userId));
+        if (pushToken !== undefined) await claimPushToken(tx, caller.sessionId, pushToken);
+      });
       return readProfile(db, caller);
     },
   );
@@ -104,12 +106,14 @@ async function readProfile(db: Queryable, caller: Caller): Promise<User> {
 }
 
 /** A token belongs to one sign-in, so a phone's last holder hears nothing of the one before. */
-function claimPushToken(db: Queryable, sessionId: string, pushToken: string | null): Promise<void> {
-  return db.transaction(async (tx) => {
-    if (pushToken) {
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${pushToken}))`);
-      await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
-    }
-    await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
-  });
+async function claimPushToken(
+  tx: Queryable,
+  sessionId: string,
+  pushToken: string | null,
+): Promise<void> {
+  if (pushToken) {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${pushToken}))`);
+    await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
+  }
+  await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
 }

@@ -5,7 +5,7 @@ import { serverPath } from '../paths';
 import type { Connection, Database, Listener } from './database';
 import { OperatorError, rootCause } from './errors';
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 5;
 const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_DELAY_MS = 500;
 const DRIZZLE = { casing: 'snake_case' } as const;
@@ -22,12 +22,13 @@ export async function openPostgres(connectionString: string): Promise<Connection
   };
   await migrateAlone(config);
 
-  const pool = new pg.Pool({ ...config, max: POOL_SIZE });
-  pool.on('error', ignoreError).on('connect', (client) => client.on('error', ignoreError));
-  const db: Database = drizzle(pool, DRIZZLE);
+  // Transactions can wait minutes for an import's locks, and must not take every connection from
+  // the checkpoints meanwhile.
+  const [statements, transactions] = [openPool(config), openPool(config)];
+  const db: Database = drizzle(statements, DRIZZLE);
   // Drizzle's own keeps the connection for ever if BEGIN fails, so restarts would drain the pool.
   db.transaction = async (work, options) => {
-    const client = await pool.connect();
+    const client = await transactions.connect();
     try {
       return await (drizzle(client, DRIZZLE) as Database).transaction(work, options);
     } finally {
@@ -42,9 +43,15 @@ export async function openPostgres(connectionString: string): Promise<Connection
       stops.push(await keepListening(config, channel, listener));
     },
     close: async () => {
-      await Promise.all([pool.end(), ...stops.map((stop) => stop())]);
+      await Promise.all([statements.end(), transactions.end(), ...stops.map((stop) => stop())]);
     },
   };
+}
+
+function openPool(config: pg.ClientConfig): pg.Pool {
+  return new pg.Pool({ ...config, max: POOL_SIZE })
+    .on('error', ignoreError)
+    .on('connect', (client) => client.on('error', ignoreError));
 }
 
 /** The lock ends with the connection, so processes that start together take turns. */
