@@ -23,14 +23,16 @@ export async function forwardCommand(
   )) as [IncomingMessage?];
   // A holder that serves commands sends its headers before it begins one, so nothing has run.
   if (!reply || reply.statusCode === 503) return null;
-  if (reply.statusCode === 200) {
+  try {
     for await (const text of createInterface(reply)) {
       const line = JSON.parse(text) as Line;
       if ('exitCode' in line) return line.exitCode;
       output[line.stream].write(Buffer.from(line.base64, 'base64'));
     }
+    throw new Error('The reply has no exit code');
+  } catch (cause) {
+    throw new OperatorError('The server stopped before the command ended.', { cause });
   }
-  throw new OperatorError('The server stopped before the command ended.');
 }
 
 export function answerCommands(
@@ -38,11 +40,14 @@ export function answerCommands(
 ): RequestListener {
   return async (incoming, reply) => {
     const encode = (line: Line): string => `${JSON.stringify(line)}\n`;
-    // If the operator has gone, the command still runs to its end, and its output is dropped.
+    // Never waits for the operator, who may be paging or gone: a command that paused inside a
+    // transaction would hold the embedded database's one connection, and with it the whole server.
     const streamTo = (stream: keyof Output): Writable =>
       new Writable({
-        write: (chunk: Buffer, _encoding, done) =>
-          void reply.write(encode({ stream, base64: chunk.toString('base64') }), () => done()),
+        write(chunk: Buffer, _encoding, done) {
+          reply.write(encode({ stream, base64: chunk.toString('base64') }));
+          setImmediate(done);
+        },
       });
     const invocation = (await json(incoming).catch(() => null)) as Invocation | null;
     if (!invocation) return void reply.destroy();

@@ -1,12 +1,12 @@
-import { userInfo } from 'node:os';
 import { addVerifyCommand } from '../documents/verifyCommand';
+import { invocationOf } from './invocation';
 import { createProgram, runProgram } from './program';
 
 const args = process.argv.slice(2);
 const output = { out: process.stdout, err: process.stderr };
 const program = createProgram(output);
 
-// As in `export records | head`: a reader that has had enough is no failure.
+// A reader that has had enough must not end the process in the middle of a command.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   if (error.code !== 'EPIPE') throw error;
 });
@@ -25,10 +25,7 @@ addVerifyCommand(program);
 if (args[0] !== 'verify') {
   const { addOperatorCommands } = await import('./operatorCommands');
   const { operate } = await import('./operate');
-  addOperatorCommands(program, (work) => {
-    const actor = `operator:${process.env.SUDO_USER ?? userInfo().username}`;
-    return operate({ args, cwd: process.cwd(), actor }, output, work);
-  });
+  addOperatorCommands(program, (work) => operate(invocationOf(args), output, work));
 }
 
 process.exitCode = (await runProgram(program, args, output)) || process.exitCode;

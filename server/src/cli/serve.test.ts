@@ -3,13 +3,15 @@ import { freePort } from '../../../scripts/postgres.mjs';
 import { serverPath } from '../paths';
 import { Client } from '../testing/client';
 import { createScratchDatabase, hasPostgres, queryOnce } from '../testing/postgres';
-import { runCli, startServerProcess } from '../testing/processes';
+import { runCli, spawnCli, startServerProcess } from '../testing/processes';
 
 const refusal = (cause: string) => ({ code: 1, stderr: expect.stringContaining(cause) });
 
 test('serve names the settings that it lacks, or that are unsafe', async () => {
   expect(await runCli(['serve'])).toMatchObject(refusal('DATABASE_URL, SMTP_URL, SECRET_KEY'));
   expect(await runCli(['serve'], { SECRET_KEY: 'short' })).toMatchObject(refusal('32 characters'));
+  const relay = { PUSH_RELAY_URL: 'https://user:password@relay.example.org/push' };
+  expect(await runCli(['serve'], relay)).toMatchObject(refusal('no user or password'));
 });
 
 describe.runIf(hasPostgres)('on PostgreSQL', () => {
@@ -56,6 +58,12 @@ describe.runIf(hasPostgres)('on PostgreSQL', () => {
       await runCli(['import', kind, serverPath(`assets/demo/${kind}.csv`)], settings);
     }
     expect(await runCli(['demo'], settings)).toMatchObject(refusal('a real service'));
+  });
+
+  test('a reader that has had enough of the output is no failure', async () => {
+    const { child, ended } = spawnCli(['export', 'records'], await emptyInstallation());
+    child.stdout.destroy();
+    expect(await ended).toMatchObject({ code: 0, stderr: '' });
   });
 
   test('the log tells of failures, but holds no name, address or number', async () => {

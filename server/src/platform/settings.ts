@@ -13,7 +13,8 @@ const environment = z.object({
   SMTP_URL: url(/^smtps?:\/\/./, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().default('Service Companion <no-reply@localhost>'),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
-  PUSH_RELAY_URL: url(/^https?:\/\/./, 'https://host/path'),
+  // `fetch` refuses a URL that holds a password.
+  PUSH_RELAY_URL: url(/^https?:\/\/[^/@]+(\/|$)/, 'https://host/path, with no user or password'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
