@@ -5,8 +5,8 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { noContent, type Api } from '../platform/api';
 import type { Queryable } from '../platform/database';
-import { found } from './found';
 import type { Services } from '../platform/services';
+import { found } from './found';
 
 /** A course may hold 30 long lessons, in a script that takes two or three bytes a letter. */
 const MAX_INPUT_BYTES = 2 * 1024 * 1024;
@@ -30,6 +30,8 @@ export interface Editable<Input> {
   read(db: Queryable, id: string): Promise<Saved<Input> | undefined>;
   create(db: Queryable, input: Input, edit: Edit): Promise<Saved<Input>>;
   replace(db: Queryable, id: string, input: Input, edit: Edit): Promise<Saved<Input> | undefined>;
+  /** Removes what only the deleted one used, and no foreign key ties to it. */
+  afterDelete?(tx: Queryable, deleted: Saved<Input>): Promise<void>;
 }
 
 /** List, read, create, replace and delete, under `/editor/NAME`. */
@@ -112,11 +114,11 @@ export function editorRoutes<Input extends Record<string, unknown>>(
       schema: { summary: `Delete one of the ${name}`, tags, params: idParams, response: noContent },
     },
     async ({ params }, reply) => {
-      const [deleted] = await db
-        .delete(table)
-        .where(eq(table.id, params.id))
-        .returning({ id: table.id });
-      found(deleted);
+      await db.transaction(async (tx) => {
+        const deleted = found(await resource.read(tx, params.id));
+        await tx.delete(table).where(eq(table.id, params.id));
+        await resource.afterDelete?.(tx, deleted);
+      });
       return reply.code(204).send();
     },
   );

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Edit, Editable } from '../editing/editorRoutes';
 import { mapPage, newestFirst } from '../editing/newestFirst';
 import type { Queryable } from '../platform/database';
+import { dropImage } from '../platform/media';
 import { posts, postTags } from './tables';
 
 export const editablePosts: Editable<PostInput> = {
@@ -12,6 +13,7 @@ export const editablePosts: Editable<PostInput> = {
   input: postInput,
   row: postRow,
   create: createPost,
+  afterDelete: dropUnusedCover,
 
   async list(db, cursor) {
     const { id, title, kind, published, listedAt } = posts;
@@ -45,6 +47,7 @@ export const editablePosts: Editable<PostInput> = {
         .where(eq(posts.id, id));
       await tx.delete(postTags).where(eq(postTags.postId, id));
       await listUnderTags(tx, id, input, listedAt);
+      if (before.coverUrl !== input.coverUrl) await dropUnusedCover(tx, before);
       return { ...input, id };
     }),
 };
@@ -70,4 +73,14 @@ async function listUnderTags(
 ): Promise<void> {
   if (!published || tags.length === 0) return;
   await tx.insert(postTags).values(tags.map((tag) => ({ postId, tag, listedAt })));
+}
+
+/** A cover's link needs no sign-in, so a picture that was taken down must not stay behind it. */
+async function dropUnusedCover(
+  tx: Queryable,
+  { coverUrl }: Pick<PostInput, 'coverUrl'>,
+): Promise<void> {
+  if (coverUrl && (await tx.$count(posts, eq(posts.coverUrl, coverUrl))) === 0) {
+    await dropImage(tx, coverUrl);
+  }
 }

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { readAll, setUpContentServer, titlesAt } from '../editing/testing/contentServer';
+import { mediaUrl, storeMedia } from '../platform/media';
 
 const scene = setUpContentServer();
 const feed = (query = '') => titlesAt(scene.member, `/posts${query}`);
@@ -52,4 +53,21 @@ it('drops a deleted post from the feed and the tags', async () => {
   await scene.editor.delete(`/editor/posts/${id}`);
   expect(await feed()).toEqual([]);
   expect(await readAll(scene.member, '/posts/tags')).toEqual([]);
+});
+
+it('stops serving a cover once no post has it', async () => {
+  const upload = async () =>
+    mediaUrl(await storeMedia(scene.server.db, 'image/webp', Buffer.from('picture')));
+  const [shared, replacement] = [await upload(), await upload()];
+  const served = () =>
+    Promise.all([shared, replacement].map(async (url) => (await fetch(scene.server.url + url)).ok));
+  const first = await scene.create('posts', { coverUrl: shared });
+  const second = await scene.create('posts', { coverUrl: shared });
+
+  await scene.editor.delete(`/editor/posts/${first.id}`);
+  expect(await served()).toEqual([true, true]);
+  await scene.editor.put(`/editor/posts/${second.id}`, { ...second, coverUrl: replacement });
+  expect(await served()).toEqual([false, true]);
+  await scene.editor.delete(`/editor/posts/${second.id}`);
+  expect(await served()).toEqual([false, false]);
 });

@@ -1,3 +1,5 @@
+import { and, eq, like } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Queryable } from './database';
 import { ApiError } from './errors';
 import { media } from './tables';
@@ -23,6 +25,12 @@ export async function storeMedia(
 /** Stores an image upright, scaled down and without its metadata, and gives its id. */
 export async function storeImage(db: Queryable, image: Buffer): Promise<string> {
   return storeMedia(db, 'image/webp', await redraw(image));
+}
+
+/** Deletes the stored image behind a link. Any other link is left alone. */
+export async function dropImage(db: Queryable, url: string): Promise<void> {
+  const { data: id } = z.guid().safeParse(url.replace(mediaUrl(''), ''));
+  if (id) await db.delete(media).where(and(eq(media.id, id), like(media.contentType, 'image/%')));
 }
 
 async function redraw(image: Buffer): Promise<Buffer> {
