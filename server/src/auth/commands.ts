@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { lockRecord } from '../cli/lockRecord';
 import type { CommandLine, Operator } from '../cli/operator';
 import { releaseAllPasses, withdrawPasses } from '../documents/passes';
@@ -37,9 +37,8 @@ async function signOut({ services, actor, out }: Operator, typedNumber: string):
 async function afterRestore({ services, actor, out }: Operator): Promise<void> {
   const ended = await services.db.transaction(async (tx) => {
     const at = services.clock.now();
-    const ended = await tx.$count(sessions);
     await releaseAllPasses(tx, at);
-    await tx.delete(sessions);
+    const ended = await endSessions(tx, at, sql`true`);
     await tx.delete(signInCodes);
     await recordAudit(tx, { at, actor, action: 'after-restore', subject: '', details: { ended } });
     return ended;

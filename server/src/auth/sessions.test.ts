@@ -112,3 +112,9 @@ describe('devices', () => {
     expect((await earlier.get('/me')).body.pushToken).toBeNull();
   });
 });
+
+test('after-restore closes the event streams of a running server', async () => {
+  const stream = await (await server.signIn('member@example.org')).openEvents();
+  expect((await server.run('after-restore')).code).toBe(0);
+  expect(await stream.next()).toBeNull();
+});

@@ -45,6 +45,17 @@ describe('a one-time code', () => {
     });
   });
 
+  test('says in Ukrainian that it is the service record that is missing', async () => {
+    const pair = { serviceNumber: '404', email: 'nobody@example.org' };
+    const request = {
+      ...pair,
+      code: await mailedCode(pair),
+      devicePublicKey: newDeviceKey().devicePublicKey,
+    };
+    const { body } = await server.guest.post('/auth/verify', request, { 'accept-language': 'uk' });
+    expect(body.message).toBe('Запис про вашу службу не знайдено; зверніться до своєї частини');
+  });
+
   test('works once, even for requests that arrive together', async () => {
     const code = await mailedCode();
     const replies = await Promise.all([enter(code), enter(code), enter(code)]);

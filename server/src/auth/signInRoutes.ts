@@ -120,7 +120,7 @@ async function signIn(services: Services, request: SignInRequest): Promise<Sessi
       .for('share');
     if (!user) {
       throw new ApiError(404, 'recordNotFound', {
-        uk: 'Ваш обліковий запис не знайдено; зверніться до своєї частини',
+        uk: 'Запис про вашу службу не знайдено; зверніться до своєї частини',
         en: 'Your service record is not found; contact your unit',
       });
     }

@@ -1,5 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Connection, Queryable } from './database';
+import type { Connection } from './database';
 
 const CHANNEL = 'member_events';
 
@@ -15,12 +15,10 @@ export interface Subscriber {
 }
 
 export interface Events {
-  /** Reaches the member on every server process, once the transaction commits. */
-  publish(tx: Queryable, userId: string, event: LiveEvent): Promise<void>;
   subscribe(userId: string, subscriber: Subscriber): () => void;
 }
 
-/** The SQL expression behind `publish`, for statements that notify many members at once. */
+/** An SQL expression that reaches the member on every server process, once it is committed. */
 export function notification(userId: SQLWrapper, event: SQL): SQL {
   return sql`pg_notify(${CHANNEL}, json_build_object('userId', ${userId}, 'event', ${event})::text)`;
 }
@@ -41,10 +39,6 @@ export async function openEvents(connection: Connection): Promise<Events> {
   });
 
   return {
-    async publish(tx, userId, event) {
-      const json = sql`${JSON.stringify(event)}::text::json`;
-      await tx.execute(sql`select ${notification(sql`${userId}::text`, json)}`);
-    },
     subscribe(userId, subscriber) {
       const group = subscribers.get(userId) ?? new Set();
       subscribers.set(userId, group.add(subscriber));
