@@ -26,7 +26,7 @@ export async function startServer(services: Services, demo: boolean): Promise<Ru
     cleanUp(services).catch((error) => app.log.error({ error: loggable(error) }, 'cleanUpFailed'));
   let cleaning = cleanSafely();
   const cleanUps = setInterval(() => (cleaning = cleanSafely()), CLEAN_UP_INTERVAL_MS);
-  const stopPushRelay = startPushRelay(services);
+  const stopPushRelay = startPushRelay({ ...services, log: app.log });
 
   return {
     url,

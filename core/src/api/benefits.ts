@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { cursorQuery, isoDate, isoTime } from './common';
+import { cursorQuery, filter, isoDate, isoTime } from './common';
 import { fault, optionalLink, requiredText, title } from './editing';
 import { CODE_MODES, OFFER_CATEGORIES } from '../benefits/offers';
 
-export const offersQuery = cursorQuery.extend({ category: z.enum(OFFER_CATEGORIES).optional() });
+export const offersQuery = cursorQuery.extend({ category: filter(z.enum(OFFER_CATEGORIES)) });
 
 /** `GET /offers/{id}`, and `GET /offers?category=&cursor=`: a page of those on offer. */
 export const offer = z.object({

@@ -9,6 +9,13 @@ export type ErrorReply = z.infer<typeof errorReply>;
 export const idParams = z.object({ id: z.uuid() });
 export const cursorQuery = z.object({ cursor: z.string().max(400).optional() });
 
+/** In a query string, `type=` means the same as no `type`. */
+export function filter<Value extends z.ZodType>(
+  value: Value,
+): z.ZodOptional<z.ZodUnion<[Value, z.ZodType<undefined, ''>]>> {
+  return value.or(z.literal('').transform(() => undefined)).optional();
+}
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

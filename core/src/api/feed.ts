@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { cursorQuery, isoTime } from './common';
+import { cursorQuery, filter, isoTime } from './common';
 import { fault, markdown, optionalMediaLink, requiredText, title } from './editing';
 
 export const POST_KINDS = ['article', 'video'] as const;
-export type PostKind = (typeof POST_KINDS)[number];
 
 const tag = requiredText(40).toLowerCase();
 
-export const postsQuery = cursorQuery.extend({ tag: tag.optional() });
+export const postsQuery = cursorQuery.extend({ tag: filter(tag) });
 
 /** `GET /posts?tag=&cursor=`: a page of these, newest first. */
 export const postCard = z.object({

@@ -4,7 +4,7 @@ import { reportDate, reportPayload, typedText } from '../reports/payloads';
 import { ELIGIBILITY_RULES, type AgreedContract, type ContractTerm } from '../reports/terms';
 import { tidyText } from '../reports/text';
 import { REPORT_STATUSES, REPORT_TYPES } from '../reports/transitions';
-import { cursorQuery, isoDate, isoTime } from './common';
+import { cursorQuery, filter, isoDate, isoTime } from './common';
 
 // Error codes and their messages are in reports/refusals.ts.
 
@@ -13,10 +13,7 @@ const reportStatus = z.enum(REPORT_STATUSES);
 const bilingual = z.object({ uk: z.string(), en: z.string() });
 const searchText = z.string().overwrite(tidyText).max(100);
 
-/** In a query string, `type=` means the same as no `type`. */
-const filter = <Value extends z.ZodType>(value: Value) => value.or(z.literal('')).optional();
-
-/** The same for JSON, where some clients write `null` for a field that they leave out. */
+/** Some clients write `null` for a field that they leave out. */
 const sentPayload = z.preprocess(
   (payload) =>
     payload && typeof payload === 'object' && !Array.isArray(payload)
@@ -103,7 +100,7 @@ const memberSummary = z.object({
 });
 
 export const review = z.object({
-  /** From the service record as it is now. */
+  /** From the service record as it is now, or as at submission if the member has left the unit. */
   member: memberSummary.extend({
     position: z.string().nullable(),
     birthDate: isoDate,
@@ -154,18 +151,17 @@ export type Report = z.infer<typeof report>;
 /**
  * `POST /reports` → 201. The same request again → 200, even after the report has moved on.
  * With the id of the caller's draft, it replaces that draft's payload and, if asked, submits it.
+ * `DELETE /reports/{id}` → 204 deletes a draft.
  */
 export const newReport = z.object({
   id: z.uuid().toLowerCase(),
   type: reportType,
   payload: sentPayload,
   submit: z.boolean(),
+  /** Of the draft that this was made from, or 0. If that has changed since: 409 `staleVersion`. */
+  version: z.int().optional(),
 });
 export type NewReport = z.infer<typeof newReport>;
-
-/** `PUT /reports/{id}/draft` saves a draft again. `DELETE /reports/{id}` → 204 deletes one. */
-export const draftChange = z.object({ version: z.int(), payload: sentPayload });
-export type DraftChange = z.infer<typeof draftChange>;
 
 /** `POST /reports/{id}/transition`. A `payload` goes only with `to: 'submitted'`. */
 export const transitionRequest = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cursorQuery, isoDate } from './common';
+import { cursorQuery, filter, isoDate } from './common';
 import { requiredText } from './editing';
 
 export const MAX_COUNT = 100_000_000;
@@ -9,8 +9,8 @@ export const MAX_COUNT = 100_000_000;
  * figure; with no `from`, it is 30 days long. So the home screen asks with neither.
  */
 export const statisticsQuery = cursorQuery.extend({
-  from: isoDate.optional(),
-  to: isoDate.optional(),
+  from: filter(isoDate),
+  to: filter(isoDate),
 });
 
 /**

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { hasOptions, MAX_TEXT_ANSWER, QUESTION_KINDS } from '../surveys/answers';
 import { SURVEY_STATUSES } from '../surveys/lifecycle';
-import { cursorQuery, isoTime } from './common';
+import { cursorQuery, filter, isoTime } from './common';
 import { fault, optionIndexes, questionFields, title } from './editing';
 
 export const surveyQuestion = z.object({
@@ -13,7 +13,7 @@ export const surveyQuestion = z.object({
 });
 export type SurveyQuestion = z.infer<typeof surveyQuestion>;
 
-export const surveysQuery = cursorQuery.extend({ status: z.enum(['open', 'closed']).optional() });
+export const surveysQuery = cursorQuery.extend({ status: filter(z.enum(['open', 'closed'])) });
 
 /** `GET /surveys/{id}`, and `GET /surveys?status=&cursor=`: a page, the last opened first. */
 export const survey = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cursorQuery, isoTime } from './common';
+import { cursorQuery, filter, isoTime } from './common';
 import {
   fault,
   markdown,
@@ -38,7 +38,7 @@ export const certificate = z.object({
 export type Certificate = z.infer<typeof certificate>;
 
 /** `scope=started` lists the courses begun and not yet passed, the last studied first. */
-export const coursesQuery = cursorQuery.extend({ scope: z.literal('started').optional() });
+export const coursesQuery = cursorQuery.extend({ scope: filter(z.literal('started')) });
 
 /** `GET /courses?scope=&cursor=`: a page of these, newest first. */
 export const courseCard = z.object({
@@ -73,7 +73,6 @@ export const testQuestion = z.object({
   /** Sent to editors only. */
   correct: z.array(z.int()).optional(),
 });
-export type TestQuestion = z.infer<typeof testQuestion>;
 
 /** `GET /courses/{id}` */
 export const course = courseCard.extend({

@@ -11,4 +11,3 @@ export const OFFER_CATEGORIES = [
 export type OfferCategory = (typeof OFFER_CATEGORIES)[number];
 
 export const CODE_MODES = ['personal', 'link'] as const;
-export type CodeMode = (typeof CODE_MODES)[number];

@@ -40,7 +40,6 @@ export const contractPayload = z.object({
   startDate: omittable(reportDate),
   note: omittable(typedText),
 });
-export type ContractPayload = z.output<typeof contractPayload>;
 
 export const returnAfterLeavePayload = z.object({
   leftOn: reportDate,
@@ -48,14 +47,12 @@ export const returnAfterLeavePayload = z.object({
   phone,
   wishedUnitCode: omittable(unitCode),
 });
-export type ReturnAfterLeavePayload = z.output<typeof returnAfterLeavePayload>;
 
 export const corpsTransferPayload = z.object({
   targetUnitCode: unitCode,
   phone,
   note: omittable(typedText),
 });
-export type CorpsTransferPayload = z.output<typeof corpsTransferPayload>;
 
 /** What a report must hold to be submitted. */
 export const PAYLOAD_SCHEMAS = {

@@ -170,13 +170,14 @@ describe('a draft', () => {
   });
 
   test('keeps newer text from a late retry and from a stale save', async () => {
-    const first = draft();
+    const first = { ...draft(), version: 0 };
     const { id, version } = await accepted(post(first));
-    const save = (note: string) =>
-      outcome(office.member.put(`/reports/${id}/draft`, { version, payload: { note } }));
+    const save = (note: string) => outcome(post({ ...first, version, payload: { note } }));
     expect([await save('Нове'), await save('Нове')]).toEqual(['200', '200']);
     expect(await save('З іншого телефону')).toBe('409 staleVersion');
-    expect((await accepted(post(first))).payload).toEqual({ note: 'Нове' });
+    expect(await outcome(post(first))).toBe('409 staleVersion');
+    expect(await outcome(post({ ...filing(), id, version }))).toBe('409 staleVersion');
+    expect(await ownReports()).toMatchObject([{ version: 2, payload: { note: 'Нове' } }]);
   });
 
   test('can be deleted by its author alone, and a submitted report cannot', async () => {

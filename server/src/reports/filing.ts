@@ -1,5 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { DraftChange, NewReport } from '@companion/core/api/reports';
+import type { NewReport } from '@companion/core/api/reports';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -17,7 +16,7 @@ export type WriteServices = Pick<Services, 'db' | 'clock' | 'settings'>;
 export async function fileReport(
   { db, clock, settings }: WriteServices,
   userId: string,
-  request: NewReport,
+  { version, ...request }: NewReport,
 ): Promise<boolean> {
   const { id, type, payload, submit } = request;
   const submission = submit ? completed(type, payload) : null;
@@ -33,6 +32,7 @@ export async function fileReport(
       }
       if (known.type !== type) throw refuse(409, 'idTaken');
       if (known.status !== 'draft') throw refuse(409, 'notDraft');
+      if (version !== undefined && version !== known.version) throw refuse(409, 'staleVersion');
     }
 
     const at = clock.now();
@@ -41,23 +41,12 @@ export async function fileReport(
     if (revision) {
       await applyMove(tx, settings, report, { to: 'submitted', actor, at, fingerprint, revision });
     } else {
-      await rewriteDraft(tx, report, { payload, draftFingerprint: fingerprint, updatedAt: at });
+      await tx
+        .update(reports)
+        .set({ payload, draftFingerprint: fingerprint, version: report.version + 1, updatedAt: at })
+        .where(eq(reports.id, id));
     }
     return !known;
-  });
-}
-
-export async function saveDraft(
-  { db, clock }: WriteServices,
-  userId: string,
-  id: string,
-  { version, payload }: DraftChange,
-): Promise<void> {
-  await db.transaction(async (tx) => {
-    const draft = await lockOwnDraft(tx, userId, id);
-    if (isDeepStrictEqual(draft.payload, payload)) return;
-    if (draft.version !== version) throw refuse(409, 'staleVersion');
-    await rewriteDraft(tx, draft, { payload, updatedAt: clock.now() });
   });
 }
 
@@ -67,7 +56,10 @@ export async function deleteDraft(
   id: string,
 ): Promise<void> {
   await db.transaction(async (tx) => {
-    await lockOwnDraft(tx, userId, id);
+    const actor = await lockActor(tx, userId);
+    const report = await lockReport(tx, id);
+    if (partyTo(report, actor) !== 'author') throw refuse(403, 'authorOnly');
+    if (report.status !== 'draft') throw refuse(409, 'notDraft');
     await tx.delete(reportEvents).where(eq(reportEvents.reportId, id));
     await tx.delete(reports).where(eq(reports.id, id));
   });
@@ -87,24 +79,5 @@ async function insertBlank(
     .onConflictDoNothing()
     .returning();
   if (!report) throw refuse(409, 'openReportExists');
-  return report;
-}
-
-async function rewriteDraft(
-  tx: Queryable,
-  { id, version }: ReportRow,
-  change: Partial<ReportRow>,
-): Promise<void> {
-  await tx
-    .update(reports)
-    .set({ ...change, version: version + 1 })
-    .where(eq(reports.id, id));
-}
-
-async function lockOwnDraft(tx: Queryable, userId: string, id: string): Promise<ReportRow> {
-  const actor = await lockActor(tx, userId);
-  const report = await lockReport(tx, id);
-  if (partyTo(report, actor) !== 'author') throw refuse(403, 'authorOnly');
-  if (report.status !== 'draft') throw refuse(409, 'notDraft');
   return report;
 }

@@ -13,7 +13,6 @@ beforeEach(async () => {
   relay = await startRelay();
   office = await openOffice({ settings: { PUSH_RELAY_URL: relay.url } });
   await office.member.patch('/me', { pushToken: 'phone-1', language: 'en' });
-  vi.spyOn(console, 'error').mockReturnValue();
 });
 afterEach(async () => {
   await office.close();
@@ -34,7 +33,8 @@ test('each change is posted once, and says only that a status changed', async ()
   const submitted = await submit(office.member);
   await move(office.reviewer, submitted, 'approved');
   await decide(office.reviewer, submitted, 'rejected', 'Таємний коментар');
-  const rivals = Array.from({ length: 4 }, () => deliverDuePushes(office.services, relay.url));
+  const services = { ...office.services, log: console };
+  const rivals = Array.from({ length: 4 }, () => deliverDuePushes(services, relay.url));
   await Promise.all(rivals);
   await untilEmpty();
 
@@ -61,6 +61,16 @@ test('a push that fails is tried again, ever later, under the same id', async ()
   office.clock.advance(MINUTE);
   await untilEmpty();
   expect(relay.received).toEqual(Array(4).fill(relay.received[0]));
+});
+
+test('a failure is logged with its cause, and with no token or report', async () => {
+  const log = { warn: vi.fn(), error: vi.fn() };
+  relay.answer = 503;
+  await submit(office.member);
+  await untilRetryIn(1, 2);
+  const clock = { now: () => new Date(office.clock.now().getTime() + MINUTE) };
+  await deliverDuePushes({ ...office.services, clock, log }, relay.url);
+  expect(log.warn.mock.calls).toEqual([[{ failure: 'HTTP 503', attempts: 2 }, 'pushRelayFailed']]);
 });
 
 test('a push is given up after three days', async () => {

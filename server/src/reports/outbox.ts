@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
 import { sessions } from '../auth/tables';
 import { loggable } from '../platform/errors';
 import type { Services } from '../platform/services';
@@ -17,17 +18,19 @@ const LONGEST_RETRY_MS = 15 * 60_000;
 const GIVE_UP_MS = 72 * 3600_000;
 
 type Push = typeof pushOutbox.$inferSelect;
-type RelayServices = Pick<Services, 'db' | 'clock'>;
+type RelayServices = Pick<Services, 'db' | 'clock' | 'settings'> & {
+  log: Pick<FastifyBaseLogger, 'warn' | 'error'>;
+};
 
 /** Posts the outbox to PUSH_RELAY_URL, if one is set, until the returned function is called. */
-export function startPushRelay(services: Services): () => Promise<void> {
+export function startPushRelay(services: RelayServices): () => Promise<void> {
   const { pushRelayUrl } = services.settings;
   const stop = new AbortController();
 
   async function run(url: string): Promise<void> {
     while (!stop.signal.aborted) {
       const claimed = await deliverDuePushes(services, url).catch((error: unknown) => {
-        console.error('The push outbox could not be read', loggable(error));
+        services.log.error({ error: loggable(error) }, 'pushOutboxFailed');
         return 0;
       });
       // Stopping cuts the pause short, by rejecting it.
@@ -70,7 +73,7 @@ export async function deliverDuePushes(services: RelayServices, url: string): Pr
   return claimed.length;
 }
 
-async function deliver({ db, clock }: RelayServices, url: string, push: Push): Promise<void> {
+async function deliver({ db, clock, log }: RelayServices, url: string, push: Push): Promise<void> {
   // Read at each attempt, so that nothing goes to a phone that has since signed out or opted out.
   const devices = await db
     .select({ token: sessions.pushToken, language: users.language })
@@ -97,7 +100,7 @@ async function deliver({ db, clock }: RelayServices, url: string, push: Push): P
       .set({ nextAttemptAt: new Date(now + wait) })
       .where(thisPush);
   }
-  if (failure) console.error('The push relay failed', { failure, attempts: push.attempts });
+  if (failure) log.warn({ failure, attempts: push.attempts }, 'pushRelayFailed');
 }
 
 /** Why the relay did not accept the message, or null if it did. */

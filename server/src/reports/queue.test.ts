@@ -1,6 +1,8 @@
 import type { QueueItem } from '@companion/core/api/reports';
+import { eq } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { seedReportQueue } from '../demo/seedReports';
+import { users } from '../records/tables';
 import { DAY } from '../testing/testClock';
 import { openOffice, type Office } from './testing/office';
 import { accepted, decide, filing, move, outcome, submit } from './testing/requests';
@@ -118,6 +120,19 @@ test('open reports follow their member to another unit, and closed ones stay', a
     { toStatus: 'approved' },
   ]);
   expect(await outcome(member.delete(`/reports/${draft.id}`))).toBe('204');
+});
+
+test('the old unit learns nothing of a member’s service after they have left it', async () => {
+  const author = await office.enlist({ serviceNumber: '777', position: 'Стрілець' });
+  const { id } = await decide(office.reviewer, await submit(author), 'approved');
+  const seen = async () => (await accepted(office.reviewer.get(`/reports/${id}`))).review;
+  const before = await seen();
+  await office.moveMember('777', 'А0003');
+  await office.db
+    .update(users)
+    .set({ position: 'Розвідник', rankId: 5, contractEnd: '2030-01-01', dischargedAt: new Date() })
+    .where(eq(users.serviceNumber, '777'));
+  expect(await seen()).toEqual(before);
 });
 
 test('the demo’s queue has something under every filter, none of it by the sample people', async () => {

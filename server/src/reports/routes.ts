@@ -1,6 +1,5 @@
 import { idParams, pageOf } from '@companion/core/api/common';
 import {
-  draftChange,
   newReport,
   offeredTerm,
   queueCounts,
@@ -20,7 +19,7 @@ import { z } from 'zod';
 import { noContent, type Api, type Caller } from '../platform/api';
 import { wholeList } from '../platform/paging';
 import type { Services } from '../platform/services';
-import { deleteDraft, fileReport, saveDraft } from './filing';
+import { deleteDraft, fileReport } from './filing';
 import { renderPdf } from './print/pdf';
 import { printoutOf } from './print/wording';
 import { countQueue, listQueue } from './queue';
@@ -30,11 +29,13 @@ import { termsOnOffer } from './terms';
 import { transitionReport } from './transition';
 import { listUnits } from './units';
 
-const tags = ['reports'];
+const tags = ['Reports'];
 const config = { access: 'member' } as const;
+/** Drawing a PDF takes about as long as this many other requests. */
+const PDF_COST = 100;
 
 export function reportsRoutes(api: Api, services: Services): void {
-  const { db, clock } = services;
+  const { db, clock, settings } = services;
   const today = (): IsoDate => kyivDate(clock.now());
   const read = (caller: Caller, id: string): Promise<Report> =>
     readReport(db, caller, id, clock.now());
@@ -162,24 +163,6 @@ export function reportsRoutes(api: Api, services: Services): void {
     },
   );
 
-  api.put(
-    '/reports/:id/draft',
-    {
-      config,
-      schema: {
-        summary: 'Save a draft again, unless it has changed elsewhere',
-        tags,
-        params: idParams,
-        body: draftChange,
-        response: { 200: report },
-      },
-    },
-    async ({ caller, params, body }) => {
-      await saveDraft(services, caller.userId, params.id, body);
-      return read(caller, params.id);
-    },
-  );
-
   api.delete(
     '/reports/:id',
     { config, schema: { summary: 'Delete a draft', tags, params: idParams, response: noContent } },
@@ -191,7 +174,10 @@ export function reportsRoutes(api: Api, services: Services): void {
 
   api.get(
     '/reports/:id/pdf',
-    { config, schema: { summary: 'The printed report, as a PDF', tags, params: idParams } },
+    {
+      config: { ...config, rateLimit: { max: Math.ceil(settings.requestsPerMinute / PDF_COST) } },
+      schema: { summary: 'The printed report, as a PDF', tags, params: idParams },
+    },
     async ({ caller, params }, reply) => {
       const printout = printoutOf(await loadReport(db, caller, params.id));
       const pdf = await renderPdf(printout, clock.now());

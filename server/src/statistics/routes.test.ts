@@ -23,6 +23,16 @@ it('is empty with no figures', async () => {
   expect(await readAll(scene.member, '/statistics')).toEqual([]);
 });
 
+it('takes a blank date, or any other blank filter, for none', async () => {
+  const figures = await saveDays(1, 0);
+  expect((await scene.member.get('/statistics?from=&to=')).body.items).toEqual(figures);
+  for (const name of ['posts', 'offers', 'surveys', 'courses'] as const) {
+    await scene.create(name);
+    const { body } = await scene.member.get(`/${name}?tag=&category=&status=&scope=&cursor=`);
+    expect(body.items, name).toHaveLength(1);
+  }
+});
+
 it('includes both dates, and pages a long range', async () => {
   const figures = await saveDays(500, 0, ['drone', 'personnel', 'tank']);
   const path = `/statistics?from=${daysAgo(499)}&to=${daysAgo(1)}`;

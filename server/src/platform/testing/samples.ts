@@ -63,10 +63,6 @@ export function samplesFor(server: TestServer, { member, reviewer, editor }: Sta
   }
   const file = async (submit: boolean) =>
     accepted(member.post('/reports', await newFiling('contract', submit)));
-  const aboutDraft = (fields: object) => async () => {
-    const { id, version, payload } = await file(false);
-    return { params: { id }, body: { ...fields, version, payload } };
-  };
 
   const samples: Record<string, (() => Promise<Sample>)[]> = {
     'POST /auth/code': [async () => ({ body: await newPerson() })],
@@ -90,9 +86,11 @@ export function samplesFor(server: TestServer, { member, reviewer, editor }: Sta
     'POST /reports': REPORT_TYPES.map((type) => async () => ({
       body: await newFiling(type, true),
     })),
-    'PUT /reports/{id}/draft': [aboutDraft({})],
     'POST /reports/{id}/transition': [
-      aboutDraft({ to: 'submitted' }),
+      async () => {
+        const { id, version, payload } = await file(false);
+        return { params: { id }, body: { to: 'submitted', version, payload } };
+      },
       async () => {
         const { id, version } = await accepted(move(reviewer, await file(true), 'inReview'));
         return { as: 'reviewer', params: { id }, body: { to: 'rejected', version, comment: 'Ні' } };

@@ -83,3 +83,26 @@ test.each([
   '21 місяць',
   '24 місяці',
 ])('%s', (words) => expect(monthsInWords(parseInt(words))).toBe(words));
+
+test('documents printed together keep their own text, whatever was printed before', async () => {
+  // The font builds these Cyrillic letters from the Latin ones, which is how they first get loaded.
+  await print(office.member, await submit(office.member, 'contract', { note: 'ї ј ѕ Ѕ Ј Ї' }));
+  const notes = ['jJ sS ï', 'Zażółć', 'Ґ’ґ'];
+  const authors = await Promise.all(
+    notes.map((_, at) => office.enlist({ serviceNumber: `8${at}` })),
+  );
+  const printed = await Promise.all(
+    authors.map(async (author, at) =>
+      print(author, await submit(author, 'contract', { note: notes[at] })),
+    ),
+  );
+  expect(printed.map(({ text }) => /повідомляю: (.*) Особистий/.exec(text)?.[1])).toEqual(notes);
+});
+
+test('printing has a hundredth of a sign-in’s flood limit', async () => {
+  const reader = await office.signIn('member@example.org');
+  const path = `/reports/${crypto.randomUUID()}/pdf`;
+  const replies = await Promise.all(Array.from({ length: 61 }, () => reader.get(path)));
+  expect(replies.filter(({ status }) => status === 429)).toHaveLength(1);
+  expect((await reader.get('/reports')).status).toBe(200);
+});

@@ -1,5 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Font } from 'fontkit';
 import type { Printout } from './wording';
 
 const MM = 72 / 25.4;
@@ -13,23 +16,38 @@ const SIGNATURE_HEIGHT = 35 * MM;
 type Pdf = PDFKit.PDFDocument;
 
 /** Tinos has the metrics of Times New Roman, and Cyrillic, which PDF's built-in fonts lack. */
-function tinos(face: string): string {
+async function openTinos(face: string): Promise<Font> {
+  const { create } = await import('fontkit');
   const file = `@expo-google-fonts/tinos/${face}/Tinos_${face}.ttf`;
-  return createRequire(import.meta.url).resolve(file);
+  return create(await readFile(createRequire(import.meta.url).resolve(file))) as Font;
 }
 
-export async function renderPdf(printout: Printout, now: Date): Promise<Buffer> {
+/** Parsing a font is three quarters of a document's cost, so all documents share them. */
+let fonts: Promise<Font[]> | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+
+/** Draws one document at a time, and lets other requests through in between. */
+export function renderPdf(printout: Printout, now: Date): Promise<Buffer> {
+  const rendered = queue.then(() => nextTurn()).then(() => draw(printout, now));
+  queue = Promise.allSettled([rendered]);
+  return rendered;
+}
+
+async function draw(printout: Printout, now: Date): Promise<Buffer> {
   // Loaded on demand: it is large, and few requests need it.
   const { default: PdfDocument } = await import('pdfkit');
+  fonts ??= Promise.all(['400Regular', '700Bold'].map(openTinos));
+  // PDFKit takes a parsed font where its types know only a path.
+  const [regular, bold] = (await fonts) as unknown as string[];
   const pdf = new PdfDocument({
     size: 'A4',
     margins: MARGINS,
-    font: tinos('400Regular'),
+    font: regular,
     lang: 'uk',
     bufferPages: true,
     info: { Title: 'Рапорт', CreationDate: now },
   });
-  pdf.registerFont('regular', tinos('400Regular')).registerFont('bold', tinos('700Bold'));
+  pdf.registerFont('regular', regular).registerFont('bold', bold);
 
   pdf.fontSize(BODY_SIZE).text(printout.addressee, { align: 'right' }).moveDown(3);
   pdf.font('bold').text('РАПОРТ', { align: 'center' }).moveDown().font('regular');
