@@ -1,20 +1,28 @@
-import { TZDate } from '@date-fns/tz/date';
-
 /** A Kyiv calendar date, `YYYY-MM-DD`. It is text, so it never passes through a time zone. */
 export type IsoDate = string;
 
-// Older phones know only this spelling of Europe/Kyiv; newer ones keep it as an alias.
-const KYIV = 'Europe/Kiev';
+const HOUR_MS = 3_600_000;
+
+// Plain date fields only: Hermes does not print a zone's offset as time-zone libraries expect.
+const kyivCalendar = new Intl.DateTimeFormat('en-US', {
+  // Older phones know only this spelling of Europe/Kyiv; newer ones keep it as an alias.
+  timeZone: 'Europe/Kiev',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
 
 /** The date in Kyiv at that instant. */
 export function kyivDate(instant: Date): IsoDate {
-  return new TZDate(instant, KYIV).toISOString().slice(0, 10);
+  const [month, day, year] = kyivCalendar.format(instant).split('/') as [string, string, string];
+  return `${year.padStart(4, '0')}-${month}-${day}`;
 }
 
 /** The Kyiv midnight that ends the date. */
 export function endOfKyivDay(date: IsoDate): Date {
-  const [year, month, day] = date.split('-').map(Number) as [number, number, number];
-  return new Date(new TZDate(year, month - 1, day + 1, KYIV).getTime());
+  // Kyiv is three hours ahead of UTC in summer and two in winter.
+  const inSummer = new Date(`${date}T21:00:00Z`);
+  return kyivDate(inSummer) === date ? new Date(inSummer.getTime() + HOUR_MS) : inSummer;
 }
 
 /** `1994-03-15` as Ukrainian documents print it: `15.03.1994`. */
