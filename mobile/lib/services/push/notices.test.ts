@@ -5,6 +5,8 @@ const mockSystem = {
   token: 'device-token' as string | null,
   shown: [] as unknown[],
   lastTap: null as unknown,
+  channels: {} as Record<string, unknown>,
+  handler: null as any,
 };
 
 jest.mock('expo/fetch', () => ({}));
@@ -12,8 +14,9 @@ jest.mock('expo-notifications', () => {
   const permission = async () => ({ granted: mockSystem.granted, canAskAgain: true });
   return {
     AndroidImportance: {},
-    setNotificationHandler: () => undefined,
-    setNotificationChannelAsync: async () => null,
+    setNotificationHandler: (handler: unknown) => (mockSystem.handler = handler),
+    setNotificationChannelAsync: async (id: string, channel: unknown) =>
+      (mockSystem.channels[id] = channel),
     getPermissionsAsync: permission,
     requestPermissionsAsync: () => ((mockSystem.granted = true), permission()),
     getDevicePushTokenAsync: async () =>
@@ -46,7 +49,13 @@ const tokensSent = () =>
   phone.sent.filter(({ path }) => path === '/me').map(({ body }) => body.pushToken);
 
 beforeEach(async () => {
-  Object.assign(mockSystem, { granted: true, token: 'device-token', shown: [], lastTap: null });
+  Object.assign(mockSystem, {
+    granted: true,
+    token: 'device-token',
+    shown: [],
+    lastTap: null,
+    channels: {},
+  });
   actors = ['anna', 'reviewer'];
   phone.answer = ({ path }) => {
     const report = { id: 'r1', userId: 'anna', events: actors.map((actorId) => ({ actorId })) };
@@ -91,6 +100,21 @@ test('the token goes to the server once permission is given', async () => {
   expect(tokensSent()).not.toContain('device-token');
   await app.offerNotifications();
   expect(tokensSent().at(-1)).toBe('device-token');
+});
+
+test('the silent channel exists before the server can push to it', async () => {
+  await app.syncReports();
+  expect(tokensSent()).toEqual(['device-token']);
+  expect(mockSystem.channels).toMatchObject({ reports: { sound: null } });
+});
+
+test.each([
+  ['android', true],
+  ['ios', false],
+])('an open app on %s gets what it needs for a banner', async (system, shouldPlaySound) => {
+  jest.requireActual('react-native').Platform.OS = system;
+  const behaviour = await mockSystem.handler.handleNotification({ request: { trigger: null } });
+  expect(behaviour).toMatchObject({ shouldShowBanner: true, shouldPlaySound });
 });
 
 test('with no push service the sync succeeds and keeps the last token', async () => {

@@ -1,9 +1,11 @@
 import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from '@/lib/services/i18n';
 import { usePreferences } from '@/lib/stores/preferences';
 import type { NoticePermission, Notices } from './types';
 
+// The app's config names it too, as the channel of the relay's pushes.
 const CHANNEL = 'reports';
 // With its push service out of reach, a phone may never answer, and a sync waits for this.
 const TOKEN_WAIT_MS = 10_000;
@@ -15,7 +17,8 @@ Notifications.setNotificationHandler({
     return {
       shouldShowBanner: shown,
       shouldShowList: shown,
-      shouldPlaySound: false,
+      // Android shows no banner without this. The channel and the notice still have no sound.
+      shouldPlaySound: shown && Platform.OS === 'android',
       shouldSetBadge: false,
     };
   },
@@ -43,14 +46,17 @@ export const notices: Notices = {
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
-  deviceToken: () =>
-    new Promise((resolve) => {
+  async deviceToken() {
+    // A push that arrives before its channel exists gets Android's default one, with sound.
+    await createChannel();
+    return new Promise((resolve) => {
       setTimeout(() => resolve(null), TOKEN_WAIT_MS);
       Notifications.getDevicePushTokenAsync().then(
         ({ data }) => resolve(String(data)),
         () => resolve(null),
       );
-    }),
+    });
+  },
 
   async show(reportId) {
     await createChannel();
