@@ -7,13 +7,20 @@ import { Button } from '@/components/ui/Button';
 import { errorMessage } from '@/lib/api/errors';
 import { fetchReportPdf } from '@/lib/api/reports';
 import { feedback } from '@/lib/services/feedback';
-import { savePdf } from '@/lib/services/reports/savePdf';
+import { shareFile } from '@/lib/services/sharing/shareFile';
 
 export function PdfButton({ report: { id } }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');
+  const onError = (error: unknown) => feedback.error(errorMessage(error));
   const print = useMutation({
-    mutationFn: async () => savePdf(`raport-${id.slice(0, 8)}.pdf`, await fetchReportPdf(id)),
-    onError: (error) => feedback.error(errorMessage(error)),
+    async mutationFn() {
+      const bytes = new Uint8Array(await fetchReportPdf(id));
+      // Not awaited: iOS never answers if an app is picked in the sheet and then cancelled.
+      shareFile({ name: `raport-${id.slice(0, 8)}.pdf`, type: 'application/pdf', bytes }).catch(
+        onError,
+      );
+    },
+    onError,
   });
   return (
     <Button

@@ -1,10 +1,10 @@
-import { shareAsync } from 'expo-sharing';
+import { base64 } from '@scure/base';
 import type { View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureView } from './sharing/captureView';
+import { shareFile } from './sharing/shareFile';
 
-/** Offers a picture of the view to the phone's share sheet. */
+/** Offers a picture of the view to the phone's share sheet, or downloads it in a browser. */
 export async function shareImageOf(view: View, name: string): Promise<void> {
-  // The library clears its temporary files; the receiving app may read this one after we return.
-  const file = await captureRef(view, { format: 'png', fileName: name });
-  await shareAsync(file, { mimeType: 'image/png', UTI: 'public.png' });
+  const bytes = new Uint8Array(base64.decode(await captureView(view)));
+  await shareFile({ name: `${name}.png`, type: 'image/png', bytes });
 }

@@ -1,0 +1,59 @@
+import type { User } from '@companion/core/api/account';
+import { shareAsync } from 'expo-sharing';
+import type { View } from 'react-native';
+import { useSession } from '@/lib/stores/session';
+import { shareImageOf } from '../shareImage';
+import { keepSharedFilesSwept, shareFile } from './shareFile';
+
+const mockFiles = new Map<string, Uint8Array>();
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw==' }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: class {
+    uri: string;
+    exists = mockFiles.size > 0;
+    constructor(parent: string, name: string) {
+      this.uri = `${parent}/${name}`;
+    }
+    create = () => undefined;
+    delete = () => mockFiles.clear();
+  },
+  File: class {
+    uri: string;
+    constructor(folder: { uri: string }, name: string) {
+      this.uri = `${folder.uri}/${name}`;
+    }
+    create = () => mockFiles.set(this.uri, new Uint8Array());
+    write = (bytes: Uint8Array) => mockFiles.set(this.uri, bytes);
+  },
+}));
+
+const pdf = { name: 'raport.pdf', type: 'application/pdf', bytes: Uint8Array.of(37, 80) } as const;
+const lastShared = () => mockFiles.get(jest.mocked(shareAsync).mock.lastCall![0]);
+
+test('the file outlasts the share sheet, and goes at sign-out', async () => {
+  keepSharedFilesSwept();
+  useSession.setState({ user: { id: 'anna' } as User });
+  await shareFile(pdf);
+  expect(lastShared()).toEqual(pdf.bytes);
+
+  useSession.setState({ user: null });
+  expect(mockFiles.size).toBe(0);
+});
+
+test('what an earlier run shared goes at the next start', async () => {
+  await shareFile(pdf);
+  keepSharedFilesSwept();
+  expect(mockFiles.size).toBe(0);
+});
+
+test('a picture of a view is shared from the same folder', async () => {
+  await shareImageOf({} as View, 'certificate-7');
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/shared/certificate-7.png', {
+    mimeType: 'image/png',
+    UTI: 'public.png',
+  });
+  expect(lastShared()).toEqual(Uint8Array.of(0x89, 0x50, 0x4e, 0x47));
+});

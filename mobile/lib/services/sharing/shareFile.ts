@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { reportError } from '@/lib/services/crashReports';
+import { useSession } from '@/lib/stores/session';
+import type { SharedFile } from './types';
+
+const APPLE_TYPES = { 'application/pdf': 'com.adobe.pdf', 'image/png': 'public.png' };
+
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+/** Opens the share sheet. The file stays after it closes: on Android the chosen app reads it later. */
+export async function shareFile({ name, type, bytes }: SharedFile): Promise<void> {
+  const folder = sharedFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: type, UTI: APPLE_TYPES[type] });
+}
+
+function sweep(): void {
+  try {
+    const folder = sharedFolder();
+    if (folder.exists) folder.delete();
+  } catch (error) {
+    // Neither a start nor a sign-out may fail over it, and the next one tries again.
+    reportError(error as Error);
+  }
+}
+
+/** Shared files are not encrypted, so they go at each start of the app and at each sign-out. */
+export function keepSharedFilesSwept(): void {
+  sweep();
+  useSession.subscribe(({ user }, before) => {
+    if (before.user && !user) sweep();
+  });
+}
