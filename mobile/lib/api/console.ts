@@ -40,13 +40,21 @@ export async function fetchEntry<Name extends EditorResource>(
   return (await api.get<Entry<Name>>(entryPath(name, id))).data;
 }
 
-/** Creates the entry when it has no id yet. */
-export async function saveEntry<Name extends EditorResource>(
+/** The phone picks the id, so that saving again after a lost reply makes no second entry. */
+export async function createEntry<Name extends EditorResource>(
   name: Name,
-  id: string | undefined,
+  id: string,
   entry: Entry<Name>,
 ): Promise<void> {
-  await (id ? api.put(entryPath(name, id), entry) : api.post(`/editor/${name}`, entry));
+  await api.post(`/editor/${name}`, { ...entry, id });
+}
+
+export async function replaceEntry<Name extends EditorResource>(
+  name: Name,
+  id: string,
+  entry: Entry<Name>,
+): Promise<void> {
+  await api.put(entryPath(name, id), entry);
 }
 
 export async function deleteEntry(name: EditorResource, id: string): Promise<void> {

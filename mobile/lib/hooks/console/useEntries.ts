@@ -10,11 +10,14 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import {
+  createEntry,
   deleteEntry,
   fetchEntry,
   fetchRows,
-  saveEntry,
+  replaceEntry,
   type Entry,
   type Row,
 } from '@/lib/api/console';
@@ -64,7 +67,10 @@ export function useSaveEntry<Name extends EditorResource>(
   name: Name,
   id: string | undefined,
 ): UseMutationResult<void, Error, Entry<Name>> {
-  return useContentWrite((entry: Entry<Name>) => saveEntry(name, id, entry));
+  const [newId] = useState(randomUUID);
+  return useContentWrite((entry: Entry<Name>) =>
+    id ? replaceEntry(name, id, entry) : createEntry(name, newId, entry),
+  );
 }
 
 export function useDeleteEntry(name: EditorResource): UseMutationResult<void, Error, string> {
