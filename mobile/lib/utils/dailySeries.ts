@@ -1,5 +1,6 @@
 import type { HitStat } from '@companion/core/api/statistics';
 import { compareCategories } from '@companion/core/statistics/categories';
+import { plusDays } from '@companion/core/reports/calendar';
 import type { IsoDate } from '@companion/core/time/kyiv';
 
 export const CHART_DAYS = 30;
@@ -12,22 +13,18 @@ export interface DailySeries {
   categories: { category: string; counts: (number | null)[] }[];
 }
 
-// UTC is only the arithmetic here: its days are all 24 hours long.
-const DAY_MS = 86_400_000;
-const daysBefore = (date: IsoDate, days: number) =>
-  new Date(Date.parse(date) - days * DAY_MS).toISOString().slice(0, 10);
-
 /** Lays figures, oldest first, out by category over the 30 days that end with the last of them. */
 export function seriesOf(figures: HitStat[]): DailySeries | null {
   const to = figures.at(-1)?.date;
   if (!to) return null;
-  const days = Array.from({ length: CHART_DAYS }, (_, day) => daysBefore(to, CHART_DAYS - 1 - day));
+  const from = plusDays(to, 1 - CHART_DAYS);
+  const days = Array.from({ length: CHART_DAYS }, (_, day) => plusDays(from, day));
   const counts = new Map(
     figures.map(({ date, category, count }) => [`${date} ${category}`, count]),
   );
   const categories = [...new Set(figures.map(({ category }) => category))].sort(compareCategories);
   return {
-    from: daysBefore(to, CHART_DAYS - 1),
+    from,
     to,
     categories: categories.map((category) => ({
       category,
