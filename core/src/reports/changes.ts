@@ -1,7 +1,7 @@
 import type { ReportPayload } from './payloads';
 
 /** The fields that a reviewer reads, in the order shown. A term's id and version count as one. */
-const COMPARED_FIELDS = [
+export const COMPARED_FIELDS = [
   'termId',
   'startDate',
   'leftOn',

@@ -1,5 +1,7 @@
+import { COMPARED_FIELDS } from '@companion/core/reports/changes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DemoNote } from '@/components/demo/DemoNote';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Section } from '@/components/ui/Section';
@@ -8,15 +10,8 @@ import type { ReportContent } from '@/lib/services/reports/entries';
 import { TermFacts, TermHeading } from './TermFacts';
 import { useWording } from './wording';
 
-const FIELDS = [
-  'startDate',
-  'leftOn',
-  'reason',
-  'targetUnitCode',
-  'wishedUnitCode',
-  'phone',
-  'note',
-] as const;
+// The term has a card of its own.
+const FIELDS = COMPARED_FIELDS.filter((field) => field !== 'termId');
 
 /** All that a report says, the same on the confirmation, the member's screen and the reviewer's. */
 export function ReportFields({ content }: { content: ReportContent }): ReactElement {
@@ -35,6 +30,7 @@ export function ReportFields({ content }: { content: ReportContent }): ReactElem
           <Card>
             <TermHeading contract={contract} />
             <TermFacts contract={contract} />
+            <DemoNote about="terms" />
             <Text variant="caption" tone="muted">
               {t('term.orderDecides')}
             </Text>

@@ -102,6 +102,10 @@ export default {
     done: 'Report withdrawn',
   },
   trail: { title: 'History', resubmitted: 'Resubmitted', moved: 'Moved to unit {{unit}}' },
+  demo: {
+    terms: 'Demo: these terms are illustrations, not legal advice.',
+    statistics: 'Demo: these figures are invented.',
+  },
   pdf: { download: 'Download PDF', share: 'Share PDF' },
   outbox: {
     waiting:

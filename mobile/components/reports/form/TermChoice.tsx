@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DemoNote } from '@/components/demo/DemoNote';
 import { DateField } from '@/components/forms/DateField';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Banner } from '@/components/ui/Banner';
@@ -59,6 +60,7 @@ export function TermChoice({ form, context }: StepProps): ReactElement {
       />
       {offers[0]?.overlapsContract && <OverlapWarning contractEnd={applicant.contractEnd} />}
       <Section title={t('term.choose')}>
+        <DemoNote about="terms" />
         {conditionsChanged && <Banner variant="warning" message={REFUSALS.termChanged[language]} />}
         <FieldFrame error={fieldState.error} hint={t('term.orderDecides')}>
           <View role="radiogroup" aria-label={t('term.choose')} style={styles.cards}>
