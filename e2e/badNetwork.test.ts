@@ -82,3 +82,33 @@ test('a refresh whose reply was lost signs nobody out', async ({ server, openPho
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await expect.poll(() => verdictOn(page, server), { timeout: 90_000 }).toBe('valid');
 });
+
+test('a sync with nothing new is under 10 KB, headers included', async ({ openPhone, signIn }) => {
+  const page = await openPhone({ serviceWorkers: 'block' });
+  await signIn(page, MEMBER);
+  await openDocument(page);
+  await page.goto('/defender-id');
+  await expect(passCodeOn(page)).toBeVisible();
+
+  const sizes = new Map<string, number>();
+  page.on('requestfinished', async (request) => {
+    const { pathname, search } = new URL(request.url());
+    if (!pathname.startsWith('/api/')) return;
+    const parts = await request.sizes().catch(() => null);
+    if (parts) sizes.set(pathname + search, parts.responseHeadersSize + parts.responseBodySize);
+  });
+  await page.reload();
+  const expected = [
+    'me',
+    'trust',
+    'reports',
+    'contract-terms',
+    'units?for=transfer',
+    'qr-token?kind=document',
+    'qr-token?kind=defenderId',
+  ];
+  await expect
+    .poll(() => [...sizes.keys()])
+    .toEqual(expect.arrayContaining(expected.map((path) => `/api/${path}`)));
+  expect([...sizes.values()].reduce((sum, size) => sum + size)).toBeLessThan(10_000);
+});

@@ -26,16 +26,6 @@ interface HeldDocumentProps {
   refresh: () => Promise<void>;
 }
 
-/** A pass also seems to run out when the clock jumps ahead. The clock warning, if up, offers the same. */
-function ClockCheck(): ReactElement | null {
-  if (useClock().isBehindMark) return null;
-  return (
-    <Card>
-      <TimeInUse />
-    </Card>
-  );
-}
-
 export function HeldDocument({
   kind,
   held,
@@ -46,6 +36,7 @@ export function HeldDocument({
 }: HeldDocumentProps): ReactElement {
   const { t } = useTranslation('document');
   const standing = standingOf(held, useSeconds(latestSeenTime, onShow));
+  const { isBehindMark } = useClock();
   const { state } = standing;
   const stop = state === 'active' || state === 'needsSync' ? null : state;
   const warning = standing.state === 'active' ? standing.warning : null;
@@ -61,7 +52,7 @@ export function HeldDocument({
           message={t(`stopped.${stop}`)}
         />
       )}
-      <ClockWarning />
+      {isBehindMark && <ClockWarning />}
       <FlipCard
         front={(flip) => (
           <CardFront
@@ -88,7 +79,12 @@ export function HeldDocument({
         <Banner variant="warning" title={t('unsaved.title')} message={t('unsaved.message')} />
       )}
       <Freshness syncedAt={held.fields.syncedAt} standing={standing} />
-      {ranOut && <ClockCheck />}
+      {/* A pass also seems to run out when the clock jumps ahead. */}
+      {ranOut && !isBehindMark && (
+        <Card>
+          <TimeInUse />
+        </Card>
+      )}
     </>
   );
 }
