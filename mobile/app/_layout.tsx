@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { openStorage } from '@/lib/services/openStorage';
 import { queryClient } from '@/lib/services/queryClient';
+import { keepSharedFilesSwept } from '@/lib/services/sharing/shareFile';
 import { startSyncTriggers } from '@/lib/services/syncTriggers';
 import { useSession } from '@/lib/stores/session';
 import { finishStartUpSoon, useStartedUp } from '@/lib/stores/startUp';
@@ -13,9 +14,10 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 // Storage is read while React is still starting.
 void openStorage();
 
-function SyncTriggers(): null {
+function Upkeep(): null {
   const startedUp = useStartedUp();
   useEffect(() => (startedUp ? startSyncTriggers() : undefined), [startedUp]);
+  useEffect(() => (startedUp ? keepSharedFilesSwept() : undefined), [startedUp]);
   return null;
 }
 
@@ -40,7 +42,7 @@ export default function RootLayout(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <AppFrame>{!opening && <Routes />}</AppFrame>
-      <SyncTriggers />
+      <Upkeep />
     </QueryClientProvider>
   );
 }

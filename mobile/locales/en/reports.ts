@@ -41,11 +41,11 @@ export default {
   },
   field: {
     termId: 'Contract',
-    startDate: 'Wished start date',
+    startDate: 'Preferred start date',
     leftOn: 'Date you left the unit',
     reason: 'Reason',
     targetUnitCode: 'Unit to transfer to',
-    wishedUnitCode: 'Wished unit',
+    wishedUnitCode: 'Preferred unit',
     phone: 'Phone number',
     note: 'Note',
     consent: 'Consent',

@@ -12,7 +12,7 @@ export default {
   reviewerComment: 'Коментар до рішення',
   editAndResubmit: 'Виправити й подати знову',
   dueOn: 'Розгляд до {{date}}',
-  overdueSince: 'Строк розгляду минув {{date}}',
+  overdueSince: 'Строк минув {{date}}',
   noReviewer:
     'У вашій частині поки нікому розглянути цей рапорт у застосунку. Повідомте командира або відділення персоналу.',
   months_one: '{{count}} місяць',

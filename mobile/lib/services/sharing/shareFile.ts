@@ -28,10 +28,10 @@ function sweep(): void {
   }
 }
 
-/** Shared files are not encrypted, so they go at each start of the app and at each sign-out. */
-export function keepSharedFilesSwept(): void {
+/** Shared files are not encrypted, so they go now and at each sign-out. Returns the way to stop. */
+export function keepSharedFilesSwept(): () => void {
   sweep();
-  useSession.subscribe(({ user }, before) => {
+  return useSession.subscribe(({ user }, before) => {
     if (before.user && !user) sweep();
   });
 }

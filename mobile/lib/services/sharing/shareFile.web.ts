@@ -13,4 +13,6 @@ export async function shareFile({ name, type, bytes }: SharedFile): Promise<void
 }
 
 /** A download is the user's own, and a page cannot remove it. */
-export function keepSharedFilesSwept(): void {}
+export function keepSharedFilesSwept(): () => void {
+  return () => undefined;
+}
