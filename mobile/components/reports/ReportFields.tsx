@@ -1,12 +1,12 @@
 import { COMPARED_FIELDS } from '@companion/core/reports/changes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DemoNote } from '@/components/demo/DemoNote';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { ReportContent } from '@/lib/services/reports/entries';
+import { DemoTermsNote } from './DemoTermsNote';
 import { TermFacts, TermHeading } from './TermFacts';
 import { useWording } from './wording';
 
@@ -30,7 +30,7 @@ export function ReportFields({ content }: { content: ReportContent }): ReactElem
           <Card>
             <TermHeading contract={contract} />
             <TermFacts contract={contract} />
-            <DemoNote about="terms" />
+            <DemoTermsNote />
             <Text variant="caption" tone="muted">
               {t('term.orderDecides')}
             </Text>

@@ -59,6 +59,7 @@ export default {
     atLeast_one: '{{count}} month or more',
     atLeast_other: '{{count}} months or more',
     noDeferral: 'None',
+    demo: 'Demo: these terms are illustrations, not legal advice.',
     orderDecides: 'These dates are expected. The order sets the real ones.',
     overlap:
       'The current contract runs until {{date}}, so the new one would overlap it. This does not block the report.',
@@ -102,10 +103,6 @@ export default {
     done: 'Report withdrawn',
   },
   trail: { title: 'History', resubmitted: 'Resubmitted', moved: 'Moved to unit {{unit}}' },
-  demo: {
-    terms: 'Demo: these terms are illustrations, not legal advice.',
-    statistics: 'Demo: these figures are invented.',
-  },
   pdf: { download: 'Download PDF', share: 'Share PDF' },
   outbox: {
     waiting:

@@ -10,7 +10,6 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DemoNote } from '@/components/demo/DemoNote';
 import { DateField } from '@/components/forms/DateField';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Banner } from '@/components/ui/Banner';
@@ -18,6 +17,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
 import { wholeDate } from '@/lib/schemas/reportForm';
+import { DemoTermsNote } from '../DemoTermsNote';
 import { OverlapWarning } from '../OverlapWarning';
 import type { StepProps } from './stepProps';
 import { TermCard } from './TermCard';
@@ -60,7 +60,7 @@ export function TermChoice({ form, context }: StepProps): ReactElement {
       />
       {offers[0]?.overlapsContract && <OverlapWarning contractEnd={applicant.contractEnd} />}
       <Section title={t('term.choose')}>
-        <DemoNote about="terms" />
+        <DemoTermsNote />
         {conditionsChanged && <Banner variant="warning" message={REFUSALS.termChanged[language]} />}
         <FieldFrame error={fieldState.error} hint={t('term.orderDecides')}>
           <View role="radiogroup" aria-label={t('term.choose')} style={styles.cards}>
