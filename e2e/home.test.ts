@@ -111,3 +111,13 @@ test('an unknown address says so and leads home', async ({ openPhone, signIn }) 
   await press(page, 'Go to Home');
   await expect(link(page, 'Show document')).toBeVisible();
 });
+
+test.describe('in the demo', () => {
+  test.use({ serverOptions: { seed: 'demo', demo: true } });
+
+  test('Home says that its figures are invented', async ({ openPhone, signIn }) => {
+    const page = await openPhone();
+    await signIn(page, 'member@example.org');
+    await expect(shown(page, 'Demo: invented figures')).toBeVisible();
+  });
+});

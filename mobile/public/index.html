@@ -24,6 +24,11 @@
       #root {
         display: flex;
       }
+      /* The splash, until the script has drawn something. */
+      #root:empty {
+        background: url('/icon-192.png') center / 96px no-repeat;
+        clip-path: inset(calc(50% - 48px) round 22px);
+      }
     </style>
   </head>
   <body>

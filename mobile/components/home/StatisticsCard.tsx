@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Columns } from '@/components/content/onDemand';
 import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/theme';
+import { useIsDemo } from '@/lib/hooks/account/useDemo';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import { now } from '@/lib/services/clock';
 import { useLanguage } from '@/lib/stores/preferences';
@@ -24,6 +26,7 @@ export function StatisticsCard({
   const { t } = useTranslation('home', { keyPrefix: 'statistics' });
   const styles = useStyles();
   const language = useLanguage();
+  const isDemo = useIsDemo();
   const [chosen, setChosen] = useState<string>();
 
   const categories = series.categories.slice(0, limit);
@@ -39,6 +42,7 @@ export function StatisticsCard({
 
   return (
     <Card>
+      {isDemo && <Pill icon="info-outline" label={t('invented')} />}
       <Text variant="label">{t(series.to === kyivDate(now()) ? 'today' : 'latest', { date })}</Text>
       <View role="radiogroup" aria-label={t('category')} style={styles.tiles}>
         {categories.map(({ category, counts }) => {

@@ -10,6 +10,7 @@ export default {
     title: 'Enemy losses',
     today: 'Today, {{date}}',
     latest: 'No figures for today yet. The latest are for {{date}}',
+    invented: 'Demo: invented figures',
     category: 'Category in the chart',
     total: '{{category}} in 30 days: {{total}}',
     chart: 'Chart by day. {{summary}}',

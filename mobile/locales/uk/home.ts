@@ -7,6 +7,7 @@ export default {
     title: 'Втрати ворога',
     today: 'Сьогодні, {{date}}',
     latest: 'За сьогодні даних ще немає. Останні — за {{date}}',
+    invented: 'Демо: цифри вигадано',
     category: 'Категорія на графіку',
     total: '{{category}} за 30 днів: {{total}}',
     chart: 'Графік за днями. {{summary}}',
