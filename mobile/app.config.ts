@@ -73,7 +73,10 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['uk', 'en'] }],
-    ['expo-notifications', { icon: './assets/notification.png', color: BLACK }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: BLACK, defaultChannel: 'reports' },
+    ],
     'expo-background-task',
     'expo-font',
     'expo-image',

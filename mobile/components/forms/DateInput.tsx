@@ -1,5 +1,8 @@
 import { dottedDate, kyivDate, type IsoDate } from '@companion/core/time/kyiv';
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -30,14 +33,23 @@ export function DateInput({
   const shown = value ? dottedDate(value) : t('form.chooseDate');
   const start = value || (min ?? max ?? kyivDate(new Date()));
 
+  const picker = {
+    mode: 'date',
+    timeZoneName: 'UTC',
+    value: instantOf(start),
+    minimumDate: min ? instantOf(min) : undefined,
+    maximumDate: max ? instantOf(max) : undefined,
+    onChange(event: DateTimePickerEvent, picked?: Date) {
+      if (event.type === 'set' && picked) onChange(picked.toISOString().slice(0, 10));
+    },
+  } as const;
+
   const toggle = () => {
+    // As a component, Android's dialog would jump back to `value` whenever the form redraws.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // iOS reports no press on the day that its calendar opens on, so opening chooses that day.
-    if (Platform.OS === 'ios' && !open) onChange(start);
+    if (!open) onChange(start);
     setOpen(!open);
-  };
-  const pick = (event: DateTimePickerEvent, picked?: Date) => {
-    if (Platform.OS === 'android') setOpen(false);
-    if (event.type === 'set' && picked) onChange(picked.toISOString().slice(0, 10));
   };
   const clear = () => {
     setOpen(false);
@@ -62,15 +74,10 @@ export function DateInput({
       </View>
       {open && (
         <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          timeZoneName="UTC"
+          {...picker}
+          display="inline"
           locale={i18n.language}
           accentColor={palette.primary}
-          value={instantOf(start)}
-          minimumDate={min ? instantOf(min) : undefined}
-          maximumDate={max ? instantOf(max) : undefined}
-          onChange={pick}
         />
       )}
     </>

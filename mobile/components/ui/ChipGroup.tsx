@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { size, space } from '@/constants/theme';
 import { Chip } from './Chip';
 
 export interface Option<Value> {
@@ -26,11 +26,13 @@ export function ChipGroup<Value>({
   onChange,
   scrolls,
 }: ChipGroupProps<Value>): ReactElement {
+  // A wide window usually means a mouse, which cannot swipe.
+  const oneLine = useWindowDimensions().width < size.column && scrolls;
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.row, scrolls ? styles.inset : styles.wrap]}
+      style={[styles.row, oneLine ? styles.inset : styles.wrap]}
     >
       {options.map((option) => (
         <Chip
@@ -42,7 +44,7 @@ export function ChipGroup<Value>({
       ))}
     </View>
   );
-  if (!scrolls) return chips;
+  if (!oneLine) return chips;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bleed}>
       {chips}

@@ -3,7 +3,6 @@ import type uk from '../uk/common';
 
 export default {
   appName: 'Service Companion',
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -11,8 +10,6 @@ export default {
   close: 'Close',
   continue: 'Continue',
   delete: 'Delete',
-  done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   menu: 'Menu',
   refresh: 'Refresh',
