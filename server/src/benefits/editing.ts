@@ -38,9 +38,9 @@ export const editableOffers: Editable<OfferInput> = {
 export async function createOffer(
   db: Queryable,
   input: OfferInput,
-  { now }: Edit,
+  { now, id = crypto.randomUUID() }: Edit,
 ): Promise<Saved<OfferInput>> {
-  const offer = { ...input, id: crypto.randomUUID() };
+  const offer = { ...input, id };
   await db.insert(offers).values({ ...offer, createdAt: now });
   return offer;
 }

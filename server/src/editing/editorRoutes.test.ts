@@ -84,3 +84,10 @@ it('takes a course as large as the limits allow', async () => {
   const saved = await scene.create('courses', { lessons, questions: testQuestions(50) });
   expect(saved.lessons).toHaveLength(30);
 });
+
+it.each(EDITOR_RESOURCES)('adds to the %s once, though the request is repeated', async (name) => {
+  const input = { ...EDITOR_INPUTS[name], id: crypto.randomUUID() };
+  const add = () => scene.editor.post(`/editor/${name}`, input);
+  expect([(await add()).status, (await add()).status]).toEqual([201, 200]);
+  expect((await scene.editor.get(`/editor/${name}`)).body.items).toMatchObject([{ id: input.id }]);
+});

@@ -14,6 +14,8 @@ const MAX_INPUT_BYTES = 2 * 1024 * 1024;
 export interface Edit {
   editorId: string;
   now: Date;
+  /** For something new, if the editor's app chose one. */
+  id?: string;
 }
 
 /** One kind of content, as its editors see it. `read` and `replace` give nothing for an unknown id. */
@@ -80,11 +82,19 @@ export function editorRoutes<Input extends Record<string, unknown>>(
     {
       config,
       bodyLimit: MAX_INPUT_BYTES,
-      schema: { summary: `Add to the ${name}`, tags, body, response: { 201: saved } },
+      schema: {
+        summary: `Add to the ${name}; with an id, safe to repeat`,
+        tags,
+        body: body.safeExtend({ id: z.uuid().toLowerCase().optional() }),
+        response: { 200: saved, 201: saved },
+      },
     },
     async (request, reply) => {
-      const edit = { editorId: request.caller.userId, now: clock.now() };
-      return reply.code(201).send(await resource.create(db, request.body as Input, edit));
+      const { id, ...fields } = request.body as { id?: string };
+      const input = fields as Input;
+      const edit = { editorId: request.caller.userId, now: clock.now(), id };
+      const replaced = id && (await resource.replace(db, id, input, edit));
+      return replaced || reply.code(201).send(await resource.create(db, input, edit));
     },
   );
 

@@ -55,9 +55,9 @@ export const editablePosts: Editable<PostInput> = {
 export async function createPost(
   db: Queryable,
   input: PostInput,
-  { editorId, now }: Edit,
+  { editorId, now, id = crypto.randomUUID() }: Edit,
 ): Promise<Saved<PostInput>> {
-  const post = { ...input, id: crypto.randomUUID() };
+  const post = { ...input, id };
   await db.transaction(async (tx) => {
     await tx.insert(posts).values({ ...post, listedAt: now, authorId: editorId });
     await listUnderTags(tx, post.id, input, now);

@@ -31,8 +31,8 @@ export const editableStatistics: Editable<HitStat> = {
     return figure;
   },
 
-  async create(db, input) {
-    const figure = { ...input, id: crypto.randomUUID() };
+  async create(db, input, { id = crypto.randomUUID() }) {
+    const figure = { ...input, id };
     await db.insert(hitStats).values(figure).catch(refuseSecondFigure);
     return figure;
   },

@@ -7,7 +7,7 @@ import {
 } from '@companion/core/api/surveys';
 import { surveyStatusAt } from '@companion/core/surveys/lifecycle';
 import { eq } from 'drizzle-orm';
-import type { Editable } from '../editing/editorRoutes';
+import type { Edit, Editable } from '../editing/editorRoutes';
 import { mapPage, newestFirst } from '../editing/newestFirst';
 import { readsTheSame } from '../editing/questions';
 import type { Queryable } from '../platform/database';
@@ -56,8 +56,12 @@ export const editableSurveys: Editable<SurveyInput> = {
     }),
 };
 
-export async function createSurvey(db: Queryable, input: SurveyInput): Promise<SavedSurvey> {
-  const survey = { ...toDefinition(input), id: crypto.randomUUID() };
+export async function createSurvey(
+  db: Queryable,
+  input: SurveyInput,
+  { id = crypto.randomUUID() }: Partial<Edit> = {},
+): Promise<SavedSurvey> {
+  const survey = { ...toDefinition(input), id };
   await db.insert(surveys).values(survey);
   return toSaved(survey.id, survey);
 }

@@ -48,9 +48,9 @@ export const editableCourses: Editable<CourseInput> = {
 export async function createCourse(
   db: Queryable,
   input: CourseInput,
-  { now }: Edit,
+  { now, id = crypto.randomUUID() }: Edit,
 ): Promise<StoredCourse> {
-  const course = { ...withIds(input, []), id: crypto.randomUUID(), createdAt: now };
+  const course = { ...withIds(input, []), id, createdAt: now };
   await db.insert(courses).values(course);
   return course;
 }
