@@ -49,6 +49,8 @@ it('refuses a second figure for one date and category', async () => {
   const tanks = await scene.create('statistics');
   const drones = await scene.create('statistics', { category: 'drone' });
   const exists = refused(409, 'statisticExists');
-  expect(await scene.editor.post('/editor/statistics', tanks)).toMatchObject(exists);
+  expect(await scene.editor.post('/editor/statistics', { ...tanks, id: undefined })).toMatchObject(
+    exists,
+  );
   expect(await scene.editor.put(`/editor/statistics/${drones.id}`, tanks)).toMatchObject(exists);
 });
