@@ -7,6 +7,7 @@ import { useCheckpointDisplay } from '@/lib/hooks/documents/useCheckpointDisplay
 import { usePassCode } from '@/lib/hooks/documents/usePassCode';
 import { useSeconds } from '@/lib/hooks/documents/useSeconds';
 import { now } from '@/lib/services/clock';
+import { PASS_CORRECTION } from '@/lib/services/documents/passCode';
 import { useCardLayout } from './cardLayout';
 import { CardText } from './CardText';
 import { Countdown } from './Countdown';
@@ -57,7 +58,7 @@ export function CodePanel({
           <QrSquare
             testID="pass-code"
             value={passCode}
-            correction="M"
+            correction={PASS_CORRECTION}
             size={size}
             label={t('passCode')}
           />

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { fixedColors, radius } from '@/constants/theme';
+import { QUIET_MODULES } from '@/lib/services/documents/passCode';
 
-const QUIET_MODULES = 4;
 const BITS_PER_CHARACTER = 5.5;
 /** The most that each level of error correction leaves of a symbol for data. */
 const DATA_SHARE = { L: 0.75, M: 0.58 };

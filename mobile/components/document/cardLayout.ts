@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ScaledSize } from 'react-native';
 import { space } from '@/constants/theme';
 
 export const MAX_PAGE_WIDTH = 420;
@@ -19,7 +19,10 @@ interface CardLayout {
 
 /** Worked out from the window, not measured, so that the code is drawn once and in the first frame. */
 export function useCardLayout(): CardLayout {
-  const { width, height, fontScale } = useWindowDimensions();
+  return cardLayoutFor(useWindowDimensions());
+}
+
+export function cardLayoutFor({ width, height, fontScale }: Omit<ScaledSize, 'scale'>): CardLayout {
   const compact = height < SHORT_SCREEN;
   const padding = compact ? space.md : space.lg;
   const fullWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * (space.lg + padding + BORDER);

@@ -1,9 +1,7 @@
 import { minuteOf } from '@companion/core/pass/code';
-import { nobleSigner } from '@companion/core/pass/nobleSignatures';
-import { presentCode } from '@companion/core/pass/present';
-import { base64urlnopad } from '@scure/base';
 import { useLayoutEffect, useState } from 'react';
 import { currentSession } from '@/lib/services/account/session';
+import { signPassCode } from '@/lib/services/documents/passCode';
 
 /** The text of this minute's QR, signed on the phone. Null for the instant before the first one. */
 export function usePassCode(credential: string, time: Date): string | null {
@@ -14,8 +12,7 @@ export function usePassCode(credential: string, time: Date): string | null {
     const session = currentSession();
     if (!session) return;
     let wanted = true;
-    const bytes = base64urlnopad.decode(credential);
-    void presentCode(bytes, new Date(minute * 60_000), nobleSigner(session.deviceSeed)).then(
+    void signPassCode(session, credential, new Date(minute * 60_000)).then(
       (code) => wanted && setSigned({ minute, code }),
     );
     return () => {
