@@ -11,6 +11,7 @@ import {
   type TestServerOptions,
 } from '../../server/src/testing/testServer';
 import { launchBrowser } from './browser';
+import { signInOn } from './signInOn';
 
 export { expect };
 
@@ -79,18 +80,5 @@ export const test = base.extend<Fixtures, { sharedBrowser: Browser }>({
     expect(faults).toEqual([]);
   },
 
-  signIn: async ({ server }, provide) => {
-    await provide(async (page, email) => {
-      const { serviceNumber } = await server.recordOf(email);
-      await page.goto('/sign-in');
-      await page.getByTestId('service-number').fill(serviceNumber);
-      await page.getByTestId('email').fill(email);
-      await page.getByTestId('send-code').click();
-      const field = page.getByTestId('sign-in-code');
-      await field.waitFor();
-      await field.fill((await server.lastCode(email))!);
-      await page.getByTestId('sign-in').click();
-      await page.waitForURL('/');
-    });
-  },
+  signIn: ({ server }, provide) => provide((page, email) => signInOn(page, server, email)),
 });

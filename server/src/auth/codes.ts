@@ -2,8 +2,9 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE_DIGITS, type CodeRequest } from '@companion/core/api/account';
 import type { Language } from '@companion/core/people/language';
 import { and, eq, gt, isNull, lt, lte, max, sql, type SQL } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import type { Queryable } from '../platform/database';
-import { ApiError, tooManyRequests } from '../platform/errors';
+import { ApiError, loggable, tooManyRequests } from '../platform/errors';
 import type { Letter } from '../platform/mail';
 import type { Services } from '../platform/services';
 import { users } from '../records/tables';
@@ -36,13 +37,20 @@ function codeDigestOf({ secrets }: Services, pair: CodeRequest, code: string): B
 export async function sendCode(
   services: Services,
   pair: CodeRequest,
-  language: Language,
+  { language, log }: Pick<FastifyRequest, 'language' | 'log'>,
 ): Promise<void> {
   const { db, mailer } = services;
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
-  const { codeDigest, mayMail } = await db.transaction((tx) => storeCode(tx, services, pair, code));
+  const stored = await db.transaction((tx) => storeCode(tx, services, pair, code));
+  const { codeDigest, addressFlooded, isOwner } = stored;
+  const letter = letterOf(pair.email, code, language);
+  // A flooded address gets only its owner's letter, so a stranger locks nobody out. The reply does
+  // not wait for that letter, or its delay would tell that the record matched.
+  if (addressFlooded && isOwner) {
+    mailer.send(letter).catch((error) => log.error({ error: loggable(error) }, 'mailUnavailable'));
+  }
   try {
-    await (mayMail ? mailer.send(letterOf(pair.email, code, language)) : mailer.probe());
+    await (addressFlooded ? mailer.probe() : mailer.send(letter));
   } catch (cause) {
     // An unsent code neither counts against the limits nor displaces the one before.
     const ofPair = eq(signInCodes.pairDigest, pairDigestOf(services, pair));
@@ -60,7 +68,7 @@ async function storeCode(
   services: Services,
   pair: CodeRequest,
   code: string,
-): Promise<{ codeDigest: Buffer; mayMail: boolean }> {
+): Promise<{ codeDigest: Buffer; addressFlooded: boolean; isOwner: boolean }> {
   const now = services.clock.now();
   const pairDigest = pairDigestOf(services, pair);
   const addressDigest = services.secrets.digest('sign-in address', pair.email);
@@ -82,12 +90,11 @@ async function storeCode(
     .where(and(eq(signInCodes.addressDigest, addressDigest), recent))
     .offset(LETTERS_PER_ADDRESS - 1)
     .limit(1);
-  // Past the address's limit only its owner's own pair gets mail, so a stranger locks nobody out.
   const isOwner = (await tx.$count(users, isRecordOf(pair))) > 0;
 
   const codeDigest = codeDigestOf(services, pair, code);
   await tx.insert(signInCodes).values({ pairDigest, addressDigest, codeDigest, askedAt: now });
-  return { codeDigest, mayMail: isOwner || overLimit.length === 0 };
+  return { codeDigest, addressFlooded: overLimit.length > 0, isOwner };
 }
 
 function letterOf(to: string, code: string, language: Language): Letter {

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { newDeviceKey } from '../testing/client';
 import { HOUR, MINUTE } from '../testing/testClock';
 import { startTestServer, type TestServer } from '../testing/testServer';
@@ -122,7 +122,14 @@ describe('limits', () => {
       expect((await ask({ ...member, serviceNumber: `7${guess}` })).status).toBe(204);
     }
     expect(server.mail.sent.length - before).toBe(10);
-    expect((await enter(await mailedCode())).status).toBe(200);
+
+    // The owner is answered like the stranger, before a slow mail server has taken the letter.
+    let takeLetter = () => {};
+    server.mail.slowUntil = new Promise((resolve) => (takeLetter = resolve));
+    expect((await ask()).status).toBe(204);
+    takeLetter();
+    await vi.waitUntil(() => server.mail.sent.length - before === 11, 60_000);
+    expect((await enter(await server.lastCode(member.email))).status).toBe(200);
   });
 
   test('do not let someone who knows only the number spend its owner’s tries', async () => {

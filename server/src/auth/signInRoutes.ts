@@ -33,8 +33,8 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
       config: { access: 'public' },
       schema: { tags, summary: 'Mail a one-time code', body: codeRequest, response: noContent },
     },
-    async ({ body, language }, reply) => {
-      await sendCode(services, body, language);
+    async (request, reply) => {
+      await sendCode(services, request.body, request);
       return reply.status(204).send();
     },
   );

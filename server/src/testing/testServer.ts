@@ -63,13 +63,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const services = await openServices(connection, settings, 'demo', clock);
   const { db, mailer } = services;
 
-  const mail = { sent: [] as Letter[], down: false };
+  const mail = { sent: [] as Letter[], down: false, slowUntil: Promise.resolve() };
   services.mailer = {
     async probe() {
       if (mail.down) throw new Error('The mail server is down');
     },
     async send(letter) {
       await this.probe();
+      await mail.slowUntil;
       await mailer.send(letter);
       mail.sent.push(letter);
     },
