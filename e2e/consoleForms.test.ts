@@ -12,6 +12,7 @@ import {
 } from './support/editorConsole';
 import { test } from './support/editorFixtures';
 import { expect } from './support/fixtures';
+import { dropReply } from './support/reports';
 
 async function chooseCover(page: Page, buffer: Buffer): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
@@ -79,6 +80,26 @@ test('a save that fails says why and keeps the form', async ({ editor, read }) =
   await field(editor, 'Date').fill('2025-03-02');
   await saveEntry(editor);
   expect((await read('/statistics')).items).toMatchObject([{ count: 5 }, { count: 9 }]);
+});
+
+test('saving again after a lost reply makes one entry, with the later text', async ({
+  editor,
+  read,
+}) => {
+  await openNewEntry(editor, 'posts');
+  await field(editor, 'Title').fill('First wording');
+  await field(editor, 'Text').fill('Text');
+  await editor.context().route('**/api/editor/posts', async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await dropReply(route);
+  });
+  await button(editor, 'Save').click();
+  await expect(editor.getByRole('alert').filter({ hasText: 'Not saved' })).toBeVisible();
+  await editor.context().unrouteAll();
+
+  await field(editor, 'Title').fill('Second wording');
+  await saveEntry(editor);
+  expect((await read('/editor/posts')).items).toMatchObject([{ title: 'Second wording' }]);
 });
 
 test('deleting can be called off', async ({ editor, read }) => {
