@@ -43,7 +43,7 @@ export default {
   details: 'Деталі',
   turnBack: 'Перевернути',
   number: '№\u00A0{{number}}',
-  unitCode: 'в/ч\u00A0{{code}}',
+  unitCode: 'в/\u2060ч\u00A0{{code}}',
   until: 'Дійсний до {{date}}',
   passCode: 'QR-код документа',
   photoCode: 'Код фото',
