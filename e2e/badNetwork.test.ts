@@ -103,7 +103,6 @@ test('a sync with nothing new is under 10 KB, headers included', async ({ openPh
     'trust',
     'reports',
     'contract-terms',
-    'units?for=transfer',
     'qr-token?kind=document',
     'qr-token?kind=defenderId',
   ];
