@@ -168,6 +168,25 @@ test('a draft is kept on the server, reopened, submitted and withdrawn', async (
   expect(await reportsOf(member)).toMatchObject([{ id: draft.id, status: 'withdrawn' }]);
 });
 
+test('a draft changed elsewhere is replaced only after a warning', async ({ phone, member }) => {
+  const request = filing('returnAfterLeave', { reason: 'First' }, false);
+  await accepted(member.post('/reports', request));
+  await phone.goto('/reports/new/returnAfterLeave');
+  await expect(field(phone, 'Reason')).toHaveValue('First');
+  await field(phone, 'Reason').fill('From this phone');
+  await phone.getByLabel('Date you left the unit').fill('2025-01-06');
+  await expect(text(phone, '6 January 2025')).toBeVisible();
+  await accepted(member.post('/reports', { ...request, payload: { reason: 'From another' } }));
+
+  await button(phone, 'Save as draft').click();
+  await expect(text(phone, /The server has a newer draft/)).toBeVisible();
+  expect(await reportsOf(member)).toMatchObject([{ payload: { reason: 'From another' } }]);
+
+  await button(phone, 'Save as draft').click();
+  await button(phone, 'Continue editing').waitFor();
+  expect(await reportsOf(member)).toMatchObject([{ payload: { reason: 'From this phone' } }]);
+});
+
 test('a draft can be deleted', async ({ phone, member }) => {
   const draft = await accepted(member.post('/reports', filing('contract', {}, false)));
   await phone.goto(`/reports/${draft.id}`);

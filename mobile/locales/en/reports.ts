@@ -90,6 +90,7 @@ export default {
   draft: {
     save: 'Save as draft',
     saved: 'Draft saved',
+    changed: 'The server has a newer draft. Save again to replace it with this text.',
     keptOnPhone: 'No connection, so the draft is not on the server. Your text stays in this form.',
     continue: 'Continue editing',
     delete: 'Delete draft',

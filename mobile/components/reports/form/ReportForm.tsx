@@ -10,7 +10,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { errorMessage, isUnreachable } from '@/lib/api/errors';
+import { errorCode, errorMessage, isUnreachable } from '@/lib/api/errors';
 import { useKeptTyping } from '@/lib/hooks/reports/useKeptTyping';
 import { useReportContext } from '@/lib/hooks/reports/useReportContext';
 import { contentOf, reportFormSchema } from '@/lib/schemas/reportForm';
@@ -45,6 +45,8 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   const step = steps[stepIndex] ?? steps[0];
   const lastStep = stepIndex === steps.length - 1;
   const report = continued?.report;
+  // The draft as this form found it. Once told that it has changed, the member may overwrite it.
+  const [seenVersion, setSeenVersion] = useState<number | undefined>(report?.version ?? 0);
   const refusal = continued?.queued?.refusal;
 
   // "Continue" is no submit, so the form would leave an error in place after it is put right.
@@ -64,7 +66,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
     async mutationFn({ payload, submit }: { payload: ReportPayload; submit: boolean }) {
       const filing = { id: start.reportId, content: contentOf(type, payload, context), continued };
       if (submit) return { id: filing.id, filed: await submitReport(filing) };
-      await keepDraft(filing);
+      await keepDraft(filing, seenVersion);
       return { id: filing.id, filed: true };
     },
     gcTime: 0,
@@ -78,6 +80,10 @@ export function ReportForm(props: ReportFormProps): ReactElement {
     },
     onError(error) {
       onFiling(false);
+      if (errorCode(error) === 'staleVersion') {
+        setSeenVersion(undefined);
+        return feedback.error(t('draft.changed'));
+      }
       const stays = isUnreachable(error) && typingKept;
       feedback.error(stays ? t('draft.keptOnPhone') : errorMessage(error));
     },

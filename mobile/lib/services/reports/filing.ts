@@ -36,10 +36,16 @@ export async function submitReport(filing: Filing): Promise<boolean> {
   return true;
 }
 
-/** Needs a network. Without one, the typing stays on the phone as before. */
-export async function keepDraft({ id, content, continued }: Filing): Promise<void> {
+/**
+ * Needs a network. Without one, the typing stays on the phone as before. With a `version`, the
+ * server refuses if the draft has changed since.
+ */
+export async function keepDraft(
+  { id, content, continued }: Filing,
+  version?: number,
+): Promise<void> {
   const typing = typingStore(content.type);
-  storeOwnReport(await saveDraft({ id, type: content.type, payload: content.payload }));
+  storeOwnReport(await saveDraft({ id, type: content.type, payload: content.payload, version }));
   await Promise.allSettled([typing.clear(), continued?.queued && cancelQueued(continued.id)]);
 }
 
