@@ -27,6 +27,13 @@ test('check 11: "Use" gives the same personal code every time, offline too', asy
     await expect(shown(phone, 'Show the code at the till.')).toBeVisible();
   }
 
+  // As if the app were closed before its cache is next stored: that copy of the offer has no code.
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      return String(key).includes('queries') ? this.count() : put.call(this, value, key);
+    };
+  });
   const code = await takeCode(page);
   expect(code).toMatch(/^[\w-]{8,}$/);
   expect(await takeCode(page)).toBe(code);

@@ -16,6 +16,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: 'jest-expo',
+  // Jest's default would also take the route `training/[id]/test.tsx`.
+  testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/testing/setup.ts'],
   moduleNameMapper: {
     // cborg exports itself to `import` only.

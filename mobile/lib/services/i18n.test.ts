@@ -6,7 +6,7 @@ function startOn(languageCode: string) {
   jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode }] }));
   Reflect.deleteProperty(Intl, 'PluralRules');
   Reflect.deleteProperty(Intl, 'Locale');
-  return require('./i18n').i18n as typeof import('./i18n').i18n;
+  return jest.requireActual<typeof import('./i18n')>('./i18n').i18n;
 }
 
 test('Ukrainian plurals are right with no built-in Intl.PluralRules', () => {
@@ -29,11 +29,11 @@ test.each([
 
 test('a chosen language applies at once and outlasts a restart', async () => {
   const i18n = startOn('uk');
-  const { setPreferences, loadPreferences } = require('@/lib/stores/preferences');
+  const { setPreferences, loadPreferences } = jest.requireActual('@/lib/stores/preferences');
   await setPreferences({ language: 'en' });
   expect(i18n.t('save')).toBe('Save');
 
-  const storage = require('@react-native-async-storage/async-storage');
+  const storage = jest.requireMock('@react-native-async-storage/async-storage');
   const stored = await storage.getItem('device.preferences');
   await setPreferences({ language: 'uk' });
   await storage.setItem('device.preferences', stored);

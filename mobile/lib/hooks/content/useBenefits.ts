@@ -64,11 +64,14 @@ export function useSavedOffers(): UseQueryResult<Offer[]> {
 
 export function useOffer(id: string): PageQuery<Offer> {
   const saved = useSavedOffers().data?.find((offer) => offer.id === id);
-  return useContent(
+  const query = useContent(
     offerKeys.one(id),
     () => fetchAndKeep(id),
     saved ?? listedItem<Offer>(offerKeys.lists, id),
   );
+  // The cache is stored lazily, so its copy may be from before the code was given.
+  const { data } = query;
+  return data && saved && !data.code ? { ...query, data: { ...data, code: saved.code } } : query;
 }
 
 /** Needs a network. */
