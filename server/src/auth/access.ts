@@ -29,7 +29,7 @@ export function enforceAccess(api: Api, { db }: Services, tokens: Tokens): void 
   );
 
   async function admit(request: FastifyRequest): Promise<void> {
-    const sessionId = tokens.readBearer(request.headers.authorization);
+    const sessionId = tokens.readBearer(request.headers);
     const caller = sessionId && (await findCaller(sessionId));
     if (!caller) throw signInRequired();
     const { access } = request.routeOptions.config;

@@ -14,7 +14,7 @@ export async function limitFloods(api: Api, { settings }: Services, tokens: Toke
     cache: CALLERS_TRACKED,
     keyGenerator: ({ caller, headers, body, ip }) =>
       caller?.sessionId ??
-      tokens.readBearer(headers.authorization) ??
+      tokens.readBearer(headers) ??
       tokens.readRefresh((body as { refreshToken?: unknown } | null)?.refreshToken)?.sessionId ??
       normalizeIP(ip),
     errorResponseBuilder: (_request, { ttl }) => tooManyRequests(ttl),

@@ -88,8 +88,7 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
     },
     async ({ headers, body }, reply) => {
       const sessionId =
-        tokens.readBearer(headers.authorization) ??
-        tokens.readRefresh(body?.refreshToken)?.sessionId;
+        tokens.readBearer(headers) ?? tokens.readRefresh(body?.refreshToken)?.sessionId;
       if (!sessionId) throw signInRequired();
       await db.transaction((tx) => endSessions(tx, clock.now(), eq(sessions.id, sessionId)));
       return reply.status(204).send();

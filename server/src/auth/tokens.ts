@@ -1,17 +1,17 @@
 import { timingSafeEqual } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
 import type { TokenPair } from '@companion/core/api/account';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { Services } from '../platform/services';
 import type { SessionGeneration } from './sessions';
 
 export const ACCESS_LIFE_SECONDS = 15 * 60;
-const VERIFIED_TOKENS_KEPT = 10_000;
 
 /** Tokens name a sign-in and nothing else. The database says whether it still stands. */
 export interface Tokens {
   issue(session: SessionGeneration): TokenPair;
-  /** The session id in an `Authorization` header; null if it is absent, forged or expired. */
-  readBearer(authorization: string | undefined): string | null;
+  /** The session id in a request's `Authorization` header; null if it is absent, forged or expired. */
+  readBearer(headers: IncomingHttpHeaders): string | null;
   readRefresh(token: unknown): SessionGeneration | null;
 }
 
@@ -19,17 +19,25 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
   const key = secrets.key('access token');
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // Expiry is judged below, by the service's clock.
-  const verify = createVerifier({
-    key,
-    algorithms: ['HS256'],
-    ignoreExpiration: true,
-    cache: VERIFIED_TOKENS_KEPT,
-  });
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  // The flood limit and the access check both ask, and one verification serves them.
+  const bearers = new WeakMap<IncomingHttpHeaders, string | null>();
   const nowSeconds = (): number => Math.floor(clock.now().getTime() / 1000);
 
   function refreshTokenOf({ sessionId, generation }: SessionGeneration): string {
     const body = `${sessionId}.${generation}`;
     return `${body}.${secrets.digest('refresh token', body).toString('base64url')}`;
+  }
+
+  function sessionIdIn(authorization: string): string | null {
+    const token = authorization.match(/^Bearer (\S+)$/i)?.[1];
+    if (!token) return null;
+    try {
+      const { sub, exp } = verify(token) as { sub: string; exp: number };
+      return exp > nowSeconds() ? sub : null;
+    } catch {
+      return null;
+    }
   }
 
   return {
@@ -42,15 +50,10 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
       refreshToken: refreshTokenOf(session),
     }),
 
-    readBearer(authorization) {
-      const token = authorization?.match(/^Bearer (\S+)$/i)?.[1];
-      if (!token) return null;
-      try {
-        const { sub, exp } = verify(token) as { sub: string; exp: number };
-        return exp > nowSeconds() ? sub : null;
-      } catch {
-        return null;
-      }
+    readBearer(headers) {
+      if (!headers.authorization) return null;
+      if (!bearers.has(headers)) bearers.set(headers, sessionIdIn(headers.authorization));
+      return bearers.get(headers) ?? null;
     },
 
     readRefresh(token) {
