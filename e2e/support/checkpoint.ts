@@ -5,7 +5,7 @@ import { test as base, expect, type PhoneOptions } from './fixtures';
 export { expect };
 
 /** A verifier's phone, in English, with no account. */
-export class Guard {
+class Guard {
   readonly verdict: Locator;
   readonly photo: Locator;
 

@@ -10,7 +10,7 @@ import { test as base, expect } from './fixtures';
 export { expect };
 
 export const MEMBER = 'member@example.org';
-export const REVIEWER = 'reviewer@example.org';
+const REVIEWER = 'reviewer@example.org';
 export const NOTE = 'Прошу врахувати досвід оператора БпЛА';
 export const PUSH = STATUS_CHANGED.en;
 

@@ -10,7 +10,7 @@ export const SIGN_IN_CODE_DIGITS = 8;
 
 export const serviceNumber = z.string().overwrite(normalizeServiceNumber).min(1).max(32);
 export const email = z.string().overwrite(normalizeEmail).max(254).check(z.email());
-export const signInCode = z
+const signInCode = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`));

@@ -22,7 +22,7 @@ const sentPayload = z.preprocess(
   reportPayload,
 );
 
-export const contractTerm = z.object({
+const contractTerm = z.object({
   id: z.string(),
   version: z.int(),
   months: z.int(),

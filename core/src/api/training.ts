@@ -65,7 +65,7 @@ export const lesson = z.object({
 });
 export type Lesson = z.infer<typeof lesson>;
 
-export const testQuestion = z.object({
+const testQuestion = z.object({
   id: z.string(),
   text: z.string(),
   kind: z.enum(TEST_QUESTION_KINDS),

@@ -32,7 +32,7 @@ const unitCode = z
   .overwrite(normalizeUnitCode)
   .min(1, or('unitRequired'));
 
-export const contractPayload = z.object({
+const contractPayload = z.object({
   termId: z.string(or('termRequired')).min(1, or('termRequired')),
   termVersion: z.int(or('termRequired')),
   phone,
@@ -41,14 +41,14 @@ export const contractPayload = z.object({
   note: omittable(typedText),
 });
 
-export const returnAfterLeavePayload = z.object({
+const returnAfterLeavePayload = z.object({
   leftOn: reportDate,
   reason: z.string(or('reasonRequired')).pipe(typedText.min(1, or('reasonRequired'))),
   phone,
   wishedUnitCode: omittable(unitCode),
 });
 
-export const corpsTransferPayload = z.object({
+const corpsTransferPayload = z.object({
   targetUnitCode: unitCode,
   phone,
   note: omittable(typedText),

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { OperatorError, rootCause } from '../platform/errors';
 import { checkFile, MEGABYTE, readText } from './text';
 
-export const MAX_JSON_BYTES = 20 * MEGABYTE;
+const MAX_JSON_BYTES = 20 * MEGABYTE;
 
 const STRING_OR_NAN = /"[^"\\]*(?:\\.[^"\\]*)*"?|NaN/gs;
 

@@ -5,7 +5,7 @@ import type { HitStat } from '@companion/core/api/statistics';
 import type { SurveyInput } from '@companion/core/api/surveys';
 import type { CourseInput, TestQuestionInput } from '@companion/core/api/training';
 
-export const postInput: PostInput = {
+const postInput: PostInput = {
   title: 'Відпустка: п’ять кроків',
   body: '# Крок 1\n\nНапишіть **рапорт**.',
   kind: 'article',
@@ -48,7 +48,7 @@ export const surveyInput: SurveyInput = {
   ],
 };
 
-export const offerInput: OfferInput = {
+const offerInput: OfferInput = {
   category: 'fuel',
   partner: 'Мережа «Приклад»',
   title: 'Знижка на пальне',
@@ -59,7 +59,7 @@ export const offerInput: OfferInput = {
   active: true,
 };
 
-export const statInput: HitStat = { date: '2026-03-01', category: 'tank', count: 4 };
+const statInput: HitStat = { date: '2026-03-01', category: 'tank', count: 4 };
 
 export const EDITOR_INPUTS = {
   posts: postInput,

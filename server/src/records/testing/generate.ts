@@ -13,7 +13,7 @@ const pick = <Item>(items: readonly Item[], index: number) => items[index % item
 const day = (from: number, span: number, index: number) =>
   new Date(Date.UTC(from, 0, 1 + ((index * 7919) % span))).toISOString().slice(0, 10);
 
-export const unitCodeOf = (unit: number) => `Т${String(unit).padStart(4, '0')}`;
+const unitCodeOf = (unit: number) => `Т${String(unit).padStart(4, '0')}`;
 
 /** The same invented person for the same index. */
 export function inventPerson(index: number, unitCount: number) {

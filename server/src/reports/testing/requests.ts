@@ -3,7 +3,7 @@ import type { Report } from '@companion/core/api/reports';
 import type { ReportType } from '@companion/core/reports/transitions';
 import type { Member, Reply } from '../../testing/client';
 
-export const PHONE = '+380671234567';
+const PHONE = '+380671234567';
 
 export const PAYLOADS = {
   contract: { termId: 'combat-24', termVersion: 1, phone: PHONE, consent: true },
