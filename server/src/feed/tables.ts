@@ -20,7 +20,10 @@ export const posts = pgTable(
       .notNull()
       .references(() => users.id),
   },
-  (post) => [index('posts_by_time').on(post.listedAt, post.id)],
+  (post) => [
+    index('posts_by_time').on(post.listedAt, post.id),
+    index('posts_by_cover').using('hash', post.coverUrl),
+  ],
 );
 
 /** The published posts under each tag, in feed order, so that a rare tag costs no scan. */

@@ -1,0 +1,1 @@
+CREATE INDEX "posts_by_cover" ON "posts" USING hash ("cover_url");
