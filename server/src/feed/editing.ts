@@ -80,7 +80,7 @@ async function dropUnusedCover(
   tx: Queryable,
   { coverUrl }: Pick<PostInput, 'coverUrl'>,
 ): Promise<void> {
-  if (coverUrl && (await tx.$count(posts, eq(posts.coverUrl, coverUrl))) === 0) {
-    await dropImage(tx, coverUrl);
-  }
+  if (!coverUrl) return;
+  const sharing = tx.select({ id: posts.id }).from(posts).where(eq(posts.coverUrl, coverUrl));
+  if ((await sharing.limit(1)).length === 0) await dropImage(tx, coverUrl);
 }
