@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
@@ -37,7 +37,15 @@ export function ListPage<Item>({
   const { t } = useTranslation();
   const { query } = frame;
   const refreshControl = usePullToRefresh(query.refetch);
-  const loadMore = () => void query.fetchNextPage?.();
+  const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  const loadMore = () => void fetchNextPage?.();
+
+  // The list reports its end once. If a refetch is under way then, the next page follows it.
+  const [countAtEnd, setCountAtEnd] = useState<number | null>(null);
+  const needsPage = countAtEnd === items?.length && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (needsPage) void fetchNextPage?.();
+  }, [needsPage, fetchNextPage]);
 
   return (
     <PageFrame {...frame}>
@@ -50,9 +58,7 @@ export function ListPage<Item>({
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         tabIndex={scrollerTabIndex}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching && !query.error) loadMore();
-        }}
+        onEndReached={() => setCountAtEnd(items?.length ?? null)}
         ListHeaderComponent={
           above || query.error || query.isPaused ? (
             <View style={styles.above}>
