@@ -1,4 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import english from './locales/en/native.json';
 import { version } from './package.json';
 
@@ -26,6 +32,30 @@ const cameraWithoutMicrophone = {
   cameraPermission: english.ios.NSCameraUsageDescription,
   microphonePermission: false,
 };
+
+/** Xiaomi's dark mode repaints any app that does not opt out, and so inverts the QR. */
+const withoutForcedDark: ConfigPlugin = (config) =>
+  withAndroidStyles(config, (styles) => {
+    styles.modResults = AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'android:forceDarkAllowed',
+      value: 'false',
+    });
+    return styles;
+  });
+
+/** ML Kit, which reads codes on Android, reports its use to Google through this service. */
+const withoutUsageReports: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    const removal = {
+      'android:name': 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+      'tools:node': 'remove',
+    };
+    (application.service ??= []).push({ $: removal });
+    return manifest;
+  });
 
 const config: ExpoConfig = {
   name: 'Service Companion',
@@ -89,4 +119,5 @@ const config: ExpoConfig = {
   extra: { crashReports },
 };
 
-export default config;
+// Crashlytics sends through the same service as ML Kit.
+export default withoutForcedDark(crashReports ? config : withoutUsageReports(config));
