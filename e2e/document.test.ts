@@ -87,6 +87,29 @@ test('a clock two hours slow shows a valid code; one a year ahead can be put rig
   await expect.poll(() => verdictOn(page, server)).toBe('valid');
 });
 
+test('a clock that was slow at the last sync and is put right offline can be confirmed', async ({
+  server,
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone();
+  await shiftClock(page, -2 * HOUR);
+  await signIn(page, MEMBER);
+  await openDocument(page);
+  const offer = page.getByRole('button', { name: 'My clock is right now' });
+  await expect(offer).toBeHidden();
+
+  await goOffline(page);
+  await shiftClock(page, 0);
+  await page.reload();
+  await expect.poll(() => verdictOn(page, server)).toBe('expired');
+  await expect(offer).toBeVisible();
+  await offer.click();
+  await page.getByRole('button', { name: 'Yes, the time is right' }).click();
+  await expect(offer).toBeHidden();
+  await expect.poll(() => verdictOn(page, server)).toBe('valid');
+});
+
 for (const timezoneId of ['America/Los_Angeles', 'Europe/Kyiv', 'Pacific/Kiritimati']) {
   test(`a tap turns the card to its details, the same in ${timezoneId}`, async ({
     openPhone,

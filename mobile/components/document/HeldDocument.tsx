@@ -9,6 +9,7 @@ import { useSeconds } from '@/lib/hooks/documents/useSeconds';
 import { useClock } from '@/lib/hooks/useClock';
 import { latestSeenTime } from '@/lib/services/clock';
 import { standingOf } from '@/lib/services/documents/standing';
+import { useConnection } from '@/lib/stores/connection';
 import type { Held } from '@/lib/stores/documents';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
@@ -36,11 +37,14 @@ export function HeldDocument({
 }: HeldDocumentProps): ReactElement {
   const { t } = useTranslation('document');
   const standing = standingOf(held, useSeconds(latestSeenTime, onShow));
-  const { isBehindMark } = useClock();
+  const { isBehindMark, isCorrected } = useClock();
+  const online = useConnection((connection) => connection.online);
   const { state } = standing;
   const stop = state === 'active' || state === 'needsSync' ? null : state;
   const warning = standing.state === 'active' ? standing.warning : null;
   const ranOut = held.pass !== null && (state === 'needsSync' || state === 'expired');
+  // A clock put right since the last sync is now corrected wrongly, and nothing else would tell.
+  const mayBeMiscorrected = state === 'active' && isCorrected && !online;
 
   return (
     <>
@@ -75,6 +79,11 @@ export function HeldDocument({
         )}
         back={(flip) => <CardBack held={held} stop={stop} onFlip={flip} />}
       />
+      {mayBeMiscorrected && !isBehindMark && (
+        <Banner icon="schedule" title={t('corrected.title')} message={t('corrected.message')}>
+          <TimeInUse />
+        </Banner>
+      )}
       {unsaved && (
         <Banner variant="warning" title={t('unsaved.title')} message={t('unsaved.message')} />
       )}

@@ -13,6 +13,8 @@ const STORAGE_KEY = 'device.clock';
 const SAVE_STEP_MS = 5000;
 // Longer than any request may take: such a reply waited while the app was suspended.
 const MAX_ROUND_TRIP_MS = 30_000;
+// A code of the last or the next minute is still valid.
+const HARMLESS_OFFSET_MS = 60_000;
 
 let state: ClockState = { offset: 0, mark: 0 };
 /** What storage holds. Null until that is known, so that a blank start cannot overwrite it. */
@@ -76,6 +78,11 @@ export function latestSeenTime(): Date {
 
 export function isClockBehindMark(): boolean {
   return latestSeenTime().getTime() - now().getTime() > CLOCK_TOLERANCE_SECONDS * 1000;
+}
+
+/** Whether the offset is large enough to spoil a code, should the phone's clock be put right. */
+export function isClockCorrected(): boolean {
+  return Math.abs(state.offset) > HARMLESS_OFFSET_MS;
 }
 
 /** Takes the time from a reply. `sentAt` is `Date.now()` as it was when the request left. */

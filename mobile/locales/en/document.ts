@@ -68,6 +68,10 @@ export default {
     title: 'Reconnect to refresh',
     message: 'The QR code lasts up to 72 hours offline. It returns as soon as you have a signal.',
   },
+  corrected: {
+    title: 'This phone’s clock was wrong',
+    message: 'The code allows for that. If the clock has since been put right, confirm it.',
+  },
   unsaved: {
     title: 'Not saved for offline use',
     message: 'This device is out of space. Free some up, then refresh the document.',
