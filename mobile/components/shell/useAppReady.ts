@@ -3,10 +3,8 @@ import { Montserrat_500Medium } from '@expo-google-fonts/montserrat/500Medium';
 import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { fonts } from '@/constants/theme';
-import { loadPreferences } from '@/lib/stores/preferences';
 
 const FONT_FILES = {
   [fonts.regular]: Montserrat_400Regular,
@@ -15,15 +13,9 @@ const FONT_FILES = {
   [fonts.bold]: Montserrat_700Bold,
 };
 
-/** True once the first screen can be drawn in the right language and typeface. */
+/** True once the first screen can be drawn in its typeface. */
 export function useAppReady(): boolean {
   const [fontsLoaded, fontsFailed] = useFonts(FONT_FILES);
-  const [preferencesLoaded, setPreferencesLoaded] = useState(false);
-
-  useEffect(() => {
-    void loadPreferences().then(() => setPreferencesLoaded(true));
-  }, []);
-
   // A browser redraws text when its font arrives; a phone does not.
-  return preferencesLoaded && (Platform.OS === 'web' || fontsLoaded || fontsFailed !== null);
+  return Platform.OS === 'web' || fontsLoaded || fontsFailed !== null;
 }

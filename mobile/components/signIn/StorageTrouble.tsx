@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { errorMessage } from '@/lib/api/errors';
-import { eraseSession, restoreSession } from '@/lib/services/account/session';
+import { eraseSession } from '@/lib/services/account/session';
 import { askToConfirm } from '@/lib/services/confirm';
 import { feedback } from '@/lib/services/feedback';
+import { openStorage } from '@/lib/services/openStorage';
 
 /** Stands in for the form while storage cannot be read. Only the member may decide to erase it. */
 export function StorageTrouble({ tooNew }: { tooNew: boolean }): ReactElement {
@@ -27,7 +28,7 @@ export function StorageTrouble({ tooNew }: { tooNew: boolean }): ReactElement {
     <EmptyState icon="lock-clock" title={t('storage.title')} message={t(`storage.${cause}`)}>
       {cause !== 'insecure' && (
         <>
-          <Button icon="refresh" label={t('common:retry')} onPress={() => void restoreSession()} />
+          <Button icon="refresh" label={t('common:retry')} onPress={() => void openStorage()} />
           <Button variant="plain" label={t('storage.erase')} onPress={() => void erase()} />
         </>
       )}

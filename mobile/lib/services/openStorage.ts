@@ -2,11 +2,12 @@ import { loadPreferences } from '@/lib/stores/preferences';
 import { restoreSession } from './account/session';
 import { loadClock } from './clock';
 
-let clock: Promise<void> | undefined;
-
-/** Reads what the first screen and the background sync need. Touches no network, and never rejects. */
+/**
+ * Reads what the first screen and the background sync need; called again, it retries what could
+ * not be read. Touches no network, and never rejects.
+ */
 export async function openStorage(): Promise<void> {
   // The clock comes first: a document must never be judged by a time without its mark.
-  await Promise.all([(clock ??= loadClock()), loadPreferences()]);
+  await Promise.all([loadClock(), loadPreferences()]);
   await restoreSession();
 }

@@ -8,7 +8,8 @@ jest.mock('expo-background-task', () => ({
 }));
 
 // Push and the event stream are native, and have tests of their own.
-jest.mock('./reportSync', () => ({ syncReports: async () => undefined }));
+jest.mock('./push/notices', () => ({}));
+jest.mock('./push/registration', () => ({ syncPushToken: async () => undefined }));
 
 const MINUTE = 60_000;
 
@@ -27,9 +28,19 @@ async function openApp() {
   const { AppState } = jest.requireActual('react-native');
   jest.requireActual('./syncTriggers').startSyncTriggers();
   await jest.advanceTimersByTimeAsync(0);
-  const comeToFront = () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]: any) => listener('active'));
-  return { app, comeToFront };
+  const turn = (state: string) =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]: any) => listener(state));
+  return { app, comeToFront: () => turn('active'), putAway: () => turn('background') };
+}
+
+/** Runs the task as the system does, which gives it half a minute. */
+async function runInBackground() {
+  jest.requireActual('./backgroundSync');
+  const [task] = mockTasks.values();
+  let result: unknown = 'stopped by the system';
+  void task!().then((given) => (result = given));
+  await jest.advanceTimersByTimeAsync(MINUTE / 2);
+  return result;
 }
 
 test('the trust list is synced signed out, and documents at sign-in and in the foreground', async () => {
@@ -73,12 +84,42 @@ test('the background task syncs with no screen, and a locked keychain costs it n
   phone.answer = emptyAccount;
   phone.locked = true;
   await startApp();
-  jest.requireActual('./backgroundSync');
-  const [runTask] = mockTasks.values();
-  await runTask!();
+  await runInBackground();
   expect(timesAsked('/document')).toBe(0);
 
   phone.locked = false;
-  expect(await runTask!()).toBe('success');
+  expect(await runInBackground()).toBe('success');
   expect((await startApp()).useDocumentSlots.getState().document.held).toBeNull();
+});
+
+test('a server error in one background sync does not stop the later ones', async () => {
+  await signInAs(await startApp(), 'anna');
+  phone.answer = emptyAccount;
+  (await openApp()).putAway();
+  phone.answer = (sent) => (sent.path === '/reports' ? { status: 503 } : emptyAccount(sent));
+  const first = await runInBackground();
+
+  phone.answer = emptyAccount;
+  const second = await runInBackground();
+  expect([first, second, timesAsked('/document')]).toEqual(['failed', 'success', 3]);
+});
+
+test('once an unreadable storage opens, the clock and night mode come back with the sign-in', async () => {
+  await signInAs(await startApp(), 'anna');
+  phone.disk.set('device.clock', JSON.stringify({ offset: 10 * MINUTE, mark: 0 }));
+  phone.disk.set('device.preferences', JSON.stringify({ nightBrightness: true }));
+  const read = jest.spyOn(phone.disk, 'get').mockImplementation(() => {
+    throw new Error('The file is protected');
+  });
+  const { app, comeToFront } = await openApp();
+  expect(app.useSession.getState().storage).toBe('unreadable');
+
+  read.mockRestore();
+  comeToFront();
+  await jest.advanceTimersByTimeAsync(0);
+  expect({
+    userId: app.useSession.getState().user?.id,
+    offset: jest.requireActual('./clock').now() - Date.now(),
+    night: jest.requireActual('@/lib/stores/preferences').usePreferences.getState().nightBrightness,
+  }).toEqual({ userId: 'anna', offset: 10 * MINUTE, night: true });
 });

@@ -6,6 +6,7 @@ import { serverUrl } from '@/lib/api/client';
 import { useConnection } from '@/lib/stores/connection';
 import { useSession } from '@/lib/stores/session';
 import { restoreSession } from './account/session';
+import { openStorage } from './openStorage';
 import { queryClient } from './queryClient';
 import { watchLease } from './storage/lease';
 import { syncNow } from './sync';
@@ -62,7 +63,7 @@ export function startSyncTriggers(): () => void {
 
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') void restoreSession().then(sync);
+    if (state === 'active') void openStorage().then(sync);
   });
   const stops = [
     () => appState.remove(),
@@ -83,7 +84,7 @@ export function startSyncTriggers(): () => void {
       void sync();
     }),
   ];
-  void restoreSession().then(sync);
+  void openStorage().then(sync);
 
   return () => {
     stopped = true;

@@ -20,9 +20,13 @@ export const usePreferences = create<Preferences>(() => ({
   notifications: true,
 }));
 
+let loaded = false;
+
 export async function loadPreferences(): Promise<void> {
+  if (loaded) return;
   try {
     const stored = await AsyncStorage.getItem(STORAGE_KEY);
+    loaded = true;
     if (stored) usePreferences.setState(JSON.parse(stored));
   } catch {
     // Unreadable settings must not keep the document from opening: the defaults stay.
