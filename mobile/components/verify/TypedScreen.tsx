@@ -42,6 +42,8 @@ function CodeField(): ReactElement {
           autoCorrect={false}
           spellCheck={false}
           smartInsertDelete={false}
+          // On iOS any other keyboard turns a code's "--" into a dash.
+          keyboardType="ascii-capable"
           keyboardAppearance="dark"
           enterKeyHint="go"
           style={styles.input}
