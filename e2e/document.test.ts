@@ -25,7 +25,7 @@ test('check 3: 73 hours offline, the cached document shows and the QR asks to re
   openPhone,
   signIn,
 }) => {
-  const page = await openPhone();
+  const page = await openPhone({ viewport: { width: 412, height: 730 } });
   await signIn(page, MEMBER);
   await openDocument(page);
   await goOffline(page);
@@ -33,7 +33,7 @@ test('check 3: 73 hours offline, the cached document shows and the QR asks to re
   await shiftClock(page, 49 * HOUR);
   await page.reload();
   await expect(passCodeOn(page)).toBeVisible();
-  await expect(page.getByText('Connect within a day')).toBeVisible();
+  await expect(page.getByText('Connect within a day').first()).toBeInViewport({ ratio: 1 });
   await expect(page.getByText(/^Offline, 22\sh\s5\d\smin left/)).toBeVisible();
 
   await shiftClock(page, 73 * HOUR);
@@ -154,6 +154,18 @@ test('the longest name and both codes fit and scan at 320 × 568, in the dark', 
     const moduleWidth = ink.width / (17 + 4 * Number(version));
     expect((ink.x - paper.x) / moduleWidth).toBeGreaterThanOrEqual(4);
   }
+});
+
+test('the whole code shows where a browser’s bars leave little height', async ({
+  server,
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone({ viewport: { width: 375, height: 548 }, deviceScaleFactor: 2 });
+  await signIn(page, 'long-name@example.org');
+  await openDocument(page);
+  await expect(passCodeOn(page)).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => verdictOn(page, server)).toBe('valid');
 });
 
 test('nothing on either face is cut off at 200% text', async ({ openPhone, signIn }) => {

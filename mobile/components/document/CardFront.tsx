@@ -18,7 +18,7 @@ interface CardFrontProps {
   kind: DocumentKind;
   held: Held;
   stop: Stop | null;
-  /** Repeated here on a short screen, where its banner is out of sight. */
+  /** Repeated here, since its banner is under the card and may be out of sight. */
   warning: string | null;
   onFlip: () => void;
   children: ReactNode;
@@ -36,13 +36,14 @@ export function CardFront({
   const { compact } = useCardLayout();
   const language = useLanguage();
   const { fields, photo } = held;
+  const hasHeading = !compact && !warning;
   const scaling = { maxFontSizeMultiplier: MAX_FRONT_FONT_SCALE };
   const line = { ...scaling, variant: 'caption', muted: true } as const;
 
   return (
     <>
       <Touchable testID="flip-card" onPress={onFlip} style={styles.holder}>
-        {compact && warning && (
+        {warning && (
           <View style={styles.hint}>
             <Icon name="warning-amber" size={16} color={fixedColors.white} />
             <CardText {...scaling} variant="label" style={styles.words}>
@@ -50,7 +51,7 @@ export function CardFront({
             </CardText>
           </View>
         )}
-        {!compact && (
+        {hasHeading && (
           <View style={styles.row}>
             <CardText {...scaling} variant="overline" muted style={styles.words}>
               {'issuer' in fields ? fields.issuer : t(`${kind}.title`)}
@@ -82,7 +83,7 @@ export function CardFront({
               <CardText {...line}>{t('until', { date: dottedDate(fields.validUntil) })}</CardText>
             )}
           </View>
-          {compact && (
+          {!hasHeading && (
             <View accessible role="img" aria-label={t('details')} style={styles.cornerHint}>
               <Icon name="flip" size={16} color={fixedColors.white} />
             </View>

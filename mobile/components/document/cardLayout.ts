@@ -9,6 +9,9 @@ const SHORT_SCREEN = 700;
 const BORDER = 1;
 /** The header and the longest name with its rank, at normal text size. */
 const TEXT_HEIGHT = 160;
+/** That text, the tab bar and the gaps between them. */
+const HEIGHT_BESIDE_CODE = 306;
+const SMALLEST_CODE = 214;
 
 interface CardLayout {
   /** On a short screen the front keeps only what a checkpoint needs. */
@@ -26,8 +29,9 @@ export function cardLayoutFor({ width, height, fontScale }: Omit<ScaledSize, 'sc
   const compact = height < SHORT_SCREEN;
   const padding = compact ? space.md : space.lg;
   const fullWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * (space.lg + padding + BORDER);
-  // On a short screen the code gives up the height that larger text takes, and so stays whole.
+  // The code gives way to a short screen and to larger text, and so stays whole.
   const growth = Math.max(0, Math.min(fontScale, MAX_FRONT_FONT_SCALE) - 1);
-  const codeSize = fullWidth - (compact ? Math.round(growth * TEXT_HEIGHT) : 0);
+  const room = Math.round(height - HEIGHT_BESIDE_CODE - growth * TEXT_HEIGHT);
+  const codeSize = Math.min(fullWidth, Math.max(room, SMALLEST_CODE));
   return { compact, padding, codeSize };
 }

@@ -47,7 +47,7 @@ export default {
   until: 'Дійсний до {{date}}',
   passCode: 'QR-код документа',
   photoCode: 'Код фото',
-  photoCodeHint: 'Код фото: скануйте другим',
+  photoCodeHint: 'Скануйте після документа',
   showPassCode: 'Документ',
   newCodeIn: 'Новий код',
   seconds: 'за {{seconds}} с',
