@@ -1,10 +1,10 @@
 import { truncateSync } from 'node:fs';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { RECORD_COLUMNS } from '../records/columns';
 import { MAX_CSV_BYTES } from './csv';
 import { describeFault } from './faults';
 import { readTable } from './table';
-import { scratchFolder, workbook } from './testing/files';
+import { CHART, scratchFolder, sheetXml, workbook } from './testing/files';
 import { MAX_WORKBOOK_BYTES } from './workbook';
 
 const folder = scratchFolder();
@@ -27,8 +27,8 @@ async function readPath(path: string, encoding = 'utf-8', maxRows = 100_000) {
 
 const read = (content: string | Buffer, encoding?: string) =>
   readPath(folder.write('table.csv', content), encoding);
-const readSheets = (sheets: Parameters<typeof workbook>[0]) =>
-  readPath(folder.write('table.XLSX', workbook(sheets)));
+const readSheets = (...content: Parameters<typeof workbook>) =>
+  readPath(folder.write('table.XLSX', workbook(...content)));
 
 const ONE_ROW = [{ row: 2, service_number: '007', last_name: 'Ґава' }];
 const TEXT = 'service_number,last_name\n007,Ґава\n';
@@ -122,6 +122,7 @@ describe('XLSX', () => {
   test('is read from the one sheet that has the table, with its rows’ own numbers', async () => {
     const { good } = await readSheets({
       Cover: [['Таємно']],
+      Chart: CHART,
       List: [['Список'], [], header, [], ['007', { day: 34408 }, 3]],
     });
     expect(good).toEqual([{ row: 5, service_number: '007', birth_date: '1994-03-15', rank: 3 }]);
@@ -134,13 +135,42 @@ describe('XLSX', () => {
         [7],
         ['008', null, null, { error: '#N/A' }],
         ['009', null, null, { day: 1e4 }],
+        ['010', null, { xml: '<f>C2</f><v></v>' }],
+        ['011', null, { type: 'str', xml: '<f>""</f><v></v>' }],
       ],
     });
     expect(faults).toEqual([
       expect.stringMatching(/^2, column service_number: "7" is stored as a number/),
       '3, column patronymic: "#N/A" is a spreadsheet error, not a value',
       expect.stringMatching(/^4, column patronymic: .* turned into a date/),
+      expect.stringMatching(/^5, column rank: "#UNCALCULATED!"/),
     ]);
+  });
+
+  test('gives a merged cell to every row that it covers', async () => {
+    const rows = [header, [], ['007', null, 3], ['008'], [], ['009'], ['010']];
+    const List = sheetXml(rows, ['A1:A2', 'A4:A5', 'C3:C6']);
+    const { good, faults } = await readSheets({ Cover: sheetXml([['Таємно']], ['A3:A7']), List });
+    expect(faults).toEqual([]);
+    expect(good).toEqual([
+      { row: 3, service_number: '007', rank: 3 },
+      { row: 4, service_number: '008', rank: 3 },
+      { row: 6, service_number: '009', rank: 3 },
+      { row: 7, service_number: '010' },
+    ]);
+  });
+
+  test.each([
+    ['date1904="false"', { day: 34408 }],
+    ['date1904="1"', { day: 32946 }],
+    ['date1904="true"', { day: 32946 }],
+    ['', { type: 'd', xml: '<v>1994-03-15</v>' }],
+    ['', { type: 'd', xml: '<v>1994-03-15T00:00:00</v>' }],
+  ])('gives the date that the spreadsheet shows, in Kyiv too: %s %j', async (properties, cell) => {
+    vi.stubEnv('TZ', 'Europe/Kyiv');
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const { good } = await readSheets({ List: [header, ['007', cell]] }, properties);
+    expect(good).toMatchObject([{ birth_date: '1994-03-15' }]);
   });
 
   test('does not choose between sheets', async () => {
