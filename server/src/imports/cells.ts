@@ -16,7 +16,9 @@ export class BadCell extends Error {}
 // Most cells need no tidying, and one test is cheaper than four replacements.
 const PLAIN = /^[\dA-Za-zЄІЇА-яєіїҐґ](?: ?[\w@.\-ЄІЇА-яєіїҐґ])*$/;
 const INVISIBLE = /\p{Cf}/gu;
-const STANDS_FOR_NOTHING = /^(?:[-–—]*|NULL|\\N|[Nn]\/[Aa]|[Нн]\/[Дд]|[Нн]емає)$/;
+const WORD_FOR_NOTHING = /^(?:[-–—]*|n\/a|н\/д|немає|відсутн(?:є|я|ій))$/i;
+// In no other case: Null is a surname.
+const DATABASE_NULL = /^(?:NULL|null|\\N)$/;
 const SPREADSHEET_ERROR = /^#(?:#+|N\/A|Н\/Д|[\p{Lu}/0]+[!?])$/u;
 // The last part is what Ukrainian in UTF-8 looks like when read as windows-1251.
 const GARBLED = /[\p{Cc}\p{Cs}\uFFFD]|\?\?|[РС][ЂЃЉЊЋЌЏђѓљњћќџѕј°±µ]/u;
@@ -27,7 +29,7 @@ export function tidy(cell: RawCell): Cell | null {
   const text = PLAIN.test(cell)
     ? cell
     : unguardFormula(cell.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim());
-  return STANDS_FOR_NOTHING.test(text) ? null : text;
+  return WORD_FOR_NOTHING.test(text) || DATABASE_NULL.test(text) ? null : text;
 }
 
 export function showCell(cell: Cell): string {

@@ -19,6 +19,13 @@ const DIALECT: Options = {
   max_record_size: MAX_ROW_LENGTH,
 };
 
+// With a stray space after the closing quote, `relax_quotes` takes both quotes for the cell's text.
+const STILL_QUOTED = /^"(.*)"\s+$/s;
+
+function unquoted(cells: string[]): string[] {
+  return cells.map((cell) => (cell.startsWith('"') ? cell.replace(STILL_QUOTED, '$1') : cell));
+}
+
 /** Every row of a CSV file, the empty ones too, a few at a time. None if it has no header. */
 export async function* readCsv(
   path: string,
@@ -35,7 +42,7 @@ export async function* readCsv(
     for await (const row of parser) {
       const rows = [row];
       for (let next; (next = parser.read());) rows.push(next);
-      yield rows;
+      yield rows.map(unquoted);
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -55,7 +62,7 @@ async function findDelimiter(
   for await (const top of readText(path, encoding)) {
     const options = { ...DIALECT, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
     return DELIMITERS.find((delimiter) =>
-      hasHeader(parseAll(top, { ...options, delimiter }), match),
+      hasHeader(parseAll(top, { ...options, delimiter }).map(unquoted), match),
     );
   }
 }

@@ -1,6 +1,6 @@
 import { BadCell, showCell, tidy, type CellReader, type RawCell } from './cells';
 import type { Fault } from './faults';
-import { keyOf, type Column, type Columns, type HeaderMatcher, type HeaderNames } from './header';
+import { keyOf, type Column, type Columns, type HeaderNames } from './header';
 
 const REMEMBERED_CELLS = 20_000;
 const REMEMBERED_LENGTH = 100;
@@ -17,7 +17,7 @@ export interface TableRow<Table extends Columns> {
   faults: Fault[];
 }
 
-/** Gives null for a row that holds no data: an empty one, or the header over again. */
+/** Gives null for a row that is empty, or only numbers the columns. */
 export type RowReader<Table extends Columns> = (
   cells: RawCell[],
   row: number,
@@ -26,7 +26,6 @@ export type RowReader<Table extends Columns> = (
 export function rowReader<Table extends Columns>(
   columns: Table,
   names: HeaderNames,
-  match: HeaderMatcher,
 ): RowReader<Table> {
   const key = keyOf(columns);
   const fields = names.flatMap((name, index) =>
@@ -50,7 +49,6 @@ export function rowReader<Table extends Columns>(
     if (values[key] === undefined && !faults.some(({ column }) => column === key)) {
       faults.unshift({ column: key, cause: 'is empty' });
     }
-    if (faults.length > 0 && match(cells)?.join() === names.join()) return null;
 
     // When the cells are out of place, what is wrong with each is beside the point.
     const misshapen = shapeFault(cells, names.length);
@@ -80,7 +78,8 @@ function isEmpty(cell: RawCell): boolean {
 
 /** Official forms number their columns 1, 2, 3… under the header. */
 function isColumnNumbering(cells: RawCell[]): boolean {
-  return cells.length > 2 && cells.every((cell, index) => String(cell) === String(index + 1));
+  let count = 0;
+  return cells.every((cell) => !cell || String(cell).trim() === String(++count)) && count > 2;
 }
 
 function shapeFault(cells: RawCell[], width: number): Fault | null {

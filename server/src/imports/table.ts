@@ -6,6 +6,7 @@ import { rowOf } from './faults';
 import {
   HEADER_SEARCH_ROWS,
   headerMatcher,
+  keyOf,
   type Columns,
   type HeaderMatcher,
   type HeaderNames,
@@ -29,32 +30,42 @@ export async function* readTable<Table extends Columns>(
   { path, encoding, maxRows, notes }: TableFile,
 ): AsyncGenerator<TableRow<Table>[]> {
   const match = headerMatcher(columns);
-  let read: RowReader<Table> | undefined;
+  const key = keyOf(columns);
+  let header: { names: HeaderNames; read: RowReader<Table> } | undefined;
   let batch: TableRow<Table>[] = [];
-  let row = 0;
+  let [row, dataRows] = [0, 0];
   for await (const rows of rawRows(path, encoding, match)) {
     for (const cells of rows) {
       row += 1;
-      if (row > maxRows) {
-        throw new OperatorError(`${basename(path)} is over the limit of ${maxRows} rows.`);
-      }
-      if (read) {
-        const data = read(cells, row);
-        if (data) batch.push(data);
-      } else {
+      if (!header) {
         const names = match(cells);
         if (!names) continue;
         refuseRepeats(rowOf(path, row), names);
         notes.push(...ignoredColumns(path, cells, names));
-        read = rowReader(columns, names, match);
+        header = { names, read: rowReader(columns, names) };
+        continue;
       }
+      const data = header.read(cells, row);
+      if (!data) continue;
+      // Matching is slow, and a header has either a bad cell or no digit where the key belongs.
+      const again =
+        (data.faults.length > 0 || !/\d/.test(String(data.values[key]))) && match(cells);
+      if (again) {
+        refuseAnotherTable(rowOf(path, row), header.names, again);
+        continue;
+      }
+      dataRows += 1;
+      if (dataRows > maxRows) {
+        throw new OperatorError(`${basename(path)} is over the limit of ${maxRows} rows.`);
+      }
+      batch.push(data);
       if (batch.length === BATCH_ROWS) {
         yield batch;
         batch = [];
       }
     }
   }
-  if (!read) throw noHeader(path, columns);
+  if (!header) throw noHeader(path, columns);
   if (batch.length > 0) yield batch;
 }
 
@@ -78,6 +89,14 @@ async function* rawRows(
 function refuseRepeats(place: string, names: HeaderNames): void {
   const repeated = names.find((name, index) => name && names.indexOf(name) < index);
   if (repeated) throw new OperatorError(`${place}: the header has column ${repeated} twice.`);
+}
+
+/** The rows under a header of another layout would be read into the wrong columns. */
+function refuseAnotherTable(place: string, first: HeaderNames, again: HeaderNames): void {
+  if (first.join(' ').trimEnd() === again.join(' ').trimEnd()) return;
+  throw new OperatorError(
+    `${place}: a second header has other columns than the first. Save each table as its own file.`,
+  );
 }
 
 function ignoredColumns(path: string, header: RawCell[], names: HeaderNames): string[] {
