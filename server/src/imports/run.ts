@@ -22,8 +22,8 @@ export interface ImportRun {
   encoding: string;
   /** Prints a bad row's faults. Call it once a row, and leave that row out. */
   reject(place: string, faults: Fault[]): void;
-  /** Ends an import that bad rows have already doomed. Optional: it only saves work. */
-  stopIfRejected(): void;
+  /** Ends an import that bad rows have already doomed, with any notes that may explain them. */
+  stopIfRejected(notes?: string[]): void;
   progress(message: string): void;
 }
 
@@ -59,8 +59,9 @@ export async function runImport(
     for (const fault of faults) err.write(`${describeFault(place, fault)}\n`);
   }
 
-  function stopIfRejected(): void {
+  function stopIfRejected(notes: string[] = []): void {
     if (rejected === 0 || skipBadRows) return;
+    for (const note of notes) err.write(`${note}\n`);
     throw new OperatorError(
       `Nothing was imported: ${rejected} bad ${rejected === 1 ? 'row' : 'rows'}. ` +
         'Mend the file, or add --skip-bad-rows to take the rest.',

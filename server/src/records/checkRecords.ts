@@ -29,7 +29,7 @@ const CHECKS: Check[] = [
   {
     column: 'service_number',
     when: sql`${isNew} and padded.service_number is not null`,
-    cause: sql`format('"%s" has lost its leading zeros: this address belongs to "%s"',
+    cause: sql`format('"%s" has lost the leading zeros of "%s": store the column as text',
       i.service_number, padded.service_number)`,
   },
   ...(['email', 'last_name', 'first_name', 'birth_date', 'rank'] as const).map((column) =>
@@ -64,7 +64,8 @@ export async function dropBadRecords(run: ImportRun, path: string): Promise<void
       from incoming group by service_number having count(*) > 1
     ) as twice on twice.service_number = i.service_number
     left join users padded
-      on padded.email = i.email and ltrim(padded.service_number, '0') = i.service_number
+      on ltrim(padded.service_number, '0') = i.service_number
+      and (i.email is null or padded.email = i.email or padded.birth_date = i.birth_date)
     where not i.rejected and (${sql.join(failing, sql` or `)})`);
 
   const listed = sql`select * from faulty order by line`;

@@ -50,7 +50,7 @@ describe('rows', () => {
       'row 7, column issuer: is needed with a document',
       'row 8, column defender_id_valid_until: is needed with defender_id_number',
       'row 9, column defender_id_number: is needed with defender_id_valid_until',
-      expect.stringMatching(/^row 10, column service_number: "100001" has lost its leading zeros/),
+      expect.stringMatching(/^row 10, column service_number: "100001" has lost the leading zeros/),
       'row 12, column service_number: "2" is also in row 3',
       expect.stringMatching(/^Nothing was imported: 11 bad rows.*--skip-bad-rows/),
     ]);
@@ -71,6 +71,25 @@ describe('rows', () => {
     expect((await audit('--subject', 'records')).at(-1)).toMatchObject({
       actor: 'operator:test',
       details: { files: ['records.csv'], added: 1, skipped: 11 },
+    });
+  });
+
+  test.each([
+    ['service_number,document_status\n100001,revoked', 'has lost the leading zeros of "00100001"'],
+    [
+      `${NEW_RECORD_HEADER}\n100001,moved@example.org,Коваленко,Олександр,15.03.1994,солдат,А0001`,
+      'has lost the leading zeros of "00100001"',
+    ],
+    ['service_number,defender_id_valid_until\n00100001,31.12.1935', 'is in the last century'],
+    ['service_number,contract_end\n00100001,01.02.1930', 'is in the last century'],
+    [
+      `${NEW_RECORD_HEADER.replace('email', 'Пошта')}\n${newRecord('30')}`,
+      'Ignored columns of records.csv: "Пошта"',
+    ],
+  ])('that only look right are refused with the true cause (%#)', async (file, cause) => {
+    expect(await importLines('records', [file])).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(cause),
     });
   });
 
@@ -111,6 +130,15 @@ describe('a status', () => {
     await statusOf(number, 'revoked');
     expect((await member.get('/qr-token?kind=defenderId')).status).toBe(403);
     expect(await statusOf(number, 'suspended')).toContain('stays revoked');
+  });
+
+  test('suspended after revoked is held back, with a warning that the ID still works', async () => {
+    const { number, verdicts } = await registry.enlist();
+    await statusOf(number, 'revoked');
+    expect(await statusOf(number, 'suspended')).toContain(
+      `${number} stays revoked but not suspended, so the defender's ID is not stopped`,
+    );
+    expect(await verdicts()).toEqual(['invalid', 'valid']);
   });
 
   test('set by command survives an import: a discharge, and a revoked defender’s ID', async () => {
@@ -166,6 +194,13 @@ describe('a change', () => {
     const summary = await change('service_number,email', `${number},moved@example.org`);
     expect(summary).toContain('Sign-ins ended by a changed address: 1');
     expect((await member.get('/me')).status).toBe(401);
+    expect(await verdicts()).toEqual(['invalid', 'invalid']);
+  });
+
+  test('of address, reapplied after a restore, withdraws the passes again', async () => {
+    const { number, verdicts } = await registry.enlist();
+    await registry.server.run('after-restore');
+    await change('service_number,email', `${number},safe@example.org`);
     expect(await verdicts()).toEqual(['invalid', 'invalid']);
   });
 

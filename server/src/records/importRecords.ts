@@ -23,7 +23,7 @@ export const recordsImporter: Importer = {
       await stageRecords(run, path, notes);
       await dropBadRecords(run, path);
       // An earlier file is merged even so: the later ones are checked against it.
-      if (index === paths.length - 1) run.stopIfRejected();
+      if (index === paths.length - 1) run.stopIfRejected(notes);
       const merged = await mergeRecords(run, path);
       await tx.execute(sql`drop table incoming`);
       if (merged.added >= ANALYZE_ROWS) await tx.execute(sql`analyze users`);

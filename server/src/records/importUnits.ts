@@ -23,6 +23,7 @@ export const unitsImporter: Importer = {
       for await (const batch of readTable(UNIT_COLUMNS, file)) rows.push(...batch);
       await mergeUnits(run, path, rows, counts);
     }
+    run.stopIfRejected(notes);
     return { counts, notes: [...notes, ...(await unitsShortOfReviewers(run.tx))] };
   },
 };

@@ -76,6 +76,9 @@ async function listHeldBack(tx: Queryable, path: string): Promise<string[]> {
     sql`select * from (
           select line, service_number, case
             when u.discharged_at is not null then 'stays discharged'
+            when i.document_status = 'suspended' and u.document_revoked and not u.suspended
+              and u.defender_id_number is not null and not u.defender_id_revoked
+              then 'stays revoked but not suspended, so the defender''s ID is not stopped'
             when i.document_status is not null and ${GIVEN_SEVERITY} < ${STORED_SEVERITY}
               then 'stays ' || ${STORED_STATUS}
             when u.defender_id_revoked and i.defender_id_number <> u.defender_id_number
@@ -132,19 +135,21 @@ function issuedAt(row: SQL, now: Date): SQL {
 
 /** Withdraws the passes that the changes void. Gives how many sign-ins it ended. */
 async function stopWhatNoLongerHolds({ tx, now }: ImportRun): Promise<number> {
+  const readdressed = sql`select user_id from changes where email <> old_email`;
+  const ended = await endSessions(tx, now, sql`${sessions.userId} in (${readdressed})`);
   // A credential already issued may outlast an ID whose last day was brought forward.
   const idCutShort = sql`c.defender_id_valid_until
     < least(c.old_valid_until, ${kyivDate(afterLastCredential(now))}::date)`;
+  // The address counts here too, since a pass from before a restore has no sign-in.
   await withdrawPasses(
     tx,
     now,
     sql`exists (select from changes c where c.user_id = ${passes.userId} and (
-          c.new_status = 'suspended'
+          c.new_status = 'suspended' or c.email <> c.old_email
           or c.new_status = 'revoked' and ${passes.kind} = 'document'
           or ${idCutShort} and ${passes.kind} = 'defenderId'))`,
   );
-  const readdressed = sql`select user_id from changes where email <> old_email`;
-  return endSessions(tx, now, sql`${sessions.userId} in (${readdressed})`);
+  return ended;
 }
 
 /** `entries` selects a subject, an action and its details. */

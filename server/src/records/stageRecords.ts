@@ -14,6 +14,8 @@ const PROGRESS_ROWS = 100_000;
 // Wide on purpose: they catch a mistyped year or a misplaced column, and judge nobody's service.
 const MIN_AGE = 14;
 const MAX_AGE = 100;
+// Excel takes a typed year 35 for 1935.
+const EARLIEST_END = '1991-01-01';
 
 /** The columns of `incoming` that are not text. */
 const SQL_TYPES: Record<string, string> = {
@@ -84,10 +86,11 @@ async function writeBatch(
 }
 
 function implausible(
-  { unit_code, birth_date }: RecordValues,
+  values: RecordValues,
   unitIds: Map<string, string>,
   thisYear: number,
 ): Fault[] {
+  const { unit_code, birth_date } = values;
   const faults: Fault[] = [];
   if (unit_code && !unitIds.has(unit_code)) {
     const cause = `${quoted(unit_code)} is not a known unit: import the units first`;
@@ -97,6 +100,13 @@ function implausible(
   if (birth_date && (age < MIN_AGE || age > MAX_AGE)) {
     const cause = `"${dottedDate(birth_date)}" gives an age outside ${MIN_AGE} to ${MAX_AGE}`;
     faults.push({ column: 'birth_date', cause });
+  }
+  for (const column of ['defender_id_valid_until', 'contract_end'] as const) {
+    const end = values[column];
+    if (end && end < EARLIEST_END) {
+      const cause = `"${dottedDate(end)}" is in the last century: type all four digits of the year`;
+      faults.push({ column, cause });
+    }
   }
   return faults;
 }
