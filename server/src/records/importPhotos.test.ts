@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { drawPortrait } from '../demo/portraits';
 import { preparePhoto } from './portraits';
 import { photos } from './tables';
-import { openRegistry } from './testing/registry';
+import { NEW_RECORD_HEADER, openRegistry } from './testing/registry';
 
 const registry = openRegistry();
 const face = (seed: string) => drawPortrait(seed, { feminine: false });
@@ -79,17 +79,23 @@ test('one bad file stops the import, unless it is skipped', async () => {
   expect(stderr.trim().split('\n')).toEqual([
     '"0010 0003.png": is one of several photos of this member',
     '"00100003.jpg": is one of several photos of this member',
+    '"100007.jpg": is not named after a known service number',
     expect.stringMatching(/^"00100002.jpg": is not a whole JPEG/),
     expect.stringMatching(/^"00100004.png": is not a whole JPEG/),
     expect.stringMatching(/^"00100005.jpg": is too small/),
     expect.stringMatching(/^"00100006.jpg": is empty/),
-    '"100007.jpg": is not named after a known service number',
     expect.stringMatching(/^Nothing was imported: 7 bad/),
   ]);
   expect(await storedPhotos()).toEqual(before);
 
   const { stdout } = await importPhotos('mixed', {}, '--skip-bad-rows');
   expect(stdout).toContain('0 added, 1 changed, 0 unchanged, 7 skipped');
+});
+
+test('an underscore in a file’s name stands for a slash in the service number', async () => {
+  await registry.change(NEW_RECORD_HEADER, 'АВ/7,slash@example.org,Новак,Іван,01.02.2000,2,А0001');
+  const { stdout } = await importPhotos('slash', { 'ab_7.png': await face('slash') });
+  expect(stdout).toContain('1 added');
 });
 
 test('a folder that is absent or holds no photo is refused', async () => {

@@ -15,10 +15,18 @@ const MAX_PHOTO_BYTES = 30 * MEGABYTE;
 const PROGRESS_PHOTOS = 1000;
 const MAX_IGNORED_NAMED = 20;
 const MAX_AT_ONCE = 8;
+const NAMES_AT_ONCE = 1000;
 /** Some cannot be read, but a photo in the wrong format must be a fault and not pass unnoticed. */
 const PICTURE = /^[^.].*\.(jpe?g|jfif|png|webp|tiff?|hei[cf]|avif|bmp|gif)$/i;
 
 type Counts = Record<'added' | 'changed' | 'unchanged', number>;
+
+interface OwnedFile {
+  name: string;
+  userId: string;
+  /** The hash of the member's present portrait. */
+  stored: Buffer | null;
+}
 
 export const photosImporter: Importer = {
   name: 'photos',
@@ -33,7 +41,7 @@ export const photosImporter: Importer = {
       if (pictures.length === 0) {
         throw new OperatorError(`${folder} has no photos, such as 00100001.jpg, directly in it.`);
       }
-      await importPictures(run, folder, withoutRepeats(run, pictures), counts);
+      await importPictures(run, folder, await findOwners(run, pictures), counts);
       const ignored = names.filter((name) => !PICTURE.test(name));
       if (ignored.length > 0) {
         const named = ignored.slice(0, MAX_IGNORED_NAMED).map(quoted).join(', ');
@@ -44,59 +52,67 @@ export const photosImporter: Importer = {
   },
 };
 
+/** A file's name cannot hold a slash, so an underscore stands for one. */
 function serviceNumberOf(fileName: string): string {
-  return normalizeServiceNumber(parse(fileName).name);
+  return normalizeServiceNumber(parse(fileName).name).replaceAll('_', '/');
 }
 
-function withoutRepeats(run: ImportRun, names: string[]): string[] {
+/** Checks every name before any picture is read, which can take hours. */
+async function findOwners(run: ImportRun, names: string[]): Promise<OwnedFile[]> {
   const uses = new Map<string, number>();
   for (const number of names.map(serviceNumberOf)) uses.set(number, (uses.get(number) ?? 0) + 1);
-  return names.filter((name) => {
-    const single = uses.get(serviceNumberOf(name)) === 1;
-    if (!single) run.reject(quoted(name), [{ cause: 'is one of several photos of this member' }]);
-    return single;
-  });
+
+  const files: OwnedFile[] = [];
+  for (let start = 0; start < names.length; start += NAMES_AT_ONCE) {
+    const batch = names.slice(start, start + NAMES_AT_ONCE);
+    const found = await run.tx
+      .select({ number: users.serviceNumber, userId: users.id, stored: photos.hash })
+      .from(users)
+      .leftJoin(photos, eq(photos.userId, users.id))
+      .where(inArray(users.serviceNumber, batch.map(serviceNumberOf)));
+    const owners = new Map(found.map(({ number, ...owner }) => [number, owner]));
+    for (const name of batch) {
+      const number = serviceNumberOf(name);
+      const owner = owners.get(number);
+      const reject = (cause: string): void => run.reject(quoted(name), [{ cause }]);
+      if (!owner) reject('is not named after a known service number');
+      else if (uses.get(number) !== 1) reject('is one of several photos of this member');
+      else files.push({ name, ...owner });
+    }
+  }
+  return files;
 }
 
 async function importPictures(
   run: ImportRun,
   folder: string,
-  names: string[],
+  files: OwnedFile[],
   counts: Counts,
 ): Promise<void> {
   const atOnce = Math.min(availableParallelism(), MAX_AT_ONCE);
-  for (let start = 0; start < names.length; start += atOnce) {
-    const batch = names.slice(start, start + atOnce);
-    const owners = await run.tx
-      .select({ id: users.id, serviceNumber: users.serviceNumber, stored: photos.hash })
-      .from(users)
-      .leftJoin(photos, eq(photos.userId, users.id))
-      .where(inArray(users.serviceNumber, batch.map(serviceNumberOf)));
-
+  for (let start = 0; start < files.length; start += atOnce) {
     const results = await Promise.all(
-      batch.map(async (name) => {
-        const owner = owners.find(({ serviceNumber }) => serviceNumber === serviceNumberOf(name));
-        if (!owner) return { name, cause: 'is not named after a known service number' };
+      files.slice(start, start + atOnce).map(async (file) => {
         try {
-          return { name, owner, photo: await preparePhoto(await readPicture(join(folder, name))) };
+          return { file, photo: await preparePhoto(await readPicture(join(folder, file.name))) };
         } catch (error) {
           if (!(error instanceof BadPhoto)) throw error;
-          return { name, cause: error.message };
+          return { file, cause: error.message };
         }
       }),
     );
 
-    for (const [index, { name, owner, photo, cause }] of results.entries()) {
+    for (const [index, { file, photo, cause }] of results.entries()) {
       if (!photo) {
-        run.reject(quoted(name), [{ cause }]);
-      } else if (owner.stored?.equals(photo.hash)) {
+        run.reject(quoted(file.name), [{ cause }]);
+      } else if (file.stored?.equals(photo.hash)) {
         counts.unchanged += 1;
       } else {
-        await storePhoto(run.tx, owner.id, photo);
-        counts[owner.stored ? 'changed' : 'added'] += 1;
+        await storePhoto(run.tx, file.userId, photo);
+        counts[file.stored ? 'changed' : 'added'] += 1;
       }
       const done = start + index + 1;
-      if (done % PROGRESS_PHOTOS === 0) run.progress(`${done} of ${names.length} photos read`);
+      if (done % PROGRESS_PHOTOS === 0) run.progress(`${done} of ${files.length} photos read`);
     }
   }
 }
