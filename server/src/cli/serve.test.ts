@@ -12,6 +12,12 @@ test('serve names the settings that it lacks, or that are unsafe', async () => {
   expect(await runCli(['serve'], { SECRET_KEY: 'short' })).toMatchObject(refusal('32 characters'));
   const relay = { PUSH_RELAY_URL: 'https://user:password@relay.example.org/push' };
   expect(await runCli(['serve'], relay)).toMatchObject(refusal('no user or password'));
+  const { stderr } = await runCli(['serve'], {
+    DATABASE_URL: 'postgres://companion@/companion?host=/run/postgresql',
+    SMTP_URL: 'smtps://user:pass#word@mail.example.org',
+    TRUST_PROXY: '1',
+  });
+  expect(stderr).toMatch(/^SMTP_URL: .*%23.*\nTRUST_PROXY: must be addresses.*\n$/);
 });
 
 describe.runIf(hasPostgres)('on PostgreSQL', () => {

@@ -3,7 +3,22 @@ import { z } from 'zod';
 import { OperatorError } from './errors';
 
 const url = (protocol: RegExp, example: string): z.ZodOptional<z.ZodString> =>
-  z.string().regex(protocol, `must look like ${example}`).optional();
+  z
+    .string()
+    .regex(protocol, { error: `must look like ${example}`, abort: true })
+    // PostgreSQL's form for a socket has no host.
+    .refine((text) => URL.canParse(text.replace('@/', '@socket/')), {
+      error: 'is not a URL: in a password, write / as %2F, # as %23 and ? as %3F',
+    })
+    .optional();
+
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+// Fastify would take the customary "1" for the address 0.0.0.1, and so trust no proxy.
+const proxies = z
+  .string()
+  .refine((list) => list.split(',').every((each) => proxy.safeParse(each.trim()).success), {
+    error: 'must be addresses or ranges, as in 127.0.0.1,10.0.0.0/8',
+  });
 
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -16,7 +31,7 @@ const environment = z.object({
   // `fetch` refuses a URL that holds a password.
   PUSH_RELAY_URL: url(/^https?:\/\/[^/@]+(\/|$)/, 'https://host/path, with no user or password'),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(6000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
