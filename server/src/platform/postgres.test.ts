@@ -1,8 +1,10 @@
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
+import { units } from '../records/tables';
 import { filing } from '../reports/testing/requests';
-import { hasPostgres, queryOnce } from '../testing/postgres';
+import { createScratchDatabase, hasPostgres, queryOnce } from '../testing/postgres';
 import { startTestServer } from '../testing/testServer';
+import { openPostgres } from './postgres';
 
 const WAITING =
   "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
@@ -34,4 +36,22 @@ test.runIf(hasPostgres)('checkpoints answer while writes wait for an import’s 
   await importer.query('commit');
   await Promise.all(writes);
   expect((await member.get('/reports')).body.items).toHaveLength(1);
+});
+
+test.runIf(hasPostgres)('a shutdown does not wait for an import to free its locks', async () => {
+  const { url, drop } = await createScratchDatabase();
+  const { db, close } = await openPostgres(url);
+  const importer = new pg.Client(url);
+  onTestFinished(async () => {
+    await importer.end();
+    await drop();
+  });
+  await importer.connect();
+  await importer.query('begin; lock table units');
+
+  const write = db.transaction((tx) => tx.insert(units).values({ code: 'А1', name: 'Перша' }));
+  await expect.poll(() => queryOnce(url, WAITING), { timeout: 60_000 }).toHaveLength(1);
+  await Promise.all([close(), expect(write).rejects.toThrow()]);
+  await importer.query('commit');
+  expect(await queryOnce(url, 'select from units')).toEqual([]);
 });

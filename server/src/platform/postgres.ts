@@ -22,9 +22,10 @@ export async function openPostgres(connectionString: string): Promise<Connection
   };
   await migrateAlone(config);
 
+  const busy = new Set<pg.PoolClient>();
   // Transactions can wait minutes for an import's locks, and must not take every connection from
   // the checkpoints meanwhile.
-  const [statements, transactions] = [openPool(config), openPool(config)];
+  const [statements, transactions] = [openPool(config, busy), openPool(config, busy)];
   const db: Database = drizzle(statements, DRIZZLE);
   // Drizzle's own keeps the connection for ever if BEGIN fails, so restarts would drain the pool.
   db.transaction = async (work, options) => {
@@ -43,15 +44,19 @@ export async function openPostgres(connectionString: string): Promise<Connection
       stops.push(await keepListening(config, channel, listener));
     },
     close: async () => {
-      await Promise.all([statements.end(), transactions.end(), ...stops.map((stop) => stop())]);
+      // A connection still busy serves a request already cut off, and a pool would wait for it.
+      const ends = [statements, transactions, ...busy].map((each) => each.end());
+      await Promise.all([...ends, ...stops.map((stop) => stop())]);
     },
   };
 }
 
-function openPool(config: pg.ClientConfig): pg.Pool {
+function openPool(config: pg.ClientConfig, busy: Set<pg.PoolClient>): pg.Pool {
   return new pg.Pool({ ...config, max: POOL_SIZE })
     .on('error', ignoreError)
-    .on('connect', (client) => client.on('error', ignoreError));
+    .on('connect', (client) => client.on('error', ignoreError))
+    .on('acquire', (client) => busy.add(client))
+    .on('release', (_error, client) => busy.delete(client));
 }
 
 /** The lock ends with the connection, so processes that start together take turns. */
