@@ -41,6 +41,20 @@ describe.runIf(hasPostgres)('the operator’s guide, as written', { timeout: PAT
     await machine.follow('A lost phone');
     expect((await member.get('/me')).status).toBe(401);
     expect((await verify(id)).reason).toBe('withdrawn');
+
+    const exposed = await signIn(MEMBER);
+    const exposedId = await exposed.fetchPass('defenderId');
+    await machine.stopServer();
+    await machine.type('cp companion.env leaked.env');
+    await machine.follow('A leaked or lost SECRET_KEY');
+    url = await machine.startServer();
+    expect((await verify(exposedId)).reason).toBe('unknownKey');
+    expect((await exposed.via(url).get('/me')).status).toBe(401);
+    await expect(machine.type('. ./leaked.env; service-companion keys add')).rejects.toThrow(
+      'SECRET_KEY is not the one',
+    );
+    const renewed = await (await signIn(MEMBER)).fetchPass('defenderId');
+    expect((await verify(renewed)).verdict).toBe('valid');
   });
 
   test('brings back records, reports and keys after a wipe, and good passes still verify', async () => {
