@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { request, type IncomingMessage } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -17,8 +17,20 @@ async function holdDirectory() {
   onTestFinished(() => rm(directory, { recursive: true }));
   const { hold } = await holdDataDirectory(directory);
   const { holder } = await holdDataDirectory(directory);
-  return { hold: hold!, holder: holder! };
+  return { hold: hold!, holder: holder!, directory };
 }
+
+test('a command runs only with the token, which only the directory’s owner can read', async () => {
+  const { hold, holder, directory } = await holdDirectory();
+  let runs = 0;
+  hold.answerWith(answerCommands(async () => ++runs));
+  const output = { out: new PassThrough(), err: new PassThrough() };
+
+  await expect(forwardCommand({ ...holder, token: 'guess' }, invocation, output)).rejects.toThrow();
+  expect(await forwardCommand(holder, invocation, output)).toBe(1);
+  expect((await stat(join(directory, 'holder.json'))).mode & 0o077).toBe(0);
+  await hold.release();
+});
 
 test('a command runs to its end though the operator reads none of its output', async () => {
   const { hold, holder } = await holdDirectory();
