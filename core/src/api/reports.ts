@@ -50,12 +50,7 @@ export const offeredTerm = contractTerm.extend({
 });
 export type OfferedTerm = z.infer<typeof offeredTerm>;
 
-/** `GET /units` → pages of `unit`, by code. `for=transfer` keeps those that the caller may ask for. */
-export const unitsQuery = cursorQuery.extend({
-  for: filter(z.literal('transfer')),
-});
-export type UnitsQuery = z.infer<typeof unitsQuery>;
-
+/** `GET /units` → pages of the units that the caller may ask to transfer to, by code. */
 export const unit = z.object({ code: z.string(), name: z.string(), corps: z.int().nullable() });
 export type Unit = z.infer<typeof unit>;
 

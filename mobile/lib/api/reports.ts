@@ -16,11 +16,11 @@ import { api } from './client';
 export const REPORTS_PATH = '/reports';
 export const transitionPath = (id: string): string => `/reports/${id}/transition`;
 
-async function fetchEveryPage<Item>(path: string, params: object = {}): Promise<Item[]> {
+async function fetchEveryPage<Item>(path: string): Promise<Item[]> {
   const items: Item[] = [];
   let cursor: string | undefined;
   do {
-    const { data } = await api.get<Page<Item>>(path, { params: { ...params, cursor } });
+    const { data } = await api.get<Page<Item>>(path, { params: { cursor } });
     items.push(...data.items);
     cursor = data.nextCursor ?? undefined;
   } while (cursor);
@@ -31,8 +31,7 @@ export const fetchOwnReports = (): Promise<Report[]> => fetchEveryPage(REPORTS_P
 
 export const fetchTerms = (): Promise<OfferedTerm[]> => fetchEveryPage('/contract-terms');
 
-export const fetchTransferUnits = (): Promise<Unit[]> =>
-  fetchEveryPage('/units', { for: 'transfer' });
+export const fetchTransferUnits = (): Promise<Unit[]> => fetchEveryPage('/units');
 
 export async function fetchReviewerAvailability(): Promise<ReviewerAvailability> {
   return (await api.get<ReviewerAvailability>('/reports/reviewers')).data;

@@ -190,9 +190,7 @@ describe('a draft', () => {
   });
 });
 
-test('the units offered for a transfer are those that the server accepts', async () => {
-  const codes = async (query: string) =>
-    (await office.member.get(`/units?${query}`)).body.items.map(({ code }: any) => code);
-  expect(await codes('for=transfer')).toEqual(['А0002', 'А0003']);
-  expect(await codes('')).toHaveLength(5);
+test('a member can list the units open to a transfer, and no others', async () => {
+  const { items } = (await office.member.get('/units')).body;
+  expect(items).toMatchObject([{ code: 'А0002' }, { code: 'А0003' }]);
 });

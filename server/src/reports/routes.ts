@@ -1,4 +1,4 @@
-import { idParams, pageOf } from '@companion/core/api/common';
+import { cursorQuery, idParams, pageOf } from '@companion/core/api/common';
 import {
   newReport,
   offeredTerm,
@@ -11,7 +11,6 @@ import {
   termsQuery,
   transitionRequest,
   unit,
-  unitsQuery,
   type Report,
 } from '@companion/core/api/reports';
 import { kyivDate, type IsoDate } from '@companion/core/time/kyiv';
@@ -27,7 +26,7 @@ import { hasReviewer, listOwnReports, loadReport, readReport } from './reading';
 import { refuse } from './refuse';
 import { termsOnOffer } from './terms';
 import { transitionReport } from './transition';
-import { listUnits } from './units';
+import { listTransferUnits } from './units';
 
 const tags = ['Reports'];
 const config = { access: 'member' } as const;
@@ -60,13 +59,13 @@ export function reportsRoutes(api: Api, services: Services): void {
     {
       config,
       schema: {
-        summary: 'Units that a report can name',
+        summary: 'The units that the caller may ask to transfer to',
         tags,
-        querystring: unitsQuery,
+        querystring: cursorQuery,
         response: { 200: pageOf(unit) },
       },
     },
-    ({ caller, query }) => listUnits(db, caller.unitId, query),
+    ({ caller, query }) => listTransferUnits(db, caller.unitId, query.cursor),
   );
 
   api.get(

@@ -1,5 +1,5 @@
 import type { Page } from '@companion/core/api/common';
-import type { Unit, UnitsQuery } from '@companion/core/api/reports';
+import type { Unit } from '@companion/core/api/reports';
 import { tidyText } from '@companion/core/reports/text';
 import { TRANSFER_CORPS } from '@companion/core/reports/transfer';
 import { and, eq, gt, inArray, ne } from 'drizzle-orm';
@@ -16,20 +16,20 @@ export async function findUnit(db: Queryable, code: string): Promise<Unit | unde
   return unit;
 }
 
-export async function listUnits(
+/** No route lists the other units: a member has no need of the whole army's. */
+export async function listTransferUnits(
   db: Queryable,
   ownUnitId: string,
-  query: UnitsQuery,
+  cursor: string | undefined,
 ): Promise<Page<Unit>> {
-  const after = readCursor(query.cursor, z.string().overwrite(tidyText));
+  const after = readCursor(cursor, z.string().overwrite(tidyText));
   const rows = await db
     .select(shown)
     .from(units)
     .where(
       and(
-        query.for
-          ? and(inArray(units.corps, [...TRANSFER_CORPS]), ne(units.id, ownUnitId))
-          : undefined,
+        inArray(units.corps, [...TRANSFER_CORPS]),
+        ne(units.id, ownUnitId),
         after === null ? undefined : gt(units.code, after),
       ),
     )
