@@ -16,6 +16,10 @@ interface StreamHandlers {
 async function listen(line: AbortController, onEvent: StreamHandlers['onEvent']): Promise<void> {
   const hangUpLater = () => setTimeout(() => line.abort(), SILENCE_MS);
   let watchdog = hangUpLater();
+  // On a phone, a line that fails between its headers and the first read never ends that read.
+  const hungUp = new Promise<{ done: true }>((resolve) =>
+    line.signal.addEventListener('abort', () => resolve({ done: true })),
+  );
   try {
     const token = await freshAccessToken();
     if (line.signal.aborted) return;
@@ -28,7 +32,8 @@ async function listen(line: AbortController, onEvent: StreamHandlers['onEvent'])
     const reader = response.body.getReader();
     const decoder = new TextDecoder();
     const parser = createParser({ onEvent });
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    const read = () => Promise.race([reader.read(), hungUp]);
+    for (let chunk = await read(); !chunk.done; chunk = await read()) {
       clearTimeout(watchdog);
       watchdog = hangUpLater();
       parser.feed(decoder.decode(chunk.value, { stream: true }));

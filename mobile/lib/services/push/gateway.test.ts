@@ -10,11 +10,8 @@ jest.mock('expo/fetch', () => ({
   async fetch(_url: string, { signal }: { signal: AbortSignal }) {
     const line = { signal, deliver: (_: Chunk) => {} };
     mockLines.push(line);
-    const read = () =>
-      new Promise((resolve, reject) => {
-        line.deliver = resolve;
-        signal.addEventListener('abort', () => reject(new Error('Aborted')));
-      });
+    // As on a phone whose line failed just before the first read, an abort ends no read.
+    const read = () => new Promise((resolve) => (line.deliver = resolve));
     return { ok: true, body: { getReader: () => ({ read }) } };
   },
 }));
