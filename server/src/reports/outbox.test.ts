@@ -42,7 +42,7 @@ test('each change is posted once, and says only that a status changed', async ()
     id: expect.any(String),
     tokens: ['phone-1'],
     title: 'The status of your report has changed',
-    data: { reportId: submitted.id },
+    data: { reportId: submitted.id, at: submitted.events[0]!.at },
   };
   expect(relay.received).toEqual([message, message, message]);
   expect(new Set(relay.received.map(({ id }) => id)).size).toBe(3);

@@ -85,7 +85,8 @@ async function deliver({ db, clock, log }: RelayServices, url: string, push: Pus
     id: push.id,
     tokens: devices.map((device) => device.token),
     title: STATUS_CHANGED[devices[0].language],
-    data: { reportId: push.reportId },
+    // The time is that of the timeline entry, by which the app knows not to announce it again.
+    data: { reportId: push.reportId, at: push.createdAt.toISOString() },
   };
   const failure = message && (await post(url, message));
 

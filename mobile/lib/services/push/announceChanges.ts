@@ -12,6 +12,12 @@ function unseenEvents(report: Report, seen: SeenEvents): Report['events'] {
   return report.events.slice(seen[report.id] ?? 0);
 }
 
+function lastReviewerMove(report: Report, seen: SeenEvents): Report['events'] {
+  return unseenEvents(report, seen)
+    .filter(({ actorId }) => actorId && actorId !== report.userId)
+    .slice(-1);
+}
+
 /**
  * Shows a notice for each report that a reviewer has moved since this device last looked. The
  * stream, polling and the background sync all end here, so each change is announced once.
@@ -20,17 +26,13 @@ export async function announceChanges(vault: Vault, reports: Report[]): Promise<
   const known = await vault.read<SeenEvents>(ENTRY);
   if (known && reports.every((report) => unseenEvents(report, known).length === 0)) return;
 
-  let moved: Report[] = [];
+  let moves: Report['events'] = [];
   await vault.update<SeenEvents>(ENTRY, (seen) => {
     // What happened before this sign-in is no news.
-    moved = reports.filter(
-      (report) =>
-        seen &&
-        unseenEvents(report, seen).some(({ actorId }) => actorId && actorId !== report.userId),
-    );
+    moves = seen ? reports.flatMap((report) => lastReviewerMove(report, seen)) : [];
     const counts = reports.map(({ id, events }) => [id, Math.max(events.length, seen?.[id] ?? 0)]);
     return { ...seen, ...Object.fromEntries(counts) };
   });
   if (!usePreferences.getState().notifications) return;
-  await Promise.all(moved.map(({ id }) => notices.show(id)));
+  await Promise.all(moves.map(({ reportId, at }) => notices.show(reportId, at)));
 }

@@ -4,6 +4,7 @@ const mockSystem = {
   granted: true,
   token: 'device-token' as string | null,
   shown: [] as unknown[],
+  tray: [] as unknown[],
   lastTap: null as unknown,
   channels: {} as Record<string, unknown>,
   handler: null as any,
@@ -22,6 +23,7 @@ jest.mock('expo-notifications', () => {
     getDevicePushTokenAsync: async () =>
       mockSystem.token ? { data: mockSystem.token } : Promise.reject(new Error('No push service')),
     scheduleNotificationAsync: async ({ content }: any) => mockSystem.shown.push(content),
+    getPresentedNotificationsAsync: async () => mockSystem.tray,
     getLastNotificationResponse: () => mockSystem.lastTap,
     clearLastNotificationResponse: () => (mockSystem.lastTap = null),
     addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
@@ -30,6 +32,10 @@ jest.mock('expo-notifications', () => {
 
 /** Who made each move of the member's one report. */
 let actors: (string | null)[];
+const timeOfMove = (index: number) => `2027-01-07T10:0${index}:00.000Z`;
+const relayPush = (move: number, reportId = 'r1') => ({
+  request: { content: { data: { reportId, at: timeOfMove(move) } } },
+});
 
 async function launch() {
   const load = jest.requireActual;
@@ -53,12 +59,18 @@ beforeEach(async () => {
     granted: true,
     token: 'device-token',
     shown: [],
+    tray: [],
     lastTap: null,
     channels: {},
   });
   actors = ['anna', 'reviewer'];
   phone.answer = ({ path }) => {
-    const report = { id: 'r1', userId: 'anna', events: actors.map((actorId) => ({ actorId })) };
+    const events = actors.map((actorId, index) => ({
+      reportId: 'r1',
+      actorId,
+      at: timeOfMove(index),
+    }));
+    const report = { id: 'r1', userId: 'anna', events };
     return { status: 200, data: { items: path === '/reports' ? [report] : [], nextCursor: null } };
   };
   app = await launch();
@@ -76,6 +88,34 @@ test('a background sync announces what was missed, once, and says nothing privat
   await (await launch()).syncReports();
   expect(mockSystem.shown).toHaveLength(1);
 });
+
+test.each([
+  ['that change', relayPush(2), 0],
+  ['an earlier change', relayPush(1), 1],
+  ['another report', relayPush(2, 'r2'), 1],
+])('a sync repeats no push of the relay: the tray holds one of %s', async (_, push, announced) => {
+  await app.syncReports();
+  actors.push('reviewer');
+  mockSystem.tray = [push];
+  await app.syncReports();
+  expect(mockSystem.shown).toHaveLength(announced);
+});
+
+test.each(['before', 'after'])(
+  'a tapped push is not repeated by a sync %s its report opens',
+  async (when) => {
+    await app.syncReports();
+    actors.push('reviewer');
+    mockSystem.lastTap = { notification: relayPush(2) };
+    if (when === 'after') app.notices.onTap(jest.fn());
+    await app.syncReports();
+    expect(mockSystem.shown).toEqual([]);
+
+    actors.push('reviewer');
+    await app.syncReports();
+    expect(mockSystem.shown).toHaveLength(1);
+  },
+);
 
 test('the member’s own move and a change of unit are not announced', async () => {
   await app.syncReports();

@@ -38,6 +38,21 @@ function permissionOf(answer: Notifications.NotificationPermissionsStatus): Noti
   return answer.canAskAgain ? 'askable' : 'blocked';
 }
 
+let lastOpened: Notifications.Notification | undefined;
+
+/** A push that was swiped away leaves no trace, like one that never came. */
+async function wasPushed(reportId: string, changedAt: string): Promise<boolean> {
+  const received = [
+    ...(await Notifications.getPresentedNotificationsAsync()),
+    Notifications.getLastNotificationResponse()?.notification,
+    lastOpened,
+  ];
+  return received.some((notification) => {
+    const data = notification?.request.content.data;
+    return data?.reportId === reportId && data.at === changedAt;
+  });
+}
+
 export const notices: Notices = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
@@ -58,7 +73,8 @@ export const notices: Notices = {
     });
   },
 
-  async show(reportId) {
+  async show(reportId, changedAt) {
+    if (await wasPushed(reportId, changedAt)) return;
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       // A later change of the same report replaces the earlier notice.
@@ -76,6 +92,7 @@ export const notices: Notices = {
     const open = (tap: Notifications.NotificationResponse | null) => {
       const reportId = tap?.notification.request.content.data?.reportId;
       if (typeof reportId !== 'string') return;
+      lastOpened = tap?.notification;
       Notifications.clearLastNotificationResponse();
       handler(reportId);
     };

@@ -7,7 +7,8 @@ export interface Notices {
   askPermission(): Promise<NoticePermission>;
   /** Null where the platform has no push service, or this build is not set up for one. */
   deviceToken(): Promise<string | null>;
-  show(reportId: string): Promise<void>;
+  /** Shows nothing if the relay's push has already told of the change made at that time. */
+  show(reportId: string, changedAt: string): Promise<void>;
   /** Also hears the tap that started the app. Returns the way to stop. */
   onTap(handler: (reportId: string) => void): () => void;
 }
