@@ -14,7 +14,7 @@ interface QueuedNoticeProps {
   /** Said in place of the server's own words for a refusal. */
   reason?: string;
   /** Cancels a pending item and keeps its text, in place of discarding it. */
-  takeBack?: () => Promise<boolean>;
+  takeBack?: () => Promise<OutboxItem | undefined>;
   onCancelled?: () => void;
 }
 
@@ -30,19 +30,21 @@ export function QueuedNotice({
 
   async function cancel(): Promise<void> {
     const keepText = item.refusal ? undefined : takeBack;
+    const kept = item.mayHaveArrived ? 'outbox.mayHaveArrived' : 'outbox.textKept';
     const confirmed = await askToConfirm({
       title: t(item.refusal ? 'outbox.discardTitle' : 'outbox.cancelTitle'),
-      message: t(keepText ? 'outbox.textKept' : 'outbox.textLost'),
+      message: t(keepText ? kept : 'outbox.textLost'),
       confirmLabel: t(item.refusal ? 'outbox.discard' : 'outbox.cancel'),
       cancelLabel: t('outbox.keep'),
       destructive: true,
     });
     if (!confirmed) return;
     try {
-      if (!(await (keepText?.() ?? cancelQueued(item.id)))) {
-        return feedback.error(t('outbox.tooLate'));
-      }
-      feedback.success(t(item.refusal ? 'outbox.discarded' : 'outbox.cancelled'));
+      const cancelled = await (keepText?.() ?? cancelQueued(item.id));
+      if (!cancelled) return feedback.error(t('outbox.tooLate'));
+      // It may have left while the question was open.
+      if (cancelled.mayHaveArrived) feedback.error(t('outbox.cancelledUnsure'));
+      else feedback.success(t(item.refusal ? 'outbox.discarded' : 'outbox.cancelled'));
       onCancelled?.();
     } catch (error) {
       feedback.error(errorMessage(error));
@@ -69,9 +71,7 @@ export function QueuedNotice({
         </Text>
       ) : null}
       <Button variant="outline" label={t('outbox.sendNow')} onPress={() => void drainOutbox()} />
-      {!item.mayHaveArrived && (
-        <Button variant="plain" label={t('outbox.cancel')} onPress={cancel} />
-      )}
+      <Button variant="plain" label={t('outbox.cancel')} onPress={cancel} />
     </Banner>
   );
 }

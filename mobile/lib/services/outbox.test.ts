@@ -18,9 +18,13 @@ beforeEach(async () => {
   await signInAs(app, 'anna');
 });
 
-async function file(id: string, text = `secret ${id}`) {
+function store(id: string, text: string) {
   const write = { id, path: '/reports', body: { id, text }, refreshes: ['reports'] };
-  const added = await app.enqueue({ kind: 'report', ...write });
+  return app.enqueue({ kind: 'report', ...write });
+}
+
+async function file(id: string, text = `secret ${id}`) {
+  const added = await store(id, text);
   await app.drainOutbox();
   return added;
 }
@@ -100,22 +104,53 @@ test('a second write replaces a refused one, but never a pending one', async () 
 
 test('a write that never left can be cancelled, even while the server is being found', async () => {
   await file('a');
-  let cancelled = false;
+  let cancelled: unknown;
   phone.answer = async () => {
     cancelled = await app.cancelQueued('a');
     return OK;
   };
   await app.drainOutbox();
-  expect(cancelled).toBe(true);
+  expect(cancelled).toMatchObject({ mayHaveArrived: false });
   expect(writes()).toEqual([]);
 });
 
-test('a write that may have arrived cannot be cancelled, even after a restart', async () => {
+test('a cancelled write says that it may have arrived, even after a restart', async () => {
   serve(noReply);
   await file('a');
   app = await launch();
-  expect(await app.cancelQueued('a')).toBe(false);
-  expect(queue()).toHaveLength(1);
+  expect(await app.cancelQueued('a')).toMatchObject({ mayHaveArrived: true });
+  expect(queue()).toEqual([]);
+});
+
+test('a write cancelled while the one before it is being retried does not leave again', async () => {
+  serve(() => ({ status: 500 }));
+  for (const id of ['a', 'b']) await file(id);
+  phone.sent = [];
+  serve(() => app.cancelQueued('b').then(() => OK));
+  await app.drainOutbox();
+  expect(writes()).toMatchObject([{ id: 'a' }]);
+  expect(await app.cancelQueued('a')).toBeUndefined();
+});
+
+test.each([OK, REFUSED])('a late $status to a cancelled write spares the next', async (late) => {
+  serve(async ({ body }) => {
+    if (body.text !== 'first') return noReply();
+    await app.cancelQueued('a');
+    await jest.advanceTimersByTimeAsync(5_000);
+    await store('a', 'second');
+    return late;
+  });
+  await file('a', 'first');
+  expect(queue()).toMatchObject([{ body: { text: 'second' }, refusal: null }]);
+});
+
+test('a sign-out counts half-typed reports as unsent, each report once', async () => {
+  const { typingStore } = jest.requireActual<typeof import('./reports/typing')>('./reports/typing');
+  await file('a');
+  await typingStore('contract').write({ reportId: 'a', values: { note: 'Виправлено' } });
+  await typingStore('returnAfterLeave').write({ reportId: 'b', values: { reason: 'Хворіла' } });
+  await typingStore('corpsTransfer').write({ reportId: 'c', values: { note: '' } });
+  expect(await app.countUnsent()).toBe(2);
 });
 
 test('a write that cannot be stored is refused at once, and the queue is unharmed', async () => {

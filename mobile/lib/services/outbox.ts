@@ -7,6 +7,7 @@ import { oneAtATime } from '@/lib/utils/oneAtATime';
 import { currentSession, requireSession, type Session } from './account/session';
 import { now } from './clock';
 import { queryClient } from './queryClient';
+import { halfTypedIds } from './reports/typing';
 import { tabs } from './storage/tabs';
 
 type DeliveryListener = (item: OutboxItem, reply: unknown) => void;
@@ -20,6 +21,8 @@ let failedRounds = 0;
 const entryOf = (session: Session) => `outbox:${session.userId}`;
 const isPending = (item: OutboxItem) => item.refusal === null;
 const without = (items: OutboxItem[], id: string) => items.filter((item) => item.id !== id);
+// While a write is on its way, it can be cancelled and another queued under its id.
+const isSame = (a: OutboxItem, b: OutboxItem) => a.id === b.id && a.queuedAt === b.queuedAt;
 
 function show(session: Session, items: OutboxItem[]): OutboxItem[] {
   if (session.signal.aborted) return items;
@@ -59,11 +62,16 @@ async function change(
   return show(session, await session.vault.update<OutboxItem[]>(entry, (all) => edit(all ?? [])));
 }
 
-async function amend(session: Session, id: string, patch: Partial<OutboxItem>) {
+/** False if the item has left the queue. */
+async function amend(
+  session: Session,
+  item: OutboxItem,
+  patch: Partial<OutboxItem>,
+): Promise<boolean> {
   const items = await change(session, (all) =>
-    all.map((item) => (item.id === id ? { ...item, ...patch } : item)),
+    all.map((other) => (isSame(other, item) ? { ...other, ...patch } : other)),
   );
-  return items.find((item) => item.id === id);
+  return items.some((other) => isSame(other, item));
 }
 
 function noteDelay(error: unknown): void {
@@ -75,14 +83,14 @@ function retryIfPending(items: OutboxItem[]): void {
   if (items.some(isPending)) retryTimer = setTimeout(drainOutbox, backoffMs(failedRounds));
 }
 
-async function send(session: Session, waiting: OutboxItem): Promise<void> {
+async function send(session: Session, item: OutboxItem): Promise<void> {
   // A failed send cannot be told from a lost reply. Asking first keeps an item that was filed
-  // with no signal certainly unsent, and so free to cancel.
-  if (!waiting.mayHaveArrived) await fetchHealth();
-  const item = waiting.mayHaveArrived
-    ? waiting
-    : await amend(session, waiting.id, { mayHaveArrived: true });
-  if (!item || session.signal.aborted) return;
+  // with no signal certainly unsent, so that cancelling it is certain too.
+  if (!item.mayHaveArrived) await fetchHealth();
+  const stillQueued = item.mayHaveArrived
+    ? (await read(session)).some((other) => isSame(other, item))
+    : await amend(session, item, { mayHaveArrived: true });
+  if (!stillQueued || session.signal.aborted) return;
 
   let reply: unknown;
   try {
@@ -91,14 +99,15 @@ async function send(session: Session, waiting: OutboxItem): Promise<void> {
     const code = errorCode(error);
     if (isRetryable(error) || code === null) throw error;
     const refusal = { code, message: errorMessage(error) };
-    await amend(session, item.id, { mayHaveArrived: false, refusal });
-    refusalListeners.forEach((listener) => listener(item));
+    if (await amend(session, item, { mayHaveArrived: false, refusal })) {
+      refusalListeners.forEach((listener) => listener(item));
+    }
     // Whatever made the server refuse, this phone did not know of it.
     void queryClient.invalidateQueries({ queryKey: item.refreshes });
     return;
   }
   deliveryListeners.forEach((listener) => listener(item, reply));
-  await change(session, (items) => without(items, item.id));
+  await change(session, (items) => items.filter((other) => !isSame(other, item)));
 }
 
 /** Tries each pending item in turn, and rejects with the last failure. */
@@ -151,19 +160,20 @@ export async function enqueue<Body, Shown = unknown>(
   return items.includes(item);
 }
 
-/** Takes an item out. False if it is too late: the item has arrived, or may have. */
-export async function cancelQueued(id: string): Promise<boolean> {
-  let cancelled = false;
+/** Takes an item out and returns it, unless it has been delivered. See its `mayHaveArrived`. */
+export async function cancelQueued(id: string): Promise<OutboxItem | undefined> {
+  let cancelled: OutboxItem | undefined;
   await change(requireSession(), (items) => {
-    cancelled = items.some((item) => item.id === id && !item.mayHaveArrived);
-    return cancelled ? without(items, id) : items;
+    cancelled = items.find((item) => item.id === id);
+    return without(items, id);
   });
   return cancelled;
 }
 
-/** How many items a sign-out would destroy, pending or refused. */
+/** How many items a sign-out would destroy: pending, refused or still in a form. */
 export async function countUnsent(): Promise<number> {
-  return (await read(requireSession())).length;
+  const [queued, halfTyped] = await Promise.all([read(requireSession()), halfTypedIds()]);
+  return new Set([...queued.map(({ id }) => id), ...halfTyped]).size;
 }
 
 /** Hears the server's reply just before its item leaves the queue. Returns the way to stop. */

@@ -65,6 +65,13 @@ test.each<Case>([
     typed('a'),
     ['fresh', undefined, undefined],
   ],
+  [
+    'typing of a withdrawn one',
+    [report('a', 'withdrawn')],
+    [],
+    typed('a'),
+    ['fresh', 'typed', undefined],
+  ],
   ['a submitted report', [report('a', 'submitted')], [], null, 'blocked'],
   ['one in review, one refused', [report('a', 'inReview')], [refused('b')], null, 'blocked'],
   ['a pending report', [], [pending('a')], typed('a'), 'blocked'],

@@ -93,7 +93,9 @@ export function formStart(
   const typedFor = entries.find(({ id }) => id === typing?.reportId);
   // Typing that outlived its report's submission is no longer the member's latest word.
   const current = typing && (!typedFor || typedFor === continued) ? typing : null;
-  if (!continued) return current ?? { reportId: freshId, values: {} };
+  // Unless they withdrew it: a report can arrive although its sending was cancelled for an edit.
+  const afterWithdrawal = typing && typedFor?.standing === 'withdrawn' ? typing.values : {};
+  if (!continued) return current ?? { reportId: freshId, values: afterWithdrawal };
 
   const closed = continued.report !== undefined && !isOpen(continued.report.status);
   const reportId = closed ? freshId : continued.id;

@@ -2,6 +2,7 @@ import type { Report } from '@companion/core/api/reports';
 import { deleteDraft, REPORTS_PATH, saveDraft, transitionPath } from '@/lib/api/reports';
 import { cancelQueued, enqueue } from '@/lib/services/outbox';
 import { offerNotifications } from '@/lib/services/push/registration';
+import type { OutboxItem } from '@/lib/stores/outbox';
 import type { ReportContent, ReportEntry, ReportRequest } from './entries';
 import { forgetOwnReport, REPORTS_KEY, storeOwnReport } from './ownReports';
 import { typingStore } from './typing';
@@ -56,11 +57,14 @@ export async function discardDraft({ id, type }: Report): Promise<void> {
   await Promise.allSettled([typing.clear()]);
 }
 
-/** Stops a pending report and puts its text back in the form. False if it is too late. */
-export async function takeBack({ id, content }: ReportEntry): Promise<boolean> {
+/**
+ * Cancels a pending report and puts its text back in the form. It keeps its id, so that filing it
+ * again cannot double one that did arrive.
+ */
+export async function takeBack({ id, content }: ReportEntry): Promise<OutboxItem | undefined> {
   const typing = typingStore(content.type);
   await typing.write({ reportId: id, values: content.payload });
-  if (await cancelQueued(id)) return true;
-  await typing.clear();
-  return false;
+  const cancelled = await cancelQueued(id);
+  if (!cancelled) await typing.clear();
+  return cancelled;
 }

@@ -1,4 +1,4 @@
-import type { ReportType } from '@companion/core/reports/transitions';
+import { REPORT_TYPES, type ReportType } from '@companion/core/reports/transitions';
 import { requireSession } from '@/lib/services/account/session';
 import type { Typing } from './entries';
 
@@ -17,4 +17,12 @@ export function typingStore(type: ReportType): TypingStore {
     write: (typing) => vault.write(entry, typing),
     clear: () => vault.remove(entry),
   };
+}
+
+/** The ids of the reports whose forms hold unsaved text. */
+export async function halfTypedIds(): Promise<string[]> {
+  const forms = await Promise.all(REPORT_TYPES.map((type) => typingStore(type).read()));
+  return forms.flatMap((form) =>
+    form && Object.values(form.values).some(Boolean) ? [form.reportId] : [],
+  );
 }
