@@ -187,9 +187,10 @@ test('a draft changed elsewhere is replaced only after a warning', async ({ phon
   expect(await reportsOf(member)).toMatchObject([{ payload: { reason: 'From this phone' } }]);
 });
 
-test('a draft can be deleted', async ({ phone, member }) => {
+test('a draft shows its term, and can be deleted', async ({ phone, member }) => {
   const draft = await accepted(member.post('/reports', filing('contract', {}, false)));
   await phone.goto(`/reports/${draft.id}`);
+  await expect(text(phone, 'Combat')).toBeVisible();
   await button(phone, 'Delete draft').click();
   await text(phone, 'Delete this draft?').waitFor();
   await button(phone, 'Delete draft').click();

@@ -11,6 +11,7 @@ import { useOwnReports } from '@/lib/hooks/reports/useOwnReports';
 import { isEditable, type ReportEntry } from '@/lib/services/reports/entries';
 import { takeBack } from '@/lib/services/reports/filing';
 import { STANDING_LOOKS } from './appearance';
+import { DraftFields } from './DraftFields';
 import { PdfButton } from './PdfButton';
 import { DeleteDraftButton, WithdrawButton } from './ReportActions';
 import { ReportFields } from './ReportFields';
@@ -46,9 +47,13 @@ function ReportBody({ entry }: { entry: ReportEntry }): ReactElement {
       ) : null}
       {report?.noReviewer && <Banner variant="warning" message={t('noReviewer')} />}
       {report && <StatusTrail events={report.events} />}
-      <ReportFields content={content} />
+      {standing === 'draft' ? (
+        <DraftFields content={content} />
+      ) : (
+        <ReportFields content={content} />
+      )}
       {report && report.status !== 'draft' && !queued && <PdfButton report={report} />}
-      {report && canMove(report.status, 'withdrawn', 'author') && !queued && (
+      {report && canMove(report.status, 'withdrawn', 'author') && (
         <WithdrawButton report={report} />
       )}
       {report && standing === 'draft' && <DeleteDraftButton report={report} />}

@@ -53,7 +53,7 @@ export function TermFacts({ contract, muted }: TermFactsProps): ReactElement {
             <Text variant="caption" tone="muted" style={styles.label}>
               {label}
             </Text>
-            <Text variant="label" tone={tone}>
+            <Text variant="label" tone={tone} style={styles.value}>
               {value}
             </Text>
           </View>
@@ -74,8 +74,8 @@ const useStyles = makeStyles((palette) => ({
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: space.sm,
   },
   label: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
 }));
