@@ -19,7 +19,7 @@ export function ReviewScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation(['queue', 'reports']);
   const query = useReviewedReport(id);
   const report = query.data;
-  const nextId = useNextReportId({ id, dueOn: report?.dueOn ?? null });
+  const nextId = useNextReportId(report ?? { id, dueOn: null, submittedAt: null });
   const frame = { title: t('reports:one'), backTo: '/queue' } as const;
 
   // It may have followed its member to another unit while it was open here.

@@ -12,7 +12,7 @@ import { useEffect } from 'react';
 import { fetchQueueCounts, fetchQueuePage } from '@/lib/api/reports';
 import { usePollWhileDown } from '@/lib/hooks/reports/usePollWhileDown';
 import { queueKeys } from '@/lib/services/reports/queueCache';
-import { waitingAfter } from '@/lib/services/reports/queueOrder';
+import { waitingAfter, type QueuePlace } from '@/lib/services/reports/queueOrder';
 import { useQueueFilters, type QueueFilters } from '@/lib/stores/queueFilters';
 import { cursorPaging, itemsOf } from '@/lib/utils/paging';
 
@@ -45,7 +45,7 @@ export function useQueueCounts(): QueueCounts | undefined {
 }
 
 /** The id of the report that follows this one in the queue, loading the next page to find it. */
-export function useNextReportId(current: Pick<QueueItem, 'id' | 'dueOn'>): string | undefined {
+export function useNextReportId(current: QueuePlace): string | undefined {
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
     ...listQuery(useQueueFilters()),
     refetchOnMount: false,

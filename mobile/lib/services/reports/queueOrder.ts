@@ -7,15 +7,15 @@ export function stillMatches({ status }: QueueItem, filter: QueueFilters['status
   return filter === 'waiting' || filter === 'overdue' ? isWaiting(status) : status === filter;
 }
 
+export type QueuePlace = Pick<QueueItem, 'id' | 'dueOn' | 'submittedAt'>;
+
+/** Sorts waiting reports as the server does. */
+const orderOf = ({ dueOn, submittedAt, id }: QueuePlace): string => [dueOn, submittedAt, id].join();
+
 /** The waiting reports after this one, so that those the reviewer skipped are not offered again. */
-export function waitingAfter(
-  rows: QueueItem[],
-  current: Pick<QueueItem, 'id' | 'dueOn'>,
-): QueueItem[] {
+export function waitingAfter(rows: QueueItem[], current: QueuePlace): QueueItem[] {
   const place = rows.findIndex(({ id }) => id === current.id);
   const later =
-    place >= 0
-      ? rows.slice(place + 1)
-      : rows.filter(({ dueOn }) => (dueOn ?? '') >= (current.dueOn ?? ''));
+    place >= 0 ? rows.slice(place + 1) : rows.filter((row) => orderOf(row) > orderOf(current));
   return later.filter(({ status }) => isWaiting(status));
 }
