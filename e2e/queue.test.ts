@@ -27,6 +27,8 @@ test('a reviewer works deep in a queue of 300 and keeps their place', async ({ d
   await fillQueue(server, 299);
   await desk.goto('/queue');
   await expect(chip(desk, 'Waiting · 300')).toBeVisible();
+  // The list draws past its first ten rows when the browser is idle, which a turning wheel prevents.
+  await expect(row(desk, 12)).toBeAttached();
   await desk.mouse.move(200, 600);
   await expect(async () => {
     await desk.mouse.wheel(0, 1200);
