@@ -3,13 +3,13 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-  removeOldestQuery,
+  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { isRetryable } from '@/lib/api/errors';
 import { useConnection } from '@/lib/stores/connection';
 import type { Vault } from './storage/lease';
 
-// The cache is encrypted whole, on the JavaScript thread; over this size the oldest queries go.
+// The cache is encrypted whole, on the JavaScript thread.
 const MAX_STORED_CHARACTERS = 400_000;
 
 export const queryClient = new QueryClient({
@@ -33,6 +33,27 @@ const dehydrateOptions = {
   shouldDehydrateMutation: () => false,
 };
 
+/** Room goes first to the queries marked `meta: { essential: true }`, then to the newest. */
+function serializeWhatFits(client: PersistedClient): string {
+  const ranked = [...client.clientState.queries].sort(
+    (a, b) =>
+      Number(!a.meta?.essential) - Number(!b.meta?.essential) ||
+      b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let room = MAX_STORED_CHARACTERS;
+  for (const query of ranked) {
+    // An error holds the request that failed, tokens included, and would come back as a bare object.
+    const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null };
+    const stored = { ...query, state };
+    const { length } = JSON.stringify(stored);
+    if (length > room) continue;
+    room -= length;
+    queries.push(stored);
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
 /** Restores and stores the queries marked `meta: { persist: true }`, and forgets all at sign-out. */
 export async function persistQueries(vault: Vault, signal: AbortSignal): Promise<void> {
   signal.addEventListener('abort', () => queryClient.clear());
@@ -43,18 +64,7 @@ export async function persistQueries(vault: Vault, signal: AbortSignal): Promise
       setItem: vault.write,
       removeItem: vault.remove,
     },
-    serialize(client) {
-      // An error holds the request that failed, tokens included, and would come back as a bare object.
-      const queries = client.clientState.queries.map((query) => ({
-        ...query,
-        state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-      }));
-      const text = JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-      if (text.length > MAX_STORED_CHARACTERS) throw new RangeError('The query cache is too large');
-      return text;
-    },
-    retry: (attempt) =>
-      attempt.error instanceof RangeError ? removeOldestQuery(attempt) : undefined,
+    serialize: serializeWhatFits,
   });
   // A cache that cannot be read is fetched again.
   await Promise.allSettled([

@@ -125,7 +125,7 @@ describe('the query cache', () => {
     const app = await signedInApp();
     await jest.advanceTimersByTimeAsync(0);
     for (const [name, size] of Object.entries(sizes)) {
-      const meta = { persist: name !== 'private' };
+      const meta = { persist: name !== 'private', essential: name === 'terms' };
       await app.queryClient.fetchQuery({ queryKey: [name], queryFn: () => 'x'.repeat(size), meta });
       await jest.advanceTimersByTimeAsync(5000);
     }
@@ -147,6 +147,16 @@ describe('the query cache', () => {
   test('drops its oldest queries when it grows too large', async () => {
     await storeQueries({ old: 250_000, recent: 250_000 });
     expect(await restoredKeys()).toEqual(['recent']);
+  });
+
+  test('never gives up what a report needs for something read later', async () => {
+    await storeQueries({ terms: 100_000, old: 200_000, recent: 200_000 });
+    expect((await restoredKeys()).sort()).toEqual(['recent', 'terms']);
+  });
+
+  test('keeps the rest when one query alone is too large', async () => {
+    await storeQueries({ courses: 10, endlessFeed: 500_000 });
+    expect(await restoredKeys()).toEqual(['courses']);
   });
 
   test('is forgotten at sign-out', async () => {

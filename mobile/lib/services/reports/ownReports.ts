@@ -11,6 +11,7 @@ import { announceChanges } from '@/lib/services/push/announceChanges';
 import { queryClient } from '@/lib/services/queryClient';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const NEEDED_OFFLINE = { persist: true, essential: true };
 
 /** The start of every key here. */
 export const REPORTS_KEY = ['reports'] as const;
@@ -25,21 +26,21 @@ export const ownReportsQuery = queryOptions({
     void Promise.allSettled([announceChanges(vault, reports)]);
     return reports;
   },
-  meta: { persist: true },
+  meta: NEEDED_OFFLINE,
 });
 
 export const termsQuery = queryOptions({
   queryKey: [...REPORTS_KEY, 'terms'],
   queryFn: fetchTerms,
   staleTime: 0,
-  meta: { persist: true },
+  meta: NEEDED_OFFLINE,
 });
 
 export const transferUnitsQuery = queryOptions({
   queryKey: [...REPORTS_KEY, 'transferUnits'],
   queryFn: fetchTransferUnits,
   staleTime: DAY_MS,
-  meta: { persist: true },
+  meta: NEEDED_OFFLINE,
 });
 
 export const reviewerAvailabilityQuery = queryOptions({
