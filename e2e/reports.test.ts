@@ -118,6 +118,8 @@ test('a closed term says why, and an overlap only warns', async ({ openPhone, si
   await expect(text(page, 'Choose a contract')).toBeVisible();
   await page.getByRole('radio', { name: /Five years/ }).click();
   await button(page, 'Continue').click();
+  await field(page, 'Phone number').waitFor();
+  expect(await text(page, 'Choose a contract').count()).toBe(0);
   await button(page, 'Continue').click();
   const phoneError = page.getByText('Enter a phone number, such as');
   await expect(phoneError.first()).toBeVisible();

@@ -32,4 +32,7 @@ export const feedback = {
     vibrate('error');
     Toast.show({ type: 'error', text1: message, visibilityTime: 7000 });
   },
+  dismiss(): void {
+    Toast.hide();
+  },
 };

@@ -103,8 +103,9 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   }
 
   async function advance(): Promise<void> {
-    if (await form.trigger(step.fields, { shouldFocus: true })) setStepIndex(stepIndex + 1);
-    else showFirstError();
+    if (!(await form.trigger(step.fields, { shouldFocus: true }))) return showFirstError();
+    feedback.dismiss();
+    setStepIndex(stepIndex + 1);
   }
 
   const progress = t('form.step', { step: stepIndex + 1, total: steps.length });
