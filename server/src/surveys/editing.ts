@@ -10,6 +10,7 @@ import { eq } from 'drizzle-orm';
 import type { Edit, Editable } from '../editing/editorRoutes';
 import { mapPage, newestFirst } from '../editing/newestFirst';
 import { readsTheSame } from '../editing/questions';
+import type { Clock } from '../platform/clock';
 import type { Queryable } from '../platform/database';
 import { describeSurvey } from './reading';
 import { refusal } from './refusals';
@@ -18,7 +19,7 @@ import { surveys, type StoredSurvey } from './tables';
 type Definition = Omit<StoredSurvey, 'id' | 'responseCount' | 'tally'>;
 type SavedSurvey = Saved<Omit<SurveyInput, 'questions'>> & { questions: SurveyQuestion[] };
 
-export const editableSurveys: Editable<SurveyInput> = {
+export const editableSurveys = (clock: Clock): Editable<SurveyInput> => ({
   name: 'surveys',
   table: surveys,
   input: surveyInput,
@@ -44,17 +45,19 @@ export const editableSurveys: Editable<SurveyInput> = {
     return survey && toSaved(id, survey);
   },
 
-  replace: (db, id, input, { now }) =>
+  replace: (db, id, input) =>
     db.transaction(async (tx) => {
       const [before] = await tx.select().from(surveys).where(eq(surveys.id, id)).for('update');
       if (!before) return undefined;
+      // Read under the lock, so that a survey whose results were just seen cannot be extended.
+      const now = clock.now();
       const wanted = toDefinition(input);
       const hasOpened = before.responseCount > 0 || surveyStatusAt(before, now) !== 'draft';
       const after = hasOpened ? amendOpened(before, wanted, now) : wanted;
       await tx.update(surveys).set(after).where(eq(surveys.id, id));
       return toSaved(id, after);
     }),
-};
+});
 
 export async function createSurvey(
   db: Queryable,
@@ -75,11 +78,14 @@ function amendOpened(before: Definition, wanted: Definition, now: Date): Definit
     throw refusal('surveyFrozen');
   }
   const after = { ...wanted, opensAt, questions };
-  // Results read before and after one more answer would reveal that answer.
-  if (surveyStatusAt(before, now) === 'closed' && surveyStatusAt(after, now) !== 'closed') {
-    throw refusal('surveyCannotReopen');
+  const closes = surveyStatusAt(after, now) === 'closed';
+  if (surveyStatusAt(before, now) === 'closed') {
+    // Results read before and after one more answer would reveal that answer.
+    if (!closes) throw refusal('surveyCannotReopen');
+    return { ...after, status: before.status, closesAt: before.closesAt };
   }
-  return after;
+  // Members are told when it did close, not when it was meant to.
+  return closes && now > opensAt ? { ...after, status: 'closed', closesAt: now } : after;
 }
 
 function toDefinition(input: SurveyInput): Definition {

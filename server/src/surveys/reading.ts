@@ -1,17 +1,18 @@
 import type { Page } from '@companion/core/api/common';
 import type { Survey, SurveyComment, SurveyResults } from '@companion/core/api/surveys';
 import { resultsRefusal, surveyStatusAt } from '@companion/core/surveys/lifecycle';
-import { and, eq, getTableColumns, gt, lte, ne, not, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, lte, ne, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { found } from '../editing/found';
 import { mapPage, newestFirst } from '../editing/newestFirst';
 import type { Caller } from '../platform/api';
 import type { Queryable } from '../platform/database';
+import { notFound } from '../platform/errors';
 import { readCursor, toPage } from '../platform/paging';
 import { refusal } from './refusals';
 import { surveyParticipations, surveyResponses, surveys, type StoredSurvey } from './tables';
 
-const RESPONSES_PER_PAGE = 100;
+const RESPONSES_PER_PAGE = 50;
 
 const hasOpened = (now: Date) => and(ne(surveys.status, 'draft'), lte(surveys.opensAt, now));
 
@@ -99,7 +100,11 @@ export async function readResults(
   };
 }
 
-/** The free text of the next responses that have any. */
+/**
+ * The free text of the next responses that have any. A page of one response, or two pages that
+ * differ by one, would join a member's texts across questions. So a cursor must name a response,
+ * whose random id nobody can guess, and the last page takes in a short remainder.
+ */
 export async function listComments(
   db: Queryable,
   caller: Caller,
@@ -108,21 +113,23 @@ export async function listComments(
 ): Promise<Page<SurveyComment>> {
   const { questions } = await readResults(db, caller, id, now);
   const textIds = questions.filter(({ kind }) => kind === 'text').map((question) => question.id);
-  const after = readCursor(cursor, z.uuid());
+  const first = readCursor(cursor, z.uuid());
   const rows = await db
     .select()
     .from(surveyResponses)
     .where(
       and(
         eq(surveyResponses.surveyId, id),
-        after ? gt(surveyResponses.id, after) : undefined,
+        first ? gte(surveyResponses.id, first) : undefined,
         sql`${surveyResponses.answers} ?| ${sql.param(textIds)}::text[]`,
       ),
     )
     .orderBy(surveyResponses.id)
-    .limit(RESPONSES_PER_PAGE + 1);
-  const page = toPage(rows, RESPONSES_PER_PAGE, (row) => row.id);
-  // Sorted by their words, so that one member's texts cannot be joined across questions.
+    .limit(2 * RESPONSES_PER_PAGE);
+  if (first && rows[0]?.id !== first) throw notFound();
+  const size = rows.length < 2 * RESPONSES_PER_PAGE ? rows.length : RESPONSES_PER_PAGE;
+  const page = toPage(rows, size, () => rows[size]?.id);
+  // Sorted by their words, since the responses' order would join them too.
   const items = textIds.flatMap((questionId) =>
     page.items
       .map(({ answers }) => answers[questionId])

@@ -1,9 +1,13 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { readAll, refused, setUpContentServer, titlesAt } from '../editing/testing/contentServer';
-import { surveyParticipations, surveyResponses } from './tables';
+import { surveyInput } from '../editing/testing/inputs';
+import { hasPostgres } from '../testing/postgres';
+import { surveyParticipations, surveyResponses, surveys } from './tables';
 import { answerAsCrowd, submissionFor, type SavedSurvey } from './testing/crowd';
 
 const scene = setUpContentServer();
+const WAITS_FOR_A_LOCK = sql`datname = current_database() and wait_event_type = 'Lock'`;
 
 const answer = (survey: SavedSurvey, submission = submissionFor(survey), caller = scene.member) =>
   caller.post(`/surveys/${survey.id}/answers`, submission);
@@ -119,6 +123,22 @@ describe('results', () => {
     const all = await readAll(scene.editor, `/surveys/${survey.id}/comments`);
     expect(all.map(({ text }) => text).sort()).toEqual(texts.sort());
   });
+
+  it("never set one member's texts apart, on a last page or by a made-up cursor", async () => {
+    const unit = { text: 'Ваш підрозділ', kind: 'text' as const, options: [] };
+    const survey = await scene.create('surveys', { questions: [...surveyInput.questions, unit] });
+    await answerAsCrowd(scene.server, survey, 101);
+    await close(survey);
+    const pageAt = (cursor: string) =>
+      scene.editor.get(`/surveys/${survey.id}/comments?cursor=${cursor}`);
+
+    const first = (await pageAt('')).body;
+    const last = (await pageAt(first.nextCursor)).body;
+    expect([first.items.length, last.items.length, last.nextCursor]).toEqual([100, 102, null]);
+
+    const halfway = JSON.stringify('80000000-0000-4000-8000-000000000000');
+    expect((await pageAt(Buffer.from(halfway).toString('base64url'))).status).toBe(404);
+  });
 });
 
 describe('editing', () => {
@@ -135,6 +155,30 @@ describe('editing', () => {
     const closesAt = inMinutes(20);
     const moved = await change(opened, { opensAt: inMinutes(10), closesAt });
     expect(moved.body).toEqual({ ...opened, closesAt });
+  });
+
+  it('dates an early closing when it happened, and keeps that date', async () => {
+    const survey = await scene.create('surveys');
+    const closesAt = inMinutes(0);
+    await close(survey);
+    scene.server.clock.advance(1000);
+    await change(survey, { status: 'closed', title: 'Побут' });
+    expect(await readAll(scene.member, '/surveys')).toMatchObject([{ title: 'Побут', closesAt }]);
+  });
+
+  it.runIf(hasPostgres)('refuses an extension that waited past the closing', async () => {
+    const { db, clock } = scene.server;
+    const survey = await scene.create('surveys', { closesAt: inMinutes(1) });
+    const [extension] = await db.transaction(async (tx) => {
+      await tx.select().from(surveys).for('share');
+      const waiting = change(survey, { closesAt: inMinutes(10) });
+      await expect
+        .poll(() => db.$count(sql`pg_stat_activity`, WAITS_FOR_A_LOCK), { timeout: 30_000 })
+        .toBe(1);
+      clock.set(new Date(survey.closesAt));
+      return [waiting];
+    });
+    expect(await extension).toMatchObject(refused(409, 'surveyCannotReopen'));
   });
 
   it('never reopens a closed survey', async () => {

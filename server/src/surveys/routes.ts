@@ -93,5 +93,5 @@ export function surveysRoutes(api: Api, services: Services): void {
     ({ caller, params, query }) => listComments(db, caller, { ...params, ...query }, clock.now()),
   );
 
-  editorRoutes(api, services, editableSurveys);
+  editorRoutes(api, services, editableSurveys(clock));
 }

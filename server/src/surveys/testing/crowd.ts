@@ -10,8 +10,10 @@ export interface SavedSurvey {
 
 /** A submission for `surveyInput`. */
 export function submissionFor({ questions }: SavedSurvey, text = '') {
-  const given = [[0], [0, 2], 4, text];
-  const answers = Object.fromEntries(questions.map(({ id }, at) => [id, given[at]])) as Answers;
+  const given = [[0], [0, 2], 4];
+  const answers: Answers = Object.fromEntries(
+    questions.map(({ id }, at) => [id, given[at] ?? text]),
+  );
   return { id: crypto.randomUUID(), answers };
 }
 
