@@ -84,9 +84,13 @@ export type Course = z.infer<typeof course>;
 
 /**
  * `POST /tests/{courseId}/submit`: the chosen options' indexes by question id. A question left out
- * counts as wrong. 409 `testChanged` when a question is no longer in the test.
+ * counts as wrong. 409 `testChanged` when the test is no longer the one that was shown.
  */
-export const testSubmission = z.object({ answers: z.record(z.uuid(), optionIndexes) });
+export const testSubmission = z.object({
+  answers: z.record(z.uuid(), optionIndexes),
+  /** How many questions were shown, which tells one that was left out from one added since. */
+  questionCount: z.int().optional(),
+});
 export type TestSubmission = z.infer<typeof testSubmission>;
 
 export const testResult = z.object({

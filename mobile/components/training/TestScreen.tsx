@@ -56,7 +56,8 @@ export function TestScreen(): ReactElement {
       submitLabel={t('submit')}
       onSubmit={async (answers) => {
         // A test has only questions with options, so each answer is a list of them.
-        const { passed } = await attempt.mutateAsync({ answers } as TestSubmission);
+        const submission = { answers, questionCount: course.questions.length } as TestSubmission;
+        const { passed } = await attempt.mutateAsync(submission);
         feedback.vibrate(passed ? 'success' : 'warning');
       }}
     >

@@ -39,15 +39,16 @@ export function completeLesson(
 export function submitTest(
   db: Queryable,
   { userId, courseId, now }: Study,
-  { answers }: TestSubmission,
+  { answers, questionCount }: TestSubmission,
 ): Promise<TestResult> {
   return db.transaction(async (tx) => {
     const course = await holdCourse(tx, courseId);
     const asked = new Set(course.questions.map(({ id }) => id));
-    if (Object.keys(answers).some((id) => !asked.has(id))) {
+    const sawAll = (questionCount ?? asked.size) === asked.size;
+    if (!sawAll || Object.keys(answers).some((id) => !asked.has(id))) {
       throw new ApiError(409, 'testChanged', {
-        uk: 'Тест щойно змінили. Відкрийте його знову',
-        en: 'The test has just been changed. Open it again',
+        uk: 'Тест щойно змінили. Перегляньте запитання й завершіть його ще раз',
+        en: 'The test has just been changed. Check the questions and finish it again',
       });
     }
     const mark = markTest(course.questions, answers, course.passPercent);

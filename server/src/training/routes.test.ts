@@ -12,7 +12,10 @@ interface SavedCourse {
 
 function takeTest({ id, questions }: SavedCourse, right: number) {
   const answers = questions.map((question, at) => [question.id, [at < right ? 1 : 0]]);
-  return scene.member.post(`/tests/${id}/submit`, { answers: Object.fromEntries(answers) });
+  return scene.member.post(`/tests/${id}/submit`, {
+    answers: Object.fromEntries(answers),
+    questionCount: questions.length,
+  });
 }
 const complete = ({ id, lessons }: SavedCourse, at: number) =>
   scene.member.post(`/courses/${id}/lessons/${lessons[at]!.id}/complete`);
@@ -134,6 +137,13 @@ describe('editing a course', () => {
     await save({ ...course, questions: course.questions.with(0, swapped) });
     expect(await takeTest(course, 10)).toMatchObject(refused(409, 'testChanged'));
     expect((await view(course)).enrollment.attempts).toBe(1);
+  });
+
+  it('marks nobody on questions that were added after they opened the test', async () => {
+    const course = await scene.create('courses');
+    await save({ ...course, questions: testQuestions(15) });
+    expect(await takeTest(course, 10)).toMatchObject(refused(409, 'testChanged'));
+    expect((await view(course)).enrollment).toBeNull();
   });
 
   it('leaves a certificate as issued when the course is renamed or deleted', async () => {
