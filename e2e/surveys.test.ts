@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { surveyResponses } from '../server/src/surveys/tables';
-import { closeSurvey, createSurvey } from './support/editorConsole';
+import { closeSurvey, createSurvey, field, openEntry, saveEntry } from './support/editorConsole';
 import { expect, test } from './support/fixtures';
 import { goOffline, link, openFromMenu, press, shown } from './support/navigation';
 
@@ -158,4 +158,29 @@ test('a closed survey charts its results, and only editors read what was written
   await editor.goto(page.url());
   await press(editor, 'Written answers');
   await expect(shown(editor, /^Remark \d/)).toHaveCount(5);
+});
+
+test('members are given the last day that the editor chose, in any time zone', async ({
+  openPhone,
+  signIn,
+}) => {
+  await openEntry(editor, 'surveys', TITLE);
+  await field(editor, 'Last day').fill('2099-03-20');
+  await saveEntry(editor);
+
+  const page = await openPhone({ timezoneId: 'Pacific/Kiritimati' });
+  await signIn(page, 'member@example.org');
+  await expect(link(page, TITLE)).toContainText('until 20.03.2099');
+});
+
+test('an editor is told why a private survey with few responses has no results', async () => {
+  await openEntry(editor, 'surveys', TITLE);
+  await editor.getByRole('checkbox', { name: 'Show the results to everyone' }).click();
+  await saveEntry(editor);
+  await closeSurvey(editor, TITLE);
+
+  await editor.goto('/surveys');
+  await editor.getByRole('radio', { name: 'Closed' }).click();
+  await link(editor, TITLE).click();
+  await expect(shown(editor, 'only from 5 responses up')).toBeVisible();
 });

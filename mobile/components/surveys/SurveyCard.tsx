@@ -1,4 +1,5 @@
 import type { Survey } from '@companion/core/api/surveys';
+import { dottedDate } from '@companion/core/time/kyiv';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { useUnsentAnswers } from '@/lib/hooks/content/useSurveys';
-import { formatDay } from '@/lib/utils/dates';
+import { SURVEY_DAYS } from '@/lib/utils/surveyDays';
 
 function Standing({ survey }: { survey: Survey }) {
   const { t } = useTranslation(['surveys', 'common']);
@@ -21,7 +22,7 @@ function Standing({ survey }: { survey: Survey }) {
 export function SurveyCard({ survey }: { survey: Survey }): ReactElement {
   const { t } = useTranslation('surveys');
   const when = t(survey.status === 'open' ? 'openUntil' : 'closedOn', {
-    date: formatDay(survey.closesAt),
+    date: dottedDate(SURVEY_DAYS.closesAt.dayOf(survey.closesAt)),
   });
   return (
     <Card role="link" onPress={() => router.push(`/surveys/${survey.id}`)}>

@@ -10,6 +10,7 @@ import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { queueAnswers, useSurvey, useUnsentAnswers } from '@/lib/hooks/content/useSurveys';
 import { feedback } from '@/lib/services/feedback';
+import { useUser } from '@/lib/stores/session';
 import { formatDateTime } from '@/lib/utils/dates';
 import { RefusedAnswers } from './RefusedAnswers';
 import { SurveyResultsView } from './SurveyResultsView';
@@ -17,15 +18,17 @@ import { SurveyResultsView } from './SurveyResultsView';
 /** What there is to see when there is nothing to answer. */
 function Outcome({ survey, pending }: { survey: Survey; pending: boolean }) {
   const { t } = useTranslation(['surveys', 'common']);
+  const isEditor = useUser().role === 'editor';
   if (pending)
     return (
       <EmptyState icon="schedule" title={t('common:pendingSending')} message={t('pendingHint')} />
     );
   if (survey.hasResults) return <SurveyResultsView surveyId={survey.id} />;
   if (survey.status !== 'open') {
-    const why = survey.resultsPublic
-      ? t('tooFew', { minimum: MIN_RESPONSES_FOR_RESULTS })
-      : t('resultsPrivate');
+    const why =
+      survey.resultsPublic || isEditor
+        ? t('tooFew', { minimum: MIN_RESPONSES_FOR_RESULTS })
+        : t('resultsPrivate');
     return <EmptyState icon="lock-outline" title={t('closed')} message={why} />;
   }
   const next = survey.resultsPublic
