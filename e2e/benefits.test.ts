@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { EDITOR_INPUTS } from '../server/src/editing/testing/inputs';
 import { createOffer } from './support/editorConsole';
 import { expect, test } from './support/fixtures';
 import { goOffline, link, openFromMenu, press, shown } from './support/navigation';
@@ -75,4 +76,26 @@ test("offers filter by category, hide once expired, and can open the partner's p
   await link(page, 'Train tickets').click();
   await press(page, 'Use');
   await expect.poll(() => opened).toEqual(['https://example.org/tickets']);
+});
+
+test('"My codes" gains a code taken on another phone, and loses a withdrawn offer', async ({
+  server,
+  openPhone,
+  signIn,
+}) => {
+  const editor = await server.signIn('editor@example.org');
+  const otherPhone = await server.signIn('member@example.org');
+  const { body: offer } = await editor.post('/editor/offers', EDITOR_INPUTS.offers);
+  await otherPhone.post(`/offers/${offer.id}/use`);
+
+  const page = await openPhone();
+  await signIn(page, 'member@example.org');
+  await openFromMenu(page, 'Benefits');
+  await expect(link(page, offer.title)).toContainText('You have a code');
+  await page.getByRole('radio', { name: 'My codes' }).click();
+  await expect(link(page, offer.title)).toBeVisible();
+
+  await editor.put(`/editor/offers/${offer.id}`, { ...offer, active: false });
+  await press(page, 'Refresh');
+  await expect(shown(page, 'No saved codes')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
-import { isRunning, useOffers, useSavedOffers } from '@/lib/hooks/content/useBenefits';
+import { isRunning, useMyCodes, useOffers } from '@/lib/hooks/content/useBenefits';
 import { itemsOf } from '@/lib/utils/paging';
 import { OfferCard } from './OfferCard';
 
@@ -15,7 +15,7 @@ export function OffersScreen(): ReactElement {
   const [filter, setFilter] = useState<Filter>();
   const showsSaved = filter === 'saved';
   const offers = useOffers(showsSaved ? undefined : filter);
-  const saved = useSavedOffers();
+  const saved = useMyCodes(showsSaved);
 
   const filters: Option<Filter>[] = [
     { value: undefined, label: t('common:all') },

@@ -1,12 +1,7 @@
 import type { Offer, OfferUse } from '@companion/core/api/benefits';
 import type { OfferCategory } from '@companion/core/benefits/offers';
 import { kyivDate } from '@companion/core/time/kyiv';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { PageQuery } from '@/components/ui/QueryStates';
 import { claimOffer, fetchOffer, fetchOffers } from '@/lib/api/benefits';
 import { errorStatus } from '@/lib/api/errors';
@@ -20,6 +15,7 @@ const offerKeys = {
   list: (category?: OfferCategory) => ['offers', 'list', { category }],
   one: (id: string) => ['offers', 'one', id],
   saved: ['offers', 'saved'],
+  savedCheck: ['offers', 'savedCheck'],
 };
 
 // Offers with a personal code have a vault entry of their own: the query cache drops old things.
@@ -28,42 +24,74 @@ const SAVED_OFFERS = 'offerCodes';
 /** A cached offer can outlive its last day. */
 export const isRunning = (offer: Offer): boolean => offer.validUntil >= kyivDate(now());
 
-async function keepOffer(id: string, offer: Offer | null): Promise<void> {
-  const saved = await vault.update<Offer[]>(SAVED_OFFERS, (offers) => [
-    ...(offer ? [offer] : []),
-    ...(offers ?? []).filter((other) => other.id !== id && isRunning(other)),
-  ]);
-  queryClient.setQueryData(offerKeys.saved, saved);
+const readSaved = async (): Promise<Offer[]> => (await vault.read<Offer[]>(SAVED_OFFERS)) ?? [];
+
+/** Never rejects: the server's answer counts even when storage is too full to keep it. */
+async function changeSaved(change: (offers: Offer[]) => Offer[]): Promise<void> {
+  const saving = vault
+    .update<Offer[]>(SAVED_OFFERS, (offers) =>
+      change(offers ?? [])
+        .filter(isRunning)
+        .sort((first, second) => first.title.localeCompare(second.title)),
+    )
+    .then((saved) => queryClient.setQueryData(offerKeys.saved, saved));
+  await Promise.allSettled([saving]);
 }
 
-/** The server's answer counts even when storage is too full to keep it. */
-const tryToKeep = (id: string, offer: Offer | null) => Promise.allSettled([keepOffer(id, offer)]);
+async function keepCodes(offers: Offer[]): Promise<void> {
+  const coded = offers.filter(({ code }) => code);
+  if (coded.length === 0) return;
+  await changeSaved((saved) => [
+    ...coded,
+    ...saved.filter(({ id }) => !coded.some((offer) => offer.id === id)),
+  ]);
+}
+
+const dropCode = (id: string) => changeSaved((saved) => saved.filter((offer) => offer.id !== id));
 
 async function fetchAndKeep(id: string): Promise<Offer> {
   try {
     const offer = await fetchOffer(id);
-    if (offer.code) await tryToKeep(id, offer);
+    await (offer.codeMode === 'link' ? dropCode(id) : keepCodes([offer]));
     return offer;
   } catch (error) {
-    if (errorStatus(error) === 404) await tryToKeep(id, null);
+    if (errorStatus(error) === 404) await dropCode(id);
     throw error;
   }
 }
 
 export function useOffers(category?: OfferCategory): ContentList<Offer> {
-  return useContentList(offerKeys.list(category), (cursor) => fetchOffers({ category, cursor }));
-}
-
-/** The offers whose codes this phone can show with no network. */
-export function useSavedOffers(): UseQueryResult<Offer[]> {
-  return useQuery({
-    queryKey: offerKeys.saved,
-    queryFn: async () => (await vault.read<Offer[]>(SAVED_OFFERS)) ?? [],
+  return useContentList(offerKeys.list(category), async (cursor) => {
+    const page = await fetchOffers({ category, cursor });
+    await keepCodes(page.items);
+    return page;
   });
 }
 
+/** The offers whose codes this phone can show with no network. */
+function useSavedOffers(): Offer[] | undefined {
+  return useQuery({ queryKey: offerKeys.saved, queryFn: readSaved }).data;
+}
+
+/** The saved offers at once. While they are shown, the server is asked which have been withdrawn. */
+export function useMyCodes(shown: boolean): PageQuery<Offer[]> {
+  const { dataUpdatedAt, error, isPaused, refetch } = useQuery({
+    queryKey: offerKeys.savedCheck,
+    enabled: shown,
+    queryFn: async () =>
+      Promise.all(
+        (await readSaved()).map(({ id }) =>
+          fetchAndKeep(id).catch((failure: unknown) => {
+            if (errorStatus(failure) !== 404) throw failure;
+          }),
+        ),
+      ),
+  });
+  return { data: useSavedOffers(), dataUpdatedAt, error, isPaused, refetch };
+}
+
 export function useOffer(id: string): PageQuery<Offer> {
-  const saved = useSavedOffers().data?.find((offer) => offer.id === id);
+  const saved = useSavedOffers()?.find((offer) => offer.id === id);
   const query = useContent(
     offerKeys.one(id),
     () => fetchAndKeep(id),
@@ -80,7 +108,7 @@ export function useClaimOffer(): UseMutationResult<OfferUse, Error, Offer> {
     mutationFn: (offer) => claimOffer(offer.id),
     async onSuccess({ code }, offer) {
       queryClient.setQueryData(offerKeys.one(offer.id), { ...offer, code });
-      if (code) await tryToKeep(offer.id, { ...offer, code });
+      await keepCodes([{ ...offer, code }]);
     },
     onSettled: () => void queryClient.invalidateQueries({ queryKey: offerKeys.lists }),
   });
