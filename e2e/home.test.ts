@@ -120,4 +120,36 @@ test.describe('in the demo', () => {
     await signIn(page, 'member@example.org');
     await expect(shown(page, 'Demo: invented figures')).toBeVisible();
   });
+
+  test('a tab entered from Home, at a post or a course, still leads to its list', async ({
+    server,
+    openPhone,
+    signIn,
+  }) => {
+    const member = await server.signIn('member@example.org');
+    const [post] = (await member.get('/posts')).body.items;
+    const [course] = (await member.get('/courses')).body.items;
+    await member.post(`/courses/${course.id}/lessons/${course.lessonIds[0]}/complete`);
+    const page = await openPhone();
+    await signIn(page, 'member@example.org');
+
+    for (const [tab, { id, title }] of Object.entries({ pulse: post, training: course })) {
+      await openTab(page, 'Home');
+      await link(page, title).click();
+      await expect(page).toHaveURL(new RegExp(`/${tab}/${id}`));
+      await openTab(page, tab);
+      await expect(page).toHaveURL(new RegExp(`/${tab}(\\?|$)`));
+    }
+  });
+
+  test("Home stands when the chart's script does not arrive", async ({ openPhone, signIn }) => {
+    const page = await openPhone({ serviceWorkers: 'block' });
+    await page.route('**/ColumnChart-*.js', (route) => route.abort(), { times: 1 });
+    await signIn(page, 'member@example.org');
+    await expect(shown(page, 'Could not load this')).toBeVisible();
+    await expect(link(page, 'Show document')).toBeVisible();
+
+    await press(page, 'Try again');
+    await expect(page.getByRole('img', { name: 'Chart by day' })).toBeVisible();
+  });
 });

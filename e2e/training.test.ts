@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { courseInput, testQuestions } from '../server/src/editing/testing/inputs';
 import { createCourse, deleteEntry } from './support/editorConsole';
 import { expect, test } from './support/fixtures';
 import { link, openTab, press, shown } from './support/navigation';
@@ -88,6 +89,29 @@ test('a test keeps its answers through a gap, a lost network and a slip of the t
   await expect(page.getByRole('alert').filter({ hasText: /connection/i })).toBeVisible();
 
   await page.context().setOffline(false);
+  await press(page, 'Finish the test');
+  await expect(shown(page, '2 of 2 right: 100%')).toBeVisible();
+});
+
+test('a question added during a test is shown, and the answers so far stay', async ({
+  server,
+  openPhone,
+  signIn,
+}) => {
+  const editor = await server.signIn('editor@example.org');
+  const { body: course } = await editor.post('/editor/courses', {
+    ...courseInput,
+    questions: testQuestions(1),
+  });
+  const page = await openPhone();
+  await signIn(page, 'member@example.org');
+  await page.goto(`/training/${course.id}/test`);
+  await option(page, 'Запитання 1', 'Так').click();
+
+  await editor.put(`/editor/courses/${course.id}`, { ...course, questions: testQuestions(2) });
+  await press(page, 'Finish the test');
+  await expect(shown(page, 'The test has just been changed')).toBeVisible();
+  await option(page, 'Запитання 2', 'Так').click();
   await press(page, 'Finish the test');
   await expect(shown(page, '2 of 2 right: 100%')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
+import { BarChart } from 'react-native-gifted-charts';
 import { usePalette } from '@/lib/hooks/useTheme';
 import { MeasuredWidth } from './MeasuredWidth';
 

@@ -9,7 +9,7 @@ import { CourseProgress } from './CourseProgress';
 export function CourseSummary({ course }: { course: CourseCard }): ReactElement {
   const { t } = useTranslation('training');
   return (
-    <Card role="link" onPress={() => router.push(`/training/${course.id}`)}>
+    <Card role="link" onPress={() => router.push(`/training/${course.id}`, { withAnchor: true })}>
       <ListRow
         icon="school"
         title={course.title}
