@@ -129,6 +129,20 @@ test('a survey is drafted, opened with its questions frozen, closed and deleted'
   await expect(shown(editor, 'Nothing here yet')).toBeVisible();
 });
 
+test('a survey that will open by itself is listed as scheduled', async ({ editor }) => {
+  const questions = [{ text: 'Rate them', kind: 'scale' as const }];
+  await createSurvey(editor, { title: 'Meals', draft: true, questions });
+  await openEntry(editor, 'surveys', 'Meals');
+  // A reloaded form has no list beneath it, and must still end on one.
+  await expect(editor).toHaveURL(/\/console\/surveys\/.+/);
+  await editor.reload();
+  await field(editor, 'First day').fill('2099-03-01');
+  await field(editor, 'Last day').fill('2099-03-20');
+  await editor.getByRole('radio', { name: /^Open/ }).click();
+  await saveEntry(editor);
+  await expect(editor.getByRole('button', { name: 'Meals' })).toContainText('Scheduled');
+});
+
 test('an offer is created, ended and deleted', async ({ editor, read }) => {
   await createOffer(editor, { title: 'Cheaper fuel', link: 'https://example.org/fuel' });
   expect((await read('/offers')).items).toMatchObject([{ category: 'fuel', codeMode: 'link' }]);

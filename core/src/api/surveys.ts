@@ -90,5 +90,9 @@ export type SurveyInput = z.infer<typeof surveyInput>;
 
 export const surveyRow = survey
   .pick({ id: true, title: true, opensAt: true, closesAt: true, status: true, hasResults: true })
-  .extend({ responseCount: z.int() });
+  .extend({
+    responseCount: z.int(),
+    /** A draft for now, which will open by itself. */
+    scheduled: z.boolean(),
+  });
 export type SurveyRow = z.infer<typeof surveyRow>;

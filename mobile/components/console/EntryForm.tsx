@@ -1,4 +1,5 @@
 import type { EditorResource } from '@companion/core/api/editing';
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
-import { goBack } from '@/components/ui/PageHeader';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { Entry } from '@/lib/api/console';
@@ -49,7 +49,7 @@ export function EntryForm<Name extends EditorResource>(props: EntryFormProps<Nam
   const finish = (message: string) => {
     feedback.success(message);
     allowLeaving();
-    goBack(`/console/${name}`);
+    router.dismissTo(`/console/${name}`);
   };
 
   const save = form.handleSubmit(

@@ -4,6 +4,7 @@ import { i18n } from '@/lib/services/i18n';
 const LOOKS = {
   published: { icon: 'visibility', variant: 'quiet' },
   draft: { icon: 'edit-note', variant: 'solid' },
+  scheduled: { icon: 'schedule', variant: 'quiet' },
   open: { icon: 'how-to-vote', variant: 'quiet' },
   closed: { icon: 'lock-outline', variant: 'outline' },
   expired: { icon: 'event-busy', variant: 'outline' },

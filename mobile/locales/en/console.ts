@@ -14,6 +14,7 @@ export default {
   status: {
     published: 'Published',
     draft: 'Draft',
+    scheduled: 'Scheduled',
     open: 'Open',
     closed: 'Closed',
     expired: 'Expired',

@@ -11,6 +11,7 @@ export default {
   status: {
     published: 'Опубліковано',
     draft: 'Чернетка',
+    scheduled: 'Заплановане',
     open: 'Відкрите',
     closed: 'Закрите',
     expired: 'Строк минув',

@@ -36,7 +36,11 @@ export const editableSurveys = (clock: Clock): Editable<SurveyInput> => ({
       .limit(query.limit);
     return mapPage(
       query.page(rows, (row) => row.opensAt),
-      (row) => ({ ...describeSurvey(row, true, now), responseCount: row.responseCount }),
+      (row) => ({
+        ...describeSurvey(row, true, now),
+        responseCount: row.responseCount,
+        scheduled: row.status === 'open' && now < row.opensAt,
+      }),
     );
   },
 

@@ -40,12 +40,7 @@ function OfferFields(): ReactElement {
         label={t('offers.codeMode')}
         options={CODE_MODES.map((value) => ({ value, label: t(`offers.codeModes.${value}`) }))}
       />
-      <LinkField
-        control={control}
-        name="link"
-        label={t('offers.link')}
-        optional={codeMode !== 'link'}
-      />
+      {codeMode === 'link' && <LinkField control={control} name="link" label={t('offers.link')} />}
       <DateField control={control} name="validUntil" label={t('offers.validUntil')} />
       <CheckboxField control={control} name="active" label={t('field.published')} />
     </>
@@ -67,7 +62,9 @@ export const offers: Resource<'offers'> = {
     }),
     status: statusPill(statusOf(offer)),
   }),
-  schema: consoleForm(offerInput),
+  schema: consoleForm(offerInput, (offer) =>
+    offer.codeMode === 'link' ? offer : { ...offer, link: null },
+  ),
   blank: () => ({
     title: '',
     partner: '',

@@ -105,14 +105,14 @@ function SurveyFields({ saved }: FieldsProps<'surveys'>): ReactElement {
 
 export const surveys: Resource<'surveys'> = {
   icon: 'poll',
-  summarise: ({ title, opensAt, closesAt, status, responseCount }) => ({
+  summarise: ({ title, opensAt, closesAt, status, scheduled, responseCount }) => ({
     title,
     detail: i18n.t('console:surveys.summary', {
       first: dottedDate(SURVEY_DAYS.opensAt.dayOf(opensAt)),
       last: dottedDate(SURVEY_DAYS.closesAt.dayOf(closesAt)),
       responses: responseCount,
     }),
-    status: statusPill(status),
+    status: statusPill(scheduled ? 'scheduled' : status),
   }),
   schema: consoleForm(surveyInput, (survey) => ({
     ...survey,
