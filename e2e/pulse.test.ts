@@ -86,7 +86,7 @@ test('a post opened from Home leads back to the feed, and says so once it is del
   await expect(shown(page, 'Thirty days a year.')).toBeVisible();
   await editor.delete(`/editor/posts/${post.id}`);
   await press(page, 'Refresh');
-  await expect(shown(page, 'Could not load this')).toBeVisible();
+  await expect(shown(page, 'It may have been removed')).toBeVisible();
   await expect(shown(page, 'Thirty days a year.')).toHaveCount(0);
 
   await press(page, 'Back');

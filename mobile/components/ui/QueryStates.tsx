@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { errorMessage } from '@/lib/api/errors';
+import { errorMessage, errorStatus } from '@/lib/api/errors';
 import { usePalette } from '@/lib/hooks/useTheme';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -21,6 +21,10 @@ export interface PageQuery<Data = unknown> {
 export function MissingData({ query }: { query: PageQuery }): ReactElement {
   const { t } = useTranslation();
   if (!query.error && !query.isPaused) return <Spinner />;
+  if (errorStatus(query.error) === 404)
+    return (
+      <EmptyState icon="search-off" title={errorMessage(query.error)} message={t('goneHint')} />
+    );
   return (
     <EmptyState
       icon="cloud-off"

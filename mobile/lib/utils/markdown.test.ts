@@ -11,6 +11,10 @@ test('keeps formatting, HTTPS links and uploaded pictures', () => {
   );
 });
 
+test('keeps a line break where the editor typed one', () => {
+  expect(safeHtmlOf('Medic: 103\nPolice: 102')).toBe('<p>Medic: 103<br>Police: 102</p>\n');
+});
+
 test.each([
   ['<script>alert(1)</script>', '&lt;script&gt;alert(1)&lt;/script&gt;'],
   ['[tap](javascript:alert(1))', 'tap'],

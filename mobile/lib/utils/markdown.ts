@@ -9,6 +9,7 @@ const escapeHtml = (text: string) =>
 // With its HTML tokenizers off, marked treats typed tags as text, so every tag in the output is
 // one that it wrote itself. That leaves only the addresses to check.
 const marked = new Marked({
+  breaks: true,
   tokenizer: { html: () => undefined, tag: () => undefined },
   renderer: {
     link({ href, tokens }) {

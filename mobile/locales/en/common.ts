@@ -20,6 +20,7 @@ export default {
   notSent: 'Not sent',
   lastUpdated: 'Last updated {{time}}',
   loadFailed: 'Could not load this',
+  goneHint: 'It may have been removed. Go back to the list.',
   showingSaved: 'Could not refresh. Showing saved data.',
   offlineSaved: 'No connection. Showing saved data.',
   offlineEmpty: 'There is no connection and nothing saved yet. Connect and try again.',
