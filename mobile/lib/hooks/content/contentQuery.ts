@@ -37,14 +37,20 @@ export function useContent<Data>(
   fetchOne: () => Promise<Data>,
   standIn?: Data,
 ): PageQuery<Data> {
-  const { data, dataUpdatedAt, error, isPaused, refetch } = useQuery({
+  const {
+    data = standIn,
+    dataUpdatedAt,
+    error,
+    isPaused,
+    refetch,
+  } = useQuery({
     ...useContentOptions(),
     queryKey,
     queryFn: fetchOne,
   });
   const gone = errorStatus(error) === 404;
   return {
-    data: gone ? undefined : (data ?? standIn),
+    data: gone ? undefined : data,
     dataUpdatedAt: gone ? 0 : dataUpdatedAt,
     error,
     isPaused,
