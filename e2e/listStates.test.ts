@@ -2,7 +2,7 @@ import { EDITOR_RESOURCES } from '../core/src/api/editing';
 import { expect, test } from './support/fixtures';
 import { press, shown } from './support/navigation';
 
-const CONTENT = /\/api\/(posts|courses|certificates|surveys|offers|statistics|editor)/;
+const CONTENT = /\/api\/(reports|posts|courses|certificates|surveys|offers|statistics|editor)/;
 
 const STATES = {
   uk: {
@@ -22,6 +22,7 @@ const STATES = {
 };
 
 const EMPTY_LISTS = [
+  { path: '/reports', uk: 'Рапортів ще немає', en: 'No reports yet' },
   { path: '/pulse', uk: 'Дописів ще немає', en: 'No posts yet' },
   { path: '/training', uk: 'Курсів ще немає', en: 'No courses yet' },
   { path: '/training/certificates', uk: 'Сертифікатів ще немає', en: 'No certificates yet' },
@@ -55,6 +56,7 @@ for (const language of ['uk', 'en'] as const) {
       await expect(page.getByRole('progressbar', { name: loading })).toBeVisible();
       fail();
       await expect(shown(page, failed)).toBeVisible();
+      await expect(shown(page, saved)).toBeHidden();
 
       arrives = Promise.resolve(true);
       await press(page, refresh);

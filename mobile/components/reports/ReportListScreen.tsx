@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
 import { ListRow } from '@/components/ui/ListRow';
-import { MissingData } from '@/components/ui/QueryStates';
 import { Section } from '@/components/ui/Section';
 import { useOwnReports } from '@/lib/hooks/reports/useOwnReports';
 import type { ReportEntry, Standing } from '@/lib/services/reports/entries';
@@ -24,7 +23,10 @@ export function ReportListScreen(): ReactElement {
   const { t } = useTranslation(['reports', 'queue']);
   const words = useWording();
   const { role } = useUser();
-  const query = useOwnReports();
+  const reports = useOwnReports();
+  // Only the server can tell that there are none.
+  const known = reports.dataUpdatedAt > 0 || Boolean(reports.data?.length);
+  const query = known ? reports : { ...reports, data: undefined };
 
   return (
     <ListPage
@@ -52,13 +54,7 @@ export function ReportListScreen(): ReactElement {
           </Card>
         )
       }
-      empty={
-        query.dataUpdatedAt ? (
-          <EmptyState icon="description" title={t('empty')} message={t('emptyHint')} />
-        ) : (
-          <MissingData query={query} />
-        )
-      }
+      empty={<EmptyState icon="description" title={t('empty')} message={t('emptyHint')} />}
       footer={<Button icon="add" label={t('new')} onPress={() => router.push('/reports/new')} />}
     />
   );
