@@ -34,6 +34,23 @@ test('with Firebase it reports where the error was, but not what it said', () =>
   expect(reported.stack).not.toContain('Коваленко');
 });
 
+test.each([new TypeError('No rank for Коваленко'), 'Коваленко'])(
+  'a release build hands the SDK a fatal error without its words (%#)',
+  (thrown) => {
+    configure(true);
+    const release = jest.replaceProperty(globalThis as never, '__DEV__', false);
+    const sdkHandler = jest.fn();
+    mockSdk.getCrashlytics.mockImplementationOnce(() => ErrorUtils.setGlobalHandler(sdkHandler));
+    const stop = startCrashReports();
+    ErrorUtils.getGlobalHandler()(thrown, true);
+    stop();
+    release.restore();
+    const [[reported, fatal]] = sdkHandler.mock.calls;
+    expect(fatal).toBe(true);
+    expect(`${reported} ${reported.stack}`).not.toContain('Коваленко');
+  },
+);
+
 test('reports carry the id of whoever is signed in, and nothing else about them', () => {
   configure(true);
   const stop = startCrashReports();
