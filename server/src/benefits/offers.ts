@@ -24,10 +24,9 @@ function selectWithCode(db: Queryable, userId: string) {
     eq(offerUses.userId, userId),
     eq(offers.codeMode, 'personal'),
   );
-  return db
-    .select({ ...getTableColumns(offers), code: offerUses.code })
-    .from(offers)
-    .leftJoin(offerUses, ownCode);
+  // Not a join, for which the planner may read every member's code.
+  const code = db.select({ code: offerUses.code }).from(offerUses).where(ownCode);
+  return db.select({ ...getTableColumns(offers), code: sql<string | null>`${code}` }).from(offers);
 }
 
 export async function listOffers(

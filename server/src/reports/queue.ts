@@ -10,7 +10,7 @@ import { fullNameOf } from '@companion/core/people/names';
 import { isOverdue } from '@companion/core/reports/dueDates';
 import { isWaiting } from '@companion/core/reports/transitions';
 import type { IsoDate } from '@companion/core/time/kyiv';
-import { and, count, eq, getTableColumns, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
@@ -45,10 +45,12 @@ function reviewableBy({ unitId, userId }: Person, search: string | undefined): S
   );
 }
 
-function inStatus(status: QueueStatus, today: IsoDate): SQL {
+function inStatus(status: QueueStatus, today: IsoDate): SQL | undefined {
   if (status === 'waiting') return lt(reports.queueRank, END_OF_WAITING);
   if (status === 'overdue') return lt(reports.queueRank, firstRankOf(today));
-  return eq(reports.status, status);
+  // The planner cannot know that the others all rank after the waiting, and would read through them.
+  const pastWaiting = isWaiting(status) ? undefined : gt(reports.queueRank, END_OF_WAITING);
+  return and(eq(reports.status, status), pastWaiting);
 }
 
 export async function listQueue(

@@ -17,13 +17,16 @@ const RESPONSES_PER_PAGE = 50;
 const hasOpened = (now: Date) => and(ne(surveys.status, 'draft'), lte(surveys.opensAt, now));
 
 function selectFor(db: Queryable, { userId }: Caller) {
-  return db
-    .select({ ...getTableColumns(surveys), answeredOn: surveyParticipations.at })
-    .from(surveys)
-    .leftJoin(
-      surveyParticipations,
+  // Not a join, for which the planner may read every member's participation.
+  const answeredOn = db
+    .select({ at: surveyParticipations.at })
+    .from(surveyParticipations)
+    .where(
       and(eq(surveyParticipations.surveyId, surveys.id), eq(surveyParticipations.userId, userId)),
     );
+  return db
+    .select({ ...getTableColumns(surveys), answeredOn: sql<string | null>`${answeredOn}` })
+    .from(surveys);
 }
 
 export async function listSurveys(
