@@ -3,6 +3,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { openStorage } from './openStorage';
+import { queriesStored } from './storedQueries';
 import { syncNow } from './sync';
 
 const TASK_NAME = 'sync';
@@ -16,6 +17,7 @@ TaskManager.defineTask(TASK_NAME, async () => {
   focusManager.setFocused(true);
   const complete = await syncNow();
   focusManager.setFocused(AppState.currentState === 'active');
+  await queriesStored();
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
   return complete ? Success : Failed;
 });

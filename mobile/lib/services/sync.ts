@@ -5,6 +5,7 @@ import { currentSession, updateUser, type Session } from './account/session';
 import { reportSignOuts } from './account/signOut';
 import { syncDocument } from './documents/syncDocuments';
 import { drainOutbox } from './outbox';
+import { queryClient } from './queryClient';
 import { syncReports } from './reportSync';
 import { syncTrust } from './trust';
 
@@ -17,6 +18,10 @@ async function syncProfile(session: Session): Promise<void> {
 
 /** Brings everything that the phone keeps up to date. Never rejects; false if any part failed. */
 export const syncNow = oneAtATime(async (): Promise<boolean> => {
+  // What was fetched before the clock was put back would count as fresh until that time comes again.
+  void queryClient.invalidateQueries({
+    predicate: ({ state }) => state.dataUpdatedAt > Date.now(),
+  });
   const session = currentSession();
   const personal = session
     ? [

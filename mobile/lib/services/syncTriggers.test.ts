@@ -34,11 +34,14 @@ async function openApp() {
 }
 
 /** Runs the task as the system does, which gives it half a minute. */
-async function runInBackground() {
+async function runInBackground(onEnd?: () => void) {
   jest.requireActual('./backgroundSync');
   const [task] = mockTasks.values();
   let result: unknown = 'stopped by the system';
-  void task!().then((given) => (result = given));
+  void task!().then((given) => {
+    result = given;
+    onEnd?.();
+  });
   await jest.advanceTimersByTimeAsync(MINUTE / 2);
   return result;
 }
@@ -79,6 +82,16 @@ test('a line that drops one route does not make the sync spin', async () => {
   expect(timesAsked('/document')).toBeLessThan(30);
 });
 
+test('reports and terms are still synced after a fast clock is put right', async () => {
+  await signInAs(await startApp(), 'anna');
+  phone.answer = emptyAccount;
+  const { comeToFront } = await openApp();
+  jest.setSystemTime(Date.now() - 300 * MINUTE);
+  comeToFront();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(['/reports', '/contract-terms'].map(timesAsked)).toEqual([2, 2]);
+});
+
 test('the background task syncs with no screen, and a locked keychain costs it nothing', async () => {
   await signInAs(await startApp(), 'anna');
   phone.answer = emptyAccount;
@@ -90,6 +103,23 @@ test('the background task syncs with no screen, and a locked keychain costs it n
   phone.locked = false;
   expect(await runInBackground()).toBe('success');
   expect((await startApp()).useDocumentSlots.getState().document.held).toBeNull();
+});
+
+test('what the background task fetched is stored before the system puts the app to sleep', async () => {
+  await signInAs(await startApp(), 'anna');
+  const terms = [{ id: 'infantry-10' }];
+  phone.answer = (sent) =>
+    sent.path === '/contract-terms'
+      ? { status: 200, data: { items: terms, nextCursor: null } }
+      : emptyAccount(sent);
+  await startApp();
+  let whenAsleep = phone.disk;
+  await runInBackground(() => (whenAsleep = new Map(phone.disk)));
+
+  phone.disk = whenAsleep;
+  const { queryClient } = await startApp();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(queryClient.getQueryData(['reports', 'terms'])).toEqual(terms);
 });
 
 test('a server error in one background sync does not stop the later ones', async () => {

@@ -9,6 +9,7 @@ import { tabs } from './storage/tabs';
  */
 export const vault: Vault = {
   read: async (name) => requireSession().vault.read(name),
+  readAll: async (prefix) => requireSession().vault.readAll(prefix),
   write: async (name, value) => requireSession().vault.write(name, value),
   update: async (name, change) => requireSession().vault.update(name, change),
   remove: async (name) => requireSession().vault.remove(name),

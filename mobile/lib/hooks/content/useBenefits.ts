@@ -97,7 +97,7 @@ export function useOffer(id: string): PageQuery<Offer> {
     () => fetchAndKeep(id),
     saved ?? listedItem<Offer>(offerKeys.lists, id),
   );
-  // The cache is stored lazily, so its copy may be from before the code was given.
+  // The cached copy may be from before the code was given, on this device or another.
   const { data } = query;
   return data && saved && !data.code ? { ...query, data: { ...data, code: saved.code } } : query;
 }

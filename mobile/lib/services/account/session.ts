@@ -2,7 +2,6 @@ import type { TokenPair, User } from '@companion/core/api/account';
 import { base64urlnopad } from '@scure/base';
 import { getRandomValues } from 'expo-crypto';
 import { openDocuments } from '@/lib/services/documents/storedDocuments';
-import { persistQueries } from '@/lib/services/queryClient';
 import {
   beginLease,
   endLease,
@@ -12,6 +11,7 @@ import {
   type Vault,
 } from '@/lib/services/storage/lease';
 import { NewerFormatError, SignedOutError } from '@/lib/services/storage/types';
+import { keepQueries } from '@/lib/services/storedQueries';
 import { useSession } from '@/lib/stores/session';
 import { oneAtATime } from '@/lib/utils/oneAtATime';
 
@@ -70,7 +70,7 @@ async function enter(id: string): Promise<void> {
     const deviceSeed = base64urlnopad.decode(seed);
     active = { session: { id, userId: user.id, deviceSeed, vault, signal, tokens }, controller };
     useSession.setState({ user, endedByServer: false });
-    void persistQueries(vault, signal);
+    keepQueries(active.session);
   } catch (error) {
     controller.abort();
     if (!(error instanceof SignedOutError)) throw error;

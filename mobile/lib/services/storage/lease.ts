@@ -5,6 +5,8 @@ import { SignedOutError, StorageError } from './types';
 /** Encrypted JSON by name. Rejects with `StorageError`, or `SignedOutError` once its sign-in is over. */
 export interface Vault {
   read<Value>(name: string): Promise<Value | null>;
+  /** The entries whose names start with `prefix`, in no order. */
+  readAll<Value>(prefix: string): Promise<Value[]>;
   write(name: string, value: unknown): Promise<void>;
   /** Reads, changes and writes as one step, so that two tabs never lose each other's change. */
   update<Value>(name: string, change: (stored: Value | null) => Value): Promise<Value>;
@@ -44,14 +46,19 @@ export function vaultOf(leaseId: string): Vault {
   };
   const leased = (task: () => Promise<void>) => asStorage(() => checkLease().then(task));
   const put = (name: string, text: string) => leased(() => sealedStore.set(name, text));
-  const read = <Value>(name: string) =>
+  const readEach = <Value>(names: string[]) =>
     asStorage(async () => {
-      const [text] = await Promise.all([sealedStore.get(name), checkLease()]);
-      return text === null ? null : (JSON.parse(text) as Value);
+      const [texts] = await Promise.all([Promise.all(names.map(sealedStore.get)), checkLease()]);
+      return texts.filter((text) => text !== null).map((text) => JSON.parse(text) as Value);
     });
+  const read = async <Value>(name: string) => (await readEach<Value>([name]))[0] ?? null;
 
   return {
     read,
+    async readAll(prefix) {
+      const names = await asStorage(sealedStore.names);
+      return readEach(names.filter((name) => name.startsWith(prefix)));
+    },
     write(name, value) {
       const text = JSON.stringify(value);
       return changing(name, () => put(name, text));

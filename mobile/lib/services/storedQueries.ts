@@ -1,0 +1,119 @@
+// Each query has its own vault entry, written as soon as its data changes. TanStack's persister
+// rewrites the whole cache on a timer, so tabs erase each other's and a background task ends first.
+import {
+  dehydrateQuery,
+  hydrate,
+  type DehydratedState,
+  type Query,
+  type QueryCacheNotifyEvent,
+} from '@tanstack/react-query';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { errorStatus } from '@/lib/api/errors';
+import { queryClient } from './queryClient';
+import type { Vault } from './storage/lease';
+
+type StoredQuery = DehydratedState['queries'][number];
+
+interface Owner {
+  id: string;
+  vault: Vault;
+  signal: AbortSignal;
+}
+
+const PREFIX = 'query:';
+// Android gives AsyncStorage 6 MB, and reading must never crowd out an unsent report.
+const MAX_STORED_CHARACTERS = 400_000;
+
+const cache = queryClient.getQueryCache();
+let lastTask: Promise<unknown> = Promise.resolve();
+
+/** What cannot be read or written now is simply fetched again later. */
+function inTurn(task: () => Promise<void>): void {
+  lastTask = Promise.allSettled([lastTask.then(task)]);
+}
+
+/** Resolves once everything fetched so far is in storage. */
+export async function queriesStored(): Promise<void> {
+  await lastTask;
+}
+
+function toStored(query: Query): StoredQuery {
+  const stored = dehydrateQuery(query);
+  // An error holds the request that failed, tokens included, and would come back as a bare object.
+  stored.state = { ...stored.state, status: 'success', error: null, fetchFailureReason: null };
+  // After a restart, a screen asks again for what it shows. The sync renews the essentials.
+  stored.state.isInvalidated = !query.meta?.essential;
+  return stored;
+}
+
+/**
+ * Restores and stores the queries marked `meta: { persist: true }`, and forgets all at sign-out.
+ * Room goes first to those also marked `essential`, then to the newest.
+ */
+export function keepQueries({ id, vault, signal }: Owner): void {
+  /** The entries that this tab knows of, oldest first. */
+  const entries = new Map<string, { size: number; essential: boolean }>();
+
+  // Entry names are not encrypted, so they are salted with the sign-in's id, which is.
+  const nameOf = ({ queryHash }: { queryHash: string }): string =>
+    PREFIX + bytesToHex(sha256(utf8ToBytes(id + queryHash)));
+
+  function count(stored: StoredQuery): void {
+    const name = nameOf(stored);
+    entries.delete(name);
+    entries.set(name, { size: JSON.stringify(stored).length, essential: !!stored.meta?.essential });
+  }
+
+  function drop(name: string): Promise<void> {
+    entries.delete(name);
+    return vault.remove(name);
+  }
+
+  async function dropWhatDoesNotFit(): Promise<void> {
+    const ranked = [...entries]
+      .reverse()
+      .sort(([, a], [, b]) => Number(b.essential) - Number(a.essential));
+    let room = MAX_STORED_CHARACTERS;
+    for (const [name, { size }] of ranked) {
+      if (size > room) await drop(name);
+      else room -= size;
+    }
+  }
+
+  async function restore(): Promise<void> {
+    const all = await vault.readAll<StoredQuery>(PREFIX);
+    if (signal.aborted) return;
+    // What was fetched meanwhile is newer, whatever date a wrong clock gave the stored copy.
+    const queries = all.filter(({ queryHash }) => cache.get(queryHash)?.state.data === undefined);
+    hydrate(queryClient, { queries });
+    all.sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt).forEach(count);
+    await dropWhatDoesNotFit();
+  }
+
+  function store(query: Query): void {
+    const stored = toStored(query);
+    const name = nameOf(stored);
+    inTurn(async () => {
+      count(stored);
+      await dropWhatDoesNotFit();
+      if (entries.has(name)) await vault.write(name, stored);
+    });
+  }
+
+  function follow(event: QueryCacheNotifyEvent): void {
+    if (event.type !== 'updated' || !event.query.meta?.persist) return;
+    const { action, query } = event;
+    if (action.type === 'success') store(query);
+    if (action.type === 'error' && errorStatus(action.error) === 404) {
+      inTurn(() => drop(nameOf(query)));
+    }
+  }
+
+  inTurn(restore);
+  cache
+    .findAll({ predicate: ({ meta, state }) => !!meta?.persist && state.data !== undefined })
+    .forEach(store);
+  signal.addEventListener('abort', cache.subscribe(follow));
+  signal.addEventListener('abort', () => queryClient.clear());
+}
