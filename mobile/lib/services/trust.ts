@@ -1,15 +1,18 @@
 import { openTrustList, type Trust } from '@companion/core/pass/trust';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetchTrustList, type TaggedTrustList } from '@/lib/api/checkpoint';
 import { useTrust } from '@/lib/stores/trust';
-
-// Public and the same for everyone, so it is kept in the clear and outlives a sign-out.
-const STORAGE_KEY = 'device.trust';
+import { deviceEntry } from './storage/deviceEntry';
 
 let held: TaggedTrustList | null = null;
 let loading: Promise<void> | undefined;
 let lastRequest = 0;
 let heldRequest = 0;
+let listsFromTabs = 0;
+
+const entry = deviceEntry<TaggedTrustList>('trust', (theirs) => {
+  listsFromTabs++;
+  hold(theirs);
+});
 
 function hold(tagged: TaggedTrustList): void {
   const trust = openTrustList(tagged.list);
@@ -18,7 +21,7 @@ function hold(tagged: TaggedTrustList): void {
 }
 
 async function readStored(): Promise<void> {
-  const text = await AsyncStorage.getItem(STORAGE_KEY);
+  const text = await entry.read();
   if (text && !held) hold(JSON.parse(text));
 }
 
@@ -33,10 +36,13 @@ export async function loadTrust(): Promise<Trust | null> {
 export async function syncTrust(): Promise<void> {
   await loadTrust();
   const request = ++lastRequest;
+  const listsBefore = listsFromTabs;
   const fetched = await fetchTrustList(held);
+  // Another tab's list came meanwhile, and only a new request is surely later than that one's.
+  if (listsFromTabs !== listsBefore) return syncTrust();
   // Order of asking decides, not `issuedAt`: the server's clock can be put back too.
   if (request < heldRequest) return;
   hold(fetched);
   heldRequest = request;
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(fetched));
+  await entry.write(fetched);
 }

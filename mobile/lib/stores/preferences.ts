@@ -1,7 +1,7 @@
 import type { Language } from '@companion/core/people/language';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { deviceLanguage } from '@/lib/services/deviceLanguage';
+import { deviceEntry } from '@/lib/services/storage/deviceEntry';
 
 export interface Preferences {
   language: Language;
@@ -10,9 +10,6 @@ export interface Preferences {
   notifications: boolean;
 }
 
-// Stored by hand: zustand's middleware uses `import.meta`, which Metro's web scripts cannot run.
-const STORAGE_KEY = 'device.preferences';
-
 /** Settings of this device. They hold nothing personal, so they outlast a sign-out. */
 export const usePreferences = create<Preferences>(() => ({
   language: deviceLanguage() === 'en' ? 'en' : 'uk',
@@ -20,12 +17,14 @@ export const usePreferences = create<Preferences>(() => ({
   notifications: true,
 }));
 
+// Stored by hand: zustand's middleware uses `import.meta`, which Metro's web scripts cannot run.
+const entry = deviceEntry<Preferences>('preferences', (theirs) => usePreferences.setState(theirs));
 let loaded = false;
 
 export async function loadPreferences(): Promise<void> {
   if (loaded) return;
   try {
-    const stored = await AsyncStorage.getItem(STORAGE_KEY);
+    const stored = await entry.read();
     loaded = true;
     if (stored) usePreferences.setState(JSON.parse(stored));
   } catch {
@@ -36,7 +35,7 @@ export async function loadPreferences(): Promise<void> {
 /** Applies at once, and rejects if the change could not be stored. */
 export async function setPreferences(change: Partial<Preferences>): Promise<void> {
   usePreferences.setState(change);
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(usePreferences.getState()));
+  await entry.write(usePreferences.getState());
 }
 
 export function useLanguage(): Language {

@@ -16,9 +16,9 @@ export interface SealedStore {
 export interface Tabs {
   /** Runs the tasks of one name one at a time, across all tabs. Not re-entrant. */
   exclusively<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
-  announce(topic: string): void;
+  announce(topic: string, value?: unknown): void;
   /** Hears the other tabs only. Returns the way to stop. */
-  listen(topic: string, listener: () => void): () => void;
+  listen(topic: string, listener: (value: unknown) => void): () => void;
 }
 
 export class StorageError extends Error {
