@@ -1,6 +1,8 @@
 // Browser tabs on one storage, whose messages arrive when the test says so.
 import { phone, startApp, type Reply } from '../testing/phone';
 import { vectors } from '@companion/core/pass/testing/example';
+import { openTrustList } from '@companion/core/pass/trust';
+import type { TrustList } from '@companion/core/pass/types';
 import fc from 'fast-check';
 
 const NOON = Date.parse('2027-01-06T12:00:00Z');
@@ -16,7 +18,10 @@ jest.mock('./tabs', () => {
   mockChannels.push(own);
   const announce = (topic: string, value: object) =>
     mockChannels.forEach((other) => other !== own && other.unread.push([topic, { ...value }]));
-  const listen = own.listeners.set.bind(own.listeners);
+  const listen = (topic: string, listener: () => void) => {
+    own.listeners.set(topic, listener);
+    return () => own.listeners.delete(topic);
+  };
   return { tabs: { ...jest.requireActual('./tabs').tabs, announce, listen } };
 });
 
@@ -120,4 +125,63 @@ test('a late reply to one tab does not undo a withdrawal that another has synced
   quick.hear();
   for (const tab of [slow, quick, await openVerifierTab()])
     expect(await tab.loadTrust()).toEqual(current);
+});
+
+describe('of two tabs’ trust lists, the one asked for later holds everywhere', () => {
+  type Tab = Awaited<ReturnType<typeof openVerifierTab>>;
+
+  const dated = (time: number) => ({ ...vectors.trust, issuedAt: new Date(time).toISOString() });
+  const beforeWithdrawal = { ...dated(NOON), withdrawn: '' };
+  const afterWithdrawal = dated(NOON + 1000);
+
+  /** Sends the request, and returns how to answer it. The line is dead after that. */
+  async function ask(tab: Tab) {
+    const dead = phone.answer;
+    let answer = (_: Reply) => {};
+    phone.answer = () => new Promise((resolve) => (answer = resolve));
+    const syncing = tab.syncTrust();
+    await jest.advanceTimersByTimeAsync(0);
+    phone.answer = dead;
+    return async (list: TrustList) => {
+      answer({ status: 200, data: list });
+      await Promise.allSettled([syncing]);
+    };
+  }
+
+  async function expectHeld(list: TrustList, tabs: Tab[]) {
+    tabs.forEach((tab) => tab.hear());
+    expect(tabs.flatMap((tab) => tab.unread)).toEqual([]);
+    for (const tab of [...tabs, await openVerifierTab()])
+      expect(await tab.loadTrust()).toEqual(openTrustList(list));
+  }
+
+  test('when the earlier one arrives first, and then the signal goes', async () => {
+    const [first, second] = [await openVerifierTab(), await openVerifierTab()];
+    const [answerFirst, answerSecond] = [await ask(first), await ask(second)];
+    await answerFirst(beforeWithdrawal);
+    second.hear();
+    await answerSecond(afterWithdrawal);
+    await expectHeld(afterWithdrawal, [first, second]);
+  });
+
+  test.each(['open', 'closed'])(
+    'when a tab wakes to its old reply before it hears the other, which is %s',
+    async (other) => {
+      const [asleep, awake] = [await openVerifierTab(), await openVerifierTab()];
+      const [answerAsleep, answerAwake] = [await ask(asleep), await ask(awake)];
+      await answerAwake(afterWithdrawal);
+      await answerAsleep(beforeWithdrawal);
+      await expectHeld(afterWithdrawal, other === 'open' ? [awake, asleep] : [asleep]);
+    },
+  );
+
+  test('when the server’s clock was put back in between', async () => {
+    const [first, second] = [await openVerifierTab(), await openVerifierTab()];
+    const answerFirst = await ask(first);
+    await answerFirst({ ...dated(NOON + HOUR), withdrawn: '' });
+    second.hear();
+    const answerSecond = await ask(second);
+    await answerSecond(afterWithdrawal);
+    await expectHeld(afterWithdrawal, [first, second]);
+  });
 });
