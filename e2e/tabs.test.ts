@@ -4,8 +4,7 @@ import { MINUTE } from '../server/src/testing/testClock';
 import { screenshotOf } from './support/camera';
 import { expect, restartOffline, test } from './support/checkpoint';
 import { goOffline, openFromMenu, press, shown } from './support/navigation';
-
-const MEMBER = 'member@example.org';
+import { button, fileContract, MEMBER } from './support/reports';
 
 const stored = (page: Page, name: string) =>
   page.evaluate((key) => JSON.parse(localStorage.getItem(key)!), `device.${name}`);
@@ -63,6 +62,27 @@ test('a setting chosen in one tab is not undone by another', async ({ openPhone,
 
   await second.reload();
   await expect(second.getByRole('switch', { name: /Нічний режим/ })).toBeChecked();
+});
+
+test('a report that one tab has sent stays in both when the signal goes', async ({
+  openPhone,
+  signIn,
+}) => {
+  const first = await openPhone();
+  await signIn(first, MEMBER);
+  const second = await openSecondTab(first, '/reports');
+  await expect(shown(second, 'No reports yet')).toBeVisible();
+  await first
+    .context()
+    .route('**/api/reports', (route) =>
+      route.request().method() === 'GET' ? route.abort() : route.fallback(),
+    );
+  await fileContract(first);
+
+  await expect(shown(first, 'Submitted').first()).toBeVisible();
+  await expect(button(second, /Submitted/)).toBeVisible();
+  await second.reload();
+  await expect(button(second, /Submitted/)).toBeVisible();
 });
 
 test.describe('with the demo content', () => {

@@ -41,6 +41,19 @@ test('only what asks for it is stored, for as long as it takes', async () => {
   expect(await restoredSizes()).toEqual({ posts: 10 });
 });
 
+test('after a restart, all but the essentials are asked for again', async () => {
+  await fetchSized(await signedInApp(), { posts: 10, terms: 10 });
+  const stale = (await openCopy()).queryClient.getQueriesData({ stale: true });
+  expect(stale.map(([key]) => key)).toEqual([['posts']]);
+});
+
+test('and so is an essential that a fast clock dated ahead', async () => {
+  await fetchSized(await signedInApp(), { terms: 1 });
+  jest.setSystemTime(Date.now() - DAY);
+  await fetchSized(await openCopy(), { terms: 2 });
+  expect(await restoredSizes()).toEqual({ terms: 2 });
+});
+
 test('the names in storage do not tell what was read', async () => {
   const namesAfterReading = async () => {
     const app = await signedInApp();
@@ -82,6 +95,23 @@ test('everything is forgotten at sign-out', async () => {
   expect(vaultKeys()).toEqual([]);
 });
 
+test('a slow read does not hand one member’s data to the next', async () => {
+  await fetchSized(await signedInApp(), { posts: 10 });
+  const disk = new Map(phone.disk);
+  const read = jest.spyOn(phone.disk, 'get').mockImplementation((name): any => {
+    if (!name.startsWith('vault.entry.query:')) return disk.get(name);
+    return new Promise((resolve) => setTimeout(resolve, 1000, disk.get(name)));
+  });
+  const app = await startApp();
+  await jest.advanceTimersByTimeAsync(0);
+  read.mockRestore();
+
+  await app.signOut();
+  await signInAs(app, 'borys');
+  await settle();
+  expect(app.queryClient.getQueriesData({})).toEqual([]);
+});
+
 describe('nothing fetched is lost', () => {
   test('when the app is closed right after the reply', async () => {
     const app = await signedInApp();
@@ -97,6 +127,14 @@ describe('nothing fetched is lost', () => {
     await signInAs(app, 'anna');
     await settle();
     expect(await restoredSizes()).toEqual({ health: 10 });
+  });
+
+  test('when a reply was put in the cache before its query was ever asked for', async () => {
+    const app = await signedInApp();
+    app.queryClient.setQueryData(['reports'], 'filed');
+    await expect(fetchOne(app, 'reports', () => app.api.get('/reports'))).rejects.toThrow();
+    await settle();
+    expect(await restoredSizes()).toEqual({ reports: 5 });
   });
 
   test('to a tab that knows less', async () => {

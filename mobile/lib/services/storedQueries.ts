@@ -42,9 +42,16 @@ function toStored(query: Query): StoredQuery {
   const stored = dehydrateQuery(query);
   // An error holds the request that failed, tokens included, and would come back as a bare object.
   stored.state = { ...stored.state, status: 'success', error: null, fetchFailureReason: null };
-  // After a restart, a screen asks again for what it shows. The sync renews the essentials.
-  stored.state.isInvalidated = !query.meta?.essential;
   return stored;
+}
+
+/**
+ * After a restart, a screen asks again for what it shows. The sync renews the essentials by their
+ * age, which one dated ahead by a fast clock does not have.
+ */
+function toRestored(stored: StoredQuery): StoredQuery {
+  const isInvalidated = !stored.meta?.essential || stored.state.dataUpdatedAt > Date.now();
+  return { ...stored, state: { ...stored.state, isInvalidated } };
 }
 
 /**
@@ -54,6 +61,8 @@ function toStored(query: Query): StoredQuery {
 export function keepQueries({ id, vault, signal }: Owner): void {
   /** The entries that this tab knows of, oldest first. */
   const entries = new Map<string, { size: number; essential: boolean }>();
+  const changed = new WeakSet<Query>();
+  const shared = new WeakSet<Query>();
 
   // Entry names are not encrypted, so they are salted with the sign-in's id, which is.
   const nameOf = ({ queryHash }: { queryHash: string }): string =>
@@ -86,7 +95,7 @@ export function keepQueries({ id, vault, signal }: Owner): void {
     if (signal.aborted) return;
     // What was fetched meanwhile is newer, whatever date a wrong clock gave the stored copy.
     const queries = all.filter(({ queryHash }) => cache.get(queryHash)?.state.data === undefined);
-    hydrate(queryClient, { queries });
+    hydrate(queryClient, { queries: queries.map(toRestored) });
     all.sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt).forEach(count);
     await dropWhatDoesNotFit();
   }
@@ -101,11 +110,28 @@ export function keepQueries({ id, vault, signal }: Owner): void {
     });
   }
 
+  /** Takes what other tabs store, or a report that one has sent would vanish from the rest. */
+  function share(query: Query): void {
+    shared.add(query);
+    const name = nameOf(query);
+    const adopt = async (): Promise<void> => {
+      const stored = await vault.read<StoredQuery>(name);
+      // `hydrate` keeps newer data and reports no success, so nothing is written in answer.
+      if (stored && !signal.aborted) hydrate(queryClient, { queries: [stored] });
+    };
+    const stop = vault.watch(name, () => inTurn(adopt));
+    signal.addEventListener('abort', stop);
+  }
+
   function follow(event: QueryCacheNotifyEvent): void {
-    if (event.type !== 'updated' || !event.query.meta?.persist) return;
-    const { action, query } = event;
-    if (action.type === 'success') store(query);
-    if (action.type === 'error' && errorStatus(action.error) === 404) {
+    const { query } = event;
+    const action = event.type === 'updated' ? event.action : undefined;
+    // A query made by `setQueryData` gets its `meta` only later, when something asks for it.
+    if (action?.type === 'success') changed.add(query);
+    if (!query.meta?.persist) return;
+    if (changed.delete(query)) store(query);
+    if (query.meta.essential && !shared.has(query)) share(query);
+    if (action?.type === 'error' && errorStatus(action.error) === 404) {
       inTurn(() => drop(nameOf(query)));
     }
   }

@@ -92,6 +92,19 @@ test('reports and terms are still synced after a fast clock is put right', async
   expect(['/reports', '/contract-terms'].map(timesAsked)).toEqual([2, 2]);
 });
 
+test('so they are by a background task that starts cold', async () => {
+  await signInAs(await startApp(), 'anna');
+  phone.answer = emptyAccount;
+  await runInBackground();
+  jest.setSystemTime(Date.now() - 300 * MINUTE);
+  // Locked until then, so that the task itself is the first to open storage.
+  phone.locked = true;
+  await startApp();
+  phone.locked = false;
+  await runInBackground();
+  expect(['/reports', '/contract-terms'].map(timesAsked)).toEqual([2, 2]);
+});
+
 test('the background task syncs with no screen, and a locked keychain costs it nothing', async () => {
   await signInAs(await startApp(), 'anna');
   phone.answer = emptyAccount;
@@ -107,12 +120,19 @@ test('the background task syncs with no screen, and a locked keychain costs it n
 
 test('what the background task fetched is stored before the system puts the app to sleep', async () => {
   await signInAs(await startApp(), 'anna');
+  // The first sync has other things to store, and waits for them.
+  phone.answer = emptyAccount;
+  await runInBackground();
   const terms = [{ id: 'infantry-10' }];
   phone.answer = (sent) =>
     sent.path === '/contract-terms'
       ? { status: 200, data: { items: terms, nextCursor: null } }
       : emptyAccount(sent);
   await startApp();
+  const storage = jest.requireMock('@react-native-async-storage/async-storage');
+  const { setItem } = storage;
+  storage.setItem = (name: string, text: string) =>
+    new Promise((resolve) => setTimeout(() => resolve(setItem(name, text)), 100));
   let whenAsleep = phone.disk;
   await runInBackground(() => (whenAsleep = new Map(phone.disk)));
 

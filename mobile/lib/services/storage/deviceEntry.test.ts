@@ -1,5 +1,5 @@
 // Browser tabs on one storage, whose messages arrive when the test says so.
-import { phone, startApp, type Reply } from '../testing/phone';
+import { phone, signInAs, startApp, type Reply } from '../testing/phone';
 import { vectors } from '@companion/core/pass/testing/example';
 import { openTrustList } from '@companion/core/pass/trust';
 import type { TrustList } from '@companion/core/pass/types';
@@ -184,4 +184,28 @@ describe('of two tabs’ trust lists, the one asked for later holds everywhere',
     await answerSecond(afterWithdrawal);
     await expectHeld(afterWithdrawal, [first, second]);
   });
+});
+
+test('a tab adds to the reports that another has stored, and they fall silent', async () => {
+  const queryKey = ['reports'];
+  const settle = () => jest.advanceTimersByTimeAsync(1000);
+  async function openMemberTab() {
+    const { queryClient } = await startApp();
+    await settle();
+    const meta = { persist: true, essential: true };
+    await queryClient.ensureQueryData({ queryKey, queryFn: () => [], meta });
+    await settle();
+    return { queryClient, ...newestChannel() };
+  }
+  await signInAs(await startApp(), 'anna');
+  const tabs = [await openMemberTab(), await openMemberTab()];
+  for (const [id, { queryClient }] of tabs.entries()) {
+    queryClient.setQueryData<number[]>(queryKey, (ids) => [...ids!, id]);
+    await settle();
+    tabs.forEach((tab) => tab.hear());
+    await settle();
+    expect(tabs.flatMap((tab) => tab.unread)).toEqual([]);
+  }
+  for (const { queryClient } of [...tabs, await openMemberTab()])
+    expect(queryClient.getQueryData(queryKey)).toEqual([0, 1]);
 });
