@@ -9,6 +9,7 @@ import { now } from './clock';
 import { queryClient } from './queryClient';
 import { halfTypedIds } from './reports/typing';
 import { tabs } from './storage/tabs';
+import { queriesStored } from './storedQueries';
 
 type DeliveryListener = (item: OutboxItem, reply: unknown) => void;
 
@@ -107,6 +108,8 @@ async function send(session: Session, item: OutboxItem): Promise<void> {
     return;
   }
   deliveryListeners.forEach((listener) => listener(item, reply));
+  // Whenever the app is closed, the item is in the stored queue or in its stored list.
+  await queriesStored();
   await change(session, (items) => items.filter((other) => !isSame(other, item)));
 }
 

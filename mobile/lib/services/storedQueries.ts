@@ -61,7 +61,7 @@ function toRestored(stored: StoredQuery): StoredQuery {
 export function keepQueries({ id, vault, signal }: Owner): void {
   /** The entries that this tab knows of, oldest first. */
   const entries = new Map<string, { size: number; essential: boolean }>();
-  const changed = new WeakSet<Query>();
+  const unwritten = new Set<Query>();
   const shared = new WeakSet<Query>();
 
   // Entry names are not encrypted, so they are salted with the sign-in's id, which is.
@@ -100,14 +100,20 @@ export function keepQueries({ id, vault, signal }: Owner): void {
     await dropWhatDoesNotFit();
   }
 
+  /** All at once: on a slow device, each step of a write waits behind the drawing of screens. */
+  async function writeWaiting(): Promise<void> {
+    if (unwritten.size === 0) return;
+    const batch = [...unwritten].map(toStored);
+    unwritten.clear();
+    batch.forEach(count);
+    await dropWhatDoesNotFit();
+    const fitting = batch.filter((stored) => entries.has(nameOf(stored)));
+    await vault.writeAll(fitting.map((stored) => [nameOf(stored), stored]));
+  }
+
   function store(query: Query): void {
-    const stored = toStored(query);
-    const name = nameOf(stored);
-    inTurn(async () => {
-      count(stored);
-      await dropWhatDoesNotFit();
-      if (entries.has(name)) await vault.write(name, stored);
-    });
+    unwritten.add(query);
+    inTurn(writeWaiting);
   }
 
   /** Takes what other tabs store, or a report that one has sent would vanish from the rest. */
@@ -125,13 +131,12 @@ export function keepQueries({ id, vault, signal }: Owner): void {
 
   function follow(event: QueryCacheNotifyEvent): void {
     const { query } = event;
-    const action = event.type === 'updated' ? event.action : undefined;
-    // A query made by `setQueryData` gets its `meta` only later, when something asks for it.
-    if (action?.type === 'success') changed.add(query);
     if (!query.meta?.persist) return;
-    if (changed.delete(query)) store(query);
     if (query.meta.essential && !shared.has(query)) share(query);
-    if (action?.type === 'error' && errorStatus(action.error) === 404) {
+    if (event.type !== 'updated') return;
+    const { action } = event;
+    if (action.type === 'success') store(query);
+    if (action.type === 'error' && errorStatus(action.error) === 404) {
       inTurn(() => drop(nameOf(query)));
     }
   }

@@ -11,6 +11,7 @@ export const vault: Vault = {
   read: async (name) => requireSession().vault.read(name),
   readAll: async (prefix) => requireSession().vault.readAll(prefix),
   write: async (name, value) => requireSession().vault.write(name, value),
+  writeAll: async (entries) => requireSession().vault.writeAll(entries),
   update: async (name, change) => requireSession().vault.update(name, change),
   remove: async (name) => requireSession().vault.remove(name),
   watch: tabs.listen,

@@ -26,12 +26,16 @@ const surveyKeys = {
   all: ['surveys'],
   lists: ['surveys', 'list'],
   list: (status: SurveyFilter) => ['surveys', 'list', { status }],
+  each: ['surveys', 'one'],
   one: (id: string) => ['surveys', 'one', id],
   results: (id: string) => ['surveys', 'results', id],
   comments: (id: string) => ['surveys', 'comments', id],
 };
 
 const listedSurvey = (id: string) => listedItem<Survey>(surveyKeys.lists, id);
+
+// A delivery can fill a survey's query before it is opened, and must be stored then too.
+queryClient.setQueryDefaults(surveyKeys.each, { meta: { persist: true } });
 
 // Without this the empty form would show again between the delivery and the next fetch.
 onDelivered(({ kind, id }) => {

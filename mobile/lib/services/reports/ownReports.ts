@@ -29,6 +29,9 @@ export const ownReportsQuery = queryOptions({
   meta: NEEDED_OFFLINE,
 });
 
+// A delivery can fill this query before anything has asked for it, and must be stored then too.
+queryClient.setQueryDefaults(ownReportsQuery.queryKey, { meta: NEEDED_OFFLINE });
+
 export const termsQuery = queryOptions({
   queryKey: [...REPORTS_KEY, 'terms'],
   queryFn: fetchTerms,

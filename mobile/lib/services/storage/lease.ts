@@ -8,6 +8,8 @@ export interface Vault {
   /** The entries whose names start with `prefix`, in no order. */
   readAll<Value>(prefix: string): Promise<Value[]>;
   write(name: string, value: unknown): Promise<void>;
+  /** Takes about as long as one write. A failure may leave some of the entries written. */
+  writeAll(entries: [name: string, value: unknown][]): Promise<void>;
   /** Reads, changes and writes as one step, so that two tabs never lose each other's change. */
   update<Value>(name: string, change: (stored: Value | null) => Value): Promise<Value>;
   remove(name: string): Promise<void>;
@@ -29,8 +31,10 @@ async function asStorage<Result>(task: () => Promise<Result>): Promise<Result> {
   }
 }
 
-function changing<Result>(name: string, task: () => Promise<Result>): Promise<Result> {
-  return tabs.exclusively('vault', task).finally(() => tabs.announce(name));
+function changing<Result>(names: string[], task: () => Promise<Result>): Promise<Result> {
+  return tabs
+    .exclusively('vault', task)
+    .finally(() => names.forEach((name) => tabs.announce(name)));
 }
 
 async function sweep(): Promise<void> {
@@ -45,7 +49,18 @@ export function vaultOf(leaseId: string): Vault {
     if ((await sealedStore.get(LEASE)) !== leaseId) throw new SignedOutError();
   };
   const leased = (task: () => Promise<void>) => asStorage(() => checkLease().then(task));
-  const put = (name: string, text: string) => leased(() => sealedStore.set(name, text));
+  const put = (texts: [name: string, text: string][]) =>
+    leased(async () => {
+      const writes = texts.map(([name, text]) => sealedStore.set(name, text));
+      // Even if one fails, none may still be under way when a sign-out gets the lock.
+      await Promise.allSettled(writes);
+      await Promise.all(writes);
+    });
+  const writeAll: Vault['writeAll'] = (entries) => {
+    const names = entries.map(([name]) => name);
+    const texts = entries.map(([name, value]): [string, string] => [name, JSON.stringify(value)]);
+    return changing(names, () => put(texts));
+  };
   const readEach = <Value>(names: string[]) =>
     asStorage(async () => {
       const [texts] = await Promise.all([Promise.all(names.map(sealedStore.get)), checkLease()]);
@@ -59,17 +74,15 @@ export function vaultOf(leaseId: string): Vault {
       const names = await asStorage(sealedStore.names);
       return readEach(names.filter((name) => name.startsWith(prefix)));
     },
-    write(name, value) {
-      const text = JSON.stringify(value);
-      return changing(name, () => put(name, text));
-    },
+    write: (name, value) => writeAll([[name, value]]),
+    writeAll,
     update: <Value>(name: string, change: (stored: Value | null) => Value) =>
-      changing(name, async () => {
+      changing([name], async () => {
         const value = change(await read<Value>(name));
-        await put(name, JSON.stringify(value));
+        await put([[name, JSON.stringify(value)]]);
         return value;
       }),
-    remove: (name) => changing(name, () => leased(() => sealedStore.remove([name]))),
+    remove: (name) => changing([name], () => leased(() => sealedStore.remove([name]))),
     watch: tabs.listen,
   };
 }
@@ -90,7 +103,7 @@ export function findLease(): Promise<string | null> {
 
 /** Hands the store to a new sign-in. The lease is written last, so a half-stored sign-in is none. */
 export function beginLease(leaseId: string, entries: Record<string, unknown>): Promise<void> {
-  return changing(LEASE, () =>
+  return changing([LEASE], () =>
     asStorage(async () => {
       await sweep();
       for (const [name, value] of Object.entries(entries)) {
@@ -103,7 +116,7 @@ export function beginLease(leaseId: string, entries: Record<string, unknown>): P
 
 /** Wipes all but the unsent queues, unless another sign-in has taken the store since. */
 export function endLease(leaseId: string): Promise<void> {
-  return changing(LEASE, () =>
+  return changing([LEASE], () =>
     asStorage(async () => {
       if ((await sealedStore.get(LEASE)) === leaseId) await sweep();
     }),
@@ -111,7 +124,7 @@ export function endLease(leaseId: string): Promise<void> {
 }
 
 export function eraseVault(): Promise<void> {
-  return changing(LEASE, () => asStorage(sealedStore.destroy));
+  return changing([LEASE], () => asStorage(sealedStore.destroy));
 }
 
 /** Calls back when another tab signs in or out. */
