@@ -51,9 +51,16 @@ export const reviewerAvailabilityQuery = queryOptions({
   queryFn: fetchReviewerAvailability,
 });
 
+function changeOwnReports(change: (reports?: Report[]) => Report[] | undefined): void {
+  const { queryKey } = ownReportsQuery;
+  queryClient.setQueryData(queryKey, change);
+  // A fetch under way may have been answered before the change, and would undo it.
+  void queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+}
+
 /** Shows the server's reply at once, since the network may be gone before a refetch. */
 export function storeOwnReport(report: Report): void {
-  queryClient.setQueryData(ownReportsQuery.queryKey, (reports = []) => {
+  changeOwnReports((reports = []) => {
     if (!reports.some(({ id }) => id === report.id)) return [report, ...reports];
     return reports.map((old) =>
       old.id === report.id && old.version <= report.version ? report : old,
@@ -62,9 +69,7 @@ export function storeOwnReport(report: Report): void {
 }
 
 export function forgetOwnReport(id: string): void {
-  queryClient.setQueryData(ownReportsQuery.queryKey, (reports) =>
-    reports?.filter((report) => report.id !== id),
-  );
+  changeOwnReports((reports) => reports?.filter((report) => report.id !== id));
 }
 
 export async function refreshOwnReports(): Promise<void> {

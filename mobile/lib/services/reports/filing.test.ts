@@ -1,0 +1,44 @@
+import { phone, signInAs, startApp } from '../testing/phone';
+import type { Report } from '@companion/core/api/reports';
+import type { Filing } from './filing';
+
+jest.mock('../push/notices', () => ({}));
+jest.mock('../push/registration', () => ({}));
+
+type FilingService = typeof import('./filing');
+
+const content = { type: 'corpsTransfer', payload: { note: 'Чернетка' } };
+const draft = { id: 'r1', status: 'draft', version: 1, events: [], ...content };
+
+const save = (filing: FilingService): Promise<void> =>
+  filing.keepDraft({ id: draft.id, content } as Filing);
+const discard = (filing: FilingService): Promise<void> =>
+  filing.discardDraft(draft as unknown as Report);
+
+test.each([
+  ['hide a saved draft', save, [], [draft]],
+  ['bring back a deleted draft', discard, [draft], []],
+])('a list that was already on its way does not %s', async (_, write, before, after) => {
+  const app = await startApp();
+  await signInAs(app, 'anna');
+  const { ownReportsQuery } = jest.requireActual<typeof import('./ownReports')>('./ownReports');
+  let items: object[] = before;
+  phone.answer = ({ params }) => {
+    if (!params) return { status: 200, data: draft };
+    const reply = { status: 200, data: { items, nextCursor: null } };
+    return new Promise((arrive) => setTimeout(arrive, 2000, reply));
+  };
+  const fetchList = (): void =>
+    void app.queryClient.fetchQuery({ ...ownReportsQuery, staleTime: 0 });
+  fetchList();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  fetchList();
+  await jest.advanceTimersByTimeAsync(1000);
+  items = after;
+  await write(jest.requireActual<FilingService>('./filing'));
+  for (const ms of [0, 1000, 1000]) {
+    await jest.advanceTimersByTimeAsync(ms);
+    expect(app.queryClient.getQueryData(ownReportsQuery.queryKey)).toEqual(after);
+  }
+});
