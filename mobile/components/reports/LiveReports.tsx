@@ -6,9 +6,8 @@ import { i18n } from '@/lib/services/i18n';
 import { onDelivered, onRefused } from '@/lib/services/outbox';
 import { pushGateway } from '@/lib/services/push/gateway';
 import { notices } from '@/lib/services/push/notices';
-import { queryClient } from '@/lib/services/queryClient';
 import { refreshOwnReports } from '@/lib/services/reports/ownReports';
-import { applyToQueue, queueKeys } from '@/lib/services/reports/queueCache';
+import { applyToQueue, refreshQueue } from '@/lib/services/reports/queueCache';
 import type { OutboxItem } from '@/lib/stores/outbox';
 import { useUser } from '@/lib/stores/session';
 
@@ -45,7 +44,7 @@ export function LiveReports(): null {
     return pushGateway.onMessage((message) => {
       if (message.kind === 'connected') {
         void refreshOwnReports();
-        void queryClient.invalidateQueries({ queryKey: queueKeys.all });
+        refreshQueue();
       } else if (message.change.authorId === userId) {
         void refreshOwnReports();
       } else {

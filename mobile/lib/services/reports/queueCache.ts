@@ -1,6 +1,6 @@
 import type { Page } from '@companion/core/api/common';
 import type { QueueItem, Report, ReportChanged } from '@companion/core/api/reports';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { queryClient } from '@/lib/services/queryClient';
 
 type QueuePages = InfiniteData<Page<QueueItem>>;
@@ -16,13 +16,23 @@ export const queueKeys = {
 const holds = (list: QueuePages | undefined, id: string) =>
   list?.pages.some(({ items }) => items.some((item) => item.id === id)) ?? false;
 
+/** Refetches what is in view under that key, and marks the rest as out of date. */
+export function refreshQueue(queryKey: QueryKey = queueKeys.all): void {
+  // A first fetch is never restarted, and it may have been answered before the change.
+  const loading = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  void queryClient
+    .invalidateQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) }));
+}
+
 /**
  * Brings the queue up to date with one change. A row that is loaded changes where it stands, so
  * that a decision deep in the queue neither refetches the pages above it nor loses the place.
  */
 export function applyToQueue({ reportId, status, version, actorId }: ReportChanged): void {
-  const outdate = (queryKey: readonly unknown[]) =>
-    void queryClient.invalidateQueries({ queryKey });
   const reorders = status === 'submitted' || actorId === null;
   const changed = (item: QueueItem) =>
     item.id === reportId && item.version < version ? { ...item, status, version } : item;
@@ -35,10 +45,10 @@ export function applyToQueue({ reportId, status, version, actorId }: ReportChang
       queryClient.setQueryData<QueuePages>(key, { ...list, pages });
     }
     // A fetch under way would put back the pages that it started with.
-    if (!patchable || reorders || isInvalidated || fetchStatus === 'fetching') outdate(key);
+    if (!patchable || reorders || isInvalidated || fetchStatus === 'fetching') refreshQueue(key);
   }
 
   const open = queryClient.getQueryData<Report>(queueKeys.report(reportId));
-  if (!open || open.version < version) outdate(queueKeys.report(reportId));
-  outdate(queueKeys.counts);
+  if (!open || open.version < version) refreshQueue(queueKeys.report(reportId));
+  refreshQueue(queueKeys.counts);
 }

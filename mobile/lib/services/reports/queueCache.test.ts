@@ -1,0 +1,29 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { queryClient } from '@/lib/services/queryClient';
+import { applyToQueue, queueKeys } from './queueCache';
+
+const listOf = (...ids: string[]): object => ({ pages: [{ items: ids.map((id) => ({ id })) }] });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => queryClient.clear());
+
+test.each<[string, readonly string[], object, object]>([
+  ['the list', queueKeys.lists, listOf(), listOf('r1')],
+  ['the counts', queueKeys.counts, { waiting: 0 }, { waiting: 1 }],
+  ['the open report', queueKeys.report('r1'), { version: 3 }, { version: 4 }],
+])('a change that overtakes the first reply reaches %s', async (_, queryKey, before, after) => {
+  let onServer = before;
+  const queryFn = (): Promise<object> =>
+    new Promise((arrive) => setTimeout(arrive, 2000, onServer));
+  const screen = new QueryObserver(queryClient, { queryKey, queryFn });
+  const leave = screen.subscribe(() => undefined);
+
+  onServer = after;
+  applyToQueue({ reportId: 'r1', status: 'submitted', version: 4, authorId: 'a', actorId: 'a' });
+  await jest.advanceTimersByTimeAsync(2000);
+  // Starting again instead would leave a busy unit's queue empty on a slow line.
+  expect(screen.getCurrentResult().data).toEqual(before);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(screen.getCurrentResult().data).toEqual(after);
+  leave();
+});
