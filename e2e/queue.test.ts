@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { accepted, filing, move } from '../server/src/reports/testing/requests';
 import { readStorage } from './support/holder';
 import { fillQueue, surnameAt } from './support/longQueue';
@@ -23,19 +23,23 @@ async function approve(page: Page) {
   await page.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
 }
 
+/** Goes to the end of each page of 30, which must stay in view while the next page is drawn. */
+async function scrollDownTo(page: Page, place: number): Promise<void> {
+  const name = (at: number): Locator => page.getByText(surnameAt(at));
+  for (let pageEnd = 29; pageEnd < place; pageEnd += 30) {
+    await name(pageEnd).evaluate((element) => element.scrollIntoView());
+    await expect(name(pageEnd + 30)).toBeAttached();
+    await expect(name(pageEnd)).toBeInViewport();
+  }
+  await name(place).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 test('a reviewer works deep in a queue of 300 and keeps their place', async ({ desk, server }) => {
   await fillQueue(server, 299);
   await desk.goto('/queue');
   await expect(chip(desk, 'Waiting · 300')).toBeVisible();
-  // The list draws past its first ten rows when the browser is idle, which a turning wheel prevents.
-  await expect(row(desk, 12)).toBeAttached();
-  await desk.mouse.move(200, 600);
-  await expect(async () => {
-    await desk.mouse.wheel(0, 1200);
-    expect(await row(desk, 88).count()).toBe(1);
-  }).toPass({ intervals: [100] });
-  await row(desk, 88).evaluate((card) => card.scrollIntoView({ block: 'center' }));
-  await row(desk, 88).click();
+  await scrollDownTo(desk, 238);
+  await row(desk, 238).click();
 
   const firstPageRequests: string[] = [];
   desk.on('request', (request) => {
@@ -43,20 +47,20 @@ test('a reviewer works deep in a queue of 300 and keeps their place', async ({ d
       firstPageRequests.push(request.url());
     }
   });
-  // Row 89 ends the third page.
+  // Row 239 ends the eighth page.
   await approve(desk);
   await button(desk, 'Next report').click();
-  await expect(text(desk, `${surnameAt(89)} Іван`)).toBeVisible();
+  await expect(text(desk, `${surnameAt(239)} Іван`)).toBeVisible();
   await button(desk, 'Skip to the next report').click();
-  await expect(text(desk, `${surnameAt(90)} Іван`)).toBeVisible();
+  await expect(text(desk, `${surnameAt(240)} Іван`)).toBeVisible();
   await approve(desk);
   await button(desk, 'Next report').waitFor();
   await button(desk, 'Back').click();
 
-  await expect(row(desk, 89)).toBeInViewport();
-  await expect(row(desk, 89)).toContainText('In review');
-  await expect(row(desk, 88)).toBeHidden();
-  await expect(row(desk, 90)).toBeHidden();
+  await expect(row(desk, 239)).toBeInViewport();
+  await expect(row(desk, 239)).toContainText('In review');
+  await expect(row(desk, 238)).toBeHidden();
+  await expect(row(desk, 240)).toBeHidden();
   await expect(chip(desk, 'Waiting · 298')).toBeAttached();
   expect(firstPageRequests).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
 import { space } from '@/constants/theme';
 import { Button } from './Button';
 import { PageFrame, pageContent, scrollerTabIndex, type PageFrameProps } from './PageFrame';
@@ -23,6 +23,29 @@ interface ListPageProps<Item> extends Omit<PageFrameProps, 'children'> {
   /** Filters or a search box. They stay in place while the list loads. */
   above?: ReactNode;
   empty: ReactElement;
+}
+
+/** In a browser a covered screen has no size. Told so, the list would lose its place and go blank. */
+function Cell<Item>({
+  children,
+  style,
+  onFocusCapture,
+  onLayout,
+}: CellRendererProps<Item>): ReactElement {
+  return (
+    <View
+      {...{ style, onFocusCapture }}
+      onLayout={(event) => {
+        if (event.nativeEvent.layout.width > 0) onLayout?.(event);
+      }}
+    >
+      {children}
+    </View>
+  );
+}
+
+function RowSpace(): ReactElement {
+  return <View style={styles.rowSpace} />;
 }
 
 /** The frame of a long list: it draws only the rows in view and loads pages as they are reached. */
@@ -53,7 +76,11 @@ export function ListPage<Item>({
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderItem(item)}
-        contentContainerStyle={pageContent.padded}
+        CellRendererComponent={Cell}
+        ItemSeparatorComponent={RowSpace}
+        contentContainerStyle={[pageContent.padded, styles.rows]}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponentStyle={styles.footer}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
@@ -83,4 +110,11 @@ export function ListPage<Item>({
   );
 }
 
-const styles = StyleSheet.create({ above: { gap: space.sm } });
+const styles = StyleSheet.create({
+  // The list finds rows by their offsets. One that falls in a gap matches none, and wrong rows are drawn.
+  rows: { gap: 0 },
+  rowSpace: { height: space.md },
+  header: { paddingBottom: space.md },
+  footer: { paddingTop: space.md },
+  above: { gap: space.sm },
+});
