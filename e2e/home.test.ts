@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { FIXED_MORNING } from '../server/src/testing/testClock';
 import { createCourse, createPost, createStatistic, createSurvey } from './support/editorConsole';
 import { expect, test } from './support/fixtures';
 import { goOffline, link, openTab, press, shown } from './support/navigation';
@@ -24,9 +25,12 @@ test('check 1: a new member signs in to an empty app, sees Home and has no repor
 });
 
 test('Home gathers figures, three surveys, the course in hand and five posts, offline too', async ({
+  server,
   openPhone,
   signIn,
 }) => {
+  // Past a Kyiv midnight, the figure would no longer be today's.
+  server.clock.set(FIXED_MORNING);
   const page = await openPhone();
   await signIn(page, 'editor@example.org');
   await createStatistic(page, { count: 870 });

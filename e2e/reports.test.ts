@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { accepted, filing, move } from '../server/src/reports/testing/requests';
+import { FIXED_MORNING } from '../server/src/testing/testClock';
 import {
   button,
   changeTerm,
@@ -105,7 +106,9 @@ test('check 7: a return needs a comment, and the member can resubmit', async ({
   await expect(button(desk, 'Approve')).toBeEnabled();
 });
 
-test('a closed term says why, and an overlap only warns', async ({ openPhone, signIn }) => {
+test('a closed term says why, and an overlap only warns', async ({ server, openPhone, signIn }) => {
+  // The sample contract must still be running.
+  server.clock.set(FIXED_MORNING);
   const page = await openPhone();
   await signIn(page, 'reviewer@example.org');
   await startReport(page, /New contract/);

@@ -3,13 +3,14 @@ import type { Clock } from '../platform/clock';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const FIXED_MORNING = '2027-01-06T09:00:00Z';
 
 /** Stands still unless it is `ticking`; then it follows real time, plus however far it was moved. */
 export class TestClock implements Clock {
   private offset = 0;
 
   constructor(private readonly ticking: boolean) {
-    if (!ticking) this.set('2027-01-06T09:00:00Z');
+    if (!ticking) this.set(FIXED_MORNING);
   }
 
   now() {
