@@ -93,6 +93,8 @@ test('"My codes" gains a code taken on another phone, and loses a withdrawn offe
   await openFromMenu(page, 'Benefits');
   await expect(link(page, offer.title)).toContainText('You have a code');
   await page.getByRole('radio', { name: 'My codes' }).click();
+  // The saved codes show before the server is heard, and a refresh would only join that first check.
+  await expect(shown(page, /Last updated/)).toBeVisible();
   await expect(link(page, offer.title)).toBeVisible();
 
   await editor.put(`/editor/offers/${offer.id}`, { ...offer, active: false });
