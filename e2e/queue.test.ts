@@ -24,22 +24,26 @@ async function approve(page: Page) {
 }
 
 /** Goes to the end of each page of 30, which must stay in view while the next page is drawn. */
-async function scrollDownTo(page: Page, place: number): Promise<void> {
+async function loadDownTo(page: Page, place: number): Promise<void> {
   const name = (at: number): Locator => page.getByText(surnameAt(at));
   for (let pageEnd = 29; pageEnd < place; pageEnd += 30) {
     await name(pageEnd).evaluate((element) => element.scrollIntoView());
     await expect(name(pageEnd + 30)).toBeAttached();
     await expect(name(pageEnd)).toBeInViewport();
   }
-  await name(place).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+function pressWhileScrolling(card: HTMLElement): void {
+  addEventListener('scroll', () => card.click(), { capture: true, once: true });
+  card.scrollIntoView({ block: 'center' });
 }
 
 test('a reviewer works deep in a queue of 300 and keeps their place', async ({ desk, server }) => {
   await fillQueue(server, 299);
   await desk.goto('/queue');
   await expect(chip(desk, 'Waiting · 300')).toBeVisible();
-  await scrollDownTo(desk, 238);
-  await row(desk, 238).click();
+  await loadDownTo(desk, 238);
+  await row(desk, 238).evaluate(pressWhileScrolling);
 
   const firstPageRequests: string[] = [];
   desk.on('request', (request) => {

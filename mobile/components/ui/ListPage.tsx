@@ -1,6 +1,13 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type CellRendererProps } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  View,
+  type CellRendererProps,
+  type ScrollViewProps,
+} from 'react-native';
 import { space } from '@/constants/theme';
 import { Button } from './Button';
 import { PageFrame, pageContent, scrollerTabIndex, type PageFrameProps } from './PageFrame';
@@ -44,6 +51,18 @@ function Cell<Item>({
   );
 }
 
+/** The end of a scroll is reported late. If the screen is covered by then, it reads as the top. */
+function renderScroller(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.width > 0) props.onScroll?.(event);
+      }}
+    />
+  );
+}
+
 function RowSpace(): ReactElement {
   return <View style={styles.rowSpace} />;
 }
@@ -77,6 +96,7 @@ export function ListPage<Item>({
         keyExtractor={keyOf}
         renderItem={({ item }) => renderItem(item)}
         CellRendererComponent={Cell}
+        renderScrollComponent={renderScroller}
         ItemSeparatorComponent={RowSpace}
         contentContainerStyle={[pageContent.padded, styles.rows]}
         ListHeaderComponentStyle={styles.header}
