@@ -32,7 +32,7 @@ test('check 11: "Use" gives the same personal code every time, offline too', asy
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.put = function (value, key) {
-      return String(key).includes('queries') ? this.count() : put.call(this, value, key);
+      return String(key).startsWith('query:') ? this.count() : put.call(this, value, key);
     };
   });
   const code = await takeCode(page);

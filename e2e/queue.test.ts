@@ -104,7 +104,7 @@ test('nothing of another member’s report is stored on the reviewer’s phone',
   await button(desk, /Коваленко/).click();
   await expect(trail(desk)).toContainText('In review');
 
-  // The cache is stored whole, so once it holds this later report it has had its chance.
+  // Queries are stored in order, so once this later report is stored, the other has had its chance.
   await accepted(reviewer.post('/reports', filing('returnAfterLeave', { reason: 'Власний' })));
   await expect.poll(() => readVault(desk)).toContain('Власний');
   const stored = (await readVault(desk)) + JSON.stringify(await readStorage(desk));

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { FakeCamera, screenshotOf } from './camera';
 import { test as base, expect, type PhoneOptions } from './fixtures';
+import { goOffline } from './navigation';
 
 export { expect };
 
@@ -59,8 +60,7 @@ class Guard {
 
 /** Cuts the network once the app is stored, and starts it again. */
 export async function restartOffline(page: Page): Promise<void> {
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.context().setOffline(true);
+  await goOffline(page);
   await page.reload();
 }
 

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Screens under the top one stay in the page, so text is looked for among what is visible. */
 export const shown = (page: Page, text: string | RegExp): Locator =>
@@ -18,8 +18,16 @@ export async function openFromMenu(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').getByRole('link', { name }).click();
 }
 
-/** Cuts the network once the service worker has the whole app. */
+/** Asks twice, since the first answer may fall between two writes. */
+async function isVaultIdle(): Promise<boolean> {
+  const isFree = async () =>
+    !(await navigator.locks.query()).held?.some(({ name }) => name === 'vault');
+  return (await isFree()) && isFree();
+}
+
+/** Cuts the network once the service worker has the whole app, and lets storage catch up. */
 export async function goOffline(page: Page): Promise<void> {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await page.context().setOffline(true);
+  await expect.poll(() => page.evaluate(isVaultIdle)).toBe(true);
 }

@@ -28,7 +28,9 @@ export const test = base.extend<Fixtures>({
   phone: async ({ openPhone, signIn }, provide) => {
     const page = await openPhone();
     await signIn(page, MEMBER);
-    await expect.poll(() => readVault(page)).toContain('assault-10');
+    for (const query of ['own', 'terms', 'transferUnits']) {
+      await expect.poll(() => readVault(page)).toContain(`["reports","${query}"]`);
+    }
     await provide(page);
   },
   desk: async ({ openPhone, signIn }, provide) => {
