@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import sharp from 'sharp';
 import { courseInput, testQuestions } from '../server/src/editing/testing/inputs';
 import { createCourse, deleteEntry } from './support/editorConsole';
@@ -114,4 +114,37 @@ test('a question added during a test is shown, and the answers so far stay', asy
   await option(page, 'Запитання 2', 'Так').click();
   await press(page, 'Finish the test');
   await expect(shown(page, '2 of 2 right: 100%')).toBeVisible();
+});
+
+test('a slow reply from before a test does not take its result away', async ({
+  server,
+  openPhone,
+  signIn,
+}) => {
+  const editor = await server.signIn('editor@example.org');
+  const { body: course } = await editor.post('/editor/courses', {
+    ...courseInput,
+    questions: testQuestions(1),
+  });
+  const page = await openPhone({ serviceWorkers: 'block' });
+  await signIn(page, 'member@example.org');
+  await page.goto(`/training/${course.id}`);
+  await expect(link(page, 'pass mark')).toBeVisible();
+
+  const heldReplies: (() => Promise<unknown>)[] = [];
+  const hold = async (route: Route) => {
+    const response = await route.fetch();
+    heldReplies.push(() => route.fulfill({ response }));
+  };
+  await page.route(`/api/courses/${course.id}`, hold, { times: 1 });
+  await press(page, 'Refresh');
+  await expect.poll(() => heldReplies).toHaveLength(1);
+
+  await link(page, 'pass mark').click();
+  await option(page, 'Запитання 1', 'Так').click();
+  await press(page, 'Finish the test');
+  await expect(shown(page, 'Test passed')).toBeVisible();
+  await heldReplies[0]();
+  await press(page, 'Back to the course');
+  await expect(link(page, 'best score 100%')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { isRetryable } from '@/lib/api/errors';
 import { useConnection } from '@/lib/stores/connection';
 
@@ -15,3 +15,13 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Shows what a write has changed at once, since the network may be gone before a refetch. */
+export function showChange<Data>(
+  queryKey: QueryKey,
+  change: (shown?: Data) => Data | undefined,
+): void {
+  queryClient.setQueryData<Data>(queryKey, change);
+  // A fetch under way may have been answered before the change, and would undo it.
+  void queryClient.refetchQueries({ queryKey, exact: true, fetchStatus: 'fetching' });
+}

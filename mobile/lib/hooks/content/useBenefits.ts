@@ -6,7 +6,7 @@ import type { PageQuery } from '@/components/ui/QueryStates';
 import { claimOffer, fetchOffer, fetchOffers } from '@/lib/api/benefits';
 import { errorStatus } from '@/lib/api/errors';
 import { now } from '@/lib/services/clock';
-import { queryClient } from '@/lib/services/queryClient';
+import { queryClient, showChange } from '@/lib/services/queryClient';
 import { vault } from '@/lib/services/vault';
 import { listedItem, useContent, useContentList, type ContentList } from './contentQuery';
 
@@ -107,7 +107,7 @@ export function useClaimOffer(): UseMutationResult<OfferUse, Error, Offer> {
   return useMutation({
     mutationFn: (offer) => claimOffer(offer.id),
     async onSuccess({ code }, offer) {
-      queryClient.setQueryData(offerKeys.one(offer.id), { ...offer, code });
+      showChange(offerKeys.one(offer.id), () => ({ ...offer, code }));
       await keepCodes([{ ...offer, code }]);
     },
     onSettled: () => void queryClient.invalidateQueries({ queryKey: offerKeys.lists }),

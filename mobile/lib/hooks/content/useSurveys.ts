@@ -18,7 +18,7 @@ import {
 } from '@/lib/api/surveys';
 import { useOutbox, type Outbox } from '@/lib/hooks/useOutbox';
 import { enqueue, onDelivered } from '@/lib/services/outbox';
-import { queryClient } from '@/lib/services/queryClient';
+import { queryClient, showChange } from '@/lib/services/queryClient';
 import { cursorPaging } from '@/lib/utils/paging';
 import { listedItem, useContent, useContentList, type ContentList } from './contentQuery';
 
@@ -41,7 +41,7 @@ queryClient.setQueryDefaults(surveyKeys.each, { meta: { persist: true } });
 onDelivered(({ kind, id }) => {
   if (kind !== 'survey') return;
   const survey = queryClient.getQueryData<Survey>(surveyKeys.one(id)) ?? listedSurvey(id);
-  if (survey) queryClient.setQueryData(surveyKeys.one(id), { ...survey, answered: true });
+  if (survey) showChange(surveyKeys.one(id), () => ({ ...survey, answered: true }));
 });
 
 export function useSurveys(status: SurveyFilter): ContentList<Survey> {

@@ -16,7 +16,7 @@ import {
   fetchCourses,
   submitTest,
 } from '@/lib/api/training';
-import { queryClient } from '@/lib/services/queryClient';
+import { queryClient, showChange } from '@/lib/services/queryClient';
 import { useContent, useContentList, type ContentList } from './contentQuery';
 
 const courseKeys = {
@@ -39,10 +39,7 @@ export function useCertificates(): ContentList<Certificate> {
 }
 
 function noteProgress(courseId: string, progress: Partial<Course>): void {
-  queryClient.setQueryData<Course>(
-    courseKeys.one(courseId),
-    (course) => course && { ...course, ...progress },
-  );
+  showChange<Course>(courseKeys.one(courseId), (course) => course && { ...course, ...progress });
   void queryClient.invalidateQueries({ queryKey: courseKeys.lists });
 }
 

@@ -8,7 +8,7 @@ import {
 import { errorStatus } from '@/lib/api/errors';
 import { fetchReport, moveReport } from '@/lib/api/reports';
 import { usePollWhileDown } from '@/lib/hooks/reports/usePollWhileDown';
-import { queryClient } from '@/lib/services/queryClient';
+import { queryClient, showChange } from '@/lib/services/queryClient';
 import { applyToQueue, queueKeys } from '@/lib/services/reports/queueCache';
 
 /** Someone else's report. It leaves memory with its screen. */
@@ -29,7 +29,7 @@ export function useReviewStep(id: string): UseMutationResult<Report, Error, Tran
     gcTime: 0,
     onSuccess(report) {
       const { status, version, userId: authorId, reviewerId: actorId } = report;
-      queryClient.setQueryData<Report>(queryKey, (shown) =>
+      showChange<Report>(queryKey, (shown) =>
         shown && shown.version < version ? report : undefined,
       );
       applyToQueue({ reportId: id, status, version, authorId, actorId });

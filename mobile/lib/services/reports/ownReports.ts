@@ -8,7 +8,7 @@ import {
 } from '@/lib/api/reports';
 import { requireSession } from '@/lib/services/account/session';
 import { announceChanges } from '@/lib/services/push/announceChanges';
-import { queryClient } from '@/lib/services/queryClient';
+import { queryClient, showChange } from '@/lib/services/queryClient';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const NEEDED_OFFLINE = { persist: true, essential: true };
@@ -51,16 +51,8 @@ export const reviewerAvailabilityQuery = queryOptions({
   queryFn: fetchReviewerAvailability,
 });
 
-function changeOwnReports(change: (reports?: Report[]) => Report[] | undefined): void {
-  const { queryKey } = ownReportsQuery;
-  queryClient.setQueryData(queryKey, change);
-  // A fetch under way may have been answered before the change, and would undo it.
-  void queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' });
-}
-
-/** Shows the server's reply at once, since the network may be gone before a refetch. */
 export function storeOwnReport(report: Report): void {
-  changeOwnReports((reports = []) => {
+  showChange<Report[]>(ownReportsQuery.queryKey, (reports = []) => {
     if (!reports.some(({ id }) => id === report.id)) return [report, ...reports];
     return reports.map((old) =>
       old.id === report.id && old.version <= report.version ? report : old,
@@ -69,7 +61,9 @@ export function storeOwnReport(report: Report): void {
 }
 
 export function forgetOwnReport(id: string): void {
-  changeOwnReports((reports) => reports?.filter((report) => report.id !== id));
+  showChange<Report[]>(ownReportsQuery.queryKey, (reports) =>
+    reports?.filter((report) => report.id !== id),
+  );
 }
 
 export async function refreshOwnReports(): Promise<void> {
