@@ -1,6 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 import sharp from 'sharp';
 import { courseInput, testQuestions } from '../server/src/editing/testing/inputs';
+import type { TestServer } from '../server/src/testing/testServer';
 import { createCourse, deleteEntry } from './support/editorConsole';
 import { expect, test } from './support/fixtures';
 import { link, openTab, press, shown } from './support/navigation';
@@ -13,6 +14,15 @@ const questions = [...'ABCDEFGHIJ'].map((letter) => ({
 
 const option = (page: Page, question: string, name: string) =>
   page.getByRole('group', { name: question }).getByRole('radio', { name });
+
+async function publishOneQuestionCourse(server: TestServer) {
+  const editor = await server.signIn('editor@example.org');
+  const { body: course } = await editor.post('/editor/courses', {
+    ...courseInput,
+    questions: testQuestions(1),
+  });
+  return { editor, course };
+}
 
 async function takeTest(page: Page, rightCount: number) {
   for (const [index, { text }] of questions.entries()) {
@@ -98,11 +108,7 @@ test('a question added during a test is shown, and the answers so far stay', asy
   openPhone,
   signIn,
 }) => {
-  const editor = await server.signIn('editor@example.org');
-  const { body: course } = await editor.post('/editor/courses', {
-    ...courseInput,
-    questions: testQuestions(1),
-  });
+  const { editor, course } = await publishOneQuestionCourse(server);
   const page = await openPhone();
   await signIn(page, 'member@example.org');
   await page.goto(`/training/${course.id}/test`);
@@ -121,11 +127,7 @@ test('a slow reply from before a test does not take its result away', async ({
   openPhone,
   signIn,
 }) => {
-  const editor = await server.signIn('editor@example.org');
-  const { body: course } = await editor.post('/editor/courses', {
-    ...courseInput,
-    questions: testQuestions(1),
-  });
+  const { course } = await publishOneQuestionCourse(server);
   const page = await openPhone({ serviceWorkers: 'block' });
   await signIn(page, 'member@example.org');
   await page.goto(`/training/${course.id}`);
