@@ -39,10 +39,7 @@ test("check 4: a member with only a defender's ID finds it in the menu, and it s
   const holder = await openPhone();
   await signIn(holder, 'id-only@example.org');
   await holder.getByRole('button', { name: 'Menu' }).click();
-  await holder
-    .getByRole('dialog')
-    .getByText(/^Defender.s ID$/)
-    .click();
+  await holder.getByRole('dialog').getByText('Defender’s ID', { exact: true }).click();
   await expect(holder.getByRole('dialog')).toBeHidden();
 
   await guard.scan(await screenshotOf(holder, 'pass-code'));

@@ -89,7 +89,7 @@ test('with no figure for today, the card names the latest date', async ({ openPh
 test('the menu offers each person only what is theirs', async ({ openPhone, signIn }) => {
   const everyone = ['Verify a code', 'Surveys', 'Benefits'];
   const menus = {
-    'member@example.org': ["Defender's ID", ...everyone, 'Settings'],
+    'member@example.org': ['Defender’s ID', ...everyone, 'Settings'],
     'reviewer@example.org': [...everyone, 'Review queue', 'Settings'],
     'editor@example.org': [...everyone, 'Editor console', 'Settings'],
   };

@@ -25,7 +25,7 @@ export default {
   validUntil: 'Valid until',
   terms: 'Terms',
   how: 'How to get it',
-  modes: { personal: 'With a personal code', link: "On the partner's page" },
+  modes: { personal: 'With a personal code', link: 'On the partner’s page' },
   use: 'Use',
   ended: 'This offer has ended.',
   yourCode: 'Your personal code',

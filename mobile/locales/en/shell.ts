@@ -11,7 +11,7 @@ export default {
   },
   menu: {
     documents: 'Documents',
-    defenderId: "Defender's ID",
+    defenderId: 'Defender’s ID',
     verify: 'Verify a code',
     services: 'Services',
     surveys: 'Surveys',

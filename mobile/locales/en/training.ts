@@ -45,6 +45,6 @@ export default {
     download: 'Save as an image',
     shareFailed: 'The image could not be made. Try again.',
     empty: 'No certificates yet',
-    emptyHint: "Pass any course's test to earn your first.",
+    emptyHint: 'Pass any course’s test to earn your first.',
   },
 } satisfies Translation<typeof uk>;
