@@ -31,3 +31,5 @@ export async function goOffline(page: Page): Promise<void> {
   await page.context().setOffline(true);
   await expect.poll(() => page.evaluate(isVaultIdle)).toBe(true);
 }
+
+export const goOnline = (page: Page): Promise<void> => page.context().setOffline(false);

@@ -81,6 +81,12 @@ export async function fileContract(page: Page) {
   await page.waitForURL(/\/reports\/[\da-f-]{36}$/);
 }
 
+export async function expectSent(page: Page) {
+  await expect(trail(page)).toContainText('Submitted', { timeout: 90_000 });
+  await expect(text(page, NOTE)).toBeVisible();
+  await expect(text(page, /Pending sending|Not sent/)).toBeHidden();
+}
+
 /** Hands each `POST /reports` to `fault`, until the function that it returns is called. */
 export async function breakFiling(page: Page, fault: (route: Route) => Promise<void>) {
   const context = page.context();
