@@ -7,7 +7,7 @@ const mockSystem = {
   tray: [] as unknown[],
   lastTap: null as unknown,
   channels: {} as Record<string, unknown>,
-  handler: null as any,
+  handler: null as { handleNotification: (notice: unknown) => Promise<unknown> } | null,
 };
 
 jest.mock('expo/fetch', () => ({}));
@@ -22,7 +22,8 @@ jest.mock('expo-notifications', () => {
     requestPermissionsAsync: () => ((mockSystem.granted = true), permission()),
     getDevicePushTokenAsync: async () =>
       mockSystem.token ? { data: mockSystem.token } : Promise.reject(new Error('No push service')),
-    scheduleNotificationAsync: async ({ content }: any) => mockSystem.shown.push(content),
+    scheduleNotificationAsync: async ({ content }: { content: unknown }) =>
+      mockSystem.shown.push(content),
     getPresentedNotificationsAsync: async () => mockSystem.tray,
     getLastNotificationResponse: () => mockSystem.lastTap,
     clearLastNotificationResponse: () => (mockSystem.lastTap = null),
@@ -153,7 +154,7 @@ test.each([
   ['ios', false],
 ])('an open app on %s gets what it needs for a banner', async (system, shouldPlaySound) => {
   jest.requireActual('react-native').Platform.OS = system;
-  const behaviour = await mockSystem.handler.handleNotification({ request: { trigger: null } });
+  const behaviour = await mockSystem.handler?.handleNotification({ request: { trigger: null } });
   expect(behaviour).toMatchObject({ shouldShowBanner: true, shouldPlaySound });
 });
 
