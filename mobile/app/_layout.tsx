@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { openStorage } from '@/lib/services/openStorage';
 import { queryClient } from '@/lib/services/queryClient';
-import { keepSharedFilesSwept } from '@/lib/services/sharing/shareFile';
+import { keepSharedFilesSwept } from '@/lib/device/sharing/shareFile';
 import { startSyncTriggers } from '@/lib/services/syncTriggers';
 import { useSession } from '@/lib/stores/session';
 import { finishStartUpSoon, useStartedUp } from '@/lib/stores/startUp';

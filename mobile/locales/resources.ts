@@ -3,7 +3,9 @@ import enBenefits from './en/benefits';
 import enCommon from './en/common';
 import enConsole from './en/console';
 import enDocument from './en/document';
+import enHandOver from './en/handOver';
 import enHome from './en/home';
+import enPeople from './en/people';
 import enPulse from './en/pulse';
 import enQueue from './en/queue';
 import enReports from './en/reports';
@@ -16,7 +18,9 @@ import ukBenefits from './uk/benefits';
 import ukCommon from './uk/common';
 import ukConsole from './uk/console';
 import ukDocument from './uk/document';
+import ukHandOver from './uk/handOver';
 import ukHome from './uk/home';
+import ukPeople from './uk/people';
 import ukPulse from './uk/pulse';
 import ukQueue from './uk/queue';
 import ukReports from './uk/reports';
@@ -32,7 +36,9 @@ export const resources = {
     common: ukCommon,
     console: ukConsole,
     document: ukDocument,
+    handOver: ukHandOver,
     home: ukHome,
+    people: ukPeople,
     pulse: ukPulse,
     queue: ukQueue,
     reports: ukReports,
@@ -47,7 +53,9 @@ export const resources = {
     common: enCommon,
     console: enConsole,
     document: enDocument,
+    handOver: enHandOver,
     home: enHome,
+    people: enPeople,
     pulse: enPulse,
     queue: enQueue,
     reports: enReports,

@@ -13,6 +13,7 @@ import { demoRoutes } from './demo/routes';
 import { checkpointRoutes } from './documents/checkpointRoutes';
 import { holderRoutes } from './documents/holderRoutes';
 import { feedRoutes } from './feed/routes';
+import { peopleRoutes } from './people/routes';
 import type { Api } from './platform/api';
 import { serveApiDocs } from './platform/apiDocs';
 import { replyToError } from './platform/errorReplies';
@@ -25,6 +26,7 @@ import { serveWebApp } from './platform/webApp';
 import { reportsRoutes } from './reports/routes';
 import { statisticsRoutes } from './statistics/routes';
 import { surveysRoutes } from './surveys/routes';
+import { syncRoutes } from './sync/routes';
 import { trainingRoutes } from './training/routes';
 
 const FEATURES = [
@@ -32,6 +34,7 @@ const FEATURES = [
   holderRoutes,
   checkpointRoutes,
   reportsRoutes,
+  peopleRoutes,
   feedRoutes,
   trainingRoutes,
   surveysRoutes,
@@ -127,6 +130,7 @@ async function serveApi(api: Api, services: Services, demo: boolean): Promise<vo
 
   healthRoutes(api, services, demo);
   signInRoutes(api, services, tokens);
+  syncRoutes(api, services, tokens);
   eventRoutes(api, services, ACCESS_LIFE_SECONDS);
   for (const addRoutes of FEATURES) addRoutes(api, services);
   if (demo) demoRoutes(api, services);

@@ -47,6 +47,8 @@ export const user = z.object({
   unitCode: z.string(),
   unitName: z.string(),
   contractEnd: isoDate.nullable(),
+  /** A contract with no end date. `contractEnd` is then null. */
+  contractOpenEnded: z.boolean(),
 });
 export type User = z.infer<typeof user>;
 

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { errorMessage } from '@/lib/api/errors';
 import { isRunning, useClaimOffer, useOffer } from '@/lib/hooks/content/useBenefits';
 import { feedback } from '@/lib/services/feedback';
-import { openLink } from '@/lib/services/links';
+import { openLink } from '@/lib/device/links';
 import { CodeDialog } from './CodeDialog';
 import { CATEGORY_ICONS } from './OfferCard';
 

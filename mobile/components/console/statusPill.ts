@@ -1,5 +1,5 @@
 import type { PillProps } from '@/components/ui/Pill';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 
 const LOOKS = {
   published: { icon: 'visibility', variant: 'quiet' },

@@ -2,7 +2,7 @@ import RenderHtml, { type RenderHTMLProps } from '@native-html/render';
 import { useMemo, type ReactElement } from 'react';
 import { fonts, space, type Palette } from '@/constants/theme';
 import { usePalette } from '@/lib/hooks/useTheme';
-import { openLink } from '@/lib/services/links';
+import { openLink } from '@/lib/device/links';
 import { safeHtmlOf } from '@/lib/utils/markdown';
 import { MeasuredWidth } from './MeasuredWidth';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import { fetchHealth } from '@/lib/api/account';
 import { errorMessage } from '@/lib/api/errors';
-import { reportError } from '@/lib/services/crashReports';
+import { reportError } from '@/lib/device/crashReports';
 import { feedback } from '@/lib/services/feedback';
 
 /** In place of a script that did not arrive, which would otherwise take the whole app down. */

@@ -13,7 +13,7 @@ import { MissingData } from '@/components/ui/QueryStates';
 import { useDocumentRefresh } from '@/lib/hooks/documents/useDocumentRefresh';
 import { useDocumentSlot, useHasDefenderId } from '@/lib/hooks/documents/useDocuments';
 import { useOnShow } from '@/lib/hooks/documents/useOnShow';
-import { blockCapture } from '@/lib/services/display';
+import { blockCapture } from '@/lib/device/display';
 import { MAX_PAGE_WIDTH } from './cardLayout';
 import { HeldDocument } from './HeldDocument';
 

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import '@/lib/services/i18n';
+import '@/lib/utils/i18n';
 import { DateInput } from './DateInput';
 
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));

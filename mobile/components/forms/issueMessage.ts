@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 
 const FORMATS: Record<string, 'form.email' | 'form.url' | 'form.date'> = {
   email: 'form.email',

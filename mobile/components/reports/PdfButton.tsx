@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { errorMessage } from '@/lib/api/errors';
 import { fetchReportPdf } from '@/lib/api/reports';
 import { feedback } from '@/lib/services/feedback';
-import { shareFile } from '@/lib/services/sharing/shareFile';
+import { shareFile } from '@/lib/device/sharing/shareFile';
 
 export function PdfButton({ report: { id } }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { feedback } from '@/lib/services/feedback';
-import { notices } from '@/lib/services/push/notices';
+import { notices } from '@/lib/device/notices/notices';
 import { syncPushToken } from '@/lib/services/push/registration';
 import { setPreferences, usePreferences } from '@/lib/stores/preferences';
 

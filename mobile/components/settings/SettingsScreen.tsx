@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useSignOut } from '@/lib/hooks/account/useSignOut';
 import { chooseLanguage, choosePreferences } from '@/lib/services/account/choices';
-import { canSetBrightness } from '@/lib/services/display';
+import { canSetBrightness } from '@/lib/device/display';
 import { usePreferences } from '@/lib/stores/preferences';
 import { useUser } from '@/lib/stores/session';
 import { DeviceList } from './DeviceList';

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { startCrashReports } from '@/lib/services/crashReports';
+import { startCrashReports } from '@/lib/device/crashReports';
 import { useSession } from '@/lib/stores/session';
 import { CrashScreen } from './CrashScreen';
 

@@ -4,8 +4,8 @@ import { Platform, ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { makeStyles } from '@/lib/hooks/useTheme';
-import { reportError } from '@/lib/services/crashReports';
-import { i18n } from '@/lib/services/i18n';
+import { reportError } from '@/lib/device/crashReports';
+import { i18n } from '@/lib/utils/i18n';
 
 /** A route's `ErrorBoundary`. It uses no provider, since what failed may be the frame itself. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {

@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { enableScreens } from 'react-native-screens';
-import { reportError } from '@/lib/services/crashReports';
+import { reportError } from '@/lib/device/crashReports';
 
 // Hides the tabs that are not in front. They would otherwise only be covered, and still take focus.
 enableScreens();

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { fixedColors, space } from '@/constants/theme';
-import { canOpenSettings, openCameraSettings } from '@/lib/services/checkpoint/camera';
+import { canOpenSettings, openCameraSettings } from '@/lib/device/camera';
 import { NightText } from './NightText';
 
 const WORDS = { unasked: 'ask', denied: 'denied', broken: 'broken' } as const;

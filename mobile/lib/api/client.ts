@@ -2,7 +2,7 @@ import type { TokenPair } from '@companion/core/api/account';
 import { isAxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { endRefusedSession, requireSession, type Session } from '@/lib/services/account/session';
 import { tabs } from '@/lib/services/storage/tabs';
-import { SignedOutError } from '@/lib/services/storage/types';
+import { SignedOutError } from '@/lib/device/storage/types';
 import { errorCode, errorStatus } from './errors';
 import { createHttpClient } from './http';
 

@@ -5,7 +5,7 @@ import type { PostInput, PostRow } from '@companion/core/api/feed';
 import type { HitStat, HitStatRow } from '@companion/core/api/statistics';
 import type { SurveyInput, SurveyRow } from '@companion/core/api/surveys';
 import type { CourseInput, CourseRow } from '@companion/core/api/training';
-import type { PickedImage } from '@/lib/services/images/types';
+import type { PickedImage } from '@/lib/device/images/types';
 import { api } from './client';
 
 const UPLOAD_TIMEOUT_MS = 120_000;

@@ -1,7 +1,7 @@
 import type { ErrorReply } from '@companion/core/api/common';
 import { isAxiosError, isCancel } from 'axios';
-import { i18n } from '@/lib/services/i18n';
-import { SignedOutError, StorageError } from '@/lib/services/storage/types';
+import { i18n } from '@/lib/utils/i18n';
+import { SignedOutError, StorageError } from '@/lib/device/storage/types';
 
 function replyOf(error: unknown): Partial<ErrorReply> | undefined {
   return isAxiosError<Partial<ErrorReply> | undefined>(error) ? error.response?.data : undefined;

@@ -1,5 +1,5 @@
 import { AxiosError, create, isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 import { noteServerTime } from '@/lib/services/clock';
 import { noteConnection } from '@/lib/stores/connection';
 import { isUnreachable } from './errors';

@@ -1,6 +1,6 @@
 import type { InputFault } from '@companion/core/api/editing';
 import { z } from 'zod';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 
 const isFault = (message: string): message is InputFault =>
   i18n.exists(`console:faults.${message}`);

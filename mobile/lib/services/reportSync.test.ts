@@ -1,7 +1,7 @@
 import { phone, signInAs, startApp } from './testing/phone';
 
 // Push is native, and has tests of its own.
-jest.mock('./push/notices', () => ({}));
+jest.mock('@/lib/device/notices/notices', () => ({}));
 jest.mock('./push/registration', () => ({ syncPushToken: async () => undefined }));
 
 const REPORT = { id: 'r1', version: 1, events: [] };

@@ -1,7 +1,7 @@
 import { base64 } from '@scure/base';
 import type { View } from 'react-native';
-import { captureView } from './sharing/captureView';
-import { shareFile } from './sharing/shareFile';
+import { captureView } from '@/lib/device/sharing/captureView';
+import { shareFile } from '@/lib/device/sharing/shareFile';
 
 /** Offers a picture of the view to the phone's share sheet, or downloads it in a browser. */
 export async function shareImageOf(view: View, name: string): Promise<void> {

@@ -8,7 +8,7 @@ jest.mock('expo-background-task', () => ({
 }));
 
 // Push and the event stream are native, and have tests of their own.
-jest.mock('./push/notices', () => ({}));
+jest.mock('@/lib/device/notices/notices', () => ({}));
 jest.mock('./push/registration', () => ({ syncPushToken: async () => undefined }));
 
 const MINUTE = 60_000;

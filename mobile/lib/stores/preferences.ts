@@ -1,6 +1,6 @@
 import type { Language } from '@companion/core/people/language';
 import { create } from 'zustand';
-import { deviceLanguage } from '@/lib/services/deviceLanguage';
+import { deviceLanguage } from '@/lib/device/deviceLanguage';
 import { deviceEntry } from '@/lib/services/storage/deviceEntry';
 
 export interface Preferences {

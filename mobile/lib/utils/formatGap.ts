@@ -1,4 +1,4 @@
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 
 /** A length of time in its largest plain unit, rounded down: "3 min", "26 h", "4 days". */
 export function formatGap(minutes: number): string {

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
-import { lockRecord } from '../cli/lockRecord';
-import type { CommandLine, Operator } from '../cli/operator';
+import { lockRecord } from '../records/lockRecord';
+import type { CommandLine, Operator } from '../platform/operator';
 import { releaseAllPasses, withdrawPasses } from '../documents/passes';
 import { passes } from '../documents/tables';
 import { recordAudit } from '../platform/audit';

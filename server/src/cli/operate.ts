@@ -4,7 +4,7 @@ import { readSettings } from '../platform/settings';
 import { holdDataDirectory, type Hold } from './dataDirectory';
 import { forwardCommand } from './forwarding';
 import type { Invocation, Output } from './invocation';
-import type { Operator } from './operator';
+import type { Operator } from '../platform/operator';
 import { operatorOf } from './operatorCommands';
 import { withServices } from './withServices';
 

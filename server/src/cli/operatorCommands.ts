@@ -2,14 +2,14 @@ import { resolve } from 'node:path';
 import type { Command } from 'commander';
 import { addSignInCommands } from '../auth/commands';
 import { addKeyCommands } from '../documents/keyCommands';
-import { addStatusCommand } from '../documents/statusCommand';
+import { addStatusCommand } from '../people/statusCommand';
 import { addAuditCommand } from '../platform/auditCommand';
 import type { Services } from '../platform/services';
-import { addRecordCommands } from '../records/commands';
+import { addRecordCommands } from '../roster/commands';
 import { addTermCommands } from '../reports/commands';
 import { addStatisticsCommands } from '../statistics/commands';
 import type { Invocation, Output } from './invocation';
-import type { CommandLine, Operator } from './operator';
+import type { CommandLine, Operator } from '../platform/operator';
 import { createProgram, runProgram } from './program';
 
 const FEATURES = [

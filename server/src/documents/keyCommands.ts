@@ -1,4 +1,4 @@
-import type { CommandLine, Operator } from '../cli/operator';
+import type { CommandLine, Operator } from '../platform/operator';
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';

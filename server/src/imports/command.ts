@@ -1,6 +1,6 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import type { CommandLine } from '../cli/operator';
+import type { CommandLine } from '../platform/operator';
 import { runImport, type Importer, type ImportOptions } from './run';
 
 function knownEncoding(label: string): string {

@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 import { Writable } from 'node:stream';
 import { sql, TransactionRollbackError } from 'drizzle-orm';
-import type { Operator } from '../cli/operator';
+import type { Operator } from '../platform/operator';
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';

@@ -1,6 +1,6 @@
 import { truncateSync } from 'node:fs';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { RECORD_COLUMNS } from '../records/columns';
+import { RECORD_COLUMNS } from '../roster/columns';
 import { MAX_CSV_BYTES } from './csv';
 import { describeFault } from './faults';
 import { readTable } from './table';

@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { isoDate, isoTime } from '@companion/core/api/common';
 import { normalizeServiceNumber } from '@companion/core/people/identifiers';
 import { and, eq, gt, gte, inArray, type SQL } from 'drizzle-orm';
-import type { CommandLine } from '../cli/operator';
+import type { CommandLine } from './operator';
 import type { Queryable } from './database';
 import { OperatorError } from './errors';
 import { auditLog } from './tables';

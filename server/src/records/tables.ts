@@ -17,7 +17,8 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     serviceNumber: text().notNull().unique('users_service_number_unique'),
-    email: text().notNull(),
+    /** With none, the member cannot sign in. */
+    email: text(),
     lastName: text().notNull(),
     firstName: text().notNull(),
     patronymic: text(),
@@ -39,6 +40,10 @@ export const users = pgTable(
     defenderIdValidUntil: date(),
     defenderIdRevoked: boolean().notNull().default(false),
     contractEnd: date(),
+    /** A contract with no end date. `contractEnd` is then null. */
+    contractOpenEnded: boolean().notNull().default(false),
+    /** Missing or captured: cannot sign in, but stays on the unit's list. No import undoes it. */
+    frozen: boolean().notNull().default(false),
     /** A discharged record counts as not found. */
     dischargedAt: instant(),
   },

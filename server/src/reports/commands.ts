@@ -1,4 +1,4 @@
-import type { CommandLine } from '../cli/operator';
+import type { CommandLine } from '../platform/operator';
 import { addFileImport } from '../imports/command';
 import { termsImporter } from './importTerms';
 

@@ -11,7 +11,7 @@ import { serverUrl } from '@/lib/api/client';
 import { errorMessage } from '@/lib/api/errors';
 import { useImageUpload } from '@/lib/hooks/console/useImageUpload';
 import { feedback } from '@/lib/services/feedback';
-import { pickImage } from '@/lib/services/images/pickImage';
+import { pickImage } from '@/lib/device/images/pickImage';
 
 export function CoverField(): ReactElement {
   const { t } = useTranslation('console');

@@ -10,7 +10,7 @@ import { DateField } from '@/components/forms/DateField';
 import { TextField } from '@/components/forms/TextField';
 import { consoleForm } from '@/lib/schemas/consoleForm';
 import { now } from '@/lib/services/clock';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 import { LinkField } from '../fields/LinkField';
 import { TitleField } from '../fields/TitleField';
 import type { Resource } from '../resource';

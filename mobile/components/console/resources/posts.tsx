@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckboxField } from '@/components/forms/CheckboxField';
 import { ChipField } from '@/components/forms/ChipField';
 import { consoleForm } from '@/lib/schemas/consoleForm';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 import { formatDay } from '@/lib/utils/dates';
 import { CoverField } from '../fields/CoverField';
 import { LinkField } from '../fields/LinkField';

@@ -9,7 +9,7 @@ import { DateField } from '@/components/forms/DateField';
 import { TextField } from '@/components/forms/TextField';
 import { consoleForm } from '@/lib/schemas/consoleForm';
 import { now } from '@/lib/services/clock';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 import { usePreferences } from '@/lib/stores/preferences';
 import type { FieldsProps, Resource } from '../resource';
 

@@ -18,7 +18,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { consoleForm } from '@/lib/schemas/consoleForm';
 import { now } from '@/lib/services/clock';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 import { SURVEY_DAYS } from '@/lib/utils/surveyDays';
 import { BLANK_OPTIONS, OptionsField } from '../fields/OptionsField';
 import { PartList } from '../fields/PartList';

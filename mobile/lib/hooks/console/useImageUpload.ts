@@ -1,6 +1,6 @@
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { uploadImage } from '@/lib/api/console';
-import type { PickedImage } from '@/lib/services/images/types';
+import type { PickedImage } from '@/lib/device/images/types';
 
 const mutationKey = ['console', 'upload'];
 

@@ -1,5 +1,5 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { blockCapture } from '@/lib/services/display';
+import { blockCapture } from '@/lib/device/display';
 import { setPreferences } from '@/lib/stores/preferences';
 import { useCheckpointDisplay } from './useCheckpointDisplay';
 

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
-import { raiseBrightness } from '@/lib/services/display';
+import { raiseBrightness } from '@/lib/device/display';
 import { usePreferences } from '@/lib/stores/preferences';
 
 /** Keeps the screen awake while a code shows, and bright unless night mode is on. */

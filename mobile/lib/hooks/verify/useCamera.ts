@@ -1,6 +1,6 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { useCallback, useEffect, useState } from 'react';
-import { prepareDecoder, watchCameraAccess } from '@/lib/services/checkpoint/camera';
+import { prepareDecoder, watchCameraAccess } from '@/lib/device/camera';
 
 export type CameraState = 'starting' | 'unasked' | 'denied' | 'broken' | 'ready';
 

@@ -1,6 +1,6 @@
 import type { Language } from '@companion/core/people/language';
 import { feedback } from '@/lib/services/feedback';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 import { queryClient } from '@/lib/services/queryClient';
 import { syncNow } from '@/lib/services/sync';
 import { setPreferences, type Preferences } from '@/lib/stores/preferences';

@@ -10,7 +10,7 @@ import {
   vaultOf,
   type Vault,
 } from '@/lib/services/storage/lease';
-import { NewerFormatError, SignedOutError } from '@/lib/services/storage/types';
+import { NewerFormatError, SignedOutError } from '@/lib/device/storage/types';
 import { keepQueries } from '@/lib/services/storedQueries';
 import { useSession } from '@/lib/stores/session';
 import { oneAtATime } from '@/lib/utils/oneAtATime';

@@ -3,7 +3,7 @@ import { noblePublicKey } from '@companion/core/pass/nobleSignatures';
 import { base64urlnopad } from '@scure/base';
 import { getRandomValues } from 'expo-crypto';
 import { fetchUserOf, redeemCode, requestCode } from '@/lib/api/account';
-import { describeDevice } from './deviceName';
+import { describeDevice } from '@/lib/device/deviceName';
 import { startSession } from './session';
 
 export interface SignInAttempt extends CodeRequest {

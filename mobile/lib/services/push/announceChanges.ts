@@ -1,7 +1,7 @@
 import type { Report } from '@companion/core/api/reports';
 import type { Vault } from '@/lib/services/storage/lease';
 import { usePreferences } from '@/lib/stores/preferences';
-import { notices } from './notices';
+import { notices } from '@/lib/device/notices/notices';
 
 /** By report id, how many of its events this device has seen. */
 type SeenEvents = Record<string, number>;

@@ -3,7 +3,7 @@ import { usePreferences } from '@/lib/stores/preferences';
 import { useSession } from '@/lib/stores/session';
 import { oneAtATime } from '@/lib/utils/oneAtATime';
 import { pushGateway } from './gateway';
-import { notices } from './notices';
+import { notices } from '@/lib/device/notices/notices';
 
 /** Makes the server's push token for this sign-in agree with the setting and the permission. */
 export const syncPushToken = oneAtATime(async (): Promise<void> => {

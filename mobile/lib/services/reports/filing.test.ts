@@ -2,7 +2,7 @@ import { phone, signInAs, startApp } from '../testing/phone';
 import type { Report } from '@companion/core/api/reports';
 import type { Filing } from './filing';
 
-jest.mock('../push/notices', () => ({}));
+jest.mock('@/lib/device/notices/notices', () => ({}));
 jest.mock('../push/registration', () => ({}));
 
 type FilingService = typeof import('./filing');

@@ -1,6 +1,6 @@
-import { sealedStore } from './sealedStore';
+import { sealedStore } from '@/lib/device/storage/sealedStore';
 import { tabs } from './tabs';
-import { SignedOutError, StorageError } from './types';
+import { SignedOutError, StorageError } from '@/lib/device/storage/types';
 
 /** Encrypted JSON by name. Rejects with `StorageError`, or `SignedOutError` once its sign-in is over. */
 export interface Vault {

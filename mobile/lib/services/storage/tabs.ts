@@ -1,4 +1,4 @@
-import type { Tabs } from './types';
+import type { Tabs } from '@/lib/device/storage/types';
 
 const lastTasks = new Map<string, Promise<unknown>>();
 

@@ -3,7 +3,7 @@ import { ok, strictEqual } from 'node:assert';
 import fc from 'fast-check';
 import { serverPath } from '../../paths';
 import { OperatorError } from '../../platform/errors';
-import { RECORD_COLUMNS, UNIT_COLUMNS } from '../../records/columns';
+import { RECORD_COLUMNS, UNIT_COLUMNS } from '../../roster/columns';
 import { BadCell, tidy, type CellReader } from '../cells';
 import { guardFormula } from '../formulas';
 import { readJsonArray } from '../json';

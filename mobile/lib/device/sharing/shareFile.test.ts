@@ -2,7 +2,7 @@ import type { User } from '@companion/core/api/account';
 import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
 import { useSession } from '@/lib/stores/session';
-import { shareImageOf } from '../shareImage';
+import { shareImageOf } from '@/lib/services/shareImage';
 import { keepSharedFilesSwept, shareFile } from './shareFile';
 
 const mockFiles = new Map<string, Uint8Array>();

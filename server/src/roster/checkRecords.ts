@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { rowOf, type Fault } from '../imports/faults';
 import type { ImportRun } from '../imports/run';
 import type { RecordColumn } from './columns';
-import { inBatches } from './cursor';
+import { inBatches } from '../platform/cursor';
 
 /** A fault that shows only beside the stored record `u` or the other rows of the file. */
 interface Check {

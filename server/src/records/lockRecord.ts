@@ -2,7 +2,7 @@ import { normalizeServiceNumber } from '@companion/core/people/identifiers';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';
-import { users } from '../records/tables';
+import { users } from './tables';
 
 export type ServiceRecord = typeof users.$inferSelect;
 

@@ -1,7 +1,7 @@
 import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { i18n } from '@/lib/services/i18n';
+import { i18n } from '@/lib/utils/i18n';
 import { usePreferences } from '@/lib/stores/preferences';
 import type { NoticePermission, Notices } from './types';
 

@@ -7,7 +7,7 @@ import type { ImportRun } from '../imports/run';
 import { readTable } from '../imports/table';
 import type { Queryable } from '../platform/database';
 import { RECORD_COLUMNS, type RecordColumn, type RecordValues } from './columns';
-import { units } from './tables';
+import { units } from '../records/tables';
 
 const MAX_RECORD_ROWS = 5_000_000;
 const PROGRESS_ROWS = 100_000;

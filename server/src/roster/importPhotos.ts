@@ -8,8 +8,8 @@ import type { Importer, ImportRun } from '../imports/run';
 import { cannotRead, MEGABYTE } from '../imports/text';
 import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';
-import { BadPhoto, preparePhoto, type Photo } from './portraits';
-import { photos, users } from './tables';
+import { BadPhoto, preparePhoto, type Photo } from '../records/portraits';
+import { photos, users } from '../records/tables';
 
 const MAX_PHOTO_BYTES = 30 * MEGABYTE;
 const PROGRESS_PHOTOS = 1000;

@@ -5,14 +5,14 @@ import { Option } from 'commander';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
 import { sessions } from '../auth/tables';
-import { lockRecord, type ServiceRecord } from '../cli/lockRecord';
-import type { CommandLine, Operator } from '../cli/operator';
+import { lockRecord, type ServiceRecord } from '../records/lockRecord';
+import type { CommandLine, Operator } from '../platform/operator';
 import { recordAudit } from '../platform/audit';
 import { OperatorError } from '../platform/errors';
 import { users } from '../records/tables';
-import { withdrawPasses } from './passes';
-import { defenderIdStatusOf, documentStatusOf } from './standing';
-import { passes } from './tables';
+import { withdrawPasses } from '../documents/passes';
+import { defenderIdStatusOf, documentStatusOf } from '../documents/standing';
+import { passes } from '../documents/tables';
 
 interface StatusOptions {
   reason: string;

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { units } from './tables';
+import { units } from '../records/tables';
 import { openRegistry } from './testing/registry';
 
 const registry = openRegistry();

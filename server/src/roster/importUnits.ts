@@ -5,7 +5,7 @@ import type { TableRow } from '../imports/rows';
 import { readTable } from '../imports/table';
 import { UNIT_COLUMNS } from './columns';
 import { unitsShortOfReviewers } from './reviewers';
-import { units } from './tables';
+import { units } from '../records/tables';
 
 const MAX_UNIT_ROWS = 200_000;
 

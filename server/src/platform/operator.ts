@@ -1,6 +1,6 @@
 import type { Writable } from 'node:stream';
 import type { Command } from 'commander';
-import type { Services } from '../platform/services';
+import type { Services } from './services';
 
 /**
  * What a command works with. On the embedded database it runs inside the server, so it must not

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { reportError } from '@/lib/services/crashReports';
+import { reportError } from '@/lib/device/crashReports';
 import { useSession } from '@/lib/stores/session';
 import type { SharedFile } from './types';
 

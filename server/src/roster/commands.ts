@@ -1,4 +1,4 @@
-import type { CommandLine } from '../cli/operator';
+import type { CommandLine } from '../platform/operator';
 import { addFileImport, importSubcommand } from '../imports/command';
 import { runImport, type ImportOptions } from '../imports/run';
 import { exportRecords } from './exportRecords';

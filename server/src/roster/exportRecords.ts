@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { guardFormula } from '../imports/formulas';
 import type { Database, Queryable } from '../platform/database';
 import { RECORD_COLUMNS, type RecordColumn } from './columns';
-import { inBatches } from './cursor';
+import { inBatches } from '../platform/cursor';
 import { STORED_STATUS } from './mergeRecords';
 
 const COLUMNS = Object.keys(RECORD_COLUMNS);

@@ -1,4 +1,4 @@
-import { phone, signInAs, startApp } from '../testing/phone';
+import { phone, signInAs, startApp } from '@/lib/services/testing/phone';
 
 const mockSystem = {
   granted: true,
@@ -42,9 +42,9 @@ async function launch() {
   const load = jest.requireActual;
   const app = {
     ...(await startApp()),
-    ...load<typeof import('../reportSync')>('../reportSync'),
+    ...load<typeof import('@/lib/services/reportSync')>('../reportSync'),
     ...load<typeof import('./notices')>('./notices'),
-    ...load<typeof import('./registration')>('./registration'),
+    ...load<typeof import('@/lib/services/push/registration')>('./registration'),
     ...load<typeof import('@/lib/stores/preferences')>('@/lib/stores/preferences'),
   };
   await app.setPreferences({ language: 'en' });

@@ -5,8 +5,8 @@ import { MAX_PORTRAIT_BYTES } from '@companion/core/pass/types';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawPortrait } from '../demo/portraits';
-import { preparePhoto } from './portraits';
-import { photos } from './tables';
+import { preparePhoto } from '../records/portraits';
+import { photos } from '../records/tables';
 import { NEW_RECORD_HEADER, openRegistry } from './testing/registry';
 
 const registry = openRegistry();

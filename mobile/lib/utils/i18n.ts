@@ -1,4 +1,4 @@
-import './pluralRules';
+import '@/lib/device/pluralRules';
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { usePreferences } from '@/lib/stores/preferences';

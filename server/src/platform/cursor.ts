@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { queryRows, type Queryable } from '../platform/database';
+import { queryRows, type Queryable } from './database';
 
 const FETCH_ROWS = 5000;
 
