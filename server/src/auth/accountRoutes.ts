@@ -98,6 +98,7 @@ async function readProfile(db: Queryable, caller: Caller): Promise<User> {
   // The response schema keeps only its own fields.
   return {
     ...record,
+    email: record.email ?? '',
     pushToken,
     fullName: fullNameOf(record),
     unitCode: unit.code,
