@@ -4,6 +4,7 @@ import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'r
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useShowsTwoPanes, WIDEST_DESK } from '@/components/ui/TwoPanes';
 import { palettes, size } from '@/constants/theme';
 import { makeStyles, useScheme } from '@/lib/hooks/useTheme';
 import { startCrashReports } from '@/lib/device/crashReports';
@@ -25,6 +26,11 @@ function useNavigationTheme() {
   }, [scheme]);
 }
 
+function Column({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.column, useShowsTwoPanes() && styles.desk]}>{children}</View>;
+}
+
 /** Everything that a screen may take for granted: language, fonts, theme, toasts and dialogs. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
@@ -37,7 +43,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
         <SafeAreaProvider style={styles.window}>
           <ThemeProvider value={theme}>
             <StatusBar style="auto" />
-            <View style={styles.column}>{ready && children}</View>
+            <Column>{ready && children}</Column>
             <ConfirmHost />
             <ToastHost />
           </ThemeProvider>
@@ -56,4 +62,5 @@ const useStyles = makeStyles((palette) => ({
     alignSelf: 'center',
     backgroundColor: palette.page,
   },
+  desk: { maxWidth: WIDEST_DESK },
 }));
