@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { textField } from '../text/field';
 
 export const isoTime = z.iso.datetime();
 export const isoDate = z.iso.date();
@@ -7,7 +8,7 @@ export const errorReply = z.object({ code: z.string(), message: z.string() });
 export type ErrorReply = z.infer<typeof errorReply>;
 
 export const idParams = z.object({ id: z.uuid() });
-export const cursorQuery = z.object({ cursor: z.string().max(400).optional() });
+export const cursorQuery = z.object({ cursor: textField(400).optional() });
 
 /** In a query string, `type=` means the same as no `type`. */
 export function filter<Value extends z.ZodType>(

@@ -1,3 +1,5 @@
+import { limitMarks } from '../text/marks';
+
 const LATIN = 'ABCEHIKMOPTXY';
 const CYRILLIC = 'АВСЕНІКМОРТХУ';
 const LOOK_ALIKE = new RegExp(`[${LATIN}]`, 'g');
@@ -5,7 +7,7 @@ const LOOK_ALIKE = new RegExp(`[${LATIN}]`, 'g');
 const BLANK = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060]/g;
 
 function canonicalLetters(text: string): string {
-  return text
+  return limitMarks(text)
     .normalize('NFC')
     .replace(BLANK, '')
     .toUpperCase()
