@@ -2,11 +2,27 @@ import { ROLES } from '@companion/core/api/account';
 import { errorReply } from '@companion/core/api/common';
 import type { InjectOptions } from 'fastify';
 import { afterAll, describe, expect, it } from 'vitest';
-import { buildApp } from '../app';
-import { startTestServer } from '../testing/testServer';
-import type { Access } from './api';
-import { samplesFor, type Sample, type Staff } from './testing/samples';
-import { BAD_URL_VALUES, BROKEN_BODIES, FORGED_CURSORS, spoil, spoilingsOf } from './testing/spoil';
+import { buildApp } from './app';
+import { authSamples } from './auth/testing/samples';
+import { benefitsSamples } from './benefits/testing/samples';
+import { documentsSamples } from './documents/testing/samples';
+import { editingSamples } from './editing/testing/samples';
+import { peopleSamples } from './people/testing/samples';
+import type { Access } from './platform/api';
+import type { Sample, Samples, Staff } from './platform/testing/sample';
+import { mediaSamples } from './platform/testing/samples';
+import {
+  BAD_URL_VALUES,
+  BROKEN_BODIES,
+  FORGED_CURSORS,
+  spoil,
+  spoilingsOf,
+} from './platform/testing/spoil';
+import { reportsSamples } from './reports/testing/samples';
+import { surveysSamples } from './surveys/testing/samples';
+import { syncSamples } from './sync/testing/samples';
+import { startTestServer } from './testing/testServer';
+import { trainingSamples } from './training/testing/samples';
 
 interface Described {
   'x-access': Access;
@@ -34,7 +50,21 @@ const staff: Staff = {
 };
 const signedOut = await server.signIn('editor@example.org');
 await signedOut.post('/auth/sign-out');
-const samples = samplesFor(server, staff);
+const samples: Samples = Object.assign(
+  {},
+  ...[
+    authSamples,
+    documentsSamples,
+    syncSamples,
+    reportsSamples,
+    peopleSamples,
+    trainingSamples,
+    surveysSamples,
+    benefitsSamples,
+    editingSamples,
+    mediaSamples,
+  ].map((samplesOf) => samplesOf(server, staff)),
+);
 
 const paths: Record<string, Record<string, Described>> = (await server.guest.get('/docs/json')).body
   .paths;

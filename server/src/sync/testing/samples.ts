@@ -1,0 +1,3 @@
+import type { FeatureSamples } from '../../platform/testing/sample';
+
+export const syncSamples: FeatureSamples = () => ({});
