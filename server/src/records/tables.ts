@@ -1,7 +1,16 @@
 import { ROLES } from '@companion/core/api/account';
 import { LANGUAGES } from '@companion/core/people/language';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../platform/columns';
 
 export const units = pgTable('units', {
@@ -65,3 +74,33 @@ export const photos = pgTable('photos', {
   /** `photoHashOf(portrait)`. */
   hash: bytes().notNull(),
 });
+
+/** Named as the columns of `users` are, but for the photo. */
+export const REPLACEABLE_FIELDS = [
+  'email',
+  'last_name',
+  'first_name',
+  'patronymic',
+  'rank_id',
+  'position',
+  'contract_end',
+  'photo',
+] as const;
+export type ReplaceableField = (typeof REPLACEABLE_FIELDS)[number];
+
+/**
+ * What an import must not bring back: every address that a record had before, and whatever an
+ * officer's change replaced. A record's present value is never here.
+ */
+export const replacedValues = pgTable(
+  'replaced_values',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    field: text({ enum: REPLACEABLE_FIELDS }).notNull(),
+    /** The column as text. A contract's end is `YYYY-MM-DD` or `open`; a photo, its hash in hex. */
+    value: text().notNull(),
+  },
+  (replaced) => [primaryKey({ columns: [replaced.userId, replaced.field, replaced.value] })],
+);
