@@ -3,7 +3,7 @@ import { decodeBase45, encodeBase45 } from './base45';
 import { asBytes, asTuple, asUnsigned, readCbor } from './cbor';
 import { SIGNATURE_BYTES } from './types';
 
-export const CODE_PREFIX = 'SC1:';
+const CODE_PREFIX = 'SC1:';
 export const MAX_CODE_LENGTH = 2000;
 
 /** What a QR holds: the credential, and the phone's signature over it and the current minute. */

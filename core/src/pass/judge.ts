@@ -1,7 +1,9 @@
+import { equalBytes } from '@noble/curves/utils.js';
 import type { VerifyReply } from '../api/documents';
-import { CODE_PREFIX, minuteOf, proofMessage, readCode, type Presentation } from './code';
+import { minuteOf, proofMessage, readCode, type Presentation } from './code';
 import { issuerMessage, readCredential, type Credential } from './credential';
-import { findKey, isWithdrawn, type Trust } from './trust';
+import { cleanScan, kindOfScan } from './scannedText';
+import { isWithdrawn, type IssuerKey, type Trust } from './trust';
 import {
   CLOCK_TOLERANCE_SECONDS,
   type Claims,
@@ -9,6 +11,18 @@ import {
   type Verdict,
   type Verify,
 } from './types';
+
+/** Only the server, which has every pass that it issued, can answer `unknown`. */
+export type PassState = 'inForce' | 'withdrawn' | 'unknown';
+
+/** What a verifier judges by, when it looks passes up and holds no whole list. */
+export interface Authority {
+  /** Unix seconds. A clock well before it is wrong. */
+  issuedAt: number;
+  keys: readonly IssuerKey[];
+  /** Asked once for a code, and only if both its signatures hold. */
+  findPass(passId: Uint8Array): PassState | Promise<PassState>;
+}
 
 export interface Judgement {
   verdict: Verdict;
@@ -34,21 +48,26 @@ function parse(code: string): [Presentation, Credential] | null {
   }
 }
 
+function findPass(trust: Trust | Authority, passId: Uint8Array): PassState | Promise<PassState> {
+  if ('findPass' in trust) return trust.findPass(passId);
+  return isWithdrawn(trust, passId) ? 'withdrawn' : 'inForce';
+}
+
 /** The one verdict that phones, the server and the command line all give. No text makes it throw. */
 export async function judgeCode(
   code: string,
-  trust: Trust,
+  trust: Trust | Authority,
   now: Date,
   verify: Verify,
 ): Promise<Judgement> {
-  const text = code.trim();
-  if (!text.startsWith(CODE_PREFIX)) return refusal('notOurs');
+  const text = cleanScan(code);
+  if (kindOfScan(text) !== 'document') return refusal('notOurs');
 
   const parsed = parse(text);
   if (!parsed) return refusal('malformed');
   const [{ credential, minute, proof }, { keyId, claims, header, payload, signature }] = parsed;
 
-  const issuerKey = findKey(trust, keyId);
+  const issuerKey = trust.keys.find(({ id }) => equalBytes(id, keyId))?.publicKey;
   if (!issuerKey) return refusal('unknownKey');
 
   const isGenuine =
@@ -57,14 +76,16 @@ export async function judgeCode(
   if (!isGenuine) return refusal('badSignature');
 
   const shown = { claims, ageMinutes: minuteOf(now) - minute };
-  if (isWithdrawn(trust, claims.passId))
-    return { verdict: 'invalid', reason: 'withdrawn', ...shown };
+  const pass = await findPass(trust, claims.passId);
+  if (pass === 'withdrawn') return { verdict: 'invalid', reason: 'withdrawn', ...shown };
 
   const seconds = Math.floor(now.getTime() / 1000);
   const earliest = Math.max(trust.issuedAt, claims.issuedAt) - CLOCK_TOLERANCE_SECONDS;
   // Negated so that a time that is not a number fails too.
   if (!(seconds >= earliest)) return refusal('clockWrong');
-  if (seconds >= claims.expiresAt) return { verdict: 'expired', reason: 'passExpired', ...shown };
+  if (seconds >= claims.expiresAt || pass === 'unknown') {
+    return { verdict: 'expired', reason: 'passExpired', ...shown };
+  }
   if (Math.abs(shown.ageMinutes) > MAX_AGE_MINUTES) {
     return { verdict: 'expired', reason: 'staleCode', ...shown };
   }

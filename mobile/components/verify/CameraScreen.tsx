@@ -86,7 +86,13 @@ export function CameraScreen({ onType }: { onType: () => void }): ReactElement {
   ) : (
     <>
       <Readiness />
-      <Button variant="outlineOnBlack" icon="keyboard" label={t('typed.open')} onPress={onType} />
+      <Button
+        testID="enter-code"
+        variant="outlineOnBlack"
+        icon="keyboard"
+        label={t('typed.open')}
+        onPress={onType}
+      />
     </>
   );
 

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { ClockWarning } from '@/components/clock/ClockWarning';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -19,6 +19,7 @@ import { Result } from './Result';
 function CodeField(): ReactElement {
   const { t } = useTranslation('verify');
   const [text, setText] = useState('');
+  const field = useRef<TextInput>(null);
 
   function submit(code: string) {
     setText('');
@@ -30,6 +31,8 @@ function CodeField(): ReactElement {
       <NightText variant="label">{t('typed.label')}</NightText>
       <View style={styles.row}>
         <Input
+          ref={field}
+          testID="typed-code"
           aria-label={t('typed.label')}
           value={text}
           onChangeText={setText}
@@ -53,8 +56,8 @@ function CodeField(): ReactElement {
           label={t('typed.submit')}
           disabled={!text.trim()}
           onPress={() => {
-            Keyboard.dismiss();
             submit(text);
+            field.current?.focus();
           }}
         />
       </View>

@@ -1,5 +1,6 @@
 import { photoCodeOf, photoHashOf } from '@companion/core/pass/photo';
 import { exampleClaims, exampleCode, shownAt, vectors } from '@companion/core/pass/testing/example';
+import { typedByScanner } from '@companion/core/pass/testing/handScanner';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
@@ -226,7 +227,7 @@ describe('the camera', () => {
   });
 });
 
-test('a hand scanner under a Ukrainian layout gets advice, not a verdict', async () => {
+test('a hand scanner under a Ukrainian layout gets the verdict', async () => {
   await open({ access: 'denied' });
   await press('Enter a code');
   const type = (text: string) =>
@@ -235,9 +236,6 @@ test('a hand scanner under a Ukrainian layout gets advice, not a verdict', async
         nativeEvent: { text },
       }),
     );
-  await type(code);
+  await type(typedByScanner(code, { layout: 'ukrainian' }));
   await expectVerdict('Valid');
-  await type('ІС1Ж9КП3СЕ');
-  expect(screen.getByText(/Switch the keyboard layout/)).toBeTruthy();
-  expect(screen.queryByTestId('verdict')).toBeNull();
 });

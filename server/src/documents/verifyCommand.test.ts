@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { vectors } from '@companion/core/pass/testing/example';
+import { typedByScanner } from '@companion/core/pass/testing/handScanner';
 import { afterAll, describe, expect, it } from 'vitest';
 import { runCli, spawnCli } from '../testing/processes';
 
@@ -52,6 +53,17 @@ describe('service-companion verify', { timeout: 120_000 }, () => {
       status: 0,
       outcomes: [...cases.map((each) => each.reason ?? 'valid'), 'valid', 'malformed', 'valid'],
     });
+  });
+
+  it('undoes Caps Lock, the keyboard layout and what the scanner adds', async () => {
+    const input = [
+      typedByScanner(code, { capsLock: true, suffix: '\n' }),
+      typedByScanner(code, { layout: 'russian', prefix: 'QR-Code:', suffix: '\x03\r' }),
+      typedByScanner(code, { layout: 'ukrainian', capsLock: true, prefix: '\x02]Q1' }),
+      '\r\x03',
+    ].join('');
+    const { outcomes } = await run([...trust, '--at', AT], input);
+    expect(outcomes).toEqual(['valid', 'valid', 'valid']);
   });
 
   it.each(['utf8', 'utf16le'] as const)(

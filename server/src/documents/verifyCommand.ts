@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
-import { MAX_CODE_LENGTH } from '@companion/core/pass/code';
 import { judgeCode, replyOf } from '@companion/core/pass/judge';
+import { MAX_SCAN_LENGTH, trimScan } from '@companion/core/pass/scannedText';
 import { InvalidArgumentError, type Command } from 'commander';
 import { parseISO } from 'date-fns/parseISO';
 import { nodeVerify } from './nodeSignatures';
@@ -16,9 +16,9 @@ function parseTime(text: string): Date {
 
 /** The unfinished line, cut to what decides its verdict, so that an endless one takes no memory. */
 function bounded(line: string): string {
-  const text = line.trimStart();
-  const overflow = text.slice(MAX_CODE_LENGTH);
-  return text.slice(0, MAX_CODE_LENGTH) + (overflow.trim() || overflow).slice(0, 1);
+  const first = trimScan(line).charAt(0);
+  const text = first && line.slice(line.indexOf(first));
+  return text.slice(0, MAX_SCAN_LENGTH) + trimScan(text.slice(MAX_SCAN_LENGTH)).charAt(0);
 }
 
 /** The lines that hold something. Scanners end one with CR, LF or both. */
@@ -27,7 +27,7 @@ async function* scannedLines(input: AsyncIterable<string>): AsyncGenerator<strin
   for await (const chunk of input) {
     const lines = (unfinished + chunk).split(/[\r\n]/);
     unfinished = bounded(lines.pop() ?? '');
-    yield* lines.filter((line) => line.trim());
+    yield* lines.filter(trimScan);
   }
   if (unfinished) yield unfinished;
 }

@@ -5,6 +5,7 @@ import { readCode, writeCode } from '../code';
 import { readCredential, writeCredential } from '../credential';
 import { judgeCode } from '../judge';
 import { photoCodeOf, readPhotoCode } from '../photo';
+import { cleanScan } from '../scannedText';
 import { isWithdrawn, MalformedTrustList, openTrustList } from '../trust';
 import { PASS_ID_BYTES, type Verify } from '../types';
 import { exampleTrust, shownAt } from './example';
@@ -62,7 +63,7 @@ function codes(): fc.Arbitrary<string> {
 export function codeProperty(verify: Verify): fc.IAsyncProperty<[string]> {
   return fc.asyncProperty(codes(), async (text) => {
     const { verdict, claims } = await judgeCode(text, exampleTrust, shownAt, verify);
-    if (text.trim() === vectors.example.code) return verdict === 'valid';
+    if (cleanScan(text) === vectors.example.code) return verdict === 'valid';
     return verdict === 'invalid' && claims === null;
   });
 }
@@ -76,7 +77,7 @@ export function photoCodeProperty(): fc.IProperty<[string]> {
   );
   return fc.property(texts, (text) => {
     const portrait = readPhotoCode(text);
-    return portrait === null || photoCodeOf(portrait) === text.trim();
+    return portrait === null || photoCodeOf(portrait) === cleanScan(text);
   });
 }
 

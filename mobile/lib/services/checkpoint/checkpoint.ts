@@ -1,4 +1,5 @@
-import { isPhotoCode, isPortraitOf, readPhotoCode } from '@companion/core/pass/photo';
+import { isPortraitOf, readPhotoCode } from '@companion/core/pass/photo';
+import { cleanScan, kindOfScan } from '@companion/core/pass/scannedText';
 import { base64 } from '@scure/base';
 import { fetchPhoto } from '@/lib/api/documents';
 import { feedback } from '@/lib/services/feedback';
@@ -14,9 +15,6 @@ const VIBRATION = {
   expired: 'warning',
   cannotCheck: 'warning',
 } as const;
-
-// What a hand scanner types for "SC1:" and "SP1:" under a Ukrainian or Russian keyboard layout.
-const WRONG_LAYOUT = /^\s*[ІЫ][СЗ]1Ж/;
 
 /** Aborted when the guard moves on, so that a late answer never lands on the next person. */
 let current = new AbortController();
@@ -91,19 +89,14 @@ function checkPhoto(code: string): void {
 export async function takeScanned(text: string): Promise<void> {
   const { step } = getState();
   if (step !== 'scanning' && step !== 'scanningPhoto') return;
-  if (isPhotoCode(text)) checkPhoto(text);
+  if (kindOfScan(cleanScan(text)) === 'photo') checkPhoto(text);
   else if (step === 'scanningPhoto') setState({ notice: 'stillDocument' });
   else await checkDocument(text);
 }
 
 /** A typed code is deliberate, so it needs no "Scan next" before it. */
-export async function takeTyped(text: string): Promise<void> {
-  if (isPhotoCode(text)) {
-    checkPhoto(text);
-  } else if (WRONG_LAYOUT.test(text)) {
-    scanNext();
-    setState({ notice: 'wrongLayout' });
-  } else if (text.trim()) {
-    await checkDocument(text);
-  }
+export async function takeTyped(typed: string): Promise<void> {
+  const text = cleanScan(typed);
+  if (kindOfScan(text) === 'photo') checkPhoto(text);
+  else if (text) await checkDocument(text);
 }
