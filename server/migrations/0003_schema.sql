@@ -1,3 +1,17 @@
+CREATE TABLE "sign_in_history" (
+	"user_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"session_id" uuid NOT NULL,
+	"device_name" text,
+	"signed_in_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_history_user_id_number_pk" PRIMARY KEY("user_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "running_time" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"seconds" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "replaced_values" (
 	"user_id" uuid NOT NULL,
 	"field" text NOT NULL,
@@ -5,7 +19,15 @@ CREATE TABLE "replaced_values" (
 	CONSTRAINT "replaced_values_user_id_field_value_pk" PRIMARY KEY("user_id","field","value")
 );
 --> statement-breakpoint
+ALTER TABLE "passes" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ALTER COLUMN "email" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "number" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "untouched" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "latest_clock" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "issuer_keys" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "passes" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "contract_open_ended" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "frozen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sign_in_history" ADD CONSTRAINT "sign_in_history_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replaced_values" ADD CONSTRAINT "replaced_values_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;

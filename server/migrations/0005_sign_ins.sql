@@ -1,1 +1,1 @@
-SELECT 1;
+INSERT INTO running_time DEFAULT VALUES;

@@ -31,11 +31,24 @@ export const refreshRequest = z.object({ refreshToken: z.string().max(200) });
 export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.infer<typeof tokenPair>;
 
+export const signInTokens = tokenPair.extend({
+  /** Can do nothing but end this sign-in, so a phone may keep it after erasing the others. */
+  signOutToken: z.string(),
+});
+export type SignInTokens = z.infer<typeof signInTokens>;
+
+export const signOutRequest = refreshRequest
+  .extend({ signOutToken: z.string().max(200) })
+  .partial();
+
 export const user = z.object({
   id: z.string(),
   serviceNumber: z.string(),
   email: z.string(),
+  /** The role in force: `member` for anyone who is suspended or frozen. */
   role: z.enum(ROLES),
+  /** The role on record, while it is not in force. */
+  withheldRole: z.enum(ROLES).optional(),
   unitId: z.string(),
   /** Of the sign-in that asks. */
   pushToken: z.string().nullable(),
@@ -66,6 +79,16 @@ export const device = z.object({
   current: z.boolean(),
 });
 export type Device = z.infer<typeof device>;
+
+/** Tells a device that its member has signed in on another. */
+export const signInNotice = z.object({
+  /** Counts the member's sign-ins. */
+  number: z.int(),
+  deviceId: z.string(),
+  deviceName: z.string().nullable(),
+  signedInAt: isoTime,
+});
+export type SignInNotice = z.infer<typeof signInNotice>;
 
 export const health = z.object({ status: z.literal('ok'), demo: z.boolean() });
 export type Health = z.infer<typeof health>;

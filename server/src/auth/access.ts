@@ -1,16 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { sessions } from '../documents/tables';
 import type { Api, Caller } from '../platform/api';
 import { batchLookups } from '../platform/batching';
 import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
+import { signInRequired } from '../platform/signInRequired';
 import { users } from '../records/tables';
-import { sessions } from './tables';
+import { callerColumns } from './caller';
 import type { Tokens } from './tokens';
-
-export function signInRequired(): ApiError {
-  return new ApiError(401, 'signInRequired', { uk: 'Увійдіть знову', en: 'Sign in again' });
-}
 
 /**
  * Enforces each route's `config.access`, and refuses to start with a route that declares none.
@@ -18,7 +16,7 @@ export function signInRequired(): ApiError {
  */
 export function enforceAccess(api: Api, { db }: Services, tokens: Tokens): void {
   const findCallers = db
-    .select({ userId: users.id, sessionId: sessions.id, role: users.role, unitId: users.unitId })
+    .select({ ...callerColumns, untouched: sessions.untouched })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
@@ -30,8 +28,12 @@ export function enforceAccess(api: Api, { db }: Services, tokens: Tokens): void 
 
   async function admit(request: FastifyRequest): Promise<void> {
     const sessionId = tokens.readBearer(request.headers);
-    const caller = sessionId && (await findCaller(sessionId));
-    if (!caller) throw signInRequired();
+    const found = sessionId && (await findCaller(sessionId));
+    if (!found) throw signInRequired();
+    const { untouched, ...caller } = found;
+    if (untouched) {
+      await db.update(sessions).set({ untouched: false }).where(eq(sessions.id, sessionId));
+    }
     const { access } = request.routeOptions.config;
     if (access !== 'member' && access !== caller.role) {
       throw new ApiError(403, 'forbidden', {

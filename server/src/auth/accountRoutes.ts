@@ -1,16 +1,15 @@
-import { device, user, userChange, type User } from '@companion/core/api/account';
+import { device, user, userChange } from '@companion/core/api/account';
 import { idParams, pageOf } from '@companion/core/api/common';
-import { fullNameOf } from '@companion/core/people/names';
 import { desc, eq, sql } from 'drizzle-orm';
-import { noContent, type Api, type Caller } from '../platform/api';
+import { sessions } from '../documents/tables';
+import { noContent, type Api } from '../platform/api';
 import type { Queryable } from '../platform/database';
 import { notFound } from '../platform/errors';
 import { wholeList } from '../platform/paging';
 import type { Services } from '../platform/services';
-import { units, users } from '../records/tables';
-import { signInRequired } from './access';
-import { endSessions } from './sessions';
-import { sessions } from './tables';
+import { users } from '../records/tables';
+import { readProfile } from './profile';
+import { endOwnSession } from './sessions';
 
 const tags = ['Account'];
 const config = { access: 'member' } as const;
@@ -79,31 +78,10 @@ export function accountRoutes(api: Api, { db, clock }: Services): void {
     },
     async ({ caller, params }, reply) => {
       const own = sql`${eq(sessions.id, params.id)} and ${eq(sessions.userId, caller.userId)}`;
-      const ended = await db.transaction((tx) => endSessions(tx, clock.now(), own));
-      if (ended === 0) throw notFound();
+      if (!(await endOwnSession(db, clock.now(), own))) throw notFound();
       return reply.status(204).send();
     },
   );
-}
-
-async function readProfile(db: Queryable, caller: Caller): Promise<User> {
-  const [row] = await db
-    .select({ record: users, unit: units, pushToken: sessions.pushToken })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .innerJoin(units, eq(units.id, users.unitId))
-    .where(eq(sessions.id, caller.sessionId));
-  if (!row) throw signInRequired();
-  const { record, unit, pushToken } = row;
-  // The response schema keeps only its own fields.
-  return {
-    ...record,
-    email: record.email ?? '',
-    pushToken,
-    fullName: fullNameOf(record),
-    unitCode: unit.code,
-    unitName: unit.name,
-  };
 }
 
 /** A token belongs to one sign-in, so a phone's last holder hears nothing of the one before. */

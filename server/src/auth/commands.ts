@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { lockRecord } from '../records/lockRecord';
 import type { CommandLine, Operator } from '../platform/operator';
-import { releaseAllPasses, withdrawPasses } from '../documents/passes';
+import { releasePasses, withdrawPasses } from '../documents/passes';
 import { passes } from '../documents/tables';
 import { recordAudit } from '../platform/audit';
 import { endSessions } from './sessions';
@@ -37,7 +37,7 @@ async function signOut({ services, actor, out }: Operator, typedNumber: string):
 async function afterRestore({ services, actor, out }: Operator): Promise<void> {
   const ended = await services.db.transaction(async (tx) => {
     const at = services.clock.now();
-    await releaseAllPasses(tx, at);
+    await releasePasses(tx, at);
     const ended = await endSessions(tx, at, sql`true`);
     await tx.delete(signInCodes);
     await recordAudit(tx, { at, actor, action: 'after-restore', subject: '', details: { ended } });

@@ -1,53 +1,80 @@
+import type { SignInTokens } from '@companion/core/api/account';
 import { and, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
-import { withdrawPasses } from '../documents/passes';
-import { passes } from '../documents/tables';
-import { queryRows, type Queryable } from '../platform/database';
+import { LATEST_CLOCK, withdrawPasses, type Withdrawer } from '../documents/passes';
+import { RUNNING_TIME } from '../documents/runningTime';
+import { passes, sessions } from '../documents/tables';
+import type { Caller } from '../platform/api';
+import { queryRows, type Database, type Queryable } from '../platform/database';
+import { ApiError } from '../platform/errors';
 import { notification } from '../platform/events';
-import { sessions } from './tables';
+import type { Services } from '../platform/services';
+import { users } from '../records/tables';
+import { callerColumns } from './caller';
+import type { Tokens } from './tokens';
 
-const IDLE_LIFE_MS = 90 * 24 * 3600_000;
-
-export interface SessionGeneration {
-  sessionId: string;
-  generation: number;
-}
+const IDLE_LIFE_SECONDS = 90 * 24 * 3600;
 
 function idleLimit(now: Date): Date {
-  return new Date(now.getTime() - IDLE_LIFE_MS);
+  return new Date(now.getTime() - IDLE_LIFE_SECONDS * 1000);
 }
 
 /**
- * Moves the sign-in to the generation after the one presented. The previous generation gets the
- * same answer again, since its reply may have been lost. Null when the sign-in is over.
+ * Trades a refresh token for the next tokens, or throws 401 `signInEnded`. The previous token gets
+ * the same answer again, since its reply may have been lost.
  */
-export async function advanceSession(
-  db: Queryable,
-  now: Date,
-  { sessionId, generation }: SessionGeneration,
-): Promise<SessionGeneration | null> {
-  const [advanced] = await db
+export async function renewSignIn(
+  { db, clock }: Pick<Services, 'db' | 'clock'>,
+  tokens: Tokens,
+  refreshToken: string,
+): Promise<{ tokens: SignInTokens; caller: Caller }> {
+  const presented = tokens.readRefresh(refreshToken);
+  if (!presented) throw signInEnded();
+  const now = clock.now();
+  const next = { sessionId: presented.sessionId, generation: presented.generation + 1 };
+  const [caller] = await db
     .update(sessions)
-    .set({ generation: generation + 1, lastUsedAt: now })
+    .set({
+      generation: next.generation,
+      untouched: false,
+      lastUsedAt: now,
+      agedFrom: RUNNING_TIME,
+      latestClock: LATEST_CLOCK,
+    })
+    .from(users)
     .where(
       and(
-        eq(sessions.id, sessionId),
-        inArray(sessions.generation, [generation, generation + 1]),
+        eq(sessions.id, next.sessionId),
+        eq(users.id, sessions.userId),
+        inArray(sessions.generation, [presented.generation, next.generation]),
         gt(sessions.lastUsedAt, idleLimit(now)),
       ),
     )
-    .returning({ sessionId: sessions.id, generation: sessions.generation });
-  return advanced ?? null;
+    .returning(callerColumns);
+  if (!caller) throw signInEnded();
+  return { tokens: tokens.issue(next), caller };
+}
+
+function signInEnded(): ApiError {
+  return new ApiError(401, 'signInEnded', {
+    uk: 'Вхід на цьому пристрої завершено. Увійдіть знову',
+    en: 'This device has been signed out. Sign in again',
+  });
 }
 
 /**
  * Ends the sign-ins that match a condition on `sessions`, withdraws their passes and closes their
  * event streams. Call it in a transaction. Gives how many it ended.
  */
-export async function endSessions(tx: Queryable, now: Date, where: SQL): Promise<number> {
+export async function endSessions(
+  tx: Queryable,
+  now: Date,
+  where: SQL,
+  by?: Withdrawer,
+): Promise<number> {
   const matching = tx.select({ id: sessions.id }).from(sessions).where(where);
   // Locked first, so that no pass is created between the withdrawal and the deletion.
   await tx.execute(sql`select count(*) from (${matching} for update) as locked`);
-  await withdrawPasses(tx, now, inArray(passes.sessionId, matching));
+  await withdrawPasses(tx, now, inArray(passes.sessionId, matching), by);
   const event = sql`json_build_object('type', 'signInEnded', 'sessionId', id)`;
   const [ended] = await queryRows<{ count: number }>(
     tx,
@@ -55,6 +82,19 @@ export async function endSessions(tx: Queryable, now: Date, where: SQL): Promise
         select count(${notification(sql`user_id`, event)})::int as count from ended`,
   );
   return ended?.count ?? 0;
+}
+
+/** A member ends the one sign-in of theirs that matches. False if there is none. */
+export async function endOwnSession(db: Database, now: Date, where: SQL): Promise<boolean> {
+  const [own] = await db
+    .select({ id: sessions.id, serviceNumber: users.serviceNumber })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(where);
+  if (!own) return false;
+  const by = { actor: own.serviceNumber, cause: 'sign-out' };
+  await db.transaction((tx) => endSessions(tx, now, eq(sessions.id, own.id), by));
+  return true;
 }
 
 export async function dropLapsedSessions(db: Queryable, now: Date): Promise<void> {

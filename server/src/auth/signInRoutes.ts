@@ -1,8 +1,9 @@
 import {
   codeRequest,
   refreshRequest,
+  signOutRequest,
   signInRequest,
-  tokenPair,
+  signInTokens,
   type SignInRequest,
 } from '@companion/core/api/account';
 import { isUsablePublicKey } from '@companion/core/pass/publicKey';
@@ -10,12 +11,12 @@ import { eq } from 'drizzle-orm';
 import { noContent, type Api } from '../platform/api';
 import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
+import { signInRequired } from '../platform/signInRequired';
 import { users } from '../records/tables';
-import { signInRequired } from './access';
 import { isRecordOf, redeemCode, sendCode } from './codes';
-import { advanceSession, endSessions, type SessionGeneration } from './sessions';
+import { endOwnSession, renewSignIn } from './sessions';
 import { sessions } from './tables';
-import type { Tokens } from './tokens';
+import type { SessionGeneration, Tokens } from './tokens';
 
 const tags = ['Signing in'];
 
@@ -47,7 +48,7 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
         tags,
         summary: 'Sign a device in with the mailed code',
         body: signInRequest,
-        response: { 200: tokenPair },
+        response: { 200: signInTokens },
       },
     },
     async ({ body }) => tokens.issue(await signIn(services, body)),
@@ -61,18 +62,10 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
         tags,
         summary: 'Trade a refresh token for a new pair; may be repeated if the reply is lost',
         body: refreshRequest,
-        response: { 200: tokenPair },
+        response: { 200: signInTokens },
       },
     },
-    async ({ body }) => {
-      const presented = tokens.readRefresh(body.refreshToken);
-      const session = presented && (await advanceSession(db, clock.now(), presented));
-      if (session) return tokens.issue(session);
-      throw new ApiError(401, 'signInEnded', {
-        uk: 'Вхід на цьому пристрої завершено. Увійдіть знову',
-        en: 'This device has been signed out. Sign in again',
-      });
-    },
+    async ({ body }) => (await renewSignIn(services, tokens, body.refreshToken)).tokens,
   );
 
   api.post(
@@ -81,16 +74,18 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
       ...withRefreshToken,
       schema: {
         tags,
-        summary: 'End this device’s sign-in, named by its access token or its refresh token',
-        body: refreshRequest.partial().nullish(),
+        summary: 'End this device’s sign-in, named by any one of its three tokens',
+        body: signOutRequest.nullish(),
         response: noContent,
       },
     },
     async ({ headers, body }, reply) => {
       const sessionId =
-        tokens.readBearer(headers) ?? tokens.readRefresh(body?.refreshToken)?.sessionId;
+        tokens.readBearer(headers) ??
+        tokens.readRefresh(body?.refreshToken)?.sessionId ??
+        tokens.readSignOut(body?.signOutToken);
       if (!sessionId) throw signInRequired();
-      await db.transaction((tx) => endSessions(tx, clock.now(), eq(sessions.id, sessionId)));
+      await endOwnSession(db, clock.now(), eq(sessions.id, sessionId));
       return reply.status(204).send();
     },
   );

@@ -1,6 +1,17 @@
-import { bigserial, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../platform/columns';
 import { users } from '../records/tables';
+
+export { sessions } from '../documents/tables';
 
 /** A row for each code asked for in the last hour. Keyed digests only: it names nobody. */
 export const signInCodes = pgTable(
@@ -16,21 +27,18 @@ export const signInCodes = pgTable(
   (code) => [index().on(code.pairDigest, code.id), index().on(code.addressDigest)],
 );
 
-/** One sign-in on one device. */
-export const sessions = pgTable(
-  'sessions',
+/** Each member's latest sign-ins, ended ones too: for the daily limit, and to tell other devices. */
+export const signInHistory = pgTable(
+  'sign_in_history',
   {
-    id: uuid().primaryKey().defaultRandom(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    devicePublicKey: bytes().notNull(),
+    /** Counts this member's sign-ins, from 1. */
+    number: integer().notNull(),
+    sessionId: uuid().notNull(),
     deviceName: text(),
-    pushToken: text().unique('sessions_push_token_unique'),
-    /** Counts refreshes. A refresh token is a signed session id and generation. */
-    generation: integer().notNull().default(0),
     signedInAt: instant().notNull(),
-    lastUsedAt: instant().notNull(),
   },
-  (session) => [index().on(session.userId)],
+  (entry) => [primaryKey({ columns: [entry.userId, entry.number] })],
 );

@@ -1,18 +1,29 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-import type { TokenPair } from '@companion/core/api/account';
+import type { SignInTokens } from '@companion/core/api/account';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { Services } from '../platform/services';
-import type { SessionGeneration } from './sessions';
 
 export const ACCESS_LIFE_SECONDS = 15 * 60;
 
+export interface SessionGeneration {
+  sessionId: string;
+  generation: number;
+}
+
 /** Tokens name a sign-in and nothing else. The database says whether it still stands. */
 export interface Tokens {
-  issue(session: SessionGeneration): TokenPair;
+  issue(session: SessionGeneration): SignInTokens;
   /** The session id in a request's `Authorization` header; null if it is absent, forged or expired. */
   readBearer(headers: IncomingHttpHeaders): string | null;
   readRefresh(token: unknown): SessionGeneration | null;
+  /** The session id in a token that can only end its sign-in. */
+  readSignOut(token: unknown): string | null;
+}
+
+function isSame(token: string, genuine: string): boolean {
+  const [given, expected] = [Buffer.from(token), Buffer.from(genuine)];
+  return given.length === expected.length && timingSafeEqual(given, expected);
 }
 
 export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clock'>): Tokens {
@@ -27,6 +38,10 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
   function refreshTokenOf({ sessionId, generation }: SessionGeneration): string {
     const body = `${sessionId}.${generation}`;
     return `${body}.${secrets.digest('refresh token', body).toString('base64url')}`;
+  }
+
+  function signOutTokenOf(sessionId: string): string {
+    return `${sessionId}.${secrets.digest('sign-out token', sessionId).toString('base64url')}`;
   }
 
   function sessionIdIn(authorization: string): string | null {
@@ -48,6 +63,7 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
         exp: nowSeconds() + ACCESS_LIFE_SECONDS,
       }),
       refreshToken: refreshTokenOf(session),
+      signOutToken: signOutTokenOf(session.sessionId),
     }),
 
     readBearer(headers) {
@@ -60,9 +76,13 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
       if (typeof token !== 'string') return null;
       const [sessionId = '', generation] = token.split('.', 2);
       const session = { sessionId, generation: Number(generation) };
-      const given = Buffer.from(token);
-      const expected = Buffer.from(refreshTokenOf(session));
-      return given.length === expected.length && timingSafeEqual(given, expected) ? session : null;
+      return isSame(token, refreshTokenOf(session)) ? session : null;
+    },
+
+    readSignOut(token) {
+      if (typeof token !== 'string') return null;
+      const [sessionId = ''] = token.split('.', 1);
+      return isSame(token, signOutTokenOf(sessionId)) ? sessionId : null;
     },
   };
 }

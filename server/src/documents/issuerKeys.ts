@@ -12,7 +12,10 @@ const SEED_PURPOSE = 'issuer key';
 
 export type IssuerKey = typeof issuerKeys.$inferSelect;
 
-export function unsealSeed({ secrets }: Pick<Services, 'secrets'>, key: IssuerKey): Buffer {
+export function unsealSeed(
+  { secrets }: Pick<Services, 'secrets'>,
+  key: Pick<IssuerKey, 'sealedSeed'>,
+): Buffer {
   const seed = secrets.unseal(SEED_PURPOSE, key.sealedSeed);
   if (!seed)
     throw new OperatorError('SECRET_KEY is not the one that protects this database’s keys.');

@@ -1,23 +1,56 @@
 import { DOCUMENT_KINDS } from '@companion/core/pass/types';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { sessions } from '../auth/tables';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../platform/columns';
 import { users } from '../records/tables';
+
+/** One row: for how many seconds some server has been running. See `runningTime.ts`. */
+export const runningTime = pgTable('running_time', {
+  onlyRow: boolean().primaryKey().default(true),
+  seconds: integer().notNull().default(0),
+});
+
+/** One sign-in on one device. Passes are bound to its key. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Which of the member's sign-ins this is. */
+    number: integer().notNull().default(0),
+    devicePublicKey: bytes().notNull(),
+    deviceName: text(),
+    pushToken: text().unique('sessions_push_token_unique'),
+    /** Counts refreshes. A refresh token is a signed session id and generation. */
+    generation: integer().notNull().default(0),
+    /** Its first tokens have not been used, so the reply that held them may have been lost. */
+    untouched: boolean().notNull().default(false),
+    signedInAt: instant().notNull(),
+    lastUsedAt: instant().notNull(),
+    /** The running time at `lastUsedAt`. */
+    agedFrom: integer().notNull().default(0),
+    /** The latest time that any clock has shown while serving it, be that clock ever so wrong. */
+    latestClock: instant(),
+  },
+  (session) => [index().on(session.userId)],
+);
 
 /** A pass outlives its sign-in: its credentials stay in use offline, and can still be withdrawn. */
 export const passes = pgTable(
   'passes',
   {
     id: bytes().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** Null only for a withdrawal taken from a saved audit log, of someone whom the dump lacks. */
+    userId: uuid().references(() => users.id),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
     withdrawn: boolean().notNull().default(false),
     /** Set once no more credentials are issued for it: by then the last has expired. */
     keepUntil: instant(),
+    /** The running time at which `keepUntil` was set. */
+    agedFrom: integer().notNull().default(0),
   },
   (pass) => [
     uniqueIndex().on(pass.sessionId, pass.kind),
@@ -39,6 +72,8 @@ export const issuerKeys = pgTable(
     publishedAt: instant().notNull(),
     /** Of a retired key: by then its last credential has expired. */
     keepUntil: instant(),
+    /** The running time at which `keepUntil` was set. */
+    agedFrom: integer().notNull().default(0),
   },
   (key) => [
     uniqueIndex('issuer_keys_one_active')

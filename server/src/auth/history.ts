@@ -1,0 +1,66 @@
+import type { SignInNotice } from '@companion/core/api/account';
+import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
+import { sessions } from '../documents/tables';
+import type { Caller } from '../platform/api';
+import type { Queryable } from '../platform/database';
+import { tooManyRequests } from '../platform/errors';
+import { notification } from '../platform/events';
+import { signInHistory } from './tables';
+
+const SIGN_INS_PER_DAY = 30;
+const DAY_MS = 24 * 3600_000;
+
+type Entry = typeof signInHistory.$inferSelect;
+
+function noticeOf({ number, sessionId, deviceName, signedInAt }: Entry): SignInNotice {
+  return { number, deviceId: sessionId, deviceName, signedInAt: signedInAt.toISOString() };
+}
+
+/**
+ * Counts a sign-in against the daily limit, tells the member's other devices, and gives its
+ * number. One member's sign-ins must take turns.
+ */
+export async function recordSignIn(tx: Queryable, signIn: Omit<Entry, 'number'>): Promise<number> {
+  const own = eq(signInHistory.userId, signIn.userId);
+  const earlier = await tx
+    .select()
+    .from(signInHistory)
+    .where(own)
+    .orderBy(desc(signInHistory.number));
+  // Those that a wrong clock dated far ahead must not lock the member out until then.
+  const agesToday = earlier
+    .map(({ signedInAt }) => signIn.signedInAt.getTime() - signedInAt.getTime())
+    .filter((age) => Math.abs(age) < DAY_MS);
+  if (agesToday.length >= SIGN_INS_PER_DAY) throw tooManyRequests(DAY_MS - Math.max(...agesToday));
+
+  const entry = { ...signIn, number: (earlier[0]?.number ?? 0) + 1 };
+  await tx.insert(signInHistory).values(entry);
+  await tx
+    .delete(signInHistory)
+    .where(and(own, lte(signInHistory.number, entry.number - SIGN_INS_PER_DAY)));
+  const event = JSON.stringify({ type: 'signIn', ...noticeOf(entry) });
+  await tx.execute(
+    sql`select ${notification(sql`${entry.userId}::text`, sql`${event}::text::json`)}`,
+  );
+  return entry.number;
+}
+
+/** The member's sign-ins since the caller's own, past the number that it has seen. Oldest first. */
+export async function readNewSignIns(
+  db: Queryable,
+  caller: Caller,
+  seenNumber = 0,
+): Promise<SignInNotice[]> {
+  const rows = await db
+    .select({ entry: signInHistory })
+    .from(sessions)
+    .innerJoin(signInHistory, eq(signInHistory.userId, sessions.userId))
+    .where(
+      and(
+        eq(sessions.id, caller.sessionId),
+        gt(signInHistory.number, sql`greatest(${sessions.number}, ${seenNumber}::bigint)`),
+      ),
+    )
+    .orderBy(signInHistory.number);
+  return rows.map(({ entry }) => noticeOf(entry));
+}
