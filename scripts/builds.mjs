@@ -14,7 +14,10 @@ export async function buildServer() {
   mkdirSync(dist, { recursive: true });
   for (const file of readdirSync(dist)) if (file.endsWith('.js')) rmSync(join(dist, file));
   await build({
-    entryPoints: [join(root, 'server/src/cli/main.ts')],
+    entryPoints: {
+      main: join(root, 'server/src/cli/main.ts'),
+      worker: join(root, 'server/src/jobs.ts'),
+    },
     outdir: dist,
     bundle: true,
     splitting: true,

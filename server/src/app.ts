@@ -23,6 +23,7 @@ import { healthRoutes } from './platform/healthRoutes';
 import { mediaRoutes } from './platform/mediaRoutes';
 import type { Services } from './platform/services';
 import { serveWebApp } from './platform/webApp';
+import { addWorkers } from './platform/workers';
 import { reportsRoutes } from './reports/routes';
 import { statisticsRoutes } from './statistics/routes';
 import { surveysRoutes } from './surveys/routes';
@@ -67,6 +68,7 @@ export async function buildApp(services: Services, demo: boolean): Promise<Fasti
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyToError);
+  addWorkers(app);
   app.decorateRequest('language', {
     getter(this: FastifyRequest) {
       const first = this.headers['accept-language']?.match(/(?:^|,)\s*(uk|en)\b/i)?.[1];

@@ -4,3 +4,6 @@ import { fileURLToPath } from 'node:url';
 export function serverPath(relative: string): string {
   return fileURLToPath(new URL(`../${relative}`, import.meta.url));
 }
+
+/** The entry of a worker process, which sits beside this file both in the source and when built. */
+export const WORKER_PATH = fileURLToPath(new URL('worker.js', import.meta.url));

@@ -1,7 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError, loggable, rootCause } from './errors';
+import { ApiError, loggable, outageIn, rootCause, type Outage } from './errors';
 
 const FIELDS_NAMED = 5;
+const RETRY_AFTER_SECONDS = 5;
 /** SQLSTATE class 22: a value that the database cannot hold, such as a NUL or the year 0. */
 const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
 
@@ -22,6 +23,8 @@ export function replyToError(
 
 function refusalFor(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
+  const outage = outageIn(error);
+  if (outage) return unavailable(outage);
   if (error.validation) {
     const paths = error.validation.map(({ instancePath }) => instancePath.slice(1));
     const fields = [...new Set(paths)].filter(Boolean).slice(0, FIELDS_NAMED).join(', ');
@@ -46,6 +49,18 @@ function refusalFor(error: FastifyError): ApiError {
     uk: 'Помилка сервера. Спробуйте ще раз',
     en: 'The server failed. Try again',
   });
+}
+
+function unavailable({ reason }: Outage): ApiError {
+  return new ApiError(
+    503,
+    reason.startsWith('database') ? 'databaseUnavailable' : 'unavailable',
+    {
+      uk: 'Сервер тимчасово недоступний. Спробуйте ще раз трохи згодом',
+      en: 'The server is unavailable just now. Try again shortly',
+    },
+    { 'retry-after': String(RETRY_AFTER_SECONDS) },
+  );
 }
 
 function badRequest(status: number): ApiError {

@@ -29,6 +29,39 @@ export function tooManyRequests(waitMs: number): ApiError {
   );
 }
 
+export type OutageReason =
+  | 'poolStarved'
+  | 'rowsLocked'
+  | 'queryTooSlow'
+  | 'databaseSilent'
+  | 'databaseUnreachable'
+  | 'databaseReadOnly'
+  | 'databaseDiskFull'
+  | 'databaseExhausted'
+  | 'clockWrong'
+  | 'workersBusy'
+  | 'workerDied'
+  | 'surveyBusy'
+  | 'mailBusy';
+
+/** Work that cannot be done just now. The caller gets 503, and the log gets the reason. */
+export class Outage extends Error {
+  override name = 'Outage';
+
+  constructor(
+    readonly reason: OutageReason,
+    cause?: unknown,
+  ) {
+    super(reason, { cause });
+  }
+}
+
+/** The outage behind an error, however it has been wrapped. */
+export function outageIn(error: unknown): Outage | undefined {
+  if (error instanceof Outage) return error;
+  return error instanceof Error ? outageIn(error.cause) : undefined;
+}
+
 /** A mistake that the operator can mend: printed as one message, with no stack. */
 export class OperatorError extends Error {}
 
@@ -38,9 +71,27 @@ export function rootCause(error: unknown): Error & { code?: string; constraint?:
   return error.cause instanceof Error ? rootCause(error.cause) : error;
 }
 
-/** Where an error arose, without its message, which may quote a name, an address or a code. */
-export function loggable(error: unknown): { type: string; code?: string; frames: string[] } {
-  const { name, code, message, stack = '' } = rootCause(error);
+export interface LoggedError {
+  /** An outage's reason, or else the code that the database, the mail server or the system gave. */
+  cause: string;
+  type: string;
+  code?: string;
+  frames: string[];
+}
+
+/** What drivers say of a failure beside its message. None of these can hold a user's data. */
+const DETAILS = ['syscall', 'routine', 'table', 'constraint', 'command', 'responseCode'];
+
+/** Why and where an error arose, without its message, which may quote a name, address or code. */
+export function loggable(error: unknown): LoggedError {
+  const root = rootCause(error);
+  const { name, code, message, stack = '' } = root;
   const frames = stack.replace(message, '').split('\n').slice(1);
-  return { type: name, code, frames: frames.map((frame) => frame.trim()) };
+  return {
+    cause: outageIn(error)?.reason ?? code ?? name,
+    type: name,
+    code,
+    ...Object.fromEntries(Object.entries(root).filter(([key]) => DETAILS.includes(key))),
+    frames: frames.map((frame) => frame.trim()),
+  };
 }

@@ -4,6 +4,7 @@ import parseRange from 'range-parser';
 import { z } from 'zod';
 import type { Api } from './api';
 import { notFound } from './errors';
+import { redrawImage } from './images';
 import { mediaUrl, storeImage } from './media';
 import type { Services } from './services';
 import { media } from './tables';
@@ -30,8 +31,10 @@ export function mediaRoutes(api: Api, { db }: Services): void {
         response: { 201: z.object({ url: z.string() }) },
       },
     },
-    async ({ body }, reply) =>
-      reply.status(201).send({ url: mediaUrl(await storeImage(db, body)) }),
+    async ({ body }, reply) => {
+      const id = await storeImage(db, body, (image) => api.offload(redrawImage, image));
+      return reply.status(201).send({ url: mediaUrl(id) });
+    },
   );
 
   api.get(
