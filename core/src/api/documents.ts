@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { MAX_SCAN_LENGTH } from '../pass/scannedText';
 import { DOCUMENT_KINDS, REASONS, VERDICTS } from '../pass/types';
+import { textField } from '../text/field';
 import { isoDate, isoTime } from './common';
 
 export const DOCUMENT_STATUSES = ['valid', 'suspended', 'revoked'] as const;
@@ -57,7 +59,7 @@ export const trustList = z.object({
   withdrawn: z.string(),
 });
 
-export const verifyRequest = z.object({ code: z.string() });
+export const verifyRequest = z.object({ code: textField(MAX_SCAN_LENGTH) });
 
 export const verifyReply = z.object({
   verdict: z.enum(VERDICTS),

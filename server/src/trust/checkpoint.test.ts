@@ -2,6 +2,7 @@ import { readCredential } from '@companion/core/pass/credential';
 import { judgeCode } from '@companion/core/pass/judge';
 import { nobleVerify } from '@companion/core/pass/nobleSignatures';
 import { photoHashOf, readPhotoCode } from '@companion/core/pass/photo';
+import { typedByScanner } from '@companion/core/pass/testing/handScanner';
 import { openTrustList } from '@companion/core/pass/trust';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { cleanUp } from '../cleanUp';
@@ -63,6 +64,40 @@ describe('a pass', () => {
     expect((await photo()).headers.get('content-type')).toBe('image/webp');
     server.clock.advance(5 * MINUTE);
     expect((await photo()).status).toBe(404);
+  });
+
+  test('that is valid shows the present name and rank, and any other those it was signed with', async () => {
+    const { document } = await holderOfBoth();
+    const screenshot = await document(server.clock.now());
+    await server.db.execute(
+      "update users set rank_id = 1, last_name = 'Шевчук' where service_number = '00100001'",
+    );
+    server.clock.advance(5 * MINUTE);
+    expect((await scan(document)).holder).toMatchObject({
+      fullName: 'Шевчук Олександр Миколайович',
+      rankId: 1,
+    });
+    expect(await scan(async () => screenshot)).toMatchObject({
+      reason: 'staleCode',
+      holder: { fullName: 'Коваленко Олександр Миколайович', rankId: 3 },
+    });
+  });
+
+  test('that the database does not know is never confirmed', async () => {
+    const code = await (await holderOfBoth()).document(server.clock.now());
+    await server.db.execute('delete from passes');
+    expect((await server.guest.post('/qr-verify', { code })).body).toMatchObject({
+      verdict: 'expired',
+      reason: 'passExpired',
+      holder: { photoUrl: null },
+    });
+  });
+
+  test('is read as a hand scanner types it', async () => {
+    const { document } = await holderOfBoth();
+    const habits = { layout: 'ukrainian', capsLock: true, prefix: ']Q1' } as const;
+    const typed: Pass = async (now) => typedByScanner(await document(now), habits);
+    expect((await scan(typed)).verdict).toBe('valid');
   });
 
   test('names the portrait in the photo code, and keeps its id for one device and kind', async () => {

@@ -1,0 +1,84 @@
+import { Readable } from 'node:stream';
+import {
+  qrToken,
+  qrTokenQuery,
+  trustList,
+  verifyReply,
+  verifyRequest,
+} from '@companion/core/api/documents';
+import { negotiate } from '@fastify/accept-negotiator';
+import { z } from 'zod';
+import { createCredentialIssuer } from '../documents/credentials';
+import type { Api } from '../platform/api';
+import type { Services } from '../platform/services';
+import { createJudge } from './verdicts';
+import { createWholeListCache, gzippedBodyOf, plainBodyOf, readRevision } from './wholeList';
+
+const tags = ['Checkpoint'];
+
+export function checkpointRoutes(api: Api, services: Services): void {
+  const { db, clock } = services;
+  const issue = createCredentialIssuer(services);
+  const judge = createJudge(services);
+  const wholeListAt = createWholeListCache(db);
+
+  api.get(
+    '/qr-token',
+    {
+      config: { access: 'member' },
+      schema: {
+        tags,
+        summary: 'A credential for this device, good for 72 hours',
+        querystring: qrTokenQuery,
+        response: { 200: qrToken },
+      },
+    },
+    ({ caller, query }) => issue(caller, query.kind),
+  );
+
+  api.post(
+    '/qr-verify',
+    {
+      config: { access: 'public' },
+      schema: {
+        tags,
+        summary: 'Judge a code against the current state. Nothing is recorded',
+        body: verifyRequest,
+        response: { 200: verifyReply },
+      },
+    },
+    ({ body }) => judge(body.code),
+  );
+
+  api.get(
+    '/trust',
+    {
+      config: { access: 'public' },
+      compress: false,
+      schema: {
+        tags,
+        summary: 'The issuer keys and withdrawn passes, for judging codes offline',
+        response: { 200: trustList, 304: z.undefined().describe('As in `If-None-Match`') },
+      },
+    },
+    async ({ headers }, reply) => {
+      const issuedAt = clock.now();
+      const revision = await readRevision(db);
+      if (headers['if-none-match']?.includes(`"${revision}"`)) {
+        return reply.header('etag', `W/"${revision}"`).status(304).send();
+      }
+      const list = await wholeListAt(revision);
+      const encoding = negotiate(headers['accept-encoding'] ?? '', ['gzip']);
+      const body = (encoding ? gzippedBodyOf : plainBodyOf)(list, issuedAt);
+      return reply
+        .type('application/json; charset=utf-8')
+        .headers({
+          etag: `W/"${list.revision}"`,
+          vary: 'accept-encoding',
+          'content-length': body.reduce((sum, piece) => sum + piece.length, 0),
+          ...(encoding && { 'content-encoding': encoding }),
+        })
+        .send(Readable.from(body) as never);
+    },
+  );
+}
