@@ -1,55 +1,39 @@
+import { mulAddUnsafe } from '@noble/curves/abstract/curve.js';
+import type { EdwardsPoint } from '@noble/curves/abstract/edwards.js';
 import { ed25519 } from '@noble/curves/ed25519.js';
-import { eddsa, edwards, type EdDSA, type EdwardsPoint } from '@noble/curves/abstract/edwards.js';
+import { bytesToNumberLE, concatBytes, equalBytes } from '@noble/curves/utils.js';
 import { sha512 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
-import { isUsablePublicKey, isWeakPublicKey } from './publicKey';
+import { isWeakPublicKey } from './publicKey';
 import { SIGNATURE_BYTES, type Sign, type Verify } from './types';
 
-// noble's table sizes. A wider one saves little on Hermes and takes far longer to build.
+const { Point } = ed25519;
 const NO_TABLE = 1;
-const TABLE_WINDOW = 5;
 
-// A phone signs once a minute: building a table would only delay the first QR.
-ed25519.Point.BASE.precompute(NO_TABLE);
+// A table takes some 300 ms to build on Hermes, and a phone signs once a minute.
+Point.BASE.precompute(NO_TABLE);
 
-const preparedKeys = new Map<string, EdwardsPoint>();
-let verifier: EdDSA | undefined;
+function pointOf(publicKey: Uint8Array): EdwardsPoint | null {
+  try {
+    return isWeakPublicKey(publicKey) ? null : Point.fromBytes(publicKey);
+  } catch {
+    return null;
+  }
+}
 
 /**
- * RFC 8032 allows two equations, which differ on points of mixed order. noble's multiplies by the
- * cofactor and OpenSSL's does not; told that the cofactor is 1, noble checks OpenSSL's.
+ * RFC 8032, 5.1.7, without the cofactor: R = sB − kA, as OpenSSL checks it. `ed25519.verify` uses
+ * the other equation, which would let a phone accept a crafted code that the server refuses.
  */
-function createVerifier(): EdDSA {
-  const Cofactorless = edwards({ ...ed25519.Point.CURVE(), h: 1n });
-  Cofactorless.BASE.precompute(TABLE_WINDOW);
-
-  class Point extends Cofactorless {
-    static override fromBytes(bytes: Uint8Array): EdwardsPoint {
-      // The stock curve decodes strictly, and has the faster square root.
-      return (
-        preparedKeys.get(bytesToHex(bytes)) ??
-        Cofactorless.fromAffine(ed25519.Point.fromBytes(bytes, false).toAffine())
-      );
-    }
-  }
-  return eddsa(Point, sha512, { zip215: false });
-}
-
-export const nobleVerify: Verify = (signature, message, publicKey) =>
-  signature.length === SIGNATURE_BYTES &&
-  !isWeakPublicKey(publicKey) &&
-  (verifier ??= createVerifier()).verify(signature, message, publicKey);
-
-/** Builds the tables that speed up `nobleVerify` for an issuer's key. It changes no answer. */
-export function prepareIssuerKey(publicKey: Uint8Array): void {
-  const name = bytesToHex(publicKey);
-  if (preparedKeys.has(name) || !isUsablePublicKey(publicKey)) return;
-  const { Point } = (verifier ??= createVerifier());
-  const key = Point.fromBytes(publicKey).precompute(TABLE_WINDOW);
-  // A table is built at its first use.
-  for (const point of [Point.BASE, key]) point.multiplyUnsafe(2n);
-  preparedKeys.set(name, key);
-}
+export const nobleVerify: Verify = (signature, message, publicKey) => {
+  if (signature.length !== SIGNATURE_BYTES) return false;
+  const key = pointOf(publicKey);
+  const r = signature.subarray(0, SIGNATURE_BYTES / 2);
+  const s = bytesToNumberLE(signature.subarray(SIGNATURE_BYTES / 2));
+  if (!key || !Point.Fn.isValid(s)) return false;
+  const k = Point.Fn.create(bytesToNumberLE(sha512(concatBytes(r, publicKey, message))));
+  // "Unsafe" is noble's word for variable time, and nothing here is secret.
+  return equalBytes(mulAddUnsafe(Point, [Point.BASE, key.negate()], [s, k]).toBytes(), r);
+};
 
 export function nobleSigner(seed: Uint8Array): Sign {
   return (message) => ed25519.sign(message, seed);
