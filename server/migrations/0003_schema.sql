@@ -22,9 +22,11 @@ CREATE TABLE "replaced_values" (
 ALTER TABLE "passes" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ALTER COLUMN "email" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "number" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
-ALTER TABLE "sessions" ADD COLUMN "untouched" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "request_digest" "bytea";--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "repeatable_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "latest_clock" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "issuer_keys" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "passes" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "contract_open_ended" boolean DEFAULT false NOT NULL;--> statement-breakpoint

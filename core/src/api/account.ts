@@ -1,19 +1,21 @@
 import { z } from 'zod';
 import { normalizeEmail, normalizeServiceNumber } from '../people/identifiers';
 import { LANGUAGES } from '../people/language';
+import { textField } from '../text/field';
 import { isoDate, isoTime } from './common';
 
 export const ROLES = ['member', 'reviewer', 'editor'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const SIGN_IN_CODE_DIGITS = 8;
+export const SIGN_IN_CODE_MINUTES = 10;
 
-export const serviceNumber = z.string().overwrite(normalizeServiceNumber).min(1).max(32);
-export const email = z.string().overwrite(normalizeEmail).max(254).check(z.email());
-const signInCode = z
-  .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`));
+export const serviceNumber = textField(32, { tidy: normalizeServiceNumber }).min(1);
+export const email = textField(254, { tidy: normalizeEmail }).check(z.email());
+const signInCode = textField(SIGN_IN_CODE_DIGITS, {
+  tidy: (code) => code.replace(/[\s-]/g, ''),
+}).regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`));
+const token = textField(200);
 
 export const codeRequest = z.object({ serviceNumber, email });
 export type CodeRequest = z.infer<typeof codeRequest>;
@@ -21,12 +23,14 @@ export type CodeRequest = z.infer<typeof codeRequest>;
 export const signInRequest = codeRequest.extend({
   code: signInCode,
   /** 32 bytes, base64url. */
-  devicePublicKey: z.string().regex(/^[\w-]{43}$/),
-  deviceName: z.string().trim().max(80).optional(),
+  devicePublicKey: textField(43).regex(/^[\w-]{43}$/),
+  deviceName: textField(80, { tidy: (name) => name.trim() }).optional(),
 });
 export type SignInRequest = z.infer<typeof signInRequest>;
 
-export const refreshRequest = z.object({ refreshToken: z.string().max(200) });
+export const confirmationRequest = z.object({ code: signInCode });
+
+export const refreshRequest = z.object({ refreshToken: token });
 
 export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.infer<typeof tokenPair>;
@@ -37,9 +41,7 @@ export const signInTokens = tokenPair.extend({
 });
 export type SignInTokens = z.infer<typeof signInTokens>;
 
-export const signOutRequest = refreshRequest
-  .extend({ signOutToken: z.string().max(200) })
-  .partial();
+export const signOutRequest = refreshRequest.extend({ signOutToken: token }).partial();
 
 export const user = z.object({
   id: z.string(),
@@ -67,7 +69,7 @@ export type User = z.infer<typeof user>;
 
 export const userChange = z.object({
   language: z.enum(LANGUAGES).optional(),
-  pushToken: z.string().min(1).max(1000).nullable().optional(),
+  pushToken: textField(1000).min(1).nullable().optional(),
 });
 export type UserChange = z.infer<typeof userChange>;
 

@@ -8,15 +8,16 @@ import type { Services } from '../platform/services';
 import { signInRequired } from '../platform/signInRequired';
 import { users } from '../records/tables';
 import { callerColumns } from './caller';
+import { markFirstUse } from './sessions';
 import type { Tokens } from './tokens';
 
 /**
  * Enforces each route's `config.access`, and refuses to start with a route that declares none.
  * The sign-in and the role are read at every request, so a change holds at once.
  */
-export function enforceAccess(api: Api, { db }: Services, tokens: Tokens): void {
+export function enforceAccess(api: Api, { db, clock }: Services, tokens: Tokens): void {
   const findCallers = db
-    .select({ ...callerColumns, untouched: sessions.untouched })
+    .select({ ...callerColumns, repeatableUntil: sessions.repeatableUntil })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
@@ -30,10 +31,8 @@ export function enforceAccess(api: Api, { db }: Services, tokens: Tokens): void 
     const sessionId = tokens.readBearer(request.headers);
     const found = sessionId && (await findCaller(sessionId));
     if (!found) throw signInRequired();
-    const { untouched, ...caller } = found;
-    if (untouched) {
-      await db.update(sessions).set({ untouched: false }).where(eq(sessions.id, sessionId));
-    }
+    const { repeatableUntil, ...caller } = found;
+    if (repeatableUntil) await markFirstUse(db, clock.now(), sessionId);
     const { access } = request.routeOptions.config;
     if (access !== 'member' && access !== caller.role) {
       throw new ApiError(403, 'forbidden', {

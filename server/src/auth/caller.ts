@@ -1,10 +1,11 @@
 import type { Role } from '@companion/core/api/account';
 import { sql } from 'drizzle-orm';
 import { sessions } from '../documents/tables';
+import { serving } from '../records/status';
 import { users } from '../records/tables';
 
-export const ROLE_IN_FORCE = sql<Role>`case when ${users.suspended} or ${users.frozen}
-  then 'member' else ${users.role} end`;
+/** As core's `actingRole`. */
+export const ROLE_IN_FORCE = sql<Role>`case when ${serving(users)} then ${users.role} else 'member' end`;
 
 /** A `Caller`, from `sessions` joined with `users`. */
 export const callerColumns = {

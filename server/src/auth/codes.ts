@@ -1,49 +1,90 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
-import { SIGN_IN_CODE_DIGITS, type CodeRequest } from '@companion/core/api/account';
-import type { Language } from '@companion/core/people/language';
-import { and, eq, gt, isNull, lt, lte, max, sql, type SQL } from 'drizzle-orm';
+import {
+  SIGN_IN_CODE_DIGITS,
+  SIGN_IN_CODE_MINUTES,
+  type CodeRequest,
+} from '@companion/core/api/account';
+import type { Bilingual } from '@companion/core/people/language';
+import { maySignIn } from '@companion/core/people/status';
+import { and, eq, gt, inArray, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { hasRunFor, RUNNING_TIME } from '../documents/runningTime';
 import type { Queryable } from '../platform/database';
 import { ApiError, loggable, tooManyRequests } from '../platform/errors';
-import type { Letter } from '../platform/mail';
 import type { Services } from '../platform/services';
 import { users } from '../records/tables';
+import { codeLetter } from './codeLetter';
 import { signInCodes } from './tables';
 
-const CODE_LIFE_MINUTES = 10;
+const CODE_LIFE_MS = SIGN_IN_CODE_MINUTES * 60_000;
 const TRIES_PER_CODE = 5;
 const LIMIT_WINDOW_MS = 3600_000;
 const CODES_PER_PAIR = 6;
 const LETTERS_PER_ADDRESS = 10;
 
-/** The record that this number and address open. */
+const REFUSALS = {
+  wrong: {
+    uk: 'Код неправильний або застарів. Перевірте його чи надішліть новий',
+    en: 'The code is wrong or has expired. Check it or ask for a new one',
+  },
+  triesUsedUp: {
+    uk: 'Забагато невдалих спроб. Надішліть новий код',
+    en: 'Too many wrong tries. Ask for a new code',
+  },
+  noneInForce: {
+    uk: 'Код застарів або вже використаний. Надішліть новий код',
+    en: 'The code has expired or was already used. Ask for a new code',
+  },
+};
+
+/** With a `sessionId`, a code only confirms who holds that sign-in, and opens no other. */
+export interface Asker extends CodeRequest {
+  sessionId?: string;
+}
+
+export type Redemption = { expiresAt: Date } | { refusal: Bilingual };
+
 export function isRecordOf({ serviceNumber, email }: CodeRequest): SQL | undefined {
-  return and(
-    eq(users.serviceNumber, serviceNumber),
-    eq(users.email, email),
-    isNull(users.dischargedAt),
-  );
+  return and(eq(users.serviceNumber, serviceNumber), eq(users.email, email));
 }
 
-function pairDigestOf({ secrets }: Services, { serviceNumber, email }: CodeRequest): Buffer {
-  return secrets.digest('sign-in pair', serviceNumber, email);
+function partsOf({ serviceNumber, email, sessionId }: Asker): string[] {
+  return sessionId ? [serviceNumber, email, sessionId] : [serviceNumber, email];
 }
 
-function codeDigestOf({ secrets }: Services, pair: CodeRequest, code: string): Buffer {
-  return secrets.digest('sign-in code', pair.serviceNumber, pair.email, code);
+function pairDigestOf({ secrets }: Services, asker: Asker): Buffer {
+  return secrets.digest('sign-in pair', ...partsOf(asker));
+}
+
+function codeDigestOf({ secrets }: Services, asker: Asker, code: string): Buffer {
+  return secrets.digest('sign-in code', ...partsOf(asker), code);
+}
+
+/** Bounded ahead too: what a wrong clock dated next month neither works nor counts until then. */
+function askedWithin(ms: number, now: Date): SQL | undefined {
+  const { askedAt } = signInCodes;
+  return and(gt(askedAt, new Date(now.getTime() - ms)), lt(askedAt, new Date(now.getTime() + ms)));
+}
+
+/** Until the commit, nothing else is done with this address's codes. Gives the address's digest. */
+async function lockAddress(tx: Queryable, { secrets }: Services, email: string): Promise<Buffer> {
+  const addressDigest = secrets.digest('sign-in address', email);
+  await tx.execute(sql`select pg_advisory_xact_lock(${addressDigest.readInt32BE()})`);
+  return addressDigest;
 }
 
 /** Mails a code to the address typed. The caller cannot tell whether a record matched. */
 export async function sendCode(
   services: Services,
-  pair: CodeRequest,
+  asker: Asker,
   { language, log }: Pick<FastifyRequest, 'language' | 'log'>,
 ): Promise<void> {
   const { db, mailer } = services;
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
-  const stored = await db.transaction((tx) => storeCode(tx, services, pair, code));
+  const stored = await db.transaction((tx) => storeCode(tx, services, asker, code));
   const { codeDigest, addressFlooded, isOwner } = stored;
-  const letter = letterOf(pair.email, code, language);
+  const purpose = asker.sessionId ? 'confirmation' : 'signIn';
+  const letter = codeLetter(purpose, asker.email, code, language);
   // A flooded address gets only its owner's letter, so a stranger locks nobody out. The reply does
   // not wait for that letter, or its delay would tell that the record matched.
   if (addressFlooded && isOwner) {
@@ -52,13 +93,14 @@ export async function sendCode(
   try {
     await (addressFlooded ? mailer.probe() : mailer.send(letter));
   } catch (cause) {
-    // An unsent code neither counts against the limits nor displaces the one before.
-    const ofPair = eq(signInCodes.pairDigest, pairDigestOf(services, pair));
-    await db.delete(signInCodes).where(and(ofPair, eq(signInCodes.codeDigest, codeDigest)));
-    const refusal = new ApiError(503, 'mailUnavailable', {
+    // An unsent code does not count against the limits.
+    const ofAsker = eq(signInCodes.pairDigest, pairDigestOf(services, asker));
+    await db.delete(signInCodes).where(and(ofAsker, eq(signInCodes.codeDigest, codeDigest)));
+    const text = {
       uk: 'Не вдалося надіслати лист. Перевірте адресу та спробуйте за кілька хвилин',
       en: 'The email could not be sent. Check the address and try again in a few minutes',
-    });
+    };
+    const refusal = new ApiError(503, 'mailUnavailable', text, { 'retry-after': '60' });
     throw Object.assign(refusal, { cause });
   }
 }
@@ -66,14 +108,13 @@ export async function sendCode(
 async function storeCode(
   tx: Queryable,
   services: Services,
-  pair: CodeRequest,
+  asker: Asker,
   code: string,
 ): Promise<{ codeDigest: Buffer; addressFlooded: boolean; isOwner: boolean }> {
   const now = services.clock.now();
-  const pairDigest = pairDigestOf(services, pair);
-  const addressDigest = services.secrets.digest('sign-in address', pair.email);
-  const recent = gt(signInCodes.askedAt, new Date(now.getTime() - LIMIT_WINDOW_MS));
-  await tx.execute(sql`select pg_advisory_xact_lock(${addressDigest.readInt32BE()})`);
+  const pairDigest = pairDigestOf(services, asker);
+  const addressDigest = await lockAddress(tx, services, asker.email);
+  const recent = askedWithin(LIMIT_WINDOW_MS, now);
 
   const earlier = await tx
     .select({ askedAt: signInCodes.askedAt })
@@ -90,58 +131,54 @@ async function storeCode(
     .where(and(eq(signInCodes.addressDigest, addressDigest), recent))
     .offset(LETTERS_PER_ADDRESS - 1)
     .limit(1);
-  const isOwner = (await tx.$count(users, isRecordOf(pair))) > 0;
+  const records = await tx.select().from(users).where(isRecordOf(asker));
 
-  const codeDigest = codeDigestOf(services, pair, code);
-  await tx.insert(signInCodes).values({ pairDigest, addressDigest, codeDigest, askedAt: now });
-  return { codeDigest, addressFlooded: overLimit.length > 0, isOwner };
+  const codeDigest = codeDigestOf(services, asker, code);
+  await tx
+    .insert(signInCodes)
+    .values({ pairDigest, addressDigest, codeDigest, askedAt: now, agedFrom: RUNNING_TIME });
+  return { codeDigest, addressFlooded: overLimit.length > 0, isOwner: records.some(maySignIn) };
 }
 
-function letterOf(to: string, code: string, language: Language): Letter {
-  const { subject, text } = {
-    uk: {
-      subject: 'Код для входу',
-      text: `Ваш код: ${code}\n\nВін діє ${CODE_LIFE_MINUTES} хвилин. Нікому його не повідомляйте.\nЯкщо ви не просили код, нічого не робіть.\n`,
-    },
-    en: {
-      subject: 'Your sign-in code',
-      text: `Your code: ${code}\n\nIt lasts ${CODE_LIFE_MINUTES} minutes. Tell it to nobody.\nIf you did not ask for it, do nothing.\n`,
-    },
-  }[language];
-  return { to, subject, text };
-}
-
-/** Spends a try on the pair's latest code. A right code works once, and clears the pair's limit. */
+/**
+ * Letters can overtake each other, so each of the asker's codes works for its own ten minutes. A
+ * right one ends them all, and a wrong one counts against each: commit a refusal too.
+ */
 export async function redeemCode(
+  tx: Queryable,
   services: Services,
-  pair: CodeRequest,
+  asker: Asker,
   code: string,
-): Promise<boolean> {
-  const { db, clock } = services;
-  const ofPair = eq(signInCodes.pairDigest, pairDigestOf(services, pair));
-  const latest = db
-    .select({ id: max(signInCodes.id) })
+): Promise<Redemption> {
+  await lockAddress(tx, services, asker.email);
+  const ofAsker = eq(signInCodes.pairDigest, pairDigestOf(services, asker));
+  const unexpired = await tx
+    .select()
     .from(signInCodes)
-    .where(ofPair);
-  const [stored] = await db
+    .where(and(ofAsker, askedWithin(CODE_LIFE_MS, services.clock.now())));
+  if (unexpired.length === 0) return { refusal: REFUSALS.noneInForce };
+
+  const inForce = unexpired.filter(({ tries }) => tries < TRIES_PER_CODE);
+  const given = codeDigestOf(services, asker, code);
+  const match = inForce.find(({ codeDigest }) => timingSafeEqual(codeDigest, given));
+  if (match) {
+    await tx.delete(signInCodes).where(ofAsker);
+    return { expiresAt: new Date(match.askedAt.getTime() + CODE_LIFE_MS) };
+  }
+
+  const ids = inForce.map(({ id }) => id);
+  await tx
     .update(signInCodes)
     .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(
-      and(
-        eq(signInCodes.id, latest),
-        lt(signInCodes.tries, TRIES_PER_CODE),
-        gt(signInCodes.askedAt, new Date(clock.now().getTime() - CODE_LIFE_MINUTES * 60_000)),
-      ),
-    )
-    .returning();
-  if (!stored || !timingSafeEqual(stored.codeDigest, codeDigestOf(services, pair, code))) {
-    return false;
-  }
-  const spent = await db.delete(signInCodes).where(ofPair).returning({ id: signInCodes.id });
-  return spent.some(({ id }) => id === stored.id);
+    .where(inArray(signInCodes.id, ids));
+  const hasTriesLeft = inForce.some(({ tries }) => tries + 1 < TRIES_PER_CODE);
+  return { refusal: hasTriesLeft ? REFUSALS.wrong : REFUSALS.triesUsedUp };
 }
 
 export async function dropOldCodes(db: Queryable, now: Date): Promise<void> {
   const windowStart = new Date(now.getTime() - LIMIT_WINDOW_MS);
-  await db.delete(signInCodes).where(lte(signInCodes.askedAt, windowStart));
+  const { askedAt, agedFrom } = signInCodes;
+  await db
+    .delete(signInCodes)
+    .where(and(lte(askedAt, windowStart), hasRunFor(LIMIT_WINDOW_MS / 1000, agedFrom)));
 }

@@ -1,9 +1,15 @@
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { cleanUp } from '../cleanUp';
-import type { Member } from '../testing/client';
-import { DAY, MINUTE } from '../testing/testClock';
+import { sessions } from '../documents/tables';
+import { users } from '../records/tables';
+import { newDeviceKey, type Member } from '../testing/client';
+import { DAY, HOUR, MINUTE } from '../testing/testClock';
 import { startTestServer, type TestServer } from '../testing/testServer';
-import { sessions, signInCodes } from './tables';
+import { readNewSignIns } from './history';
+import { signInCodes } from './tables';
+import { passTime } from './testing/passTime';
+import { newPerson } from './testing/samples';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -14,6 +20,8 @@ afterAll(() => server.close());
 const refresh = (refreshToken: string) => server.guest.post('/auth/refresh', { refreshToken });
 const statusWithoutRefresh = async ({ authorization }: Member) =>
   (await server.guest.get('/me', { authorization })).status;
+const deviceIdOf = async (member: Member): Promise<string> =>
+  (await member.get('/devices')).body.items.find(({ current }) => current).id;
 const ENDED = { status: 401, body: { code: 'signInEnded' } };
 
 describe('tokens', () => {
@@ -59,10 +67,10 @@ describe('tokens', () => {
     const member = await server.signIn('member@example.org');
     await member.fetchPass();
     for (const days of [89, 89]) {
-      server.clock.advance(days * DAY);
+      await passTime(server, days * DAY);
       expect((await member.get('/me')).status).toBe(200);
     }
-    server.clock.advance(90 * DAY);
+    await passTime(server, 90 * DAY);
     expect(await refresh(member.tokens.refreshToken)).toMatchObject(ENDED);
     await cleanUp(server.services);
     expect([await server.db.$count(sessions), await server.db.$count(signInCodes)]).toEqual([0, 0]);
@@ -89,6 +97,88 @@ describe('devices', () => {
     expect(await refresh(refreshToken)).toMatchObject(ENDED);
   });
 
+  test('the sign-out token ends its sign-in and withdraws its pass, and does nothing else', async () => {
+    const phone = await server.signIn('member@example.org');
+    const pass = await phone.fetchPass();
+    const { signOutToken } = (await refresh(phone.tokens.refreshToken)).body;
+    expect(phone.tokens).toHaveProperty('signOutToken', signOutToken);
+    expect(await refresh(signOutToken)).toMatchObject(ENDED);
+    const asBearer = { authorization: `Bearer ${signOutToken}` };
+    expect((await server.guest.get('/me', asBearer)).status).toBe(401);
+
+    const nextHolder = await server.signIn('reviewer@example.org');
+    const forged = signOutToken.replace(/^[^.]+/, await deviceIdOf(nextHolder));
+    expect((await nextHolder.post('/auth/sign-out', { signOutToken: forged })).status).toBe(401);
+    for (const sender of [nextHolder, server.guest]) {
+      expect((await sender.post('/auth/sign-out', { signOutToken })).status).toBe(204);
+    }
+    expect([await statusWithoutRefresh(phone), await statusWithoutRefresh(nextHolder)]).toEqual([
+      401, 200,
+    ]);
+    const { body } = await server.guest.post('/qr-verify', {
+      code: await pass(server.clock.now()),
+    });
+    expect(body.reason).toBe('withdrawn');
+  });
+
+  test('a sixth device signs out the one that was unused for longest, and withdraws its pass', async () => {
+    const { email } = await newPerson(server);
+    const devices: Member[] = [];
+    for (let count = 0; count < 5; count++) devices.push(await server.signIn(email));
+    const pass = await devices[1].fetchPass();
+    server.clock.advance(HOUR);
+    for (const used of [0, 2, 3, 4]) await devices[used].get('/me');
+
+    devices.push(await server.signIn(email));
+    const statuses = await Promise.all(devices.map(async (each) => (await each.get('/me')).status));
+    expect(statuses).toEqual([200, 401, 200, 200, 200, 200]);
+    const { body } = await server.guest.post('/qr-verify', {
+      code: await pass(server.clock.now()),
+    });
+    expect(body.reason).toBe('withdrawn');
+  });
+
+  test('a 31st sign-in in a day is refused, though the others have ended', async () => {
+    const pair = await newPerson(server);
+    for (let count = 0; count < 30; count++) {
+      await (await server.signIn(pair.email)).post('/auth/sign-out');
+    }
+    server.clock.advance(DAY - 5 * MINUTE);
+    await server.guest.post('/auth/code', pair);
+    const { devicePublicKey } = newDeviceKey();
+    const request = { ...pair, devicePublicKey, code: await server.lastCode(pair.email) };
+    const refused = await server.guest.post('/auth/verify', request);
+    expect([refused.status, refused.headers.get('retry-after')]).toEqual([429, '300']);
+    server.clock.advance(5 * MINUTE);
+    expect((await server.guest.post('/auth/verify', request)).status).toBe(200);
+  });
+
+  test('a new sign-in reaches the other devices at once, or later even if it has ended', async () => {
+    const { email } = await newPerson(server);
+    const { id: userId, unitId, role } = await server.recordOf(email);
+    const newsFor = async (device: Member, seen?: number) =>
+      readNewSignIns(
+        server.db,
+        { userId, unitId, role, sessionId: await deviceIdOf(device) },
+        seen,
+      );
+    const own = await server.signIn(email);
+    const stream = await own.openEvents();
+
+    const intruder = await server.signIn(email);
+    const notice = {
+      number: 2,
+      deviceId: await deviceIdOf(intruder),
+      deviceName: null,
+      signedInAt: server.clock.now().toISOString(),
+    };
+    expect(await stream.next()).toEqual({ event: 'signIn', data: notice });
+    stream.close();
+    expect(await newsFor(intruder)).toEqual([]);
+    await intruder.post('/auth/sign-out');
+    expect([await newsFor(own), await newsFor(own, 2)]).toEqual([[notice], []]);
+  });
+
   test('a member lists and removes their own devices, and nobody else’s', async () => {
     const lost = await server.signIn('editor@example.org');
     const kept = await server.signIn('editor@example.org');
@@ -111,6 +201,28 @@ describe('devices', () => {
     expect(changed.body).toMatchObject({ pushToken: 'one phone', language: 'en' });
     expect((await earlier.get('/me')).body.pushToken).toBeNull();
   });
+});
+
+test.each([
+  ['reviewer', 'suspended', '/reports?scope=unit'],
+  ['editor', 'suspended', '/editor/posts'],
+  ['reviewer', 'frozen', '/reports?scope=unit'],
+])('a %s who is %s is only a member meanwhile', async (role, stop, path) => {
+  const { email } = await newPerson(server, `${role}@example.org`);
+  const officer = await server.signIn(email);
+  const setStop = (value: boolean) =>
+    server.db
+      .update(users)
+      .set({ [stop]: value })
+      .where(eq(users.email, email));
+
+  await setStop(true);
+  expect((await officer.get(path)).status).toBe(403);
+  expect((await officer.get('/me')).body).toMatchObject({ role: 'member', withheldRole: role });
+  await setStop(false);
+  expect((await officer.get(path)).status).toBe(200);
+  const { body } = await officer.get('/me');
+  expect([body.role, body.withheldRole]).toEqual([role, undefined]);
 });
 
 test('after-restore closes the event streams of a running server', async () => {

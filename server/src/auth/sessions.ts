@@ -1,7 +1,8 @@
 import type { SignInTokens } from '@companion/core/api/account';
-import { and, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
-import { LATEST_CLOCK, withdrawPasses, type Withdrawer } from '../documents/passes';
-import { RUNNING_TIME } from '../documents/runningTime';
+import { and, eq, inArray, lte, not, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { LATEST_CLOCK, releasePasses, withdrawPasses, type Withdrawer } from '../documents/passes';
+import { hasRunFor, RUNNING_TIME } from '../documents/runningTime';
 import { passes, sessions } from '../documents/tables';
 import type { Caller } from '../platform/api';
 import { queryRows, type Database, type Queryable } from '../platform/database';
@@ -14,8 +15,23 @@ import type { Tokens } from './tokens';
 
 const IDLE_LIFE_SECONDS = 90 * 24 * 3600;
 
-function idleLimit(now: Date): Date {
-  return new Date(now.getTime() - IDLE_LIFE_SECONDS * 1000);
+function hasLapsed(now: Date): SQL {
+  const idleSince = lte(sessions.lastUsedAt, new Date(now.getTime() - IDLE_LIFE_SECONDS * 1000));
+  return sql`(${idleSince} and ${hasRunFor(IDLE_LIFE_SECONDS, sessions.agedFrom)})`;
+}
+
+function usedAt(now: Date): PgUpdateSetSource<typeof sessions> {
+  return {
+    lastUsedAt: now,
+    agedFrom: RUNNING_TIME,
+    latestClock: LATEST_CLOCK,
+    repeatableUntil: null,
+  };
+}
+
+/** The device has its tokens, so the request that signed it in can no longer be repeated. */
+export async function markFirstUse(db: Queryable, now: Date, sessionId: string): Promise<void> {
+  await db.update(sessions).set(usedAt(now)).where(eq(sessions.id, sessionId));
 }
 
 /**
@@ -33,20 +49,14 @@ export async function renewSignIn(
   const next = { sessionId: presented.sessionId, generation: presented.generation + 1 };
   const [caller] = await db
     .update(sessions)
-    .set({
-      generation: next.generation,
-      untouched: false,
-      lastUsedAt: now,
-      agedFrom: RUNNING_TIME,
-      latestClock: LATEST_CLOCK,
-    })
+    .set({ generation: next.generation, ...usedAt(now) })
     .from(users)
     .where(
       and(
         eq(sessions.id, next.sessionId),
         eq(users.id, sessions.userId),
         inArray(sessions.generation, [presented.generation, next.generation]),
-        gt(sessions.lastUsedAt, idleLimit(now)),
+        not(hasLapsed(now)),
       ),
     )
     .returning(callerColumns);
@@ -98,5 +108,13 @@ export async function endOwnSession(db: Database, now: Date, where: SQL): Promis
 }
 
 export async function dropLapsedSessions(db: Queryable, now: Date): Promise<void> {
-  await db.delete(sessions).where(lte(sessions.lastUsedAt, idleLimit(now)));
+  await db.transaction(async (tx) => {
+    const lapsed = tx
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(hasLapsed(now))
+      .for('update');
+    await releasePasses(tx, now, inArray(passes.sessionId, lapsed));
+    await tx.delete(sessions).where(hasLapsed(now));
+  });
 }

@@ -1,8 +1,12 @@
+import type { TokenPair } from '@companion/core/api/account';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { users } from '../records/tables';
 import { newDeviceKey } from '../testing/client';
 import { HOUR, MINUTE } from '../testing/testClock';
 import { startTestServer, type TestServer } from '../testing/testServer';
 import { signInCodes } from './tables';
+import { newPerson } from './testing/samples';
 
 const member = { serviceNumber: '00100001', email: 'member@example.org' };
 
@@ -43,6 +47,18 @@ describe('a one-time code', () => {
       status: 404,
       body: { message: 'Your service record is not found; contact your unit' },
     });
+  });
+
+  test('opens nothing for a frozen member, even if it was mailed before the freeze', async () => {
+    const pair = await newPerson(server);
+    const code = await mailedCode(pair);
+    await server.db.update(users).set({ frozen: true }).where(eq(users.email, pair.email));
+    for (const each of [code, await mailedCode(pair)]) {
+      expect(await enter(each, pair)).toMatchObject({
+        status: 404,
+        body: { code: 'recordNotFound' },
+      });
+    }
   });
 
   test('says in Ukrainian that it is the service record that is missing', async () => {
@@ -100,6 +116,111 @@ describe('a one-time code', () => {
     expect(server.mail.sent.at(-1)?.subject).toBe('Код для входу');
     const refused = await server.guest.get('/me', { 'accept-language': 'de, uk;q=0.9' });
     expect(refused.body).toEqual({ code: 'signInRequired', message: 'Увійдіть знову' });
+  });
+});
+
+describe('when the mail is slow and the member asks again', () => {
+  test.each([0, 1, 2])('letter %i of three works, and ends the others', async (used) => {
+    const codes = [await mailedCode(), await mailedCode(), await mailedCode()];
+    expect((await enter(codes[used])).status).toBe(200);
+    for (const code of codes) expect((await enter(code)).status).toBe(401);
+  });
+
+  test('each code keeps its own ten minutes', async () => {
+    const first = await mailedCode();
+    server.clock.advance(6 * MINUTE);
+    const second = await mailedCode();
+    server.clock.advance(4 * MINUTE);
+    expect([(await enter(first)).status, (await enter(second)).status]).toEqual([401, 200]);
+  });
+
+  test('a wrong try counts against each code, and the last says to ask for a new one', async () => {
+    const codes = [await mailedCode(), await mailedCode()];
+    const messages: string[] = [];
+    for (const code of [...Array(5).fill(otherThan(codes[0])), ...codes]) {
+      messages.push((await enter(code)).body.message);
+    }
+    expect(messages).toEqual([
+      ...Array(4).fill('The code is wrong or has expired. Check it or ask for a new one'),
+      ...Array(3).fill('Too many wrong tries. Ask for a new code'),
+    ]);
+    const fresh = await mailedCode();
+    expect([(await enter(codes[0])).status, (await enter(fresh)).status]).toEqual([401, 200]);
+  });
+
+  test('a code in hand works at the limit of letters', async () => {
+    const first = await mailedCode();
+    for (let count = 0; count < 5; count++) await mailedCode();
+    expect([(await ask()).status, (await enter(first)).status]).toEqual([429, 200]);
+  });
+});
+
+describe('when the reply to a right code is lost', () => {
+  const bearer = ({ accessToken }: TokenPair) => ({ authorization: `Bearer ${accessToken}` });
+
+  async function lostSignIn() {
+    const pair = await newPerson(server);
+    const [code, { devicePublicKey }] = [await mailedCode(pair), newDeviceKey()];
+    const send = () => enter(code, pair, devicePublicKey);
+    server.clock.advance(4 * MINUTE);
+    const replies = await Promise.all([send(), send()]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 200]);
+    return { pair, code, devicePublicKey, send, tokens: replies[0].body as TokenPair };
+  }
+
+  test('the very same request signs in, with no second device, and no other request does', async () => {
+    const { pair, code, devicePublicKey, send } = await lostSignIn();
+    server.clock.advance(6 * MINUTE - 1);
+    expect((await enter(code, pair)).status).toBe(401);
+    expect((await enter(otherThan(code), pair, devicePublicKey)).status).toBe(401);
+    const { body } = await send();
+    expect((await server.guest.get('/devices', bearer(body))).body.items).toHaveLength(1);
+  });
+
+  test.each<[string, (tokens: TokenPair) => unknown]>([
+    ['the code’s ten minutes', () => server.clock.advance(6 * MINUTE)],
+    ['a use of the access token', (tokens) => server.guest.get('/me', bearer(tokens))],
+    ['a refresh', (tokens) => server.guest.post('/auth/refresh', tokens)],
+    ['a sign-out', (tokens) => server.guest.post('/auth/sign-out', tokens)],
+  ])('it cannot be repeated after %s', async (_name, act) => {
+    const { send, tokens } = await lostSignIn();
+    await act(tokens);
+    expect(await send()).toMatchObject({ status: 401, body: { code: 'wrongCode' } });
+  });
+});
+
+describe('a confirmation code', () => {
+  const reviewer = { serviceNumber: '00100003', email: 'reviewer@example.org' };
+  const WRONG = { status: 409, body: { code: 'wrongCode' } };
+
+  test('works once, on the device that asked, and opens no sign-in', async () => {
+    const [phone, other] = [
+      await server.signIn(reviewer.email),
+      await server.signIn(reviewer.email),
+    ];
+    const signInCode = await mailedCode(reviewer);
+    expect((await phone.post('/me/code')).status).toBe(204);
+    expect(server.mail.sent.at(-1)).toMatchObject({
+      to: reviewer.email,
+      subject: 'Your confirmation code',
+    });
+    const code = await server.lastCode(reviewer.email);
+
+    expect((await enter(code, reviewer)).status).toBe(401);
+    expect(await other.post('/me/code/confirm', { code })).toMatchObject(WRONG);
+    expect(await phone.post('/me/code/confirm', { code: signInCode })).toMatchObject(WRONG);
+    expect((await phone.post('/me/code/confirm', { code })).status).toBe(204);
+    expect(await phone.post('/me/code/confirm', { code })).toMatchObject(WRONG);
+    expect((await phone.get('/devices')).body.items).toHaveLength(2);
+  });
+
+  test('has five tries too', async () => {
+    const phone = await server.signIn(reviewer.email);
+    await phone.post('/me/code');
+    const code = (await server.lastCode(reviewer.email))!;
+    for (let count = 0; count < 5; count++)
+      await phone.post('/me/code/confirm', { code: otherThan(code) });
+    expect(await phone.post('/me/code/confirm', { code })).toMatchObject(WRONG);
   });
 });
 

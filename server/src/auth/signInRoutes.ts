@@ -4,19 +4,17 @@ import {
   signOutRequest,
   signInRequest,
   signInTokens,
-  type SignInRequest,
 } from '@companion/core/api/account';
-import { isUsablePublicKey } from '@companion/core/pass/publicKey';
 import { eq } from 'drizzle-orm';
+import { sessions } from '../documents/tables';
 import { noContent, type Api } from '../platform/api';
-import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { signInRequired } from '../platform/signInRequired';
-import { users } from '../records/tables';
-import { isRecordOf, redeemCode, sendCode } from './codes';
+import { sendCode } from './codes';
+import { confirmationRoutes } from './confirmationRoutes';
 import { endOwnSession, renewSignIn } from './sessions';
-import { sessions } from './tables';
-import type { SessionGeneration, Tokens } from './tokens';
+import { signIn } from './signIn';
+import type { Tokens } from './tokens';
 
 const tags = ['Signing in'];
 
@@ -80,54 +78,15 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
       },
     },
     async ({ headers, body }, reply) => {
-      const sessionId =
-        tokens.readBearer(headers) ??
-        tokens.readRefresh(body?.refreshToken)?.sessionId ??
-        tokens.readSignOut(body?.signOutToken);
+      // The body comes first: a phone may send an earlier holder's token while another is signed in.
+      const sessionId = body?.signOutToken
+        ? tokens.readSignOut(body.signOutToken)
+        : (tokens.readBearer(headers) ?? tokens.readRefresh(body?.refreshToken)?.sessionId);
       if (!sessionId) throw signInRequired();
       await endOwnSession(db, clock.now(), eq(sessions.id, sessionId));
       return reply.status(204).send();
     },
   );
-}
 
-async function signIn(services: Services, request: SignInRequest): Promise<SessionGeneration> {
-  const devicePublicKey = Buffer.from(request.devicePublicKey, 'base64url');
-  if (!isUsablePublicKey(devicePublicKey)) {
-    throw new ApiError(400, 'badDeviceKey', {
-      uk: 'Ключ пристрою непридатний',
-      en: 'The device key is not usable',
-    });
-  }
-  if (!(await redeemCode(services, request, request.code))) {
-    throw new ApiError(401, 'wrongCode', {
-      uk: 'Код неправильний або застарів. Перевірте його чи надішліть новий',
-      en: 'The code is wrong or has expired. Check it or ask for a new one',
-    });
-  }
-  return services.db.transaction(async (tx) => {
-    // The lock keeps a discharge or a change of address from missing this sign-in.
-    const [user] = await tx
-      .select({ id: users.id })
-      .from(users)
-      .where(isRecordOf(request))
-      .for('share');
-    if (!user) {
-      throw new ApiError(404, 'recordNotFound', {
-        uk: 'Запис про вашу службу не знайдено; зверніться до своєї частини',
-        en: 'Your service record is not found; contact your unit',
-      });
-    }
-    const now = services.clock.now();
-    const id = crypto.randomUUID();
-    await tx.insert(sessions).values({
-      id,
-      userId: user.id,
-      devicePublicKey,
-      deviceName: request.deviceName || null,
-      signedInAt: now,
-      lastUsedAt: now,
-    });
-    return { sessionId: id, generation: 0 };
-  });
+  confirmationRoutes(api, services);
 }

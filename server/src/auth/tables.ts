@@ -22,6 +22,8 @@ export const signInCodes = pgTable(
     addressDigest: bytes().notNull(),
     codeDigest: bytes().notNull(),
     askedAt: instant().notNull(),
+    /** The running time at `askedAt`. */
+    agedFrom: integer().notNull().default(0),
     tries: smallint().notNull().default(0),
   },
   (code) => [index().on(code.pairDigest, code.id), index().on(code.addressDigest)],

@@ -5,6 +5,12 @@ import { createSigner, createVerifier } from 'fast-jwt';
 import type { Services } from '../platform/services';
 
 export const ACCESS_LIFE_SECONDS = 15 * 60;
+const SENDER_KNOWN_SECONDS = 3 * 24 * 3600;
+
+interface AccessClaims {
+  sub: string;
+  exp: number;
+}
 
 export interface SessionGeneration {
   sessionId: string;
@@ -16,6 +22,11 @@ export interface Tokens {
   issue(session: SessionGeneration): SignInTokens;
   /** The session id in a request's `Authorization` header; null if it is absent, forged or expired. */
   readBearer(headers: IncomingHttpHeaders): string | null;
+  /**
+   * The same, also for a token that expired in the last days: a guard's check does not wait for a
+   * renewal. It says whose request this is, and must open nothing.
+   */
+  readSender(headers: IncomingHttpHeaders): string | null;
   readRefresh(token: unknown): SessionGeneration | null;
   /** The session id in a token that can only end its sign-in. */
   readSignOut(token: unknown): string | null;
@@ -32,7 +43,7 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
   // Expiry is judged below, by the service's clock.
   const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
   // The flood limit and the access check both ask, and one verification serves them.
-  const bearers = new WeakMap<IncomingHttpHeaders, string | null>();
+  const bearers = new WeakMap<IncomingHttpHeaders, AccessClaims | null>();
   const nowSeconds = (): number => Math.floor(clock.now().getTime() / 1000);
 
   function refreshTokenOf({ sessionId, generation }: SessionGeneration): string {
@@ -44,15 +55,26 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
     return `${sessionId}.${secrets.digest('sign-out token', sessionId).toString('base64url')}`;
   }
 
-  function sessionIdIn(authorization: string): string | null {
+  function claimsIn(authorization: string): AccessClaims | null {
     const token = authorization.match(/^Bearer (\S+)$/i)?.[1];
     if (!token) return null;
     try {
-      const { sub, exp } = verify(token) as { sub: string; exp: number };
-      return exp > nowSeconds() ? sub : null;
+      return verify(token) as AccessClaims;
     } catch {
       return null;
     }
+  }
+
+  function sessionIdIn(headers: IncomingHttpHeaders, graceSeconds: number): string | null {
+    if (!headers.authorization) return null;
+    if (!bearers.has(headers)) bearers.set(headers, claimsIn(headers.authorization));
+    const claims = bearers.get(headers);
+    if (!claims) return null;
+    const secondsLeft = claims.exp - nowSeconds();
+    // A token from a clock that ran months ahead must not last for months.
+    return secondsLeft > -graceSeconds && secondsLeft <= 2 * ACCESS_LIFE_SECONDS
+      ? claims.sub
+      : null;
   }
 
   return {
@@ -66,11 +88,8 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
       signOutToken: signOutTokenOf(session.sessionId),
     }),
 
-    readBearer(headers) {
-      if (!headers.authorization) return null;
-      if (!bearers.has(headers)) bearers.set(headers, sessionIdIn(headers.authorization));
-      return bearers.get(headers) ?? null;
-    },
+    readBearer: (headers) => sessionIdIn(headers, 0),
+    readSender: (headers) => sessionIdIn(headers, SENDER_KNOWN_SECONDS),
 
     readRefresh(token) {
       if (typeof token !== 'string') return null;

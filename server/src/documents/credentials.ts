@@ -2,6 +2,7 @@ import type { QrToken } from '@companion/core/api/documents';
 import { issueCredential } from '@companion/core/pass/issue';
 import type { DocumentKind, Sign } from '@companion/core/pass/types';
 import { fullNameOf } from '@companion/core/people/names';
+import { credentialExpiry } from '@companion/core/people/status';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Caller } from '../platform/api';
 import { batchLookups } from '../platform/batching';
@@ -13,7 +14,6 @@ import { photos, users } from '../records/tables';
 import { unsealSeed } from './issuerKeys';
 import { nodeSigner } from './nodeSignatures';
 import { afterLastCredential, createPass, LATEST_CLOCK } from './passes';
-import { credentialExpiry } from './standing';
 import { issuerKeys, passes, sessions } from './tables';
 
 /** Null when the caller holds no valid document of that kind. */
@@ -112,7 +112,6 @@ export function createCredentialSigner(services: Services): CredentialSigner {
 /** As `createCredentialSigner`, but refuses a caller with no valid document of that kind. */
 export function createCredentialIssuer(
   services: Services,
-  _trustAt?: unknown,
 ): (caller: Caller, kind: DocumentKind) => Promise<QrToken> {
   const signFor = createCredentialSigner(services);
   return async (caller, kind) => {

@@ -2,6 +2,7 @@ import { judgeCode } from '@companion/core/pass/judge';
 import { nobleVerify } from '@companion/core/pass/nobleSignatures';
 import { openTrustList } from '@companion/core/pass/trust';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { passTime } from '../auth/testing/passTime';
 import { cleanUp } from '../cleanUp';
 import { Secrets } from '../platform/secrets';
 import { DAY, HOUR } from '../testing/testClock';
@@ -46,12 +47,12 @@ test('a rotation refuses no good code, for a holder or a verifier who is offline
   expect((await server.run('keys', 'retire', oldKey)).code).toBe(0);
   const pass = await newPass();
 
-  server.clock.advance(72 * HOUR - 1000);
+  await passTime(server, 72 * HOUR - 1000);
   await cleanUp(server.services);
   for (const list of [listFromFirstDay, await trustList()]) {
     expect([await reasonFor(oldPass, list), await reasonFor(pass, list)]).toEqual([null, null]);
   }
-  server.clock.advance(2 * HOUR);
+  await passTime(server, 2 * HOUR);
   await cleanUp(server.services);
   expect(await trustedIds()).not.toContain(oldKey);
 });

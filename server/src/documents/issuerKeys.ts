@@ -5,7 +5,8 @@ import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { nodePublicKey } from './nodeSignatures';
-import { afterLastCredential } from './passes';
+import { afterLastCredential, KEEP_SECONDS } from './passes';
+import { hasRunFor, RUNNING_TIME } from './runningTime';
 import { issuerKeys } from './tables';
 
 const SEED_PURPOSE = 'issuer key';
@@ -80,7 +81,7 @@ export async function publishKey(tx: Queryable, services: Services): Promise<str
 export async function activateKey(tx: Queryable, now: Date, id: string): Promise<void> {
   await tx
     .update(issuerKeys)
-    .set({ state: 'retired', keepUntil: afterLastCredential(now) })
+    .set({ state: 'retired', keepUntil: afterLastCredential(now), agedFrom: RUNNING_TIME })
     .where(eq(issuerKeys.state, 'active'));
   await tx
     .update(issuerKeys)
@@ -93,7 +94,8 @@ export async function dropKey(tx: Queryable, id: string): Promise<void> {
 }
 
 export async function dropSpentKeys(db: Queryable, now: Date): Promise<void> {
+  const { state, keepUntil, agedFrom } = issuerKeys;
   await db
     .delete(issuerKeys)
-    .where(and(eq(issuerKeys.state, 'retired'), lt(issuerKeys.keepUntil, now)));
+    .where(and(eq(state, 'retired'), lt(keepUntil, now), hasRunFor(KEEP_SECONDS, agedFrom)));
 }

@@ -8,7 +8,7 @@ import { and, eq, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Queryable } from '../platform/database';
 import { auditLog } from '../platform/tables';
 import { users } from '../records/tables';
-import { RUNNING_TIME } from './runningTime';
+import { hasRunFor, RUNNING_TIME } from './runningTime';
 import { passes, sessions } from './tables';
 
 // Credentials are still issued until the change commits, and server clocks differ a little.
@@ -97,8 +97,9 @@ export async function releasePasses(tx: Queryable, now: Date, where?: SQL): Prom
 }
 
 export async function dropSpentPasses(db: Queryable, now: Date): Promise<void> {
-  const ofLapsedSignIn = isNull(passes.keepUntil);
+  // Version 0.1.0 left the pass of a lapsed sign-in with no `keepUntil`.
+  const isSpent = or(isNull(passes.keepUntil), lt(passes.keepUntil, now));
   await db
     .delete(passes)
-    .where(and(isNull(passes.sessionId), or(ofLapsedSignIn, lt(passes.keepUntil, now))));
+    .where(and(isNull(passes.sessionId), isSpent, hasRunFor(KEEP_SECONDS, passes.agedFrom)));
 }

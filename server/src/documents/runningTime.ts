@@ -12,19 +12,17 @@ export function hasRunFor(seconds: number, since: SQLWrapper): SQL {
   return sql`${since} <= ${RUNNING_TIME} - ${seconds}::int`;
 }
 
-/** Gives a function that adds the time since its last call, by a timer that no clock can move. */
-export function createRunningTimeCounter(
-  db: Queryable,
-  elapsedMs: () => number = () => performance.now(),
-): () => Promise<void> {
-  let last: { seconds: number; atMs: number } | undefined;
+/** Gives a function that brings the count up to date, by a timer that no setting of a clock moves. */
+export function createRunningTimeCounter(db: Queryable): () => Promise<void> {
+  let start: { seconds: number; atMs: number } | undefined;
   return async () => {
-    const counted = last ? last.seconds + Math.floor((elapsedMs() - last.atMs) / 1000) : 0;
+    const counted = start ? start.seconds + Math.floor((performance.now() - start.atMs) / 1000) : 0;
     // Not a sum: processes that run side by side count the same seconds.
-    const [row] = await db
+    const [stored] = await db
       .update(runningTime)
       .set({ seconds: sql`greatest(${runningTime.seconds}, ${counted}::int)` })
       .returning();
-    last = row && { seconds: row.seconds, atMs: elapsedMs() };
+    const seconds = stored?.seconds ?? 0;
+    if (!start || seconds > counted) start = { seconds, atMs: performance.now() };
   };
 }

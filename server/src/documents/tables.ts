@@ -25,8 +25,10 @@ export const sessions = pgTable(
     pushToken: text().unique('sessions_push_token_unique'),
     /** Counts refreshes. A refresh token is a signed session id and generation. */
     generation: integer().notNull().default(0),
-    /** Its first tokens have not been used, so the reply that held them may have been lost. */
-    untouched: boolean().notNull().default(false),
+    /** A keyed digest of the request that opened it, by which a repeat of that request is known. */
+    requestDigest: bytes(),
+    /** When its code expires. Null once its tokens are used, which shows that the reply arrived. */
+    repeatableUntil: instant(),
     signedInAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
     /** The running time at `lastUsedAt`. */

@@ -14,7 +14,7 @@ export async function newPerson(
   return pair;
 }
 
-export const authSamples: FeatureSamples = (server) => {
+export const authSamples: FeatureSamples = (server, staff) => {
   async function newRefreshToken() {
     const { tokens } = await server.signIn((await newPerson(server)).email);
     return { body: { refreshToken: tokens.refreshToken } };
@@ -32,7 +32,19 @@ export const authSamples: FeatureSamples = (server) => {
       },
     ],
     'POST /auth/refresh': [newRefreshToken],
-    'POST /auth/sign-out': [newRefreshToken],
+    'POST /auth/sign-out': [
+      newRefreshToken,
+      async () => {
+        const { body } = await server.guest.post('/auth/refresh', (await newRefreshToken()).body);
+        return { body: { signOutToken: body.signOutToken } };
+      },
+    ],
+    'POST /me/code/confirm': [
+      async () => {
+        await staff.member.post('/me/code');
+        return { body: { code: await server.lastCode('member@example.org') } };
+      },
+    ],
     'PATCH /me': [async () => ({ body: { language: 'en', pushToken: 'token' } })],
   };
 };
