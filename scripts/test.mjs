@@ -8,30 +8,44 @@ async function step(title, command, env) {
   await run(command, env);
 }
 
-async function testOnPostgres() {
-  if (!postgresProgram('initdb')) {
-    if (process.env.CI) throw new Error('CI must install PostgreSQL');
-    return announce('PostgreSQL is not installed, so the tests that need it do not run');
-  }
-  const cluster = await startCluster({ fsync: 'off', max_connections: 300 });
-  try {
-    await step('API tests on PostgreSQL', 'vitest run server', { TEST_DATABASE_URL: cluster.url });
-  } finally {
-    await cluster.stop();
-  }
+/** Waits for all, so that a failure leaves nothing running. */
+async function together(...works) {
+  const outcomes = await Promise.allSettled(works);
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
 }
 
-const embedded = { TEST_DATABASE_URL: '' };
+function startPostgres() {
+  if (postgresProgram('initdb')) return startCluster({ fsync: 'off', max_connections: 400 });
+  if (process.env.CI) throw new Error('CI must install PostgreSQL');
+  announce('PostgreSQL is not installed, so the tests that need it do not run');
+}
 
 await installPackages();
-await step('Lint and formatting', 'npm run --silent lint');
-await step('Types', 'npm run --silent routes -w mobile && npm run --silent types');
 await buildServer();
-await buildWebApp();
-await step('Unit and API tests on the embedded database', 'vitest run', embedded);
-await testOnPostgres();
-await step('App unit tests', 'npm test --silent -w mobile');
+await run('npm run --silent routes -w mobile');
+// Lint and types take one core each.
+await together(
+  step('Lint and formatting', 'npm run --silent lint'),
+  step('Types', 'npm run --silent types'),
+  buildWebApp(),
+);
 if (!findBrowser()) await step('Installing a browser', 'playwright install chromium');
-await step('Browser tests', 'playwright test --project app', embedded);
-await step('Android and iOS bundles', 'npm run --silent build:native -w mobile');
+
+const cluster = await startPostgres();
+const database = { TEST_DATABASE_URL: cluster?.url ?? '' };
+try {
+  await step('Unit and API tests on the embedded database', 'vitest run', {
+    TEST_DATABASE_URL: '',
+  });
+  // These tests mostly wait for locks and timeouts, which leaves the cores to the bundler.
+  await together(
+    cluster && step('API tests on PostgreSQL', 'vitest run server', database),
+    step('Android and iOS bundles', 'npm run --silent build:native -w mobile'),
+  );
+  await step('App tests', 'npm test --silent -w mobile', database);
+  await step('Browser tests', 'playwright test --project app', database);
+} finally {
+  await cluster?.stop();
+}
 announce('All checks passed');

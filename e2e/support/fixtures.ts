@@ -11,14 +11,17 @@ import {
   type TestServerOptions,
 } from '../../server/src/testing/testServer';
 import { launchBrowser } from './browser';
+import { holdBackServiceWorker } from './serviceWorker';
 import { signInOn } from './signInOn';
 
 export { expect };
 
 export interface PhoneOptions extends BrowserContextOptions {
   language?: 'uk' | 'en';
-  /** A .y4m file for the camera to see. It is granted, unless `permissions` says otherwise. */
+  /** A .y4m file for the camera to see. */
   camera?: string;
+  /** The camera is refused until the test grants it. */
+  asksPermission?: boolean;
 }
 
 interface Fixtures {
@@ -55,8 +58,9 @@ export const test = base.extend<Fixtures, { sharedBrowser: Browser }>({
   openPhone: async ({ server, sharedBrowser }, provide) => {
     const opened: { close(): Promise<void> }[] = [];
     const faults: string[] = [];
-    await provide(async ({ language = 'en', camera, ...options } = {}) => {
-      const browser = camera ? await launchBrowser({ camera }) : sharedBrowser;
+    await provide(async ({ language = 'en', camera, asksPermission, ...options } = {}) => {
+      const browser =
+        camera || asksPermission ? await launchBrowser({ camera, asksPermission }) : sharedBrowser;
       const context = await browser.newContext({
         baseURL: server.url,
         viewport: { width: 390, height: 844 },
@@ -65,7 +69,8 @@ export const test = base.extend<Fixtures, { sharedBrowser: Browser }>({
         permissions: camera ? ['camera'] : [],
         ...options,
       });
-      opened.push(camera ? browser : context);
+      opened.push(browser === sharedBrowser ? context : browser);
+      await context.addInitScript(holdBackServiceWorker);
       context.setDefaultTimeout(60_000);
       context.on('weberror', (thrown) => faults.push(`${thrown.error().stack}`));
       context.on('request', (request) => {

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { installServiceWorker } from './serviceWorker';
 
 /** Screens under the top one stay in the page, so text is looked for among what is visible. */
 export const shown = (page: Page, text: string | RegExp): Locator =>
@@ -27,7 +28,7 @@ async function isVaultIdle(): Promise<boolean> {
 
 /** Cuts the network once the service worker has the whole app, and lets storage catch up. */
 export async function goOffline(page: Page): Promise<void> {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await installServiceWorker(page);
   await page.context().setOffline(true);
   await expect.poll(() => page.evaluate(isVaultIdle)).toBe(true);
 }

@@ -8,6 +8,7 @@ expo(
   '--platform',
   'ios',
   '--no-bytecode',
+  '--no-minify',
   '--output-dir',
   '.expo/native',
 );

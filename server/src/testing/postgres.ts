@@ -21,10 +21,10 @@ export async function queryOnce(url: string, text: string, values?: unknown[]) {
   }
 }
 
-/** An empty database of its own. */
-export async function createScratchDatabase(clusterUrl = serverUrl!) {
+/** A database of its own, empty unless it is a copy of `template`. */
+export async function createScratchDatabase(clusterUrl = serverUrl!, template = 'template1') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await queryOnce(clusterUrl, `create database ${name}`);
+  await queryOnce(clusterUrl, `create database ${name} template "${template}"`);
   return {
     url: Object.assign(new URL(clusterUrl), { pathname: name }).href,
     drop: async () => void (await queryOnce(clusterUrl, `drop database ${name} with (force)`)),

@@ -1,6 +1,5 @@
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { PGlite } from '@electric-sql/pglite';
 import { eq } from 'drizzle-orm';
 import { runOperatorCommand } from '../cli/operatorCommands';
 import { lastCodeSentTo } from '../demo/mailbox';
@@ -8,14 +7,12 @@ import { seedDemo } from '../demo/seed';
 import { seedRecords } from '../demo/seedRecords';
 import { seedTerms } from '../demo/seedReports';
 import { openServices } from '../installation';
-import { connectEmbedded } from '../platform/embedded';
 import type { Letter } from '../platform/mail';
-import { openPostgres } from '../platform/postgres';
 import { readSettings } from '../platform/settings';
 import { users } from '../records/tables';
 import { startServer } from '../server';
 import { Client, signInAt } from './client';
-import { createScratchDatabase, hasPostgres, restoreDump } from './postgres';
+import { openFilledDatabase, openRestoredDatabase } from './databases';
 import { TestClock } from './testClock';
 
 export interface TestServerOptions {
@@ -32,31 +29,26 @@ export interface TestServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-let emptyDatabase: Promise<Blob> | undefined;
+const SEEDS = { samples: [seedRecords, seedTerms], demo: [seedDemo] };
 
-async function dumpEmptyDatabase() {
-  const client = await PGlite.create();
-  const connection = await connectEmbedded(client);
-  const dump = await client.dumpDataDir('none');
-  await connection.close();
-  return dump;
-}
-
-async function openInMemory() {
-  emptyDatabase ??= dumpEmptyDatabase();
-  return connectEmbedded(await PGlite.create({ loadDataDir: await emptyDatabase }));
+function openDatabase({ dump, seed = 'samples', ticking = false }: TestServerOptions) {
+  if (dump) return openRestoredDatabase(dump);
+  return openFilledDatabase(`${seed}_${ticking ? 'now' : 'fixed'}`, async (connection) => {
+    if (seed === 'none') return;
+    const clock = new TestClock(ticking);
+    const services = await openServices(connection, readSettings({}), 'demo', clock);
+    for (const step of SEEDS[seed]) await step(services);
+  });
 }
 
 /** The real server on a database of its own, with a clock and a mailbox that the test controls. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { seed = 'samples', demo = false, ticking = false } = options;
-  const scratch = hasPostgres ? await createScratchDatabase() : undefined;
-  if (options.dump) await restoreDump(options.dump, scratch!.url);
-  const connection = await (scratch ? openPostgres(scratch.url) : openInMemory());
+  const { demo = false, ticking = false } = options;
+  const { connection, url: databaseUrl, drop } = await openDatabase(options);
   const settings = readSettings({
     PORT: '0',
     LOG_LEVEL: 'error',
-    DATABASE_URL: scratch?.url,
+    DATABASE_URL: databaseUrl,
     ...options.settings,
   });
   const clock = new TestClock(ticking);
@@ -76,8 +68,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
   };
 
-  if (seed === 'demo') await seedDemo(services);
-  if (seed === 'samples') for (const step of [seedRecords, seedTerms]) await step(services);
   const server = await startServer(services, demo);
 
   async function recordOf(email: string) {
@@ -89,7 +79,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   return {
     url: server.url,
-    databaseUrl: scratch?.url,
+    databaseUrl,
     services,
     db,
     clock,
@@ -115,7 +105,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     async close() {
       await server.close();
       await connection.close();
-      await scratch?.drop();
+      await drop?.();
     },
   };
 }
