@@ -10,7 +10,6 @@ import { signInRoutes } from './auth/signInRoutes';
 import { ACCESS_LIFE_SECONDS, createTokens } from './auth/tokens';
 import { benefitsRoutes } from './benefits/routes';
 import { demoRoutes } from './demo/routes';
-import { checkpointRoutes } from './documents/checkpointRoutes';
 import { holderRoutes } from './documents/holderRoutes';
 import { feedRoutes } from './feed/routes';
 import { peopleRoutes } from './people/routes';
@@ -29,6 +28,7 @@ import { statisticsRoutes } from './statistics/routes';
 import { surveysRoutes } from './surveys/routes';
 import { syncRoutes } from './sync/routes';
 import { trainingRoutes } from './training/routes';
+import { checkpointRoutes } from './trust/routes';
 
 const FEATURES = [
   accountRoutes,
