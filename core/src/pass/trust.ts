@@ -36,7 +36,7 @@ function passIdAt(ids: Uint8Array, index: number): number {
   return value;
 }
 
-export function isWithdrawn({ withdrawn }: Trust, passId: Uint8Array): boolean {
+export function isWithdrawn({ withdrawn }: Pick<Trust, 'withdrawn'>, passId: Uint8Array): boolean {
   const wanted = passIdAt(passId, 0);
   let low = 0;
   let high = withdrawn.length / PASS_ID_BYTES;

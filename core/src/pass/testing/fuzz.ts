@@ -30,11 +30,11 @@ function applyEdits(original: Iterable<number>, changes: Edit[]): number[] {
   return values;
 }
 
-function damagedBytes(bytes: Uint8Array): fc.Arbitrary<Uint8Array> {
+export function damagedBytes(bytes: Uint8Array): fc.Arbitrary<Uint8Array> {
   return edits.map((changes) => Uint8Array.from(applyEdits(bytes, changes)));
 }
 
-function damagedText(text: string): fc.Arbitrary<string> {
+export function damagedText(text: string): fc.Arbitrary<string> {
   return damagedBytes(new TextEncoder().encode(text)).map((bytes) => String.fromCharCode(...bytes));
 }
 
