@@ -13,7 +13,7 @@ async function expectAccessible(page: Page) {
 test('check 12: with the camera denied, the scanner explains, offers the settings and resumes', async ({
   openPhone,
 }) => {
-  const page = await openPhone();
+  const page = await openPhone({ asksPermission: true });
   await page.goto('/verify');
   // With no permission granted, the browser refuses whatever is asked.
   const ask = page.getByRole('button', { name: /Allow the camera|Try again/ });
