@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { RANK_CATEGORIES } from '../people/ranks';
+import { contractOrder } from '../reports/order';
+import type { Overlap } from '../reports/overlaps';
 import { reportDate, reportPayload, typedText } from '../reports/payloads';
 import { ELIGIBILITY_RULES, type AgreedContract, type ContractTerm } from '../reports/terms';
 import { tidyText } from '../reports/text';
 import { REPORT_STATUSES, REPORT_TYPES } from '../reports/transitions';
+import { textField } from '../text/field';
 import { cursorQuery, filter, isoDate, isoTime } from './common';
 
 // Error codes and their messages are in reports/refusals.ts.
@@ -11,7 +14,7 @@ import { cursorQuery, filter, isoDate, isoTime } from './common';
 const reportType = z.enum(REPORT_TYPES);
 const reportStatus = z.enum(REPORT_STATUSES);
 const bilingual = z.object({ uk: z.string(), en: z.string() });
-const searchText = z.string().overwrite(tidyText).max(100);
+const searchText = textField(100, { tidy: tidyText });
 
 /** Some clients write `null` for a field that they leave out. */
 const sentPayload = z.preprocess(
@@ -22,7 +25,7 @@ const sentPayload = z.preprocess(
   reportPayload,
 );
 
-const contractTerm = z.object({
+export const contractTerm = z.object({
   id: z.string(),
   version: z.int(),
   months: z.int(),
@@ -37,6 +40,20 @@ const contractTerm = z.object({
   ageLimit: z.int().nullable(),
   minDeferralMonths: z.int(),
 }) satisfies z.ZodType<ContractTerm>;
+
+const recordedOrder = z.object({ number: z.string(), date: isoDate, start: isoDate, end: isoDate });
+
+const overlap = z.discriminatedUnion('with', [
+  z.object({ with: z.literal('record'), end: isoDate.nullable() }),
+  z.object({
+    with: z.literal('report'),
+    reportId: z.string(),
+    registerNumber: z.string().nullable(),
+    orderNumber: z.string().nullable(),
+    start: isoDate,
+    end: isoDate,
+  }),
+]) satisfies z.ZodType<Overlap>;
 
 /** `GET /contract-terms` → one page of `offeredTerm`. Offline, `assessTerm` gives the same answers. */
 export const termsQuery = z.object({ startDate: filter(reportDate) });
@@ -74,6 +91,8 @@ export const reportEvent = z.object({
   comment: z.string().nullable(),
   /** The code of the unit that the report moved to. The status then stays as it was. */
   movedToUnit: z.string().nullable(),
+  /** The order that this entry recorded. The status then stays `approved`. */
+  order: recordedOrder.nullable(),
   at: isoTime,
 });
 export type ReportEvent = z.infer<typeof reportEvent>;
@@ -100,11 +119,14 @@ export const review = z.object({
     position: z.string().nullable(),
     birthDate: isoDate,
     contractEnd: isoDate.nullable(),
+    contractOpenEnded: z.boolean(),
     discharged: z.boolean(),
   }),
   /** The rules of the agreed term against that record. Empty for other types of report. */
   checks: z.array(z.object({ rule: z.enum(ELIGIBILITY_RULES), passed: z.boolean() })),
   overlapsContract: z.boolean(),
+  /** Which contracts those are. */
+  overlaps: z.array(overlap),
   /** The term was retired or changed after submission. The report can still be approved. */
   termOutdated: z.boolean(),
   /** Oldest first; the last is the report as it stands. */
@@ -124,10 +146,14 @@ export const report = z.object({
   payload: reportPayload,
   status: reportStatus,
   version: z.int(),
+  /** Given at the first submission: the unit's code, the year and a count, as in `А0001-2027-15`. */
+  registerNumber: z.string().nullable(),
   reviewerId: z.string().nullable(),
   /** The comment on the decision that the report stands at. */
   comment: z.string().nullable(),
   contract: agreedContract.nullable(),
+  /** Of an approved contract, as last recorded. */
+  order: recordedOrder.nullable(),
   requestedUnit: unit.nullable(),
   createdAt: isoTime,
   updatedAt: isoTime,
@@ -167,22 +193,38 @@ export const transitionRequest = z.object({
 });
 export type TransitionRequest = z.infer<typeof transitionRequest>;
 
-/** `waiting` is `submitted` or `inReview`; `overdue` is the part of that past its due date. */
-export const QUEUE_STATUSES = ['waiting', 'overdue', ...REPORT_STATUSES] as const;
+/** `POST /reports/{id}/order`. Sent again with the new version, it mends a mistake. */
+export const orderRequest = contractOrder.safeExtend({ version: z.int() });
+export type OrderRequest = z.infer<typeof orderRequest>;
+
+/**
+ * `waiting` is `submitted` or `inReview`; `overdue` is the part of that past its due date.
+ * `awaitingOrder` is the approved contracts with no order.
+ */
+export const QUEUE_STATUSES = [
+  'all',
+  'waiting',
+  'overdue',
+  'awaitingOrder',
+  ...REPORT_STATUSES,
+] as const;
 export type QueueStatus = (typeof QUEUE_STATUSES)[number];
 
-/** `q` finds the starts of the member's names, or any part of their service number. */
+/** `q` finds the starts of the member's names, any part of their service number, or a register number. */
 export const queueSearch = z.object({ type: filter(reportType), q: searchText.optional() });
 export type QueueSearch = z.infer<typeof queueSearch>;
+
+/** `GET /reports/export` → that part of the queue, whole, as CSV. */
+export const queueFilter = queueSearch.extend({ status: filter(z.enum(QUEUE_STATUSES)) });
+export type QueueFilter = z.infer<typeof queueFilter>;
 
 /**
  * `GET /reports?scope=unit` → pages of `queueItem`: waiting reports by due date, then the others,
  * last changed first. It holds no drafts and none of the caller's own reports.
  */
 export const reportsQuery = cursorQuery.extend({
-  ...queueSearch.shape,
+  ...queueFilter.shape,
   scope: filter(z.enum(['own', 'unit'])),
-  status: filter(z.enum(QUEUE_STATUSES)),
 });
 export type ReportsQuery = z.infer<typeof reportsQuery>;
 
@@ -194,6 +236,8 @@ export const queueItem = report
     type: true,
     status: true,
     version: true,
+    registerNumber: true,
+    order: true,
     reviewerId: true,
     createdAt: true,
     updatedAt: true,
@@ -210,9 +254,12 @@ export const queueItem = report
   });
 export type QueueItem = z.infer<typeof queueItem>;
 
-/** `GET /reports/counts` with `queueSearch`. Closed reports only pile up, and are not counted. */
+/** `GET /reports/counts` with `queueSearch`. Finished reports only pile up, and are not counted. */
 export const queueCounts = z.object({
-  byStatus: z.record(z.enum(['waiting', 'overdue', 'submitted', 'inReview', 'returned']), z.int()),
+  byStatus: z.record(
+    z.enum(['waiting', 'overdue', 'submitted', 'inReview', 'returned', 'awaitingOrder']),
+    z.int(),
+  ),
   /** Waiting reports, whichever `type` was asked for. */
   byType: z.record(reportType, z.int()),
 });
@@ -225,6 +272,7 @@ export interface ReportChanged {
   reportId: string;
   status: z.infer<typeof reportStatus>;
   version: number;
+  order: Report['order'];
   authorId: string;
   /** Null when the report followed its member to another unit, with no change of status. */
   actorId: string | null;

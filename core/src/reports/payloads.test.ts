@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { changesBetween } from './changes';
+import { changesBetween, termChangesBetween } from './changes';
 import { PAYLOAD_SCHEMAS } from './payloads';
+import { sampleTerm } from './testing/sampleTerm';
 import { tidyText } from './text';
 import { transferRefusal } from './transfer';
 import type { ReportType } from './transitions';
+import { searchUnits } from './unitSearch';
 
 const phone = '+380671234567';
 const complete = {
@@ -69,4 +71,26 @@ test.each([
   [undefined, 'unknownUnit'],
 ])('a transfer from А0001 to %j: %s', (target, refusal) => {
   expect(transferRefusal(target, 'А0001')).toBe(refusal);
+});
+
+test('every field of a term that a member agrees to is compared, and no other', () => {
+  const changed = sampleTerm({ months: 36, ageLimit: 60, title: { en: 'Longer', uk: 'Річний' } });
+  expect(termChangesBetween(sampleTerm(), changed)).toEqual(['title', 'months', 'ageLimit']);
+  const alike = sampleTerm({ active: false, rankCategories: ['officer', 'nco', 'private'] });
+  expect(termChangesBetween(sampleTerm(), alike)).toEqual([]);
+});
+
+test.each([
+  ['93 механізована', ['А0012']],
+  ['Механізована  93-тя', ['А0012']],
+  ['в/ч a0012', ['А0012']],
+  ['бригада 0014', ['А0014']],
+  ['', ['А0012', 'А0014']],
+  ['93 десантна', []],
+])('a search of units for «%s» finds %j', (typed, codes) => {
+  const units = [
+    { code: 'А0012', name: '93 окрема механізована бригада', corps: 19 },
+    { code: 'А0014', name: '7 окрема десантна бригада', corps: 16 },
+  ];
+  expect(searchUnits(units, typed).map(({ code }) => code)).toEqual(codes);
 });

@@ -2,6 +2,9 @@ import type { Bilingual } from '../people/language';
 import { MAX_DAYS_TO_START } from './terms';
 import { MAX_TEXT_LENGTH } from './text';
 
+export const MAX_ORDER_NUMBER_LENGTH = 40;
+export const SUBMISSIONS_A_DAY = 30;
+
 /** Every reason to refuse a report, by its error `code`. Forms and the server show the same words. */
 export const REFUSALS = {
   termRequired: { uk: 'Оберіть контракт', en: 'Choose a contract' },
@@ -23,6 +26,14 @@ export const REFUSALS = {
   commentRequired: {
     uk: 'Щоб відхилити чи повернути рапорт, додайте коментар',
     en: 'Add a comment to reject or return a report',
+  },
+  orderNumberInvalid: {
+    uk: `Вкажіть номер наказу, до ${MAX_ORDER_NUMBER_LENGTH} знаків`,
+    en: `Give the order’s number, in up to ${MAX_ORDER_NUMBER_LENGTH} characters`,
+  },
+  endBeforeStart: {
+    uk: 'Контракт має завершуватися пізніше, ніж починається',
+    en: 'The contract must end after it starts',
   },
 
   termInactive: {
@@ -57,6 +68,10 @@ export const REFUSALS = {
     uk: 'Дата залишення частини не може бути в майбутньому',
     en: 'The date you left cannot be in the future',
   },
+  leftBeforeService: {
+    uk: 'На цю дату ви ще не могли служити. Перевірте рік',
+    en: 'You could not have been serving on that date. Check the year',
+  },
   unknownUnit: { uk: 'Такої військової частини не знайдено', en: 'There is no such unit' },
   ownUnit: { uk: 'Ви вже служите в цій частині', en: 'You already serve in this unit' },
   outsideCorps: {
@@ -80,6 +95,14 @@ export const REFUSALS = {
   notSubmitted: {
     uk: 'Надрукувати можна лише поданий рапорт',
     en: 'Only a submitted report can be printed',
+  },
+  noOrderDue: {
+    uk: 'Наказ вносять лише до погодженого рапорту на контракт',
+    en: 'An order can be recorded only for an approved contract report',
+  },
+  tooManySubmissions: {
+    uk: `За добу можна подати не більше ${SUBMISSIONS_A_DAY} рапортів. Спробуйте пізніше`,
+    en: `You can submit ${SUBMISSIONS_A_DAY} reports a day at most. Try again later`,
   },
   idTaken: {
     uk: 'Цей ідентифікатор належить іншому рапорту',

@@ -25,19 +25,20 @@ export interface ContractTerm {
 export interface Applicant {
   rankId: number;
   birthDate: IsoDate;
-  contractEnd: IsoDate | null;
+}
+
+export interface Period {
+  start: IsoDate;
+  end: IsoDate;
 }
 
 export const MAX_DAYS_TO_START = 365;
 
+export const AGE_RULES = ['tooYoung', 'tooOld', 'ageAtEnd'] as const;
+export type AgeRule = (typeof AGE_RULES)[number];
+
 /** The rules that can close a term on offer to one member, in the order of refusal. */
-export const ELIGIBILITY_RULES = [
-  'rankCategory',
-  'tooYoung',
-  'tooOld',
-  'ageAtEnd',
-  'startTooLate',
-] as const;
+export const ELIGIBILITY_RULES = ['rankCategory', ...AGE_RULES, 'startTooLate'] as const;
 export type EligibilityRule = (typeof ELIGIBILITY_RULES)[number];
 export type TermRefusal = 'termInactive' | 'termChanged' | EligibilityRule;
 
@@ -53,12 +54,24 @@ export interface Assessment {
   checks: RuleCheck[];
   expectedStart: IsoDate;
   expectedEnd: IsoDate;
-  /** A warning, never a refusal. */
-  overlapsContract: boolean;
 }
 
 export function isOnOffer(term: ContractTerm, day: IsoDate): boolean {
   return term.active && (term.availableFrom ?? day) <= day && day <= (term.availableTo ?? day);
+}
+
+/** Whether a contract over that period passes each age rule; null for one that the term lacks. */
+export function judgeAge(
+  { minAge, maxAge, ageLimit }: ContractTerm,
+  birthDate: IsoDate,
+  { start, end }: Period,
+): Record<AgeRule, boolean | null> {
+  const age = ageOn(birthDate, start);
+  return {
+    tooYoung: minAge === null ? null : age >= minAge,
+    tooOld: maxAge === null ? null : age <= maxAge,
+    ageAtEnd: ageLimit === null ? null : end <= birthdayAt(birthDate, ageLimit),
+  };
 }
 
 /** Judges a term for a member whose report reaches the server on `receivedOn`. */
@@ -70,15 +83,11 @@ export function assessTerm(
 ): Assessment {
   const expectedStart = wishedStart && wishedStart > receivedOn ? wishedStart : receivedOn;
   const expectedEnd = plusMonths(expectedStart, term.months);
-  const age = ageOn(applicant.birthDate, expectedStart);
   const category = findRank(applicant.rankId)?.category;
 
   const outcomes: Record<EligibilityRule, boolean | null> = {
     rankCategory: term.rankCategories.some((allowed) => allowed === category),
-    tooYoung: term.minAge === null ? null : age >= term.minAge,
-    tooOld: term.maxAge === null ? null : age <= term.maxAge,
-    ageAtEnd:
-      term.ageLimit === null ? null : expectedEnd <= birthdayAt(applicant.birthDate, term.ageLimit),
+    ...judgeAge(term, applicant.birthDate, { start: expectedStart, end: expectedEnd }),
     startTooLate: expectedStart <= plusDays(receivedOn, MAX_DAYS_TO_START),
   };
   const checks = ELIGIBILITY_RULES.flatMap((rule) => {
@@ -87,14 +96,7 @@ export function assessTerm(
   });
   const reasons = checks.filter((check) => !check.passed).map((check) => check.rule);
 
-  return {
-    eligible: reasons.length === 0,
-    reasons,
-    checks,
-    expectedStart,
-    expectedEnd,
-    overlapsContract: applicant.contractEnd !== null && expectedStart < applicant.contractEnd,
-  };
+  return { eligible: reasons.length === 0, reasons, checks, expectedStart, expectedEnd };
 }
 
 /** What a submitted contract report keeps, whatever becomes of the term later. */

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { may, type ReportAction } from './actions';
 import { SPECIFIED_MOVES } from './testing/specifiedMoves';
 import { canMove, isOpen, needsComment, REPORT_STATUSES } from './transitions';
 
@@ -21,4 +22,18 @@ test('approved, rejected and withdrawn are final', () => {
     'rejected',
     'withdrawn',
   ]);
+});
+
+test.each<[ReportAction, string[], string[]]>([
+  ['edit', ['draft', 'returned'], []],
+  ['delete', ['draft'], []],
+  ['withdraw', ['submitted', 'returned'], []],
+  ['startReview', [], ['submitted']],
+  ['decide', [], ['inReview']],
+  ['recordOrder', [], ['approved']],
+])('“%s” is for the author of a contract in %j, and its reviewer in %j', (action, ...expected) => {
+  const statuses = (['author', 'reviewer'] as const).map((party) =>
+    REPORT_STATUSES.filter((status) => may(party, action, { type: 'contract', status })),
+  );
+  expect(statuses).toEqual(expected);
 });

@@ -30,6 +30,7 @@ const TRANSITIONS: readonly Transition[] = [
   { from: 'inReview', to: 'rejected', by: 'reviewer', needsComment: true },
   { from: 'inReview', to: 'returned', by: 'reviewer', needsComment: true },
   { from: 'returned', to: 'submitted', by: 'author' },
+  { from: 'returned', to: 'withdrawn', by: 'author' },
 ];
 
 export function canMove(from: ReportStatus, to: ReportStatus, by: Party): boolean {

@@ -21,7 +21,7 @@ interface ReviewProps {
 
 export function MemberCard({ review }: ReviewProps): ReactElement {
   const { t } = useTranslation(['queue', 'reports']);
-  const { member, overlapsContract, termOutdated } = review;
+  const { member, overlaps, termOutdated } = review;
   return (
     <>
       <Card>
@@ -35,7 +35,7 @@ export function MemberCard({ review }: ReviewProps): ReactElement {
         ) : null}
       </Card>
       {member.discharged && <Banner variant="danger" message={t('discharged')} />}
-      {overlapsContract && <OverlapWarning contractEnd={member.contractEnd} />}
+      <OverlapWarning overlaps={overlaps} />
       {termOutdated && <Banner message={t('termOutdated')} />}
     </>
   );

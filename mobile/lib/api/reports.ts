@@ -1,7 +1,6 @@
 import type { Page } from '@companion/core/api/common';
 import type {
   NewReport,
-  OfferedTerm,
   QueueCounts,
   QueueItem,
   QueueSearch,
@@ -11,6 +10,7 @@ import type {
   TransitionRequest,
   Unit,
 } from '@companion/core/api/reports';
+import type { ContractTerm } from '@companion/core/reports/terms';
 import { api } from './client';
 
 export const REPORTS_PATH = '/reports';
@@ -29,7 +29,7 @@ async function fetchEveryPage<Item>(path: string): Promise<Item[]> {
 
 export const fetchOwnReports = (): Promise<Report[]> => fetchEveryPage(REPORTS_PATH);
 
-export const fetchTerms = (): Promise<OfferedTerm[]> => fetchEveryPage('/contract-terms');
+export const fetchTerms = (): Promise<ContractTerm[]> => fetchEveryPage('/contract-terms');
 
 export const fetchTransferUnits = (): Promise<Unit[]> => fetchEveryPage('/units');
 

@@ -10,6 +10,8 @@ export default {
   allTypes: 'All types',
   status: {
     waiting: 'Waiting',
+    all: 'All',
+    awaitingOrder: 'Awaiting order',
     overdue: 'Overdue',
     submitted: 'New',
     inReview: 'In review',

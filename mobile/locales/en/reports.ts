@@ -1,3 +1,4 @@
+import { FIELD_NAMES, STATUS_NAMES, TYPE_NAMES } from '@companion/core/reports/names';
 import type { Translation } from '../translation';
 import type uk from '../uk/reports';
 
@@ -20,36 +21,14 @@ export default {
     'Nobody in your unit can review this report in the app yet. Tell your commander or personnel office.',
   months_one: '{{count}} month',
   months_other: '{{count}} months',
-  type: {
-    contract: 'New contract',
-    returnAfterLeave: 'Return to service',
-    corpsTransfer: 'Corps transfer',
-  },
+  type: TYPE_NAMES.en,
   typeHint: {
     contract: 'Compare the terms open to you and choose one',
     returnAfterLeave: 'After unauthorised leave of your unit: one short form',
     corpsTransfer: 'To a unit of the 16th or 19th Army Corps',
   },
-  status: {
-    draft: 'Draft',
-    submitted: 'Submitted',
-    inReview: 'In review',
-    returned: 'Returned',
-    approved: 'Approved',
-    rejected: 'Rejected',
-    withdrawn: 'Withdrawn',
-  },
-  field: {
-    termId: 'Contract',
-    startDate: 'Preferred start date',
-    leftOn: 'Date you left the unit',
-    reason: 'Reason',
-    targetUnitCode: 'Unit to transfer to',
-    wishedUnitCode: 'Preferred unit',
-    phone: 'Phone number',
-    note: 'Note',
-    consent: 'Consent',
-  },
+  status: STATUS_NAMES.en,
+  field: FIELD_NAMES.en,
   record: { position: 'Position', unit: 'Unit' },
   term: {
     choose: 'Contracts on offer',
@@ -61,10 +40,18 @@ export default {
     noDeferral: 'None',
     demo: 'Demo: these terms are illustrations, not legal advice.',
     orderDecides: 'These dates are expected. The order sets the real ones.',
-    overlap:
-      'The current contract runs until {{date}}, so the new one would overlap it. This does not block the report.',
     none: 'No contracts are on offer now',
     noneHint: 'Ask your personnel office when new ones are expected.',
+  },
+  overlap: {
+    title: 'Overlaps another contract',
+    record: 'The current contract runs until {{end}}.',
+    openEnded: 'The current contract has no end date.',
+    approved: 'A contract from {{start}} to {{end}} is already approved ({{source}}).',
+    report: 'report No.\u00A0{{number}}',
+    order: 'order No.\u00A0{{number}}',
+    noOrder: 'awaiting its order',
+    allowed: 'This does not block the report.',
   },
   form: {
     step: 'Step {{step}} of {{total}}',

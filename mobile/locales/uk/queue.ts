@@ -7,6 +7,8 @@ export default {
   allTypes: 'Усі типи',
   status: {
     waiting: 'Очікують',
+    all: 'Усі',
+    awaitingOrder: 'Очікують наказу',
     overdue: 'Прострочені',
     submitted: 'Нові',
     inReview: 'На розгляді',

@@ -1,3 +1,5 @@
+import { FIELD_NAMES, STATUS_NAMES, TYPE_NAMES } from '@companion/core/reports/names';
+
 export default {
   title: 'Рапорти',
   one: 'Рапорт',
@@ -19,36 +21,14 @@ export default {
   months_few: '{{count}} місяці',
   months_many: '{{count}} місяців',
   months_other: '{{count}} місяця',
-  type: {
-    contract: 'Новий контракт',
-    returnAfterLeave: 'Повернення на службу',
-    corpsTransfer: 'Переведення',
-  },
+  type: TYPE_NAMES.uk,
   typeHint: {
     contract: 'Порівняйте доступні вам умови й оберіть контракт',
     returnAfterLeave: 'Після самовільного залишення частини: одна коротка форма',
     corpsTransfer: 'До частини 16-го або 19-го армійського корпусу',
   },
-  status: {
-    draft: 'Чернетка',
-    submitted: 'Подано',
-    inReview: 'На розгляді',
-    returned: 'Повернуто',
-    approved: 'Погоджено',
-    rejected: 'Відхилено',
-    withdrawn: 'Відкликано',
-  },
-  field: {
-    termId: 'Контракт',
-    startDate: 'Бажана дата початку',
-    leftOn: 'Дата залишення частини',
-    reason: 'Причина',
-    targetUnitCode: 'Частина для переведення',
-    wishedUnitCode: 'Бажана частина',
-    phone: 'Номер телефону',
-    note: 'Примітка',
-    consent: 'Згода',
-  },
+  status: STATUS_NAMES.uk,
+  field: FIELD_NAMES.uk,
   record: { position: 'Посада', unit: 'Військова частина' },
   term: {
     choose: 'Пропоновані контракти',
@@ -62,10 +42,18 @@ export default {
     noDeferral: 'Немає',
     demo: 'Демонстрація: ці умови — лише приклад, а не юридична порада.',
     orderDecides: 'Це очікувані дати. Остаточні визначає наказ.',
-    overlap:
-      'Чинний контракт триває до {{date}}, тож новий почався б до його завершення. Це не перешкода для рапорту.',
     none: 'Зараз контракти не пропонуються',
     noneHint: 'Запитайте у відділенні персоналу, коли з’являться нові.',
+  },
+  overlap: {
+    title: 'Перетинається з іншим контрактом',
+    record: 'Чинний контракт триває до {{end}}.',
+    openEnded: 'Чинний контракт не має дати завершення.',
+    approved: 'Уже погоджено контракт з {{start}} до {{end}} ({{source}}).',
+    report: 'рапорт №\u00A0{{number}}',
+    order: 'наказ №\u00A0{{number}}',
+    noOrder: 'очікує наказу',
+    allowed: 'Це не перешкода для рапорту.',
   },
   form: {
     step: 'Крок {{step}} з {{total}}',

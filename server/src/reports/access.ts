@@ -1,7 +1,8 @@
 import type { Party } from '@companion/core/reports/transitions';
-import { and, eq, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Caller } from '../platform/api';
+import { serving } from '../records/status';
 import { users } from '../records/tables';
 import { refuse } from './refuse';
 import type { ReportRow } from './tables';
@@ -27,7 +28,7 @@ export function reviewersOf(unitId: SQLWrapper | string, authorId: SQLWrapper | 
   const able = and(
     eq(reviewers.unitId, unitId),
     sql`${reviewers.role} = 'reviewer'`,
-    isNull(reviewers.dischargedAt),
+    serving(reviewers),
     ne(reviewers.id, authorId),
   );
   return sql`(select ${reviewers.id} from ${users} as ${reviewers} where ${able})`;

@@ -8,7 +8,7 @@ import { reviewersOf } from './access';
  */
 export function announcement(changed: SQL, actorId: string | null): SQL {
   const event = sql`json_build_object('type', 'report', 'reportId', changed.id,
-    'status', changed.status, 'version', changed.version,
+    'status', changed.status, 'version', changed.version, 'order', changed.contract_order,
     'authorId', changed.user_id, 'actorId', ${actorId}::text)`;
   return sql`
     select count(${notification(sql`told.id`, event)})

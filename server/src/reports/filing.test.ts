@@ -1,5 +1,8 @@
 import type { ReportType } from '@companion/core/reports/transitions';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { users } from '../records/tables';
+import { FIXED_MORNING, HOUR } from '../testing/testClock';
 import { openOffice, type Office } from './testing/office';
 import {
   accepted,
@@ -14,7 +17,10 @@ import {
 
 let office: Office;
 beforeAll(async () => void (office = await openOffice()));
-beforeEach(() => office.clearReports());
+beforeEach(async () => {
+  office.clock.set(FIXED_MORNING);
+  await office.clearReports();
+});
 afterAll(() => office.close());
 
 const post = (body: object) => office.member.post('/reports', body);
@@ -57,6 +63,8 @@ test.each<[ReportType, object, string]>([
   ['contract', { note: 'нуль\0 і пів емодзі\ud83d' }, '201'],
   ['returnAfterLeave', { reason: '  ' }, '400 reasonRequired'],
   ['returnAfterLeave', { leftOn: '2027-01-07' }, '409 leftInFuture'],
+  ['returnAfterLeave', { leftOn: '1926-11-02' }, '409 leftBeforeService'],
+  ['returnAfterLeave', { leftOn: '2006-11-02' }, '409 leftBeforeService'],
   ['returnAfterLeave', { wishedUnitCode: 'А9999' }, '409 unknownUnit'],
   ['returnAfterLeave', { leftOn: '2027-01-06', wishedUnitCode: 'А0005' }, '201'],
   ['corpsTransfer', { targetUnitCode: 'А0001' }, '409 ownUnit'],
@@ -102,10 +110,47 @@ test('the member is told when nobody in the unit can review', async () => {
   expect((await office.reviewer.get('/reports/reviewers')).body).toEqual({ available: true });
 });
 
+test.each([
+  ['suspended', '11'],
+  ['frozen', '12'],
+])('a %s reviewer does not count as available', async (stop, serviceNumber) => {
+  const author = await office.enlist({}, 'А0005');
+  await office.enlist({ role: 'reviewer', serviceNumber }, 'А0005');
+  expect((await author.get('/reports/reviewers')).body.available).toBe(true);
+  await office.db
+    .update(users)
+    .set({ [stop]: true })
+    .where(eq(users.serviceNumber, serviceNumber));
+  expect((await author.get('/reports/reviewers')).body.available).toBe(false);
+  expect((await submit(author)).noReviewer).toBe(true);
+});
+
+test('a member submits 30 times a day at most, and can still retry, save and withdraw', async () => {
+  const { member, reviewer, clock } = office;
+  const first = filing('corpsTransfer');
+  const returned = await decide(reviewer, await accepted(post(first)), 'returned');
+  clock.advance(HOUR);
+  for (let count = 1; count < 30; count++)
+    await accepted(move(member, await submit(member), 'withdrawn'));
+
+  const refused = await post(filing());
+  expect(await outcome(refused)).toBe('429 tooManySubmissions');
+  expect(refused.headers.get('retry-after')).toBe(String(23 * 3600));
+  expect(await outcome(move(member, returned, 'submitted'))).toBe('429 tooManySubmissions');
+  expect(await outcome(post(first))).toBe('200');
+  expect(await outcome(post(filing('returnAfterLeave', {}, false)))).toBe('201');
+  expect(await outcome(move(member, returned, 'withdrawn'))).toBe('200');
+  expect(await outcome(reviewer.post('/reports', filing()))).toBe('201');
+
+  clock.advance(23 * HOUR);
+  expect(await outcome(post(filing()))).toBe('201');
+  expect(await outcome(post(filing('corpsTransfer')))).toBe('429 tooManySubmissions');
+});
+
 test('own reports are paged newest first', async () => {
   const filed: string[] = [];
   for (let count = 0; count < 32; count++) {
-    office.clock.advance(1);
+    office.clock.advance(HOUR);
     filed.unshift(
       (await accepted(move(office.member, await submit(office.member), 'withdrawn'))).id,
     );
@@ -158,6 +203,13 @@ describe('a draft', () => {
     expect(await outcome(move(office.member, saved, 'submitted'))).toBe('400 termRequired');
     const payload = PAYLOADS.contract;
     expect(await outcome(move(office.member, saved, 'submitted', { payload }))).toBe('200');
+  });
+
+  test.each([
+    [{ note: 'я'.repeat(2001) }, 'Shorten “Note” to 2000 characters'],
+    [{ phone: `a${'\u0301\u0323'.repeat(200_000)}` }, 'Shorten “Phone number” to 100 characters'],
+  ])('with too long a text is told the field and its limit, case %#', async (payload, message) => {
+    expect(await post({ ...draft(), payload })).toMatchObject({ status: 400, body: { message } });
   });
 
   test('is saved again and submitted under its own id', async () => {

@@ -1,4 +1,5 @@
 import type { NewReport } from '@companion/core/api/reports';
+import { may } from '@companion/core/reports/actions';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -31,7 +32,7 @@ export async function fileReport(
         return false;
       }
       if (known.type !== type) throw refuse(409, 'idTaken');
-      if (known.status !== 'draft') throw refuse(409, 'notDraft');
+      if (!may('author', 'saveDraft', known)) throw refuse(409, 'notDraft');
       if (version !== undefined && version !== known.version) throw refuse(409, 'staleVersion');
     }
 
@@ -59,7 +60,7 @@ export async function deleteDraft(
     const actor = await lockActor(tx, userId);
     const report = await lockReport(tx, id);
     if (partyTo(report, actor) !== 'author') throw refuse(403, 'authorOnly');
-    if (report.status !== 'draft') throw refuse(409, 'notDraft');
+    if (!may('author', 'delete', report)) throw refuse(409, 'notDraft');
     await tx.delete(reportEvents).where(eq(reportEvents.reportId, id));
     await tx.delete(reports).where(eq(reports.id, id));
   });

@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { RANK_CATEGORIES } from '@companion/core/people/ranks';
+import { termChangesBetween } from '@companion/core/reports/changes';
 import type { ContractTerm } from '@companion/core/reports/terms';
 import { tidyText } from '@companion/core/reports/text';
+import { textField } from '@companion/core/text/field';
 import { z } from 'zod';
 import { faultsOf, rowOf } from '../imports/faults';
 import { readJsonArray } from '../imports/json';
@@ -9,10 +11,11 @@ import type { Importer, ImportRun } from '../imports/run';
 import { contractTerms } from './tables';
 
 const MAX_MONTHS = 240;
+const BAD_ID = 'must be up to 64 letters, digits, dots and dashes';
 
 // An editor that swaps one kind of space for another must not make members agree again.
 const plainText = (text: string): string => tidyText(text).replace(/\p{Zs}/gu, ' ');
-const wording = (max: number) => z.string().overwrite(plainText).min(1, 'is empty').max(max);
+const wording = (max: number) => textField(max, { tidy: plainText }).min(1, 'is empty');
 const bilingual = (max: number) => z.strictObject({ uk: wording(max), en: wording(max) });
 const day = z.iso.date('must be a date written YYYY-MM-DD, or null').nullable().default(null);
 const age = z.int().min(16).max(100).nullable().default(null);
@@ -23,10 +26,10 @@ const inOrder = <Value extends string | number>(low: Value | null, high: Value |
 // Strict, because a misspelt "maxAge" that was passed over would open a contract to everyone.
 const termEntry = z
   .strictObject({
-    id: z
-      .string()
-      .trim()
-      .regex(/^[\p{L}\p{N}_.-]{1,64}$/u, 'must be up to 64 letters, digits, dots and dashes'),
+    id: textField(64, { tidy: (id) => id.trim(), tooLong: BAD_ID }).regex(
+      /^[\p{L}\p{N}_.-]+$/u,
+      BAD_ID,
+    ),
     months: z.int().min(1).max(MAX_MONTHS),
     title: bilingual(120),
     conditions: bilingual(10_000),
@@ -54,14 +57,10 @@ const termEntry = z
   });
 type TermEntry = z.infer<typeof termEntry>;
 
-/** What a member agrees to. Retiring a term or moving its dates asks nobody to agree again. */
-function contentOf({ version, active, availableFrom, availableTo, ...content }: TermEntry): object {
-  return content;
-}
-
+/** Retiring a term or moving its dates asks nobody to agree again. */
 function versionFor(entry: TermEntry, stored: ContractTerm | undefined): number {
   if (!stored) return 1;
-  return stored.version + (isDeepStrictEqual(contentOf(entry), contentOf(stored)) ? 0 : 1);
+  return stored.version + (termChangesBetween(stored, entry).length > 0 ? 1 : 0);
 }
 
 async function readEntries(run: ImportRun, paths: string[]): Promise<TermEntry[]> {

@@ -1,22 +1,43 @@
+import { actingRole } from '@companion/core/people/status';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../platform/database';
+import type { ServiceRecord } from '../records/lockRecord';
 import { units, users } from '../records/tables';
 import { refuse } from './refuse';
 import { reports, type ReportRow } from './tables';
 
-// Every write locks its actor's record and then the report. A records import does the same, so
-// the two cannot deadlock, and no report is filed in a unit that its author has just left.
+// Every write locks one record and then the report: an order its author's, and any other write its
+// actor's. A records import also goes from records to reports, so none of them can deadlock, and no
+// report is filed in a unit that its author has just left.
 
-export type Actor = typeof users.$inferSelect & { userId: string; unitCode: string };
+/** Whoever acts on a report, in the role whose powers they have now. */
+export type Actor = ServiceRecord & { userId: string; unitCode: string };
 
-/** Also makes one person's requests take turns, so that a retry finds what the first one wrote. */
-export async function lockActor(tx: Queryable, userId: string): Promise<Actor> {
-  const [record] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+async function actorFrom(tx: Queryable, [record]: ServiceRecord[]): Promise<Actor> {
   if (!record) throw refuse(404, 'reportNotFound');
   // Not a join: after waiting for an import, a join would look for the old unit and find no row.
   const [unit] = await tx.select().from(units).where(eq(units.id, record.unitId));
   if (!unit) throw refuse(409, 'unknownUnit');
-  return { ...record, userId, unitCode: unit.code };
+  return { ...record, role: actingRole(record), userId: record.id, unitCode: unit.code };
+}
+
+export async function readActor(tx: Queryable, userId: string): Promise<Actor> {
+  return actorFrom(tx, await tx.select().from(users).where(eq(users.id, userId)));
+}
+
+/** Also makes one person's requests take turns, so that a retry finds what the first one wrote. */
+export async function lockActor(tx: Queryable, userId: string): Promise<Actor> {
+  return actorFrom(
+    tx,
+    await tx.select().from(users).where(eq(users.id, userId)).for('no key update'),
+  );
+}
+
+export async function lockAuthorOf(tx: Queryable, reportId: string): Promise<ServiceRecord> {
+  const authorId = tx.select({ id: reports.userId }).from(reports).where(eq(reports.id, reportId));
+  const [author] = await tx.select().from(users).where(eq(users.id, authorId)).for('no key update');
+  if (!author) throw refuse(404, 'reportNotFound');
+  return author;
 }
 
 export async function lockReportIfAny(tx: Queryable, id: string): Promise<ReportRow | undefined> {

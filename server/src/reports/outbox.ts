@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
-import { sessions } from '../auth/tables';
+import { sessions } from '../documents/tables';
 import { loggable } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { users } from '../records/tables';

@@ -52,7 +52,7 @@ test('waiting reports come first, by due date, and filters agree with their coun
     { overdue: false, term: { months: 24 }, member: { serviceNumber: '00100001' } },
   ]);
   expect(await counts()).toEqual({
-    byStatus: { waiting: 3, overdue: 1, submitted: 2, inReview: 1, returned: 1 },
+    byStatus: { waiting: 3, overdue: 1, submitted: 2, inReview: 1, returned: 1, awaitingOrder: 1 },
     byType: { contract: 1, returnAfterLeave: 1, corpsTransfer: 1 },
   });
 
@@ -63,6 +63,7 @@ test('waiting reports come first, by due date, and filters agree with their coun
     submitted: 0,
     inReview: 1,
     returned: 1,
+    awaitingOrder: 1,
   });
 });
 

@@ -1,11 +1,13 @@
 import type { Page } from '@companion/core/api/common';
 import type {
   QueueCounts,
+  QueueFilter,
   QueueItem,
   QueueSearch,
   QueueStatus,
   ReportsQuery,
 } from '@companion/core/api/reports';
+import { normalizeServiceNumber } from '@companion/core/people/identifiers';
 import { fullNameOf } from '@companion/core/people/names';
 import { isOverdue } from '@companion/core/reports/dueDates';
 import { isWaiting } from '@companion/core/reports/transitions';
@@ -18,14 +20,21 @@ import type { Person } from './access';
 import { END_OF_WAITING, firstRankOf } from './queueRank';
 import { timesOf } from './reading';
 import { searchKeysOf, searchQueryOf } from './search';
-import { COUNTED_STATUSES, reports, statusIn, type Signatory } from './tables';
+import {
+  awaitingOrder,
+  reports,
+  statusIn,
+  UNDECIDED_STATUSES,
+  type ReportRow,
+  type Signatory,
+} from './tables';
 
 const PAGE_SIZE = 30;
 const queueCursor = z.tuple([z.int(), z.uuid()]);
 
 const { payload, contract, comment, searchText, draftFingerprint, ...summary } =
   getTableColumns(reports);
-const cardColumns = {
+export const queueColumns = {
   ...summary,
   // Only a draft has none.
   signatory: sql<Signatory>`${reports.signatory}`,
@@ -33,9 +42,15 @@ const cardColumns = {
     'title', ${contract} #> '{term,title}', 'months', ${contract} #> '{term,months}') end`,
 };
 
+export type QueueRow = Pick<ReportRow, keyof typeof summary> & {
+  signatory: Signatory;
+  term: QueueItem['term'];
+};
+
 function reviewableBy({ unitId, userId }: Person, search: string | undefined): SQL | undefined {
   const words = searchQueryOf(unitId, search);
-  const matches = sql`select id from ${reports} where ${searchKeysOf(reports)} @@ ${words}::tsquery`;
+  const matches = sql`select id from ${reports} where ${searchKeysOf(reports)} @@ ${words}::tsquery
+    or ${reports.registerNumber} = ${normalizeServiceNumber(search ?? '').replace('№', '')}`;
   return and(
     eq(reports.unitId, unitId),
     sql`${reports.status} <> 'draft'`,
@@ -46,6 +61,8 @@ function reviewableBy({ unitId, userId }: Person, search: string | undefined): S
 }
 
 function inStatus(status: QueueStatus, today: IsoDate): SQL | undefined {
+  if (status === 'all') return undefined;
+  if (status === 'awaitingOrder') return awaitingOrder(reports);
   if (status === 'waiting') return lt(reports.queueRank, END_OF_WAITING);
   if (status === 'overdue') return lt(reports.queueRank, firstRankOf(today));
   // The planner cannot know that the others all rank after the waiting, and would read through them.
@@ -53,21 +70,27 @@ function inStatus(status: QueueStatus, today: IsoDate): SQL | undefined {
   return and(eq(reports.status, status), pastWaiting);
 }
 
+export function inQueue(
+  reviewer: Person,
+  { status = 'all', type, q }: QueueFilter,
+  today: IsoDate,
+): SQL | undefined {
+  return and(reviewableBy(reviewer, q), inStatus(status, today), type && eq(reports.type, type));
+}
+
 export async function listQueue(
   db: Queryable,
   reviewer: Person,
-  { status, type, q, cursor }: ReportsQuery,
+  { cursor, ...filter }: ReportsQuery,
   today: IsoDate,
 ): Promise<Page<QueueItem>> {
   const after = readCursor(cursor, queueCursor);
   const rows = await db
-    .select(cardColumns)
+    .select(queueColumns)
     .from(reports)
     .where(
       and(
-        reviewableBy(reviewer, q),
-        status ? inStatus(status, today) : undefined,
-        type ? eq(reports.type, type) : undefined,
+        inQueue(reviewer, filter, today),
         after ? sql`(${reports.queueRank}, ${reports.id}) > (${after[0]}, ${after[1]})` : undefined,
       ),
     )
@@ -105,8 +128,12 @@ export async function countQueue(
       overdue: sql`count(*) filter (where ${inStatus('overdue', today)})`.mapWith(Number),
     })
     .from(reports)
-    .where(and(reviewableBy(reviewer, q), statusIn(reports.status, COUNTED_STATUSES)))
+    .where(and(reviewableBy(reviewer, q), statusIn(reports.status, UNDECIDED_STATUSES)))
     .groupBy(reports.status, reports.type);
+  const unordered = await db.$count(
+    reports,
+    inQueue(reviewer, { status: 'awaitingOrder', type, q }, today),
+  );
 
   const byStatus = { waiting: 0, overdue: 0, submitted: 0, inReview: 0, returned: 0 };
   const byType = { contract: 0, returnAfterLeave: 0, corpsTransfer: 0 };
@@ -116,7 +143,7 @@ export async function countQueue(
     if (type && type !== cell.type) continue;
     byStatus.waiting += waiting;
     byStatus.overdue += cell.overdue;
-    byStatus[cell.status as (typeof COUNTED_STATUSES)[number]] += cell.total;
+    byStatus[cell.status as (typeof UNDECIDED_STATUSES)[number]] += cell.total;
   }
-  return { byStatus, byType };
+  return { byStatus: { ...byStatus, awaitingOrder: unordered }, byType };
 }

@@ -8,6 +8,7 @@ import { queryRows, type Queryable } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
 import { units, users } from '../records/tables';
 import { partyTo, reviewersOf, type Person } from './access';
+import { approvedContractsOf } from './contracts';
 import { refuse } from './refuse';
 import { reviewOf, type Dossier } from './review';
 import { contractTerms, reportEvents, reports, type ReportRow } from './tables';
@@ -23,7 +24,8 @@ const withTimeline = {
   events: sql<ReportEvent[]>`(
     select coalesce(json_agg(json_build_object('reportId', report_id, 'fromStatus', from_status,
       'toStatus', to_status, 'actorId', actor_id, 'actorName', actor_name,
-      'comment', ${reportEvents.comment}, 'movedToUnit', moved_to_unit, 'at', at)
+      'comment', ${reportEvents.comment}, 'movedToUnit', moved_to_unit,
+      'order', ${reportEvents.order}, 'at', at)
       order by ${reportEvents.id}), '[]') ${ofThisReport})`,
   hasReviewer: sql<boolean>`exists ${reviewersOf(reports.unitId, reports.userId)}`,
 };
@@ -34,23 +36,32 @@ interface WithTimeline {
   hasReviewer: boolean;
 }
 
-export type StoredReport = WithTimeline & Dossier & { unitCode: string };
+export type StoredReport = WithTimeline & Dossier & { decider: Officer | null };
+
+/** As on the day of the report's last decision. */
+export interface Officer {
+  rankId: number | null;
+  position: string | null;
+}
 
 /** Refuses with 404 unless the person may read the report. */
 export async function loadReport(db: Queryable, person: Person, id: string): Promise<StoredReport> {
   const [stored] = await db
     .select({
       ...withTimeline,
-      unitCode: units.code,
       member: users,
       revisions: sql<Revision[]>`(
         select coalesce(json_agg(revision order by ${reportEvents.id}), '[]')
         ${ofThisReport} and revision is not null)`,
       presentTerm: contractTerms.term,
+      approvedContracts: approvedContractsOf(reports.userId),
+      decider: sql<Officer | null>`(
+        select json_build_object('rankId', actor_rank_id, 'position', actor_position)
+        ${ofThisReport} and from_status = 'inReview' and to_status <> from_status
+        order by ${reportEvents.id} desc limit 1)`,
     })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.userId))
-    .innerJoin(units, eq(units.id, reports.unitId))
     .leftJoin(contractTerms, sql`${contractTerms.id} = ${reports.contract} -> 'term' ->> 'id'`)
     .where(eq(reports.id, id));
   if (!stored) throw refuse(404, 'reportNotFound');
@@ -86,6 +97,17 @@ export async function listOwnReports(
     .orderBy(desc(reports.createdAt), desc(reports.id))
     .limit(PAGE_SIZE + 1);
   return toPage(rows.map(authorView), PAGE_SIZE, (report) => [report.createdAt, report.id]);
+}
+
+export async function allOwnReports(db: Queryable, userId: string): Promise<Report[]> {
+  const all: Report[] = [];
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = await listOwnReports(db, userId, cursor);
+    all.push(...items);
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
+  return all;
 }
 
 export async function hasReviewer(db: Queryable, { unitId, userId }: Person): Promise<boolean> {

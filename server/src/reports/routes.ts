@@ -2,7 +2,9 @@ import { cursorQuery, idParams, pageOf } from '@companion/core/api/common';
 import {
   newReport,
   offeredTerm,
+  orderRequest,
   queueCounts,
+  queueFilter,
   queueItem,
   queueSearch,
   report,
@@ -18,12 +20,14 @@ import { z } from 'zod';
 import { noContent, type Api, type Caller } from '../platform/api';
 import { wholeList } from '../platform/paging';
 import type { Services } from '../platform/services';
+import { exportQueue } from './export/exportQueue';
 import { deleteDraft, fileReport } from './filing';
+import { recordOrder } from './orders';
 import { renderPdf } from './print/pdf';
 import { printoutOf } from './print/wording';
 import { countQueue, listQueue } from './queue';
 import { hasReviewer, listOwnReports, loadReport, readReport } from './reading';
-import { refuse } from './refuse';
+import { explainBadBody, refuse } from './refuse';
 import { termsOnOffer } from './terms';
 import { transitionReport } from './transition';
 import { listTransferUnits } from './units';
@@ -32,12 +36,14 @@ const tags = ['Reports'];
 const config = { access: 'member' } as const;
 /** Drawing a PDF takes about as long as this many other requests. */
 const PDF_COST = 100;
+const EXPORT_COST = 200;
 
 export function reportsRoutes(api: Api, services: Services): void {
   const { db, clock, settings } = services;
   const today = (): IsoDate => kyivDate(clock.now());
   const read = (caller: Caller, id: string): Promise<Report> =>
     readReport(db, caller, id, clock.now());
+  const costing = (cost: number) => ({ max: Math.ceil(settings.requestsPerMinute / cost) });
 
   api.get(
     '/contract-terms',
@@ -101,6 +107,21 @@ export function reportsRoutes(api: Api, services: Services): void {
   );
 
   api.get(
+    '/reports/export',
+    {
+      config: { access: 'reviewer', rateLimit: costing(EXPORT_COST) },
+      schema: { summary: 'The filtered queue, whole, as CSV', tags, querystring: queueFilter },
+    },
+    async ({ caller, query, language }, reply) => {
+      const csv = await exportQueue(services, caller.userId, query, language);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="raporty-${today()}.csv"`)
+        .send(csv);
+    },
+  );
+
+  api.get(
     '/reports/reviewers',
     {
       config,
@@ -117,6 +138,7 @@ export function reportsRoutes(api: Api, services: Services): void {
     '/reports',
     {
       config,
+      schemaErrorFormatter: explainBadBody,
       schema: {
         summary: 'Submit a report or save it as a draft; safe to repeat',
         tags,
@@ -148,6 +170,7 @@ export function reportsRoutes(api: Api, services: Services): void {
     '/reports/:id/transition',
     {
       config,
+      schemaErrorFormatter: explainBadBody,
       schema: {
         summary: 'Submit, withdraw, open or decide a report; safe to repeat',
         tags,
@@ -158,6 +181,25 @@ export function reportsRoutes(api: Api, services: Services): void {
     },
     async ({ caller, params, body }) => {
       await transitionReport(services, caller.userId, params.id, body);
+      return read(caller, params.id);
+    },
+  );
+
+  api.post(
+    '/reports/:id/order',
+    {
+      config: { access: 'reviewer' },
+      schemaErrorFormatter: explainBadBody,
+      schema: {
+        summary: 'Record or mend the order of an approved contract; safe to repeat',
+        tags,
+        params: idParams,
+        body: orderRequest,
+        response: { 200: report },
+      },
+    },
+    async ({ caller, params, body }) => {
+      await recordOrder(services, caller.userId, params.id, body);
       return read(caller, params.id);
     },
   );
@@ -174,12 +216,12 @@ export function reportsRoutes(api: Api, services: Services): void {
   api.get(
     '/reports/:id/pdf',
     {
-      config: { ...config, rateLimit: { max: Math.ceil(settings.requestsPerMinute / PDF_COST) } },
+      config: { ...config, rateLimit: costing(PDF_COST) },
       schema: { summary: 'The printed report, as a PDF', tags, params: idParams },
     },
     async ({ caller, params }, reply) => {
       const printout = printoutOf(await loadReport(db, caller, params.id));
-      const pdf = await renderPdf(printout, clock.now());
+      const pdf = await api.offload(renderPdf, printout, clock.now());
       return reply
         .type('application/pdf')
         .header('content-disposition', `attachment; filename="raport-${params.id}.pdf"`)

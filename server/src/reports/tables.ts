@@ -1,5 +1,6 @@
 import type { Revision, Unit } from '@companion/core/api/reports';
 import type { PersonName } from '@companion/core/people/names';
+import type { ContractOrder } from '@companion/core/reports/order';
 import type { ReportPayload } from '@companion/core/reports/payloads';
 import type { AgreedContract, ContractTerm } from '@companion/core/reports/terms';
 import {
@@ -18,6 +19,8 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
+  smallint,
   text,
   uniqueIndex,
   uuid,
@@ -32,7 +35,12 @@ export function statusIn(column: AnyPgColumn, statuses: readonly ReportStatus[])
   return inArray(column, [...statuses]).inlineParams();
 }
 
-export const COUNTED_STATUSES = [...WAITING_STATUSES, 'returned'] as const;
+export const UNDECIDED_STATUSES = [...WAITING_STATUSES, 'returned'] as const;
+
+/** As core's `awaitsOrder`. */
+export function awaitingOrder(report: Record<'type' | 'status' | 'order', AnyPgColumn>): SQL {
+  return sql`(${report.status} = 'approved' and ${report.type} = 'contract' and ${report.order} is null)`;
+}
 
 /** The author as they stood at submission: a printed report must not change with the record. */
 export interface Signatory extends PersonName {
@@ -61,10 +69,14 @@ export const reports = pgTable(
     type: text({ enum: REPORT_TYPES }).notNull(),
     status: text({ enum: REPORT_STATUSES }).notNull(),
     version: integer().notNull(),
+    /** See `takeRegisterNumber`. */
+    registerNumber: text().unique('reports_register_number_unique'),
     payload: jsonb().$type<ReportPayload>().notNull(),
     /** Of the last `POST /reports` that saved it as a draft. */
     draftFingerprint: text(),
     contract: jsonb().$type<AgreedContract>(),
+    /** As last recorded. Earlier entries are in the timeline. */
+    order: jsonb('contract_order').$type<ContractOrder>(),
     requestedUnit: jsonb().$type<Unit>(),
     signatory: jsonb().$type<Signatory>(),
     /** See `searchTextOf`. */
@@ -93,7 +105,10 @@ export const reports = pgTable(
     index('reports_search').using('gin', searchKeysOf(report)).with({ fastupdate: 'off' }),
     index('reports_counts')
       .on(report.unitId, report.status, report.type, report.queueRank, report.userId)
-      .where(statusIn(report.status, COUNTED_STATUSES)),
+      .where(statusIn(report.status, UNDECIDED_STATUSES)),
+    index('reports_awaiting_order')
+      .on(report.unitId, report.queueRank, report.id, report.userId)
+      .where(awaitingOrder(report)),
   ],
 );
 export type ReportRow = typeof reports.$inferSelect;
@@ -109,15 +124,36 @@ export const reportEvents = pgTable(
     toStatus: text({ enum: REPORT_STATUSES }).notNull(),
     actorId: uuid().references(() => users.id),
     actorName: text(),
+    /** As on that day. Release 0.1.0 kept neither. */
+    actorRankId: smallint(),
+    actorPosition: text(),
     comment: text(),
     movedToUnit: text(),
     /** What was submitted, on each move to `submitted`. */
     revision: jsonb().$type<Revision>(),
+    order: jsonb('contract_order').$type<ContractOrder>(),
     /** Of the request that made the move. */
     fingerprint: text(),
     at: instant().notNull(),
   },
-  (event) => [index().on(event.reportId, event.id)],
+  (event) => [
+    index().on(event.reportId, event.id),
+    index('report_events_submissions')
+      .on(event.actorId, event.at)
+      .where(sql`${event.revision} is not null`),
+  ],
+);
+
+export const reportRegisters = pgTable(
+  'report_registers',
+  {
+    unitId: uuid()
+      .notNull()
+      .references(() => units.id),
+    year: smallint().notNull(),
+    lastNumber: integer().notNull(),
+  },
+  (register) => [primaryKey({ columns: [register.unitId, register.year] })],
 );
 
 /** Changes of status that the push relay has not yet accepted. */

@@ -7,4 +7,6 @@ export const SPECIFIED_MOVES = [
   'reviewer: inReview → approved',
   'reviewer: inReview → rejected',
   'reviewer: inReview → returned',
+  // Our one addition: without it, nobody could close a returned report.
+  'author: returned → withdrawn',
 ];

@@ -1,4 +1,5 @@
 import { plusDays } from '@companion/core/reports/calendar';
+import { wholeDate } from '@companion/core/reports/payloads';
 import { REFUSALS } from '@companion/core/reports/refusals';
 import {
   assessTerm,
@@ -16,7 +17,7 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { space } from '@/constants/theme';
-import { wholeDate } from '@/lib/schemas/reportForm';
+import { overlapsFor } from '@/lib/schemas/reportForm';
 import { DemoTermsNote } from '../DemoTermsNote';
 import { OverlapWarning } from '../OverlapWarning';
 import type { StepProps } from './stepProps';
@@ -25,13 +26,13 @@ import { TermCard } from './TermCard';
 export function TermChoice({ form, context }: StepProps): ReactElement {
   const { t } = useTranslation('reports');
   const { control, setValue } = form;
-  const { terms, applicant, today, language } = context;
+  const { terms, author, today, language } = context;
   const { field, fieldState } = useController({ control, name: 'termId' });
   const [startDate, termVersion] = useWatch({ control, name: ['startDate', 'termVersion'] });
 
   const offers = terms
     .filter((term) => isOnOffer(term, today))
-    .map((term) => ({ term, ...assessTerm(term, applicant, today, wholeDate(startDate)) }))
+    .map((term) => ({ term, ...assessTerm(term, author, today, wholeDate(startDate)) }))
     .sort((a, b) => Number(b.eligible) - Number(a.eligible) || a.term.months - b.term.months);
   const isChosen = ({ id, version }: ContractTerm) => id === field.value && version === termVersion;
   const conditionsChanged = offers.some(({ term }) => term.id === field.value && !isChosen(term));
@@ -44,7 +45,8 @@ export function TermChoice({ form, context }: StepProps): ReactElement {
     field.onChange(term.id);
   }
 
-  if (offers.length === 0) {
+  const considered = offers.find(({ term }) => isChosen(term)) ?? offers[0];
+  if (!considered) {
     return <EmptyState icon="history-edu" title={t('term.none')} message={t('term.noneHint')} />;
   }
   return (
@@ -58,7 +60,7 @@ export function TermChoice({ form, context }: StepProps): ReactElement {
         min={today}
         max={plusDays(today, MAX_DAYS_TO_START)}
       />
-      {offers[0]?.overlapsContract && <OverlapWarning contractEnd={applicant.contractEnd} />}
+      <OverlapWarning overlaps={overlapsFor(considered, context)} />
       <Section title={t('term.choose')}>
         <DemoTermsNote />
         {conditionsChanged && <Banner variant="warning" message={REFUSALS.termChanged[language]} />}

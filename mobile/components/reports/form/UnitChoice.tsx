@@ -1,5 +1,4 @@
-import { foldForMatching } from '@companion/core/people/names';
-import { normalizeUnitCode } from '@companion/core/people/identifiers';
+import { searchUnits } from '@companion/core/reports/unitSearch';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +14,9 @@ export function UnitChoice({ form: { control }, context }: StepProps): ReactElem
   const { t } = useTranslation('reports');
   const [search, setSearch] = useState('');
   const chosenCode = useWatch({ control, name: 'targetUnitCode' });
-  const units = context.transferUnits;
+  const units = context.units;
 
-  const found = units.filter(
-    ({ code, name }) =>
-      code.includes(normalizeUnitCode(search)) ||
-      foldForMatching(name).includes(foldForMatching(search)),
-  );
+  const found = searchUnits(units, search);
   const first = found.slice(0, MOST_SHOWN);
   const shown = units.filter((unit) => unit.code === chosenCode || first.includes(unit));
   const hint = found.length === 0 ? t('form.noUnits') : t('form.moreUnits');

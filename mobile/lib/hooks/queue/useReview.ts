@@ -28,11 +28,11 @@ export function useReviewStep(id: string): UseMutationResult<Report, Error, Tran
     mutationFn: (request) => moveReport(id, request),
     gcTime: 0,
     onSuccess(report) {
-      const { status, version, userId: authorId, reviewerId: actorId } = report;
+      const { status, version, order, userId: authorId, reviewerId: actorId } = report;
       showChange<Report>(queryKey, (shown) =>
         shown && shown.version < version ? report : undefined,
       );
-      applyToQueue({ reportId: id, status, version, authorId, actorId });
+      applyToQueue({ reportId: id, status, version, order, authorId, actorId });
     },
     onError(error) {
       if (errorStatus(error) === 409) void queryClient.invalidateQueries({ queryKey });

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { PageQuery } from '@/components/ui/QueryStates';
 import type { FormContext } from '@/lib/schemas/reportForm';
 import { now } from '@/lib/services/clock';
-import { termsQuery, transferUnitsQuery } from '@/lib/services/reports/ownReports';
+import { ownReportsQuery, termsQuery, transferUnitsQuery } from '@/lib/services/reports/ownReports';
 import { useLanguage } from '@/lib/stores/preferences';
 import { useUser } from '@/lib/stores/session';
 
@@ -17,11 +17,12 @@ export function useReportContext(type: ReportType): { context: FormContext; choi
     staleTime: 0,
   });
   const context = {
-    applicant: useUser(),
+    author: useUser(),
     language: useLanguage(),
     today: kyivDate(now()),
     terms: terms.data ?? [],
-    transferUnits: units.data ?? [],
+    units: units.data ?? [],
+    reports: useQuery(ownReportsQuery).data ?? [],
   };
   return {
     context,

@@ -1,4 +1,5 @@
 import type { Report } from '@companion/core/api/reports';
+import type { ContractTerm } from '@companion/core/reports/terms';
 import { queryOptions } from '@tanstack/react-query';
 import {
   fetchOwnReports,
@@ -50,6 +51,26 @@ export const reviewerAvailabilityQuery = queryOptions({
   queryKey: [...REPORTS_KEY, 'reviewers'],
   queryFn: fetchReviewerAvailability,
 });
+
+/** Take it before asking the server for the list, and give it to `takeOwnReports`. */
+export function ownReportsMark(): number {
+  return queryClient.getQueryState(ownReportsQuery.queryKey)?.dataUpdateCount ?? 0;
+}
+
+/**
+ * Shows a whole list that the server gave. If the shown one has changed since the mark, the reply
+ * may be older than that change: it is then passed over, and the result is false.
+ */
+export function takeOwnReports(reports: Report[], mark: number): boolean {
+  const current = mark === ownReportsMark();
+  if (current) showChange<Report[]>(ownReportsQuery.queryKey, () => reports);
+  else void refreshOwnReports();
+  return current;
+}
+
+export function takeTerms(terms: ContractTerm[]): void {
+  showChange<ContractTerm[]>(termsQuery.queryKey, () => terms);
+}
 
 export function storeOwnReport(report: Report): void {
   showChange<Report[]>(ownReportsQuery.queryKey, (reports = []) => {

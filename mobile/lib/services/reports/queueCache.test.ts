@@ -19,7 +19,14 @@ test.each<[string, readonly string[], object, object]>([
   const leave = screen.subscribe(() => undefined);
 
   onServer = after;
-  applyToQueue({ reportId: 'r1', status: 'submitted', version: 4, authorId: 'a', actorId: 'a' });
+  applyToQueue({
+    reportId: 'r1',
+    status: 'submitted',
+    version: 4,
+    order: null,
+    authorId: 'a',
+    actorId: 'a',
+  });
   await jest.advanceTimersByTimeAsync(2000);
   // Starting again instead would leave a busy unit's queue empty on a slow line.
   expect(screen.getCurrentResult().data).toEqual(before);

@@ -1,10 +1,14 @@
 import type { Report } from '@companion/core/api/reports';
+import { RANKS } from '@companion/core/people/ranks';
+import { eq } from 'drizzle-orm';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { users } from '../../records/tables';
 import type { Member } from '../../testing/client';
+import { reports } from '../tables';
 import { openOffice, type Office } from '../testing/office';
-import { accepted, decide, filing, outcome, submit } from '../testing/requests';
-import { monthsInWords } from './wording';
+import { accepted, decide, filing, move, outcome, recordOrder, submit } from '../testing/requests';
+import { monthsInWords, postInUnit } from './wording';
 
 let office: Office;
 beforeAll(async () => void (office = await openOffice()));
@@ -17,8 +21,10 @@ async function print(reader: Member, { id }: Report) {
   expect(headers.get('content-type')).toBe('application/pdf');
   const pdf = await getDocumentProxy(new Uint8Array(body));
   const page = await pdf.getPage(1);
+  const sheets = (await extractText(pdf)).text.map((text) => text.replace(/\s+/g, ' '));
   return {
-    text: (await extractText(pdf)).text.join(' ').replace(/\s+/g, ' '),
+    sheets,
+    text: sheets.join(' '),
     pages: pdf.numPages,
     size: page.view.slice(2).map(Math.round),
     annotations: await page.getAnnotations(),
@@ -27,18 +33,22 @@ async function print(reader: Member, { id }: Report) {
 
 test('a contract report prints in Ukrainian on one A4 page, for member and reviewer', async () => {
   const author = await office.signIn('id-only@example.org');
-  const report = await decide(office.reviewer, await submit(author), 'approved', 'Вітаю');
+  const approved = await decide(office.reviewer, await submit(author), 'approved', 'Вітаю');
+  const report = await accepted(recordOrder(office.secondReviewer, approved));
   const printed = await print(author, report);
 
   expect(printed).toMatchObject({ pages: 1, size: [595, 842] });
   expect(printed.text).toMatch(
     new RegExp(
       [
-        '^Командиру військової частини А0001 РАПОРТ Прошу укласти',
+        '^Командиру військової частини А0001',
+        'Резолюція командира',
+        'Реєстраційний № А0001-2027-1 від 06.01.2027 РАПОРТ Прошу укласти',
         'строком на 24 місяці',
         'Бойова медикиня військової частини А0001',
         "солдат Ївга ДЕМ'ЯНЕНКО 06.01.2027 Подано в електронній формі",
-        'Рішення Погоджено 06.01.2027. Ґалаґан Ірина Петрівна. Коментар: Вітаю',
+        'Рішення Погоджено 06.01.2027. Офіцерка відділення персоналу капітан Ґалаґан Ірина',
+        'Коментар: Вітаю Наказ № 45-РС від 06.01.2027: контракт з 16.02.2027 до 16.02.2029',
         'Історія',
         '06.01.2027 11:00 Подано',
       ].join('.*'),
@@ -67,6 +77,63 @@ test('the longest texts run on to further pages, and nothing is cut off', async 
   expect(text.match(/Ж/g)).toHaveLength(2000);
   expect(text.match(/Щ/g)).toHaveLength(200);
   expect(text).toContain(`сторінка ${pages} з ${pages}`);
+});
+
+test('a moved report keeps its addressee and its officer’s rank as they were', async () => {
+  const rankId = RANKS.find(({ uk }) => uk === 'капітан медичної служби')?.id;
+  const author = await office.enlist({ serviceNumber: '555', rankId, contractOpenEnded: true });
+  const officer = await office.enlist({ serviceNumber: '556', role: 'reviewer', rankId: 13 });
+  const report = await decide(officer, await submit(author), 'returned');
+  await office.moveMember('555', 'А0003');
+  await office.db.update(users).set({ rankId: 16 }).where(eq(users.serviceNumber, '556'));
+  expect((await print(author, report)).text).toMatch(
+    /^Командиру військової частини А0001.*капітан медичної служби Іван.* лейтенант Новак.*Передано до військової частини А0003/,
+  );
+});
+
+test('a resubmission says so, and a withdrawn report is stamped', async () => {
+  const { member, reviewer } = office;
+  const returned = await decide(reviewer, await submit(member, 'returnAfterLeave'), 'returned');
+  expect((await print(member, returned)).text).toMatch(
+    /РАПОРТ Прошу .* залишення військової частини А0001\. Дата залишення: 02\.11\.2025/,
+  );
+  const again = await accepted(move(member, returned, 'submitted'));
+  expect((await print(member, again)).text).toMatch(/РАПОРТ \(подано повторно.*Подано повторно:/);
+  const { text } = await print(member, await accepted(move(member, again, 'withdrawn')));
+  expect(text).toMatch(/ВІДКЛИКАНО 06\.01\.2027.*РАПОРТ.*\(відкликано\)/);
+  expect(text).not.toContain('Резолюція');
+});
+
+test('wherever the page ends, the signature stays whole and with the closing lines', async () => {
+  const signedOn = new Set<number>();
+  for (let lines = 17; lines < 27; lines++) {
+    const report = await submit(office.member, 'corpsTransfer', { note: 'рядок\n'.repeat(lines) });
+    const { sheets } = await print(office.member, report);
+    const signed = sheets.findIndex((sheet) => sheet.includes('Олександр КОВАЛЕНКО'));
+    expect(sheets[signed]).toMatch(/рядок Особистий номер.*Стрілець.*в електронній формі/);
+    signedOn.add(signed);
+    await accepted(move(office.member, report, 'withdrawn'));
+  }
+  expect([...signedOn]).toEqual([0, 1]);
+});
+
+test.each([
+  ['Стрілець', 'Стрілець військової частини А0001'],
+  ['Стрілець 1 роти військової частини А0001', 'Стрілець 1 роти військової частини А0001'],
+  ['Стрілець в/ч A-0001', 'Стрілець в/ч A-0001'],
+  ['Начальник штабу військової частини', 'Начальник штабу військової частини А0001'],
+])('the post «%s» names its unit once', (position, printed) => {
+  expect(postInUnit({ position, unitCode: 'А0001' })).toBe(printed);
+});
+
+test('a long run of combining marks that 0.1.0 stored is cut before it is drawn', async () => {
+  const report = await submit(office.member, 'returnAfterLeave');
+  const printWith = async (pairs: number) => {
+    const payload = { ...report.payload, reason: `ж${'\u0301\u0323'.repeat(pairs)} кінець` };
+    await office.db.update(reports).set({ payload });
+    return print(office.member, report);
+  };
+  expect(await printWith(940)).toEqual(await printWith(2));
 });
 
 test('a draft is not printed', async () => {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { limitMarks } from '@companion/core/text/marks';
 import type { Font } from 'fontkit';
 import type { Printout } from './wording';
 
@@ -11,7 +11,12 @@ const MARGINS = { top: 20 * MM, bottom: 20 * MM, left: 30 * MM, right: 10 * MM }
 const BODY_SIZE = 14;
 const SMALL_SIZE = 11;
 const TIME_COLUMN = 35 * MM;
-const SIGNATURE_HEIGHT = 35 * MM;
+const RESOLUTION = { width: 75 * MM, height: 32 * MM, padding: 3 * MM, lines: 3 };
+const PARAGRAPH = { indent: 10 * MM, align: 'justify', paragraphGap: 4 } as const;
+/** Besides the post: the space above it, the rank, the name, the date and the remark. */
+const SIGNATURE_LINES = 5;
+/** At most this much of the text goes to a new page with the signature. */
+const LINES_KEPT_WITH_SIGNATURE = 6;
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -24,16 +29,10 @@ async function openTinos(face: string): Promise<Font> {
 
 /** Parsing a font is three quarters of a document's cost, so all documents share them. */
 let fonts: Promise<Font[]> | undefined;
-let queue: Promise<unknown> = Promise.resolve();
 
-/** Draws one document at a time, and lets other requests through in between. */
-export function renderPdf(printout: Printout, now: Date): Promise<Buffer> {
-  const rendered = queue.then(() => nextTurn()).then(() => draw(printout, now));
-  queue = Promise.allSettled([rendered]);
-  return rendered;
-}
-
-async function draw(printout: Printout, now: Date): Promise<Buffer> {
+/** Plain data in and bytes out, so that it can run in a worker. */
+export async function renderPdf(given: Printout, now: Date): Promise<Buffer> {
+  const printout = printable(given);
   // Loaded on demand: it is large, and few requests need it.
   const { default: PdfDocument } = await import('pdfkit');
   fonts ??= Promise.all(['400Regular', '700Bold'].map(openTinos));
@@ -49,15 +48,12 @@ async function draw(printout: Printout, now: Date): Promise<Buffer> {
   });
   pdf.registerFont('regular', regular).registerFont('bold', bold);
 
-  pdf.fontSize(BODY_SIZE).text(printout.addressee, { align: 'right' }).moveDown(3);
-  pdf.font('bold').text('РАПОРТ', { align: 'center' }).moveDown().font('regular');
-  for (const paragraph of printout.request) {
-    pdf.text(printable(paragraph), { indent: 10 * MM, align: 'justify', paragraphGap: 4 });
-  }
+  drawHead(pdf, printout);
+  drawRequest(pdf, printout);
   drawSignature(pdf, printout.signature);
 
   drawHeading(pdf, 'Рішення');
-  printout.decision.forEach((line) => pdf.text(printable(line)));
+  printout.decision.forEach((line) => pdf.text(line));
   drawHeading(pdf, 'Історія (за київським часом)');
   printout.history.forEach((entry) => drawHistoryEntry(pdf, entry));
 
@@ -66,22 +62,74 @@ async function draw(printout: Printout, now: Date): Promise<Buffer> {
   return buffer(pdf);
 }
 
-/** The font has no glyph for a tab. */
-function printable(text: string): string {
-  return text.replaceAll('\t', ' ');
+/** The font has no glyph for a tab, and text stored by 0.1.0 may hold runs of marks of any length. */
+function printable(printout: Printout): Printout {
+  return JSON.parse(JSON.stringify(printout), (_key, value: unknown) =>
+    typeof value === 'string' ? limitMarks(value).replaceAll('\t', ' ') : value,
+  );
 }
 
 function keepRoom(pdf: Pdf, height: number): void {
   if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
 }
 
+/** A commander writes the resolution by hand, at the top left of the first page. */
+function drawResolutionBox(pdf: Pdf, stamp: string | null): void {
+  const { left, top } = MARGINS;
+  const { width, height, padding, lines } = RESOLUTION;
+  pdf
+    .lineWidth(stamp ? 2 : 0.5)
+    .rect(left, top, width, height)
+    .stroke();
+  if (stamp) {
+    const centred = { width, align: 'center' } as const;
+    const spare = height - pdf.font('bold').fontSize(20).heightOfString(stamp, centred);
+    pdf.text(stamp, left, top + spare / 2, centred).font('regular');
+    return;
+  }
+  pdf.fontSize(SMALL_SIZE).text('Резолюція командира', left + padding, top + padding / 2);
+  for (let line = 0; line < lines; line++) {
+    const y = top + height - padding - line * 8 * MM;
+    pdf
+      .moveTo(left + padding, y)
+      .lineTo(left + width - padding, y)
+      .stroke();
+  }
+}
+
+function drawHead(pdf: Pdf, { addressee, stamp, registration, subtitle }: Printout): void {
+  const besideBox = MARGINS.left + RESOLUTION.width + RESOLUTION.padding;
+  pdf.fontSize(BODY_SIZE).text(addressee, besideBox, MARGINS.top, { align: 'right' });
+  drawResolutionBox(pdf, stamp);
+  const underBox = MARGINS.top + RESOLUTION.height + RESOLUTION.padding / 2;
+  pdf.fontSize(SMALL_SIZE).text(registration, MARGINS.left, underBox).moveDown();
+  pdf.font('bold').fontSize(BODY_SIZE).text('РАПОРТ', { align: 'center' }).font('regular');
+  if (subtitle) pdf.fontSize(SMALL_SIZE).text(subtitle, { align: 'center' });
+  pdf.fontSize(BODY_SIZE).moveDown(0.5);
+}
+
+/** A signature alone on its page could be put under any text, so the closing lines stay with it. */
+function drawRequest(pdf: Pdf, { request, signature }: Printout): void {
+  const paragraphs = request.flatMap((text) => text.split('\n')).filter(Boolean);
+  const lineHeight = pdf.currentLineHeight(true);
+  const heightFrom = (first: number): number =>
+    pdf.heightOfString(paragraphs.slice(first).join('\n'), PARAGRAPH);
+  const last = paragraphs.length - 1;
+  const closing = heightFrom(last - 1) <= LINES_KEPT_WITH_SIGNATURE * lineHeight ? last - 1 : last;
+  const signatureHeight = pdf.heightOfString(signature.position) + SIGNATURE_LINES * lineHeight;
+
+  for (const [index, paragraph] of paragraphs.entries()) {
+    if (index === closing) keepRoom(pdf, heightFrom(closing) + signatureHeight);
+    pdf.text(paragraph, PARAGRAPH);
+  }
+}
+
 function drawSignature(pdf: Pdf, { position, rank, name, date }: Printout['signature']): void {
-  keepRoom(pdf.moveDown(1.5), SIGNATURE_HEIGHT);
-  pdf.text(position).text(rank);
+  pdf.moveDown().text(position).text(rank);
   const room = pdf.page.width - MARGINS.left - MARGINS.right;
   if (pdf.widthOfString(`${rank}    ${name}`) < room) pdf.moveUp();
   pdf.text(name, { align: 'right' }).text(date);
-  pdf.fontSize(SMALL_SIZE).text('Подано в електронній формі').moveDown();
+  pdf.fontSize(SMALL_SIZE).text('Подано в електронній формі');
 }
 
 function drawHeading(pdf: Pdf, heading: string): void {
@@ -92,7 +140,7 @@ function drawHeading(pdf: Pdf, heading: string): void {
 function drawHistoryEntry(pdf: Pdf, { time, text }: Printout['history'][number]): void {
   keepRoom(pdf, 2 * pdf.currentLineHeight(true));
   pdf.text(time, MARGINS.left).moveUp();
-  pdf.text(printable(text), MARGINS.left + TIME_COLUMN).moveDown(0.3);
+  pdf.text(text, MARGINS.left + TIME_COLUMN).moveDown(0.3);
 }
 
 function drawFooters(pdf: Pdf, footer: string): void {

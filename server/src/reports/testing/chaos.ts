@@ -1,22 +1,27 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Report } from '@companion/core/api/reports';
-import { isDecision, moverInto, type ReportStatus } from '@companion/core/reports/transitions';
+import { plusDays } from '@companion/core/reports/calendar';
+import { SUBMISSIONS_A_DAY } from '@companion/core/reports/refusals';
+import { isDecision, moverInto } from '@companion/core/reports/transitions';
 import type { Member } from '../../testing/client';
 import { startCluster } from '../../testing/postgres';
 import { startFleet, type Fleet } from './fleet';
 import { startRelay } from './relay';
-import { filing } from './requests';
+import { filing, ORDER } from './requests';
 
 const WRITERS = 8;
 const WRITES_BETWEEN_BLOWS = 25;
 const RECOVERY_LIMIT_MS = 90_000;
 const AFTER_FILING = ['inReview', 'returned', 'submitted', 'inReview', 'approved'] as const;
+/** Each report is submitted twice. */
+const REPORTS_AN_AUTHOR = SUBMISSIONS_A_DAY / 2;
+const AUTHORS_A_ROUND = 100;
 
 /** Phones that take reports through their whole life, retrying each write as the app does. */
 class Traffic {
-  /** By report, the statuses that a server acknowledged. */
-  readonly acknowledged = new Map<string, ReportStatus[]>();
+  /** By report, each reply with which a server acknowledged a write. */
+  readonly acknowledged = new Map<string, Report[]>();
   readonly faults: string[] = [];
   readonly servedBy = [0, 0];
   retries = 0;
@@ -26,14 +31,28 @@ class Traffic {
 
   constructor(private readonly urls: string[]) {}
 
-  async live(author: Member, reviewer: Member) {
+  /** Takes one author after another, since each may submit only so much in a day. */
+  async live(authors: Member[], reviewer: Member) {
     while (!this.stopping) {
-      let report = await this.write(author, '/reports', filing());
-      for (const to of AFTER_FILING) {
-        const actor = moverInto(to) === 'author' ? author : reviewer;
-        const request = { to, version: report.version, comment: 'Коментар' };
-        report = await this.write(actor, `/reports/${report.id}/transition`, request);
+      const author = authors.pop();
+      if (!author) throw new Error('The run needs more authors');
+      for (let count = 0; count < REPORTS_AN_AUTHOR && !this.stopping; count++) {
+        await this.seeThrough(author, reviewer, plusDays(ORDER.start, count));
       }
+    }
+  }
+
+  private async seeThrough(author: Member, reviewer: Member, start: string) {
+    let report = await this.write(author, '/reports', filing());
+    for (const to of AFTER_FILING) {
+      const actor = moverInto(to) === 'author' ? author : reviewer;
+      const request = { to, version: report.version, comment: 'Коментар' };
+      report = await this.write(actor, `/reports/${report.id}/transition`, request);
+    }
+    // The order, and then its correction.
+    for (const days of [100, 730]) {
+      const request = { ...ORDER, version: report.version, start, end: plusDays(start, days) };
+      report = await this.write(reviewer, `/reports/${report.id}/order`, request);
     }
   }
 
@@ -54,10 +73,7 @@ class Traffic {
       if (report.events.at(-1)?.toStatus !== report.status) {
         this.faults.push(`A reply's timeline disagrees with its status in ${report.id}`);
       }
-      this.acknowledged.set(report.id, [
-        ...(this.acknowledged.get(report.id) ?? []),
-        report.status,
-      ]);
+      this.acknowledged.set(report.id, [...(this.acknowledged.get(report.id) ?? []), report]);
       this.servedBy[server] += 1;
       return report;
     }
@@ -74,21 +90,56 @@ class Traffic {
   }
 }
 
+/** What must be stored of a report after those replies. */
+function storedAfter(replies: Report[]) {
+  const timeline = replies.map(({ status }) => status);
+  return {
+    status: timeline.at(-1),
+    version: timeline.length,
+    numbers: [...new Set(replies.map(({ registerNumber }) => registerNumber))],
+    order: replies.at(-1)?.order,
+    timeline,
+    orders: replies.map(({ order }) => order),
+    // An order leaves the status at `approved`, and is audited like the decision.
+    audited: timeline.filter(isDecision).length,
+  };
+}
+
+/** Each register must run from 1 to its last number, with no gap and no number used twice. */
+function brokenRegisters(fleet: Fleet) {
+  return fleet.query(`
+    select code, year, last_number from report_registers join units on units.id = unit_id
+    where array(select generate_series(1, last_number)) <> array(
+      select split_part(register_number, '-', 3)::int from reports
+      where register_number like concat_ws('-', code, year, '%') order by 1)`);
+}
+
+function recordsOutOfStep(fleet: Fleet) {
+  return fleet.query(`
+    select id, contract_end::text from users
+    where id in (select user_id from sessions) and contract_end::text is distinct from (
+      select contract_order ->> 'end' from reports where user_id = users.id
+      order by contract_order ->> 'start' desc nulls last limit 1)`);
+}
+
 /** Compares what is stored with what was acknowledged. */
-async function faultsIn(fleet: Fleet, acknowledged: Map<string, ReportStatus[]>, pushed: string[]) {
+async function faultsIn(fleet: Fleet, acknowledged: Map<string, Report[]>, pushed: string[]) {
+  const ofEvents = 'from report_events where report_id = reports.id order by id';
   const stored = await fleet.query(`
-    select id, status, version,
-      array(select to_status from report_events where report_id = reports.id order by id) as timeline,
+    select id, status, version, array[register_number] as numbers, contract_order as "order",
+      array(select to_status ${ofEvents}) as timeline,
+      array(select contract_order ${ofEvents}) as orders,
       (select count(*)::int from audit_log where details ->> 'reportId' = reports.id::text) as audited
     from reports where user_id in (select user_id from sessions)`);
   const byId = new Map(stored.map(({ id, ...state }) => [id, state]));
-  const faults = [...new Set([...byId.keys(), ...acknowledged.keys()])].flatMap((id) => {
-    const timeline = acknowledged.get(id) ?? [];
-    const audited = timeline.filter(isDecision).length;
-    const expected = { status: timeline.at(-1), version: timeline.length, timeline, audited };
-    const found = byId.get(id);
-    return isDeepStrictEqual(found, expected) ? [] : [JSON.stringify({ id, expected, found })];
-  });
+  const differing = [...new Set([...byId.keys(), ...acknowledged.keys()])]
+    .map((id) => ({ id, expected: storedAfter(acknowledged.get(id) ?? []), found: byId.get(id) }))
+    .filter(({ expected, found }) => !isDeepStrictEqual(found, expected));
+  const faults = [
+    ...differing,
+    ...(await brokenRegisters(fleet)),
+    ...(await recordsOutOfStep(fleet)),
+  ].map((fault) => JSON.stringify(fault));
 
   const writes = [...acknowledged.values()].flat().length;
   const pushes = new Set(pushed).size;
@@ -105,9 +156,14 @@ export async function runChaos(rounds: number) {
   let traffic: Traffic | undefined;
   try {
     fleet = await startFleet(cluster.url, 2, { PUSH_RELAY_URL: relay.url });
-    const [authors, reviewers] = [await fleet.enlist(WRITERS), await fleet.enlist(2, 'reviewer')];
+    const [authors, reviewers] = [
+      await fleet.enlist(rounds * AUTHORS_A_ROUND),
+      await fleet.enlist(2, 'reviewer'),
+    ];
     const phones = (traffic = new Traffic(fleet.urls));
-    const writing = Promise.all(authors.map((author, n) => phones.live(author, reviewers[n % 2])));
+    const writing = Promise.all(
+      Array.from({ length: WRITERS }, (_, n) => phones.live(authors, reviewers[n % 2])),
+    );
 
     for (let round = 0; round < rounds; round++) {
       const victim = round % 2;

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { serverPath } from '../../paths';
 import { units, users } from '../../records/tables';
 import { startTestServer, type TestServerOptions } from '../../testing/testServer';
-import { pushOutbox, reportEvents, reports } from '../tables';
+import { pushOutbox, reportEvents, reportRegisters, reports } from '../tables';
 
 export type Office = Awaited<ReturnType<typeof openOffice>>;
 
@@ -66,7 +66,8 @@ export async function openOffice(options?: TestServerOptions) {
       return server.signIn(email);
     },
     async clearReports() {
-      for (const table of [pushOutbox, reportEvents, reports]) await db.delete(table);
+      for (const table of [pushOutbox, reportEvents, reports, reportRegisters])
+        await db.delete(table);
     },
     async close() {
       await server.close();

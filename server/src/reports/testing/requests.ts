@@ -11,6 +11,13 @@ export const PAYLOADS = {
   corpsTransfer: { targetUnitCode: 'А0002', phone: PHONE },
 };
 
+export const ORDER = {
+  number: '45-РС',
+  date: '2027-01-06',
+  start: '2027-02-16',
+  end: '2029-02-16',
+};
+
 /** The body of a `POST /reports` that the sample member may submit, but for `change`. */
 export function filing(type: ReportType = 'contract', change: object = {}, submit = true) {
   return { id: randomUUID(), type, payload: { ...PAYLOADS[type], ...change }, submit };
@@ -18,6 +25,10 @@ export function filing(type: ReportType = 'contract', change: object = {}, submi
 
 export function move(actor: Member, { id, version }: Report, to: string, more: object = {}) {
   return actor.post(`/reports/${id}/transition`, { to, version, ...more });
+}
+
+export function recordOrder(reviewer: Member, { id, version }: Report, change: object = {}) {
+  return reviewer.post(`/reports/${id}/order`, { version, ...ORDER, ...change });
 }
 
 /** The report in a reply that had to succeed. */

@@ -1,7 +1,9 @@
 import type { Report } from '@companion/core/api/reports';
 import { REPORT_TYPES, type ReportType } from '@companion/core/reports/transitions';
+import { sql } from 'drizzle-orm';
 import type { FeatureSamples } from '../../platform/testing/sample';
-import { accepted, filing, move } from './requests';
+import { reportEvents } from '../tables';
+import { accepted, decide, filing, move, ORDER } from './requests';
 
 const OPTIONAL_FIELDS: Record<ReportType, object> = {
   contract: { startDate: '2027-02-01', note: 'Примітка' },
@@ -17,6 +19,8 @@ export const reportsSamples: FeatureSamples = (server, { member, reviewer }) => 
       if (report.status === 'submitted') await move(member, report, 'withdrawn');
       if (report.status === 'inReview') await move(reviewer, report, 'approved');
     }
+    // The samples are far more than one day's submissions.
+    await server.db.update(reportEvents).set({ at: sql`${reportEvents.at} - interval '1 day'` });
     server.clock.advance(1);
     return filing(type, OPTIONAL_FIELDS[type], submit);
   }
@@ -28,6 +32,15 @@ export const reportsSamples: FeatureSamples = (server, { member, reviewer }) => 
     'POST /reports': REPORT_TYPES.map((type) => async () => ({
       body: await newFiling(type, true),
     })),
+    'GET /reports/export': [
+      async () => ({ as: 'reviewer', query: { status: 'all', type: 'contract', q: 'Коваленко' } }),
+    ],
+    'POST /reports/{id}/order': [
+      async () => {
+        const { id, version } = await decide(reviewer, await file(true), 'approved');
+        return { as: 'reviewer', params: { id }, body: { version, ...ORDER } };
+      },
+    ],
     'POST /reports/{id}/transition': [
       async () => {
         const { id, version, payload } = await file(false);
