@@ -1,11 +1,10 @@
 import { buildApp } from './app';
-import { cleanUp } from './cleanUp';
+import { startCleanUp } from './cleanUp';
 import { ensureKeys } from './documents/issuerKeys';
-import { loggable, OperatorError, rootCause } from './platform/errors';
+import { OperatorError, rootCause } from './platform/errors';
 import type { Services } from './platform/services';
 import { startPushRelay } from './reports/outbox';
 
-const CLEAN_UP_INTERVAL_MS = 30 * 60_000;
 const SHUTDOWN_GRACE_MS = 5000;
 
 export interface RunningServer {
@@ -22,18 +21,14 @@ export async function startServer(services: Services, demo: boolean): Promise<Ru
     throw new OperatorError(`Cannot listen on HOST and PORT: ${rootCause(error).message}`);
   });
 
-  const cleanSafely = (): Promise<void> =>
-    cleanUp(services).catch((error) => app.log.error({ error: loggable(error) }, 'cleanUpFailed'));
-  let cleaning = cleanSafely();
-  const cleanUps = setInterval(() => (cleaning = cleanSafely()), CLEAN_UP_INTERVAL_MS);
+  const stopCleanUp = startCleanUp(services, app.log);
   const stopPushRelay = startPushRelay({ ...services, log: app.log });
 
   return {
     url,
     async close() {
-      clearInterval(cleanUps);
       const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-      await Promise.all([app.close(), stopPushRelay(), cleaning]);
+      await Promise.all([app.close(), stopPushRelay(), stopCleanUp()]);
       clearTimeout(impatience);
     },
   };
