@@ -35,6 +35,11 @@ export interface Judgement {
 
 const MAX_AGE_MINUTES = 1;
 
+/** Whether a code of that age is not of this minute, the last or the next. */
+export function isStale(ageMinutes: number): boolean {
+  return Math.abs(ageMinutes) > MAX_AGE_MINUTES;
+}
+
 function refusal(reason: Reason): Judgement {
   return { verdict: 'invalid', reason, claims: null, ageMinutes: null };
 }
@@ -86,7 +91,7 @@ export async function judgeCode(
   if (seconds >= claims.expiresAt || pass === 'unknown') {
     return { verdict: 'expired', reason: 'passExpired', ...shown };
   }
-  if (Math.abs(shown.ageMinutes) > MAX_AGE_MINUTES) {
+  if (isStale(shown.ageMinutes)) {
     return { verdict: 'expired', reason: 'staleCode', ...shown };
   }
   return { verdict: 'valid', reason: null, ...shown };
