@@ -26,6 +26,10 @@ CREATE TABLE "report_registers" (
 	CONSTRAINT "report_registers_unit_id_year_pk" PRIMARY KEY("unit_id","year")
 );
 --> statement-breakpoint
+CREATE TABLE "reapplied_entries" (
+	"fingerprint" "bytea" PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "passes" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ALTER COLUMN "email" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "number" integer DEFAULT 0 NOT NULL;--> statement-breakpoint

@@ -32,21 +32,20 @@ export function listKeys(db: Queryable): Promise<IssuerKey[]> {
  * Runs one change to the keys, alone, and under the right SECRET_KEY. Before and after it there
  * is an active key and a spare, so that offline verifiers know the next key before it signs.
  */
-export function changeKeys<Result>(
+export async function changeKeysIn<Result>(
+  tx: Queryable,
   services: Services,
-  change: (tx: Queryable, keys: IssuerKey[]) => Promise<Result>,
+  change: (keys: IssuerKey[]) => Promise<Result>,
 ): Promise<Result> {
-  return services.db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('issuer keys'))`);
-    await replenish(tx, services);
-    const result = await change(tx, await listKeys(tx));
-    await replenish(tx, services);
-    return result;
-  });
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('issuer keys'))`);
+  await replenish(tx, services);
+  const result = await change(await listKeys(tx));
+  await replenish(tx, services);
+  return result;
 }
 
 export function ensureKeys(services: Services): Promise<void> {
-  return changeKeys(services, async () => {});
+  return services.db.transaction((tx) => changeKeysIn(tx, services, async () => {}));
 }
 
 async function replenish(tx: Queryable, services: Services): Promise<void> {

@@ -4,7 +4,7 @@ import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';
 import {
   activateKey,
-  changeKeys,
+  changeKeysIn,
   dropKey,
   listKeys,
   publishKey,
@@ -13,6 +13,8 @@ import {
 
 const DAYS_PUBLISHED_BEFORE_SIGNING = 14;
 const DAY_MS = 24 * 3600_000;
+/** Saved audit logs are read by this word, so it must not change. */
+const DROPPED = 'Dropped';
 
 interface Change {
   id: string;
@@ -75,7 +77,7 @@ function findKey(keys: IssuerKey[], id: string | undefined): IssuerKey {
 async function activate(tx: Queryable, now: Date, key: IssuerKey, force: boolean): Promise<Change> {
   const { id } = key;
   if (key.state === 'active') return { id, summary: `Key ${id} already signs.` };
-  const days = Math.floor((now.getTime() - key.publishedAt.getTime()) / DAY_MS);
+  const days = Math.max(0, Math.floor((now.getTime() - key.publishedAt.getTime()) / DAY_MS));
   const early = days < DAYS_PUBLISHED_BEFORE_SIGNING;
   if (early && !force) {
     throw new OperatorError(
@@ -91,7 +93,7 @@ async function retire(tx: Queryable, key: IssuerKey, compromised: boolean): Prom
   const { id, state } = key;
   if (compromised || state === 'spare') {
     await dropKey(tx, id);
-    return { id, summary: `Dropped ${compromised ? 'compromised' : 'unused'} key ${id}.` };
+    return { id, summary: `${DROPPED} ${compromised ? 'compromised' : 'unused'} key ${id}.` };
   }
   if (state === 'active') {
     throw new OperatorError(
@@ -101,14 +103,19 @@ async function retire(tx: Queryable, key: IssuerKey, compromised: boolean): Prom
   return { id, summary: `Key ${id} is retired, and trusted until its last credential expires.` };
 }
 
+/** Whether a `keys.retire` entry of the audit log took its key out of the trust list. */
+export function tellsOfDroppedKey(details: { summary?: unknown }): boolean {
+  return String(details.summary).startsWith(DROPPED);
+}
+
 async function applyChange(
   operator: Operator,
   action: string,
   change: (tx: Queryable, keys: IssuerKey[]) => Promise<Change>,
 ): Promise<void> {
   const { services, actor, out } = operator;
-  const summary = await changeKeys(services, async (tx, keys) => {
-    const { id, ...details } = await change(tx, keys);
+  const summary = await services.db.transaction(async (tx) => {
+    const { id, ...details } = await changeKeysIn(tx, services, (keys) => change(tx, keys));
     await recordAudit(tx, { at: services.clock.now(), actor, action, subject: id, details });
     return details.summary;
   });

@@ -88,6 +88,22 @@ export async function withdrawPasses(
   return withdrawn?.count ?? 0;
 }
 
+/** Withdraws a pass that a saved audit log names, whether or not this database knows it. */
+export async function restoreWithdrawal(
+  tx: Queryable,
+  pass: { id: Buffer; kind: DocumentKind; userId: string | null },
+  keepUntil: Date,
+): Promise<void> {
+  const withdrawn = { withdrawn: true, sessionId: null, agedFrom: RUNNING_TIME };
+  await tx
+    .insert(passes)
+    .values({ ...pass, ...withdrawn, keepUntil })
+    .onConflictDoUpdate({
+      target: passes.id,
+      set: { ...withdrawn, keepUntil: sql`greatest(${passes.keepUntil}, excluded.keep_until)` },
+    });
+}
+
 /** Parts passes from their sign-ins. Each stays good until its last credential expires. */
 export async function releasePasses(tx: Queryable, now: Date, where?: SQL): Promise<void> {
   await tx

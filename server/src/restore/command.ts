@@ -1,0 +1,76 @@
+import { max, sql } from 'drizzle-orm';
+import { endSessions } from '../auth/sessions';
+import { signInCodes } from '../auth/tables';
+import { releasePasses } from '../documents/passes';
+import { recordAudit } from '../platform/audit';
+import type { Queryable } from '../platform/database';
+import type { CommandLine, Operator } from '../platform/operator';
+import type { Services } from '../platform/services';
+import { auditLog } from '../platform/tables';
+import { needsNoReplay, reapply } from './reapply';
+import { fingerprintOf, lostEntries, type SavedEntry } from './savedLog';
+import { reappliedEntries } from './tables';
+
+const ACTION = 'after-restore';
+
+interface Replayed {
+  /** How many entries of each action hold again. */
+  reapplied: Record<string, number>;
+  /** A line for each of the others. */
+  left: string[];
+}
+
+export function addRestoreCommand({ program, operate }: CommandLine): void {
+  program
+    .command(ACTION)
+    .description('Run it after restoring a dump: ends every sign-in, and keeps good passes good')
+    .option('--audit <file>', 'also reapply what this saved audit log has and the database lacks')
+    .action(({ audit }: { audit?: string }) =>
+      operate((operator) => afterRestore(operator, audit)),
+    );
+}
+
+/** A dump revives the sign-ins, codes, passes and keys that ended after it was made. */
+async function afterRestore(operator: Operator, savedLog: string | undefined): Promise<void> {
+  const { services, actor, out } = operator;
+  const { ended, replayed } = await services.db.transaction(async (tx) => {
+    const at = services.clock.now();
+    await releasePasses(tx, at);
+    const ended = await endSessions(tx, at, sql`true`, { actor, cause: ACTION });
+    await tx.delete(signInCodes);
+    const replayed =
+      savedLog === undefined ? null : await replayLog(tx, services, operator.resolvePath(savedLog));
+    const details = { ended, reapplied: replayed?.reapplied, left: replayed?.left.length };
+    await recordAudit(tx, { at, actor, action: ACTION, subject: '', details });
+    return { ended, replayed };
+  });
+  out.write(
+    `Sign-ins ended: ${ended}.${replayed ? summaryOf(replayed) : ' No pass is withdrawn.'}\n`,
+  );
+}
+
+async function replayLog(tx: Queryable, services: Services, path: string): Promise<Replayed> {
+  const [last] = await tx.select({ id: max(auditLog.id) }).from(auditLog);
+  const { reapplied, left }: Replayed = { reapplied: {}, left: [] };
+  for await (const entry of lostEntries(tx, path)) {
+    if (needsNoReplay(entry)) continue;
+    const obstacle = await reapply({ tx, services, lastEntryId: last?.id ?? 0 }, entry);
+    if (obstacle) {
+      left.push(describe(entry, obstacle));
+    } else {
+      await tx.insert(reappliedEntries).values({ fingerprint: fingerprintOf(entry) });
+      reapplied[entry.action] = (reapplied[entry.action] ?? 0) + 1;
+    }
+  }
+  return { reapplied, left };
+}
+
+function describe({ at, action, subject, details }: SavedEntry, obstacle: string): string {
+  return `  ${at.toISOString()} ${action} ${subject}: ${obstacle}. ${JSON.stringify(details)}`;
+}
+
+function summaryOf({ reapplied, left }: Replayed): string {
+  const counts = Object.entries(reapplied).map(([action, count]) => `${count} ${action}`);
+  const lines = [`Reapplied: ${counts.join(', ') || 'nothing'}.`, `Not reapplied: ${left.length}.`];
+  return ['', ...lines, ...left].join('\n');
+}
