@@ -11,6 +11,7 @@ import {
   verdictOn,
 } from './support/holder';
 import { goOffline } from './support/navigation';
+import { installServiceWorker } from './support/serviceWorker';
 
 const MEMBER = 'member@example.org';
 
@@ -29,6 +30,7 @@ test('nothing personal is readable in storage, and nothing is left after a sign-
   await openDocument(page);
   const { text: code } = await readScreen(page);
 
+  await installServiceWorker(page);
   const { text, cached } = await readStorage(page);
   expect(text).toContain('key, extractable: false');
   for (const secret of ['Коваленко', '00100001', MEMBER, '1994-03-15', accessToken, refreshToken]) {
