@@ -1,4 +1,10 @@
-import { showOpeningCard } from '@/components/document/openingCard';
+import { askToUseHere } from '@/components/shell/OpenElsewhere.web';
+import { claimInstance } from '@/lib/device/instance.web';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would split the bundle
-void showOpeningCard().finally(() => require('expo-router/entry'));
+async function start(): Promise<void> {
+  if (!(await claimInstance())) await askToUseHere();
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would split the bundle
+  require('expo-router/entry');
+}
+
+void start();

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { fixedColors, radius } from '@/constants/theme';
-import { serverUrl } from '@/lib/api/http';
+import { serverUrl } from '@/lib/api/client';
 
 /** It never starts by itself, and it stops when its screen is left: sound can be a danger. */
 export function VideoPlayer({ url, title }: { url: string; title: string }): ReactElement {

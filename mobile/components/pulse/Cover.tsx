@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { fixedColors, radius, space } from '@/constants/theme';
-import { serverUrl } from '@/lib/api/http';
+import { serverUrl } from '@/lib/api/client';
 import { makeStyles } from '@/lib/hooks/useTheme';
 
 /** A post's picture. An icon lies under it, for a post with none and for a phone with no signal. */

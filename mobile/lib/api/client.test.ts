@@ -69,6 +69,50 @@ test('with storage full, a refresh works and the stored token is the one to repe
   expect(refreshTokensSent()).toEqual(['refresh-anna', 'refresh-anna']);
 });
 
+test('with storage full, a token that was not stored is never spent', async () => {
+  phone.full = true;
+  phone.answer = ({ path }) => (path === '/auth/refresh' ? RENEWED : UNAUTHORIZED);
+  await failureOf(app.api.get('/me'));
+  await failureOf(app.api.get('/me'));
+  expect(refreshTokensSent()).toEqual(['refresh-anna', 'refresh-anna']);
+});
+
+describe('a request that renews the tokens', () => {
+  const renew = () =>
+    app.renewingTokens(async (refreshToken) => ({
+      tokens: (await app.publicApi.post('/sync', { refreshToken })).data,
+    }));
+  const inASecond = (reply: Reply) => new Promise<Reply>((done) => setTimeout(done, 1000, reply));
+  const tokensSent = () => phone.sent.map(({ token, body }) => token ?? body.refreshToken);
+
+  test('goes alone, and what waited for it carries the new tokens', async () => {
+    phone.answer = () => inASecond(RENEWED);
+    const all = Promise.all([renew(), app.api.get('/posts'), renew()]);
+    await jest.advanceTimersByTimeAsync(999);
+    expect(tokensSent()).toEqual(['refresh-anna']);
+    await jest.advanceTimersByTimeAsync(3000);
+    await all;
+    expect(tokensSent()).toEqual(['refresh-anna', 'refresh-2', 'access-2']);
+  });
+
+  test('does not take what waited for it down when it fails', async () => {
+    phone.answer = ({ path }) => ({ status: path === '/sync' ? 500 : 200 });
+    const [failure, reply] = await Promise.all([failureOf(renew()), app.api.get('/posts')]);
+    expect([app.errorStatus(failure), reply.status]).toEqual([500, 200]);
+  });
+
+  test('spares a 401 that arrives meanwhile its own refresh', async () => {
+    phone.answer = ({ path, token }) =>
+      inASecond(path === '/sync' ? RENEWED : token === 'access-2' ? { status: 200 } : UNAUTHORIZED);
+    const reply = app.api.get('/posts');
+    await jest.advanceTimersByTimeAsync(500);
+    void renew();
+    await jest.advanceTimersByTimeAsync(3000);
+    expect((await reply).status).toBe(200);
+    expect(phone.sent.map(({ path }) => path)).toEqual(['/posts', '/sync', '/posts']);
+  });
+});
+
 test('the server’s definite refusal signs the phone out', async () => {
   expireAccessToken(() => ENDED);
   await failureOf(app.api.get('/me'));
@@ -83,6 +127,7 @@ test.each<Reply>([{ status: 200, data: 'anna’s' }, UNAUTHORIZED])(
     phone.answer = ({ path }) =>
       path === '/me' ? new Promise((resolve) => (deliver = resolve)) : { status: 204 };
     const failure = failureOf(app.api.get('/me'));
+    await jest.advanceTimersByTimeAsync(0);
     await app.signOut();
     await signInAs(app, 'bohdan');
     deliver(late);

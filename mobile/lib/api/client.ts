@@ -1,12 +1,11 @@
 import type { TokenPair } from '@companion/core/api/account';
 import { isAxiosError, type InternalAxiosRequestConfig } from 'axios';
-import { endRefusedSession, requireSession, type Session } from '@/lib/services/account/session';
-import { tabs } from '@/lib/services/storage/tabs';
 import { SignedOutError } from '@/lib/device/storage/types';
+import { requireBearer, type Bearer } from './bearer';
 import { errorCode, errorStatus } from './errors';
 import { createHttpClient } from './http';
 
-export { serverUrl } from './http';
+export { serverUrl } from '@/lib/utils/serverUrl';
 
 /** For routes that need no sign-in. */
 export const publicApi = createHttpClient();
@@ -16,44 +15,68 @@ export const api = createHttpClient();
 
 interface MemberRequest extends InternalAxiosRequestConfig {
   // A function, so that axios hands it to the repeated request as it is and not as a copy.
-  sentBy?: () => { session: Session; accessToken: string; repeated: boolean };
+  sentBy?: () => { bearer: Bearer; accessToken: string; repeated: boolean };
 }
 
-const renewals = new WeakMap<Session, Promise<void>>();
+type Renewal<Reply> = (refreshToken: string) => Promise<Reply>;
 
-async function rotateTokens(session: Session): Promise<void> {
-  const stored = (await session.vault.read<TokenPair>('tokens')) ?? session.tokens;
+/** The last renewal asked for, until it ends. */
+const renewals = new WeakMap<Bearer, Promise<unknown>>();
+
+function checkSignedIn(bearer: Bearer | undefined): void {
+  if (bearer?.signal.aborted) throw new SignedOutError();
+}
+
+async function renew<Reply extends { tokens: TokenPair }>(
+  bearer: Bearer,
+  send: Renewal<Reply>,
+): Promise<Reply> {
+  checkSignedIn(bearer);
   try {
-    // The stored refresh token is the one to send: another tab may have rotated ours.
-    const body = { refreshToken: stored.refreshToken };
-    session.tokens = (await publicApi.post<TokenPair>('/auth/refresh', body)).data;
+    const reply = await send(bearer.tokens.refreshToken);
+    await bearer.keepTokens(reply.tokens);
+    return reply;
   } catch (error) {
-    if (errorStatus(error) !== 401 || errorCode(error) !== 'signInEnded') throw error;
-    await endRefusedSession(session);
-    throw new SignedOutError();
+    if (errorStatus(error) === 401 && errorCode(error) === 'signInEnded') await bearer.refused();
+    throw error;
+  } finally {
+    checkSignedIn(bearer);
   }
-  // If storage is full, the stored token stays good: the server lets a lost refresh be repeated.
-  await Promise.allSettled([session.vault.write('tokens', session.tokens)]);
 }
 
-function renewTokens(session: Session): Promise<void> {
-  const renewal =
-    renewals.get(session) ??
-    tabs
-      .exclusively(`tokens:${session.id}`, () => rotateTokens(session))
-      .finally(() => renewals.delete(session));
-  renewals.set(session, renewal);
-  return renewal;
+/**
+ * Makes a request that spends the refresh token, and keeps the tokens in its reply. Such requests
+ * go one at a time, and those of `api` wait for them, so `send` must use `publicApi`.
+ */
+export async function renewingTokens<Reply extends { tokens: TokenPair }>(
+  send: Renewal<Reply>,
+): Promise<Reply> {
+  const bearer = requireBearer();
+  const start = () => renew(bearer, send);
+  const renewal = renewals.get(bearer)?.then(start, start) ?? start();
+  renewals.set(bearer, renewal);
+  try {
+    return await renewal;
+  } finally {
+    if (renewals.get(bearer) === renewal) renewals.delete(bearer);
+  }
 }
 
-function checkStillSignedIn(request: MemberRequest | undefined): void {
-  if (request?.sentBy?.().session.signal.aborted) throw new SignedOutError();
+async function refresh(refreshToken: string): Promise<{ tokens: TokenPair }> {
+  return { tokens: (await publicApi.post<TokenPair>('/auth/refresh', { refreshToken })).data };
 }
 
-api.interceptors.request.use((request: MemberRequest) => {
-  checkStillSignedIn(request);
-  const session = requireSession();
-  const sender = { session, accessToken: session.tokens.accessToken, repeated: !!request.sentBy };
+/** A renewal's failure is for its own caller to handle. The requests that waited try for themselves. */
+async function afterRenewals(bearer: Bearer): Promise<void> {
+  const lookAgain = () => afterRenewals(bearer);
+  await renewals.get(bearer)?.then(lookAgain, lookAgain);
+}
+
+api.interceptors.request.use(async (request: MemberRequest) => {
+  const bearer = request.sentBy?.().bearer ?? requireBearer();
+  await afterRenewals(bearer);
+  checkSignedIn(bearer);
+  const sender = { bearer, accessToken: bearer.tokens.accessToken, repeated: !!request.sentBy };
   request.sentBy = () => sender;
   request.headers.setAuthorization(`Bearer ${sender.accessToken}`);
   return request;
@@ -61,15 +84,17 @@ api.interceptors.request.use((request: MemberRequest) => {
 
 api.interceptors.response.use(
   (response) => {
-    checkStillSignedIn(response.config);
+    checkSignedIn((response.config as MemberRequest).sentBy?.().bearer);
     return response;
   },
   async (error: unknown) => {
     const request: MemberRequest | undefined = isAxiosError(error) ? error.config : undefined;
-    checkStillSignedIn(request);
     const sender = request?.sentBy?.();
+    checkSignedIn(sender?.bearer);
     if (!request || !sender || sender.repeated || errorStatus(error) !== 401) throw error;
-    if (sender.accessToken === sender.session.tokens.accessToken) await renewTokens(sender.session);
+    if (sender.accessToken === sender.bearer.tokens.accessToken) {
+      await (renewals.get(sender.bearer) ?? renewingTokens(refresh));
+    }
     return api.request(request);
   },
 );
@@ -77,5 +102,5 @@ api.interceptors.response.use(
 /** A token that the server has just accepted, for a request that axios cannot make, such as a stream. */
 export async function freshAccessToken(): Promise<string> {
   await api.get('/me');
-  return requireSession().tokens.accessToken;
+  return requireBearer().tokens.accessToken;
 }

@@ -1,19 +1,13 @@
 import { AxiosError, create, isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
-import { i18n } from '@/lib/utils/i18n';
-import { noteServerTime } from '@/lib/services/clock';
+import { noteServerTime } from '@/lib/stores/clock';
 import { noteConnection } from '@/lib/stores/connection';
+import { i18n } from '@/lib/utils/i18n';
+import { serverUrl } from '@/lib/utils/serverUrl';
 import { isUnreachable } from './errors';
 
-// Empty in the web build, which the server itself serves.
-const ORIGIN = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
 const TIMEOUT_MS = 15_000;
 
 const sentAt = new WeakMap<object, number>();
-
-/** The address of a path on our server, such as `/api/media/…`. A full address stays as it is. */
-export function serverUrl(path: string): string {
-  return path.startsWith('/') ? ORIGIN + path : path;
-}
 
 /** Only our server sends `Server-Time`, so a portal's or a proxy's page counts as no answer. */
 function acceptOurs(response: AxiosResponse): AxiosResponse {

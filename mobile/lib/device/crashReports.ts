@@ -37,7 +37,7 @@ export function startCrashReports(): () => void {
 }
 
 /** Reports an error that the app survived. */
-export function reportError(error: Error): void {
+export function reportError(error: unknown): void {
   const sdk = loadSdk();
   sdk?.recordError(sdk.getCrashlytics(), withoutMessage(error));
 }

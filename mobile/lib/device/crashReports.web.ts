@@ -4,6 +4,6 @@ export function startCrashReports(): () => void {
   return () => undefined;
 }
 
-export function reportError(error: Error): void {
+export function reportError(error: unknown): void {
   console.error(error);
 }

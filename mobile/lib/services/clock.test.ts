@@ -1,12 +1,22 @@
-import { setPhoneTime, startPhone, wipeStorage } from './checkpoint/testing/verifierPhone';
+import { phone as device } from './testing/phone';
 
 const NOON = Date.parse('2027-01-06T12:00:00Z');
 const HOUR = 3_600_000;
 
-beforeEach(async () => {
-  await wipeStorage();
-  setPhoneTime(NOON);
-});
+const setPhoneTime = (time: number) => jest.setSystemTime(time);
+
+async function startPhone() {
+  await jest.advanceTimersByTimeAsync(0);
+  jest.resetModules();
+  const phone = {
+    ...jest.requireActual<typeof import('./clock')>('./clock'),
+    ...jest.requireActual<typeof import('@/lib/stores/clock')>('@/lib/stores/clock'),
+  };
+  await phone.loadClock();
+  return phone;
+}
+
+beforeEach(() => setPhoneTime(NOON));
 
 test("a phone that synced two hours slow keeps the server's time after a restart", async () => {
   setPhoneTime(NOON - 2 * HOUR);
@@ -53,9 +63,9 @@ test('a reply that waited while the app slept does not set the clock', async () 
 });
 
 test('damaged or full storage leaves a working clock', async () => {
-  await (await startPhone()).storage.setItem('device.clock', '{"offs');
+  device.disk.set('device.clock', '{"offs');
   const phone = await startPhone();
-  phone.storage.setItem.mockRejectedValue(new Error('Disk full'));
+  device.full = true;
   expect(phone.now()).toEqual(new Date(NOON));
   phone.noteServerTime(NOON + HOUR);
   expect(phone.now()).toEqual(new Date(NOON + HOUR));
@@ -64,7 +74,10 @@ test('damaged or full storage leaves a working clock', async () => {
 test('a read that fails while the phone is locked loses neither mark nor offset', async () => {
   (await startPhone()).noteServerTime(NOON + HOUR);
   setPhoneTime(NOON - HOUR);
-  const phone = await startPhone({ locked: true });
+  jest.spyOn(device.disk, 'get').mockImplementationOnce(() => {
+    throw new Error('The file is protected');
+  });
+  const phone = await startPhone();
   phone.now();
   await phone.loadClock();
   expect([phone.now(), phone.latestSeenTime()]).toEqual([new Date(NOON), new Date(NOON + HOUR)]);

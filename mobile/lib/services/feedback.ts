@@ -1,15 +1,17 @@
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
+import { noteFailure } from '@/lib/device/failures';
 
 const HAPTICS = {
-  success: NotificationFeedbackType.Success,
-  warning: NotificationFeedbackType.Warning,
-  error: NotificationFeedbackType.Error,
+  /** Something was read, and nothing is decided yet. */
+  tick: () => selectionAsync(),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  warning: () => notificationAsync(NotificationFeedbackType.Warning),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
 function vibrate(kind: keyof typeof HAPTICS): void {
-  // A device that cannot vibrate has still done the action.
-  notificationAsync(HAPTICS[kind]).catch(() => undefined);
+  HAPTICS[kind]().catch(noteFailure);
 }
 
 /** What follows an action: a toast and a vibration. Never a sound, since noise can be a danger. */

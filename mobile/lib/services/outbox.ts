@@ -1,14 +1,19 @@
 import { fetchHealth } from '@/lib/api/account';
 import { api } from '@/lib/api/client';
 import { errorCode, errorMessage, isRetryable, isUnreachable } from '@/lib/api/errors';
-import { useOutboxView, type OutboxItem, type QueuedWrite } from '@/lib/stores/outbox';
+import { noteFailure } from '@/lib/device/failures';
+import {
+  storedOutbox,
+  useOutboxView,
+  type OutboxItem,
+  type QueuedWrite,
+} from '@/lib/stores/outbox';
 import { backoffMs } from '@/lib/utils/backoff';
 import { oneAtATime } from '@/lib/utils/oneAtATime';
 import { currentSession, requireSession, type Session } from './account/session';
 import { now } from './clock';
 import { queryClient } from './queryClient';
 import { halfTypedIds } from './reports/typing';
-import { tabs } from './storage/tabs';
 import { queriesStored } from './storedQueries';
 
 type DeliveryListener = (item: OutboxItem, reply: unknown) => void;
@@ -19,7 +24,6 @@ const followedSessions = new WeakSet<Session>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let failedRounds = 0;
 
-const entryOf = (session: Session) => `outbox:${session.userId}`;
 const isPending = (item: OutboxItem) => item.refusal === null;
 const without = (items: OutboxItem[], id: string) => items.filter((item) => item.id !== id);
 // While a write is on its way, it can be cancelled and another queued under its id.
@@ -29,7 +33,7 @@ function show(session: Session, items: OutboxItem[]): OutboxItem[] {
   if (session.signal.aborted) return items;
   const gone = useOutboxView.getState().items.filter(({ id }) => !items.some((it) => it.id === id));
   useOutboxView.setState({ userId: session.userId, items });
-  // Here and not where it is sent, because another tab may be the one that sent it.
+  // Cancelled ones too, since they may have arrived.
   for (const { refreshes } of gone) void queryClient.invalidateQueries({ queryKey: refreshes });
   return items;
 }
@@ -37,12 +41,7 @@ function show(session: Session, items: OutboxItem[]): OutboxItem[] {
 function follow(session: Session): void {
   if (followedSessions.has(session)) return;
   followedSessions.add(session);
-  const stopWatching = session.vault.watch(entryOf(session), () => {
-    // If the tab that queued an item closes, this one sends it.
-    read(session).then(retryIfPending, noteDelay);
-  });
   session.signal.addEventListener('abort', () => {
-    stopWatching();
     clearTimeout(retryTimer);
     failedRounds = 0;
     useOutboxView.setState(useOutboxView.getInitialState());
@@ -51,7 +50,7 @@ function follow(session: Session): void {
 
 async function read(session: Session): Promise<OutboxItem[]> {
   follow(session);
-  return show(session, (await session.vault.read<OutboxItem[]>(entryOf(session))) ?? []);
+  return show(session, (await session.vault.read(storedOutbox)) ?? []);
 }
 
 async function change(
@@ -59,8 +58,11 @@ async function change(
   edit: (items: OutboxItem[]) => OutboxItem[],
 ): Promise<OutboxItem[]> {
   follow(session);
-  const entry = entryOf(session);
-  return show(session, await session.vault.update<OutboxItem[]>(entry, (all) => edit(all ?? [])));
+  const items = await session.vault.update(storedOutbox, (stored) => {
+    const edited = edit(stored ?? []);
+    return edited.length > 0 ? edited : null;
+  });
+  return show(session, items ?? []);
 }
 
 /** False if the item has left the queue. */
@@ -73,10 +75,6 @@ async function amend(
     all.map((other) => (isSame(other, item) ? { ...other, ...patch } : other)),
   );
   return items.some((other) => isSame(other, item));
-}
-
-function noteDelay(error: unknown): void {
-  useOutboxView.setState({ delay: errorMessage(error) });
 }
 
 function retryIfPending(items: OutboxItem[]): void {
@@ -128,20 +126,19 @@ async function sendPending(session: Session): Promise<void> {
   if (failure) throw failure;
 }
 
-/** Sends what is pending, one item at a time across all tabs, and retries later by itself. */
+/** Sends what is pending, one item at a time, and retries later by itself. */
 export const drainOutbox = oneAtATime(async (): Promise<void> => {
   const session = currentSession();
   if (!session) return;
   try {
-    // Screens need the items even while another tab holds the lock on a slow line.
-    await read(session);
-    await tabs.exclusively(`sending:${session.userId}`, () => sendPending(session));
+    await sendPending(session);
     failedRounds = 0;
     useOutboxView.setState({ delay: null });
   } catch (error) {
     if (session.signal.aborted) return;
     failedRounds++;
-    noteDelay(error);
+    noteFailure(error);
+    useOutboxView.setState({ delay: errorMessage(error) });
   }
   retryIfPending(useOutboxView.getState().items);
 });

@@ -1,36 +1,35 @@
 // Each query has its own vault entry, written as soon as its data changes. TanStack's persister
-// rewrites the whole cache on a timer, so tabs erase each other's and a background task ends first.
+// rewrites the whole cache on a timer, and a background task ends before that.
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   dehydrateQuery,
   hydrate,
-  type DehydratedState,
   type Query,
   type QueryCacheNotifyEvent,
 } from '@tanstack/react-query';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { errorStatus } from '@/lib/api/errors';
+import { noteFailure } from '@/lib/device/failures';
+import { storedQueries, type StoredQuery } from '@/lib/stores/queries';
+import { keyed } from '@/lib/stores/storage/declare';
+import type { Vault } from '@/lib/stores/storage/vault';
 import { queryClient } from './queryClient';
-import type { Vault } from './storage/lease';
 
-type StoredQuery = DehydratedState['queries'][number];
-
-interface Owner {
+interface SignIn {
   id: string;
   vault: Vault;
   signal: AbortSignal;
 }
 
-const PREFIX = 'query:';
 // Android gives AsyncStorage 6 MB, and reading must never crowd out an unsent report.
 const MAX_STORED_CHARACTERS = 400_000;
 
 const cache = queryClient.getQueryCache();
-let lastTask: Promise<unknown> = Promise.resolve();
+let lastTask = Promise.resolve();
 
 /** What cannot be read or written now is simply fetched again later. */
 function inTurn(task: () => Promise<void>): void {
-  lastTask = Promise.allSettled([lastTask.then(task)]);
+  lastTask = lastTask.then(task).catch(noteFailure);
 }
 
 /** Resolves once everything fetched so far is in storage. */
@@ -58,25 +57,24 @@ function toRestored(stored: StoredQuery): StoredQuery {
  * Restores and stores the queries marked `meta: { persist: true }`, and forgets all at sign-out.
  * Room goes first to those also marked `essential`, then to the newest.
  */
-export function keepQueries({ id, vault, signal }: Owner): void {
-  /** The entries that this tab knows of, oldest first. */
+export function keepQueries({ id, vault, signal }: SignIn): void {
+  /** What is stored, oldest first. */
   const entries = new Map<string, { size: number; essential: boolean }>();
   const unwritten = new Set<Query>();
-  const shared = new WeakSet<Query>();
 
-  // Entry names are not encrypted, so they are salted with the sign-in's id, which is.
-  const nameOf = ({ queryHash }: { queryHash: string }): string =>
-    PREFIX + bytesToHex(sha256(utf8ToBytes(id + queryHash)));
+  // Keys are not encrypted, so they are salted with the sign-in's id, which is.
+  const keyOf = ({ queryHash }: { queryHash: string }): string =>
+    bytesToHex(sha256(utf8ToBytes(id + queryHash)));
 
   function count(stored: StoredQuery): void {
-    const name = nameOf(stored);
-    entries.delete(name);
-    entries.set(name, { size: JSON.stringify(stored).length, essential: !!stored.meta?.essential });
+    const key = keyOf(stored);
+    entries.delete(key);
+    entries.set(key, { size: JSON.stringify(stored).length, essential: !!stored.meta?.essential });
   }
 
-  function drop(name: string): Promise<void> {
-    entries.delete(name);
-    return vault.remove(name);
+  function drop(key: string): Promise<void> {
+    entries.delete(key);
+    return vault.remove(keyed(storedQueries, key));
   }
 
   async function dropWhatDoesNotFit(): Promise<void> {
@@ -84,14 +82,21 @@ export function keepQueries({ id, vault, signal }: Owner): void {
       .reverse()
       .sort(([, a], [, b]) => Number(b.essential) - Number(a.essential));
     let room = MAX_STORED_CHARACTERS;
-    for (const [name, { size }] of ranked) {
-      if (size > room) await drop(name);
+    for (const [key, { size }] of ranked) {
+      if (size > room) await drop(key);
       else room -= size;
     }
   }
 
+  async function readOrDrop(key: string): Promise<StoredQuery[]> {
+    const stored = await vault.read(keyed(storedQueries, key));
+    if (!stored) await drop(key);
+    return stored ? [stored] : [];
+  }
+
   async function restore(): Promise<void> {
-    const all = await vault.readAll<StoredQuery>(PREFIX);
+    const keys = await vault.keysOf(storedQueries);
+    const all = (await Promise.all(keys.map(readOrDrop))).flat();
     if (signal.aborted) return;
     // What was fetched meanwhile is newer, whatever date a wrong clock gave the stored copy.
     const queries = all.filter(({ queryHash }) => cache.get(queryHash)?.state.data === undefined);
@@ -107,8 +112,10 @@ export function keepQueries({ id, vault, signal }: Owner): void {
     unwritten.clear();
     batch.forEach(count);
     await dropWhatDoesNotFit();
-    const fitting = batch.filter((stored) => entries.has(nameOf(stored)));
-    await vault.writeAll(fitting.map((stored) => [nameOf(stored), stored]));
+    const fitting = batch.filter((stored) => entries.has(keyOf(stored)));
+    await Promise.all(
+      fitting.map((stored) => vault.write(keyed(storedQueries, keyOf(stored)), stored)),
+    );
   }
 
   function store(query: Query): void {
@@ -116,28 +123,13 @@ export function keepQueries({ id, vault, signal }: Owner): void {
     inTurn(writeWaiting);
   }
 
-  /** Takes what other tabs store, or a report that one has sent would vanish from the rest. */
-  function share(query: Query): void {
-    shared.add(query);
-    const name = nameOf(query);
-    const adopt = async (): Promise<void> => {
-      const stored = await vault.read<StoredQuery>(name);
-      // `hydrate` keeps newer data and reports no success, so nothing is written in answer.
-      if (stored && !signal.aborted) hydrate(queryClient, { queries: [stored] });
-    };
-    const stop = vault.watch(name, () => inTurn(adopt));
-    signal.addEventListener('abort', stop);
-  }
-
   function follow(event: QueryCacheNotifyEvent): void {
     const { query } = event;
-    if (!query.meta?.persist) return;
-    if (query.meta.essential && !shared.has(query)) share(query);
-    if (event.type !== 'updated') return;
+    if (!query.meta?.persist || event.type !== 'updated') return;
     const { action } = event;
     if (action.type === 'success') store(query);
     if (action.type === 'error' && errorStatus(action.error) === 404) {
-      inTurn(() => drop(nameOf(query)));
+      inTurn(() => drop(keyOf(query)));
     }
   }
 

@@ -1,11 +1,16 @@
 import type { QueryKey } from '@tanstack/react-query';
+import { z } from 'zod';
 import { create } from 'zustand';
+import { declareStored } from './storage/declare';
+
+const OUTBOX_KINDS = ['report', 'survey'] as const;
+export type OutboxKind = (typeof OUTBOX_KINDS)[number];
 
 /** A POST that the server applies once, however often it arrives. */
 export interface QueuedWrite<Body = unknown, Shown = unknown> {
   /** What the write is about. It replaces a refused write with the same id. */
   id: string;
-  kind: 'report' | 'survey';
+  kind: OutboxKind;
   path: string;
   body: Body;
   /** What screens need to describe it, beyond the body. Never sent. */
@@ -22,6 +27,26 @@ export interface OutboxItem<Body = unknown, Shown = unknown> extends QueuedWrite
   refusal: { code: string; message: string } | null;
 }
 
+const outboxItem: z.ZodType<OutboxItem> = z.object({
+  id: z.string(),
+  kind: z.enum(OUTBOX_KINDS),
+  path: z.string(),
+  body: z.unknown(),
+  shown: z.unknown().optional(),
+  refreshes: z.array(z.unknown()),
+  queuedAt: z.string(),
+  mayHaveArrived: z.boolean(),
+  refusal: z.object({ code: z.string(), message: z.string() }).nullable(),
+});
+
+/** Oldest first. Absent when empty. */
+export const storedOutbox = declareStored({
+  name: 'outbox',
+  owner: 'member',
+  schema: z.array(outboxItem),
+  version: 1,
+});
+
 interface OutboxView {
   /** Whose items these are; null until they have been read from the vault. */
   userId: string | null;
@@ -30,5 +55,5 @@ interface OutboxView {
   delay: string | null;
 }
 
-/** What screens draw. The vault holds the queue itself. */
+/** What screens draw. The vault holds the outbox itself. */
 export const useOutboxView = create<OutboxView>(() => ({ userId: null, items: [], delay: null }));

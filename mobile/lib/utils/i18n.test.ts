@@ -6,6 +6,7 @@ function startOn(languageCode: string) {
   jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageCode }] }));
   Reflect.deleteProperty(Intl, 'PluralRules');
   Reflect.deleteProperty(Intl, 'Locale');
+  jest.requireActual('@/lib/stores/preferences');
   return jest.requireActual<typeof import('./i18n')>('./i18n').i18n;
 }
 
@@ -29,16 +30,16 @@ test.each([
 
 test('a chosen language applies at once and outlasts a restart', async () => {
   const i18n = startOn('uk');
-  const { setPreferences, loadPreferences } = jest.requireActual('@/lib/stores/preferences');
-  await setPreferences({ language: 'en' });
+  const preferences = () => jest.requireActual('@/lib/stores/preferences');
+  const storage = () => jest.requireMock('@react-native-async-storage/async-storage');
+  await preferences().setPreferences({ language: 'en' });
   expect(i18n.t('save')).toBe('Save');
 
-  const storage = jest.requireMock('@react-native-async-storage/async-storage');
-  const stored = await storage.getItem('device.preferences');
-  await setPreferences({ language: 'uk' });
-  await storage.setItem('device.preferences', stored);
-  await loadPreferences();
-  expect(i18n.t('save')).toBe('Save');
+  const stored = await storage().getItem('device.preferences');
+  const restarted = startOn('uk');
+  await storage().setItem('device.preferences', stored);
+  await preferences().loadPreferences();
+  expect(restarted.t('save')).toBe('Save');
 });
 
 function textsOf(tree: object, prefix = ''): [string, string][] {

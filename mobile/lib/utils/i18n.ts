@@ -1,7 +1,6 @@
-import '@/lib/device/pluralRules';
+import './pluralRules';
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { usePreferences } from '@/lib/stores/preferences';
 import { resources } from '@/locales/resources';
 
 declare module 'i18next' {
@@ -16,14 +15,11 @@ export { i18n };
 
 void i18n.use(initReactI18next).init({
   resources,
-  lng: usePreferences.getState().language,
+  // The preferences set the member's own.
+  lng: 'uk',
   fallbackLng: 'uk',
   defaultNS: 'common',
   initAsync: false,
   // React shows text as text, and escaping would garble the apostrophes in names.
   interpolation: { escapeValue: false },
-});
-
-usePreferences.subscribe(({ language }) => {
-  if (language !== i18n.language) void i18n.changeLanguage(language);
 });

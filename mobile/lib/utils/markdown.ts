@@ -1,5 +1,5 @@
 import { Marked } from 'marked';
-import { serverUrl } from '@/lib/api/http';
+import { serverUrl } from './serverUrl';
 
 const isHttps = (url: string) => /^https:\/\//i.test(url);
 const isUploaded = (url: string) => url.startsWith('/api/media/');

@@ -29,5 +29,10 @@ export default {
     message: 'The link is out of date or mistyped.',
     home: 'Go to Home',
   },
+  elsewhere: {
+    title: 'The app is open in another tab',
+    message: 'It works in one tab at a time. If you use it here, it stops there.',
+    useHere: 'Use here',
+  },
   crash: { title: 'Something went wrong', message: 'Your documents and unsent reports are safe.' },
 } satisfies Translation<typeof uk>;

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { base64 } from '@scure/base';
 import { getRandomValues } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
+import { KEYCHAIN_OPTIONS } from './secureStore';
 import { NewerFormatError, VAULT_FORMAT, type SealedStore } from './types';
 
 const KEY_NAME = 'vault.key';
@@ -11,10 +12,6 @@ const KEY_NAME = 'vault.key';
 const FORMAT_NAME = 'vault.format';
 const ENTRY_PREFIX = 'vault.entry.';
 const NONCE_BYTES = 24;
-const KEY_OPTIONS: SecureStore.SecureStoreOptions = {
-  // Readable by the background sync while the phone is locked, and never restored to another phone.
-  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-};
 
 let knownKey: Uint8Array | null = null;
 
@@ -23,14 +20,14 @@ async function findKey(): Promise<Uint8Array | null> {
   const format = await AsyncStorage.getItem(FORMAT_NAME);
   if (format === null) return null;
   if (Number(format) > VAULT_FORMAT) throw new NewerFormatError(`Vault format ${format}`);
-  const stored = await SecureStore.getItemAsync(KEY_NAME, KEY_OPTIONS);
+  const stored = await SecureStore.getItemAsync(KEY_NAME, KEYCHAIN_OPTIONS);
   knownKey = stored === null ? null : hexToBytes(stored);
   return knownKey;
 }
 
 async function createKey(): Promise<Uint8Array> {
   const key = getRandomValues(new Uint8Array(32));
-  await SecureStore.setItemAsync(KEY_NAME, bytesToHex(key), KEY_OPTIONS);
+  await SecureStore.setItemAsync(KEY_NAME, bytesToHex(key), KEYCHAIN_OPTIONS);
   await AsyncStorage.setItem(FORMAT_NAME, String(VAULT_FORMAT));
   knownKey = key;
   return key;
@@ -72,7 +69,7 @@ export const sealedStore: SealedStore = {
   async destroy() {
     await AsyncStorage.removeItem(FORMAT_NAME);
     knownKey = null;
-    await SecureStore.deleteItemAsync(KEY_NAME, KEY_OPTIONS);
+    await SecureStore.deleteItemAsync(KEY_NAME, KEYCHAIN_OPTIONS);
     await sealedStore.remove(await sealedStore.names());
   },
 };

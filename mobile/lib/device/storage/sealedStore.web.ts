@@ -1,8 +1,8 @@
 import { clear, createStore, delMany, get, getMany, keys, setMany } from 'idb-keyval';
+import { whileRunning } from '../instance.web';
 import { NewerFormatError, VAULT_FORMAT, type SealedStore } from './types';
 
-// IndexedDB, since it can hold a key that scripts cannot export, and since a write to
-// localStorage reaches other tabs only later, which no lock makes up for.
+// IndexedDB, since it can hold a key that scripts cannot export.
 const database = createStore('vault', 'entries');
 const HEADER_NAME = '#header';
 
@@ -43,16 +43,14 @@ export const sealedStore: SealedStore = {
     const iv = crypto.getRandomValues(new Uint8Array(12));
     const algorithm = { name: 'AES-GCM', iv, additionalData: encode(name) };
     const data = await crypto.subtle.encrypt(algorithm, header.key, encode(text));
-    await setMany(
-      [
-        [HEADER_NAME, header],
-        [name, { iv, data } satisfies Sealed],
-      ],
-      database,
-    );
+    const entries: [string, Header | Sealed][] = [
+      [HEADER_NAME, header],
+      [name, { iv, data }],
+    ];
+    await whileRunning(() => setMany(entries, database));
   },
 
-  remove: (names) => delMany(names, database),
+  remove: (names) => whileRunning(() => delMany(names, database)),
   names: async () => (await keys<string>(database)).filter((name) => name !== HEADER_NAME),
-  destroy: () => clear(database),
+  destroy: () => whileRunning(() => clear(database)),
 };

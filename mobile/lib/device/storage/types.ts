@@ -1,24 +1,19 @@
-/** Bumped, with a migration, whenever a stored entry changes shape. */
+/** How entries are sealed. What is inside one has a version of its own, in its declaration. */
 export const VAULT_FORMAT = 1;
 
-/** Encrypted text by name. Each platform has one. */
-export interface SealedStore {
+/** Text by name. */
+export interface TextStore {
   /** Null when absent or when no key opens it. Rejects when the device cannot be read right now. */
   get(name: string): Promise<string | null>;
   set(name: string, text: string): Promise<void>;
   remove(names: string[]): Promise<void>;
   names(): Promise<string[]>;
-  /** Destroys the key first, so that whatever an interruption leaves behind is unreadable. */
-  destroy(): Promise<void>;
 }
 
-/** What the browser tabs of one profile need to share storage. A phone runs one copy of the app. */
-export interface Tabs {
-  /** Runs the tasks of one name one at a time, across all tabs. Not re-entrant. */
-  exclusively<Result>(name: string, task: () => Promise<Result>): Promise<Result>;
-  announce(topic: string, value?: unknown): void;
-  /** Hears the other tabs only. Returns the way to stop. */
-  listen(topic: string, listener: (value: unknown) => void): () => void;
+/** Encrypted with a key that never leaves the device. */
+export interface SealedStore extends TextStore {
+  /** Destroys the key first, so that whatever an interruption leaves behind is unreadable. */
+  destroy(): Promise<void>;
 }
 
 export class StorageError extends Error {

@@ -5,9 +5,11 @@ import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-q
 import type { PageQuery } from '@/components/ui/QueryStates';
 import { claimOffer, fetchOffer, fetchOffers } from '@/lib/api/benefits';
 import { errorStatus } from '@/lib/api/errors';
+import { noteFailure } from '@/lib/device/failures';
+import { requireSession } from '@/lib/services/account/session';
 import { now } from '@/lib/services/clock';
 import { queryClient, showChange } from '@/lib/services/queryClient';
-import { vault } from '@/lib/services/vault';
+import { storedOfferCodes } from '@/lib/stores/offerCodes';
 import { listedItem, useContent, useContentList, type ContentList } from './contentQuery';
 
 const offerKeys = {
@@ -18,24 +20,22 @@ const offerKeys = {
   savedCheck: ['offers', 'savedCheck'],
 };
 
-// Offers with a personal code have a vault entry of their own: the query cache drops old things.
-const SAVED_OFFERS = 'offerCodes';
-
 /** A cached offer can outlive its last day. */
 export const isRunning = (offer: Offer): boolean => offer.validUntil >= kyivDate(now());
 
-const readSaved = async (): Promise<Offer[]> => (await vault.read<Offer[]>(SAVED_OFFERS)) ?? [];
+const readSaved = async (): Promise<Offer[]> =>
+  (await requireSession().vault.read(storedOfferCodes)) ?? [];
 
 /** Never rejects: the server's answer counts even when storage is too full to keep it. */
 async function changeSaved(change: (offers: Offer[]) => Offer[]): Promise<void> {
-  const saving = vault
-    .update<Offer[]>(SAVED_OFFERS, (offers) =>
+  await requireSession()
+    .vault.update(storedOfferCodes, (offers) =>
       change(offers ?? [])
         .filter(isRunning)
         .sort((first, second) => first.title.localeCompare(second.title)),
     )
-    .then((saved) => queryClient.setQueryData(offerKeys.saved, saved));
-  await Promise.allSettled([saving]);
+    .then((saved) => queryClient.setQueryData(offerKeys.saved, saved))
+    .catch(noteFailure);
 }
 
 async function keepCodes(offers: Offer[]): Promise<void> {

@@ -1,18 +1,22 @@
 import type { TokenPair, User } from '@companion/core/api/account';
 import { base64urlnopad } from '@scure/base';
 import { getRandomValues } from 'expo-crypto';
+import { sendRequestsAs, type Bearer } from '@/lib/api/bearer';
+import { noteFailure } from '@/lib/device/failures';
+import { NewerFormatError, SignedOutError } from '@/lib/device/storage/types';
 import { openDocuments } from '@/lib/services/documents/storedDocuments';
+import { keepQueries } from '@/lib/services/storedQueries';
+import { useSession } from '@/lib/stores/session';
+import { storedDeviceSeed, storedTokens, storedUser } from '@/lib/stores/signIn';
 import {
   beginLease,
   endLease,
   eraseVault,
   findLease,
+  signInShelf,
   vaultOf,
   type Vault,
-} from '@/lib/services/storage/lease';
-import { NewerFormatError, SignedOutError } from '@/lib/device/storage/types';
-import { keepQueries } from '@/lib/services/storedQueries';
-import { useSession } from '@/lib/stores/session';
+} from '@/lib/stores/storage/vault';
 import { oneAtATime } from '@/lib/utils/oneAtATime';
 
 export interface Credentials {
@@ -23,14 +27,11 @@ export interface Credentials {
 }
 
 /** One sign-in on this device. */
-export interface Session {
+export interface Session extends Bearer {
   readonly id: string;
   readonly userId: string;
   readonly deviceSeed: Uint8Array;
   readonly vault: Vault;
-  /** Aborts when the sign-in ends, however it ends. */
-  readonly signal: AbortSignal;
-  tokens: TokenPair;
 }
 
 let active: { session: Session; controller: AbortController } | null = null;
@@ -52,61 +53,91 @@ function leave(endedByServer = false): void {
   controller.abort();
 }
 
+function sessionOf(id: string, credentials: Credentials, signal: AbortSignal): Session {
+  const { user, tokens, deviceSeed } = credentials;
+  const session: Session = {
+    id,
+    userId: user.id,
+    deviceSeed,
+    vault: vaultOf(id, user.id),
+    signal,
+    tokens,
+    async keepTokens(fresh) {
+      // Only a stored refresh token is ever spent. The server lets the last one be repeated, but
+      // would take an older one, found after a restart, for stolen.
+      session.tokens = { ...session.tokens, accessToken: fresh.accessToken };
+      await session.vault
+        .write(storedTokens, fresh)
+        .then(() => (session.tokens = fresh), noteFailure);
+    },
+    refused: () => endRefusedSession(session).catch(noteFailure),
+  };
+  return session;
+}
+
 async function enter(id: string): Promise<void> {
-  const vault = vaultOf(id);
+  const shelf = signInShelf(id);
   const controller = new AbortController();
   const { signal } = controller;
   try {
     const [user, tokens, seed] = await Promise.all([
-      vault.read<User>('user'),
-      vault.read<TokenPair>('tokens'),
-      vault.read<string>('deviceSeed'),
-      openDocuments({ vault, signal }),
+      shelf.read(storedUser),
+      shelf.read(storedTokens),
+      shelf.read(storedDeviceSeed),
+      openDocuments({ vault: shelf, signal }),
     ]);
     if (!user || !tokens || !seed) {
       controller.abort();
       return await endLease(id);
     }
     const deviceSeed = base64urlnopad.decode(seed);
-    active = { session: { id, userId: user.id, deviceSeed, vault, signal, tokens }, controller };
+    const session = sessionOf(id, { user, tokens, deviceSeed }, signal);
+    active = { session, controller };
+    sendRequestsAs(session);
     useSession.setState({ user, endedByServer: false });
-    keepQueries(active.session);
+    keepQueries(session);
   } catch (error) {
     controller.abort();
     if (!(error instanceof SignedOutError)) throw error;
   }
 }
 
-/** Makes this copy of the app agree with storage about who is signed in. Never rejects. */
+/** Enters the sign-in that storage holds, if none is active. Never rejects. */
 export const restoreSession = oneAtATime(async (): Promise<void> => {
+  if (active) return;
   try {
     const id = await findLease();
-    if (id !== active?.session.id) {
-      leave();
-      if (id !== null) await enter(id);
-    }
+    if (id !== null) await enter(id);
     useSession.setState({ storage: 'open' });
   } catch (error) {
-    if (active) return;
+    noteFailure(error);
     useSession.setState({ storage: error instanceof NewerFormatError ? 'tooNew' : 'unreadable' });
   }
 });
 
 export async function startSession({ user, tokens, deviceSeed }: Credentials): Promise<void> {
   const id = base64urlnopad.encode(getRandomValues(new Uint8Array(16)));
-  await beginLease(id, { user, tokens, deviceSeed: base64urlnopad.encode(deviceSeed) });
+  leave();
+  await beginLease(id, async (shelf) => {
+    await shelf.write(storedUser, user);
+    await shelf.write(storedTokens, tokens);
+    await shelf.write(storedDeviceSeed, base64urlnopad.encode(deviceSeed));
+  });
   await restoreSession();
 }
 
-/** The server refused this sign-in for good. Unsent items stay for the member's next one. */
+/** The server refused this sign-in for good. The member's own values wait for their next one. */
 export async function endRefusedSession(session: Session): Promise<void> {
   if (currentSession() === session) leave(true);
   await endLease(session.id);
 }
 
-/** Wipes first: if that fails the member is told, and is not left believing that the phone is clean. */
+/**
+ * Erases the sign-in and its member's values, or the whole vault if it could not be opened.
+ * It erases first: if that fails the member is told, and not left believing that the phone is clean.
+ */
 export async function eraseSession(): Promise<void> {
-  await eraseVault();
+  await eraseVault(currentSession()?.userId);
   leave();
   await restoreSession();
 }
@@ -115,5 +146,5 @@ export async function updateUser(session: Session, user: User): Promise<void> {
   if (session.signal.aborted) return;
   if (JSON.stringify(user) === JSON.stringify(useSession.getState().user)) return;
   useSession.setState({ user });
-  await session.vault.write('user', user);
+  await session.vault.write(storedUser, user);
 }

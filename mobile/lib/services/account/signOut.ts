@@ -1,6 +1,7 @@
 import type { TokenPair } from '@companion/core/api/account';
 import { revokeSignIn } from '@/lib/api/account';
 import { isRetryable, errorStatus } from '@/lib/api/errors';
+import { noteFailure } from '@/lib/device/failures';
 import { eraseSession, requireSession } from './session';
 
 // In memory only: nothing that could sign in again may stay in storage.
@@ -18,12 +19,10 @@ export async function reportSignOuts(): Promise<void> {
   }
 }
 
-/** Wipes this device, online or not. */
+/** Erases the member's data from this device, online or not. */
 export async function signOut(): Promise<void> {
   const session = requireSession();
-  // Another tab may have rotated the tokens that this one remembers.
-  const stored = await session.vault.read<TokenPair>('tokens').catch(() => null);
   await eraseSession();
-  unreported.add(stored ?? session.tokens);
-  void Promise.allSettled([reportSignOuts()]);
+  unreported.add(session.tokens);
+  reportSignOuts().catch(noteFailure);
 }

@@ -1,12 +1,10 @@
 import type { Report } from '@companion/core/api/reports';
-import type { Vault } from '@/lib/services/storage/lease';
-import { usePreferences } from '@/lib/stores/preferences';
 import { notices } from '@/lib/device/notices/notices';
+import { usePreferences } from '@/lib/stores/preferences';
+import { storedSeenEvents } from '@/lib/stores/seenReportEvents';
+import type { Vault } from '@/lib/stores/storage/vault';
 
-/** By report id, how many of its events this device has seen. */
 type SeenEvents = Record<string, number>;
-
-const ENTRY = 'seenReportEvents';
 
 function unseenEvents(report: Report, seen: SeenEvents): Report['events'] {
   return report.events.slice(seen[report.id] ?? 0);
@@ -23,11 +21,11 @@ function lastReviewerMove(report: Report, seen: SeenEvents): Report['events'] {
  * stream, polling and the background sync all end here, so each change is announced once.
  */
 export async function announceChanges(vault: Vault, reports: Report[]): Promise<void> {
-  const known = await vault.read<SeenEvents>(ENTRY);
+  const known = await vault.read(storedSeenEvents);
   if (known && reports.every((report) => unseenEvents(report, known).length === 0)) return;
 
   let moves: Report['events'] = [];
-  await vault.update<SeenEvents>(ENTRY, (seen) => {
+  await vault.update(storedSeenEvents, (seen) => {
     // What happened before this sign-in is no news.
     moves = seen ? reports.flatMap((report) => lastReviewerMove(report, seen)) : [];
     const counts = reports.map(({ id, events }) => [id, Math.max(events.length, seen?.[id] ?? 0)]);

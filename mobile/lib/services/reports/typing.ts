@@ -1,5 +1,7 @@
 import { REPORT_TYPES, type ReportType } from '@companion/core/reports/transitions';
 import { requireSession } from '@/lib/services/account/session';
+import { storedTyping } from '@/lib/stores/reportTyping';
+import { keyed } from '@/lib/stores/storage/declare';
 import type { Typing } from './entries';
 
 export interface TypingStore {
@@ -8,14 +10,14 @@ export interface TypingStore {
   clear(): Promise<void>;
 }
 
-/** The unsaved text of one type's form, encrypted. Like the queue, it outlasts a forced sign-out. */
+/** The unsaved text of one type's form, encrypted. Like the outbox, it outlasts a forced sign-out. */
 export function typingStore(type: ReportType): TypingStore {
-  const { vault, userId } = requireSession();
-  const entry = `outbox:${userId}:typing:${type}`;
+  const { vault } = requireSession();
+  const stored = keyed(storedTyping, type);
   return {
-    read: () => vault.read<Typing>(entry),
-    write: (typing) => vault.write(entry, typing),
-    clear: () => vault.remove(entry),
+    read: () => vault.read(stored),
+    write: (typing) => vault.write(stored, typing),
+    clear: () => vault.remove(stored),
   };
 }
 

@@ -1,13 +1,4 @@
-import type { Tabs } from '@/lib/device/storage/types';
+import { takingTurns } from '@/lib/utils/takingTurns';
 
-const lastTasks = new Map<string, Promise<unknown>>();
-
-export const tabs: Tabs = {
-  exclusively(name, task) {
-    const result = (lastTasks.get(name) ?? Promise.resolve()).then(task);
-    lastTasks.set(name, Promise.allSettled([result]));
-    return result;
-  },
-  announce: () => undefined,
-  listen: () => () => undefined,
-};
+/** To be deleted with its last caller. */
+export const tabs = { exclusively: takingTurns().take };

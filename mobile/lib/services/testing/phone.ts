@@ -26,6 +26,8 @@ const mockPhone = {
   locked: false,
   full: false,
   sent: [] as Sent[],
+  /** What went into non-fatal crash reports. */
+  reported: [] as unknown[],
   /** Throwing stands for no answer. */
   answer: unreachable as (request: Sent) => Reply | Promise<Reply>,
 };
@@ -60,6 +62,11 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
 
+jest.mock('@/lib/device/crashReports', () => ({
+  ...jest.requireActual('@/lib/device/crashReports'),
+  reportError: (error: unknown) => mockPhone.reported.push(error),
+}));
+
 function connectAxios() {
   const axios: typeof import('axios').default = jest.requireActual('axios');
   axios.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
@@ -91,7 +98,6 @@ function loadApp() {
     ...load<typeof import('../documents/syncDocuments')>('../documents/syncDocuments'),
     ...load<typeof import('../openStorage')>('../openStorage'),
     ...load<typeof import('../queryClient')>('../queryClient'),
-    ...load<typeof import('../vault')>('../vault'),
     ...load<typeof import('@/lib/stores/connection')>('@/lib/stores/connection'),
     ...load<typeof import('@/lib/stores/documents')>('@/lib/stores/documents'),
     ...load<typeof import('@/lib/stores/session')>('@/lib/stores/session'),
@@ -109,9 +115,29 @@ export async function startApp(): Promise<App> {
   return app;
 }
 
+export function userOf(id: string): User {
+  return {
+    id,
+    serviceNumber: '00100009',
+    email: `${id}@example.org`,
+    role: 'member',
+    unitId: 'unit',
+    pushToken: null,
+    language: 'en',
+    fullName: 'Дем’яненко Ївга',
+    rankId: 2,
+    position: null,
+    birthDate: '1998-05-20',
+    unitCode: 'А0000',
+    unitName: 'Навчальний центр',
+    contractEnd: null,
+    contractOpenEnded: false,
+  };
+}
+
 export function signInAs(app: App, id: string): Promise<void> {
   return app.startSession({
-    user: { id, fullName: 'Дем’яненко Ївга' } as User,
+    user: userOf(id),
     tokens: { accessToken: `access-${id}`, refreshToken: `refresh-${id}` },
     deviceSeed: new Uint8Array(32).fill(7),
   });
@@ -124,7 +150,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   phone.keychain.clear();
   phone.disk.clear();
-  Object.assign(phone, { locked: false, full: false, sent: [], answer: unreachable });
+  Object.assign(phone, { locked: false, full: false, sent: [], reported: [], answer: unreachable });
 });
 
 afterEach(() => jest.clearAllTimers());
