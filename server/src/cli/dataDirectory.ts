@@ -9,6 +9,10 @@ import { lock } from 'proper-lockfile';
 
 export const LOOPBACK = '127.0.0.1';
 
+export function embeddedDatabaseIn(directory: string): string {
+  return join(directory, 'database');
+}
+
 /** The process that has the embedded database open, and how to reach it. */
 export interface Holder {
   pid: number;

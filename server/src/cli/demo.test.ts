@@ -1,9 +1,23 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { Client, signInAt } from '../testing/client';
 import { runCli, startServerProcess } from '../testing/processes';
+
+test.each(['audit', 'after-restore', 'import units units.csv'])(
+  'with no DATABASE_URL and no demo, %s fails and creates nothing',
+  async (command) => {
+    const DATA_DIR = await mkdtemp(join(tmpdir(), 'companion-demo-'));
+    onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+    expect(await runCli(command.split(' '), { DATA_DIR })).toEqual({
+      code: 1,
+      stdout: '',
+      stderr: expect.stringContaining('Set DATABASE_URL'),
+    });
+    expect(await readdir(DATA_DIR)).toEqual([]);
+  },
+);
 
 test(
   'the embedded demo takes commands, keeps out a second server, and survives a kill',

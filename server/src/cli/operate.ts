@@ -1,7 +1,9 @@
+import { existsSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CommanderError } from 'commander';
+import { OperatorError } from '../platform/errors';
 import { readSettings } from '../platform/settings';
-import { holdDataDirectory, type Hold } from './dataDirectory';
+import { embeddedDatabaseIn, holdDataDirectory, type Hold } from './dataDirectory';
 import { forwardCommand } from './forwarding';
 import type { Invocation, Output } from './invocation';
 import type { Operator } from '../platform/operator';
@@ -22,6 +24,12 @@ export async function operate(
       work(operatorOf(services, invocation, output)),
     );
   if (settings.databaseUrl) return workHere();
+  // An empty database made for the occasion would pass for the service's, as in a saved audit log.
+  if (!existsSync(embeddedDatabaseIn(settings.dataDir))) {
+    throw new OperatorError(
+      `Set DATABASE_URL. Without it a command works on the demo, and there is none in ${settings.dataDir}.`,
+    );
+  }
 
   for (let attempt = 0; ; attempt++) {
     const { hold, holder } = await holdDataDirectory(settings.dataDir);
