@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { textField } from '../text/field';
 
 /**
  * The editor's routes are the same for each of these:
@@ -30,7 +31,7 @@ export function fault(key: InputFault, ...path: string[]): { error: string; path
 }
 
 export function requiredText(maxLength: number): z.ZodString {
-  return z.string().trim().min(1).max(maxLength);
+  return textField(maxLength, { tidy: (text) => text.trim() }).min(1);
 }
 
 export const title = requiredText(200);
@@ -40,9 +41,7 @@ const HTTPS_LINK = /^https:\/\/[^\s/\\@?#]+([/?#]\S*)?$/i;
 const UPLOADED_FILE = /^\/api\/media\/[\w-]+$/;
 
 /** A form's empty field means "none". */
-const blankAsNull = z
-  .string()
-  .max(2000)
+const blankAsNull = textField(2000)
   .nullable()
   .overwrite((text) => text?.trim() || null);
 

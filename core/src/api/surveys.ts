@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { hasOptions, MAX_TEXT_ANSWER, QUESTION_KINDS } from '../surveys/answers';
 import { SURVEY_STATUSES } from '../surveys/lifecycle';
+import { textField } from '../text/field';
 import { cursorQuery, filter, isoTime } from './common';
 import { fault, optionIndexes, questionFields, title } from './editing';
 
@@ -40,7 +41,7 @@ export const surveySubmission = z.object({
   /** Made by the phone, so that a retry is told from a second attempt. */
   id: z.uuid().toLowerCase(),
   /** By question id: the chosen options' indexes, a point of the scale, or text. */
-  answers: z.record(z.uuid(), z.union([optionIndexes, z.int(), z.string().max(MAX_TEXT_ANSWER)])),
+  answers: z.record(z.uuid(), z.union([optionIndexes, z.int(), textField(MAX_TEXT_ANSWER)])),
 });
 export type SurveySubmission = z.infer<typeof surveySubmission>;
 
