@@ -1,8 +1,12 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { HOUR, MINUTE } from './testing/testClock';
 import { startTestServer, type TestServer } from './testing/testServer';
 
 let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ seed: 'none' })));
+beforeAll(
+  async () =>
+    void (server = await startTestServer({ seed: 'none', settings: { LOG_LEVEL: 'silent' } })),
+);
 afterAll(() => server.close());
 
 test.each([
@@ -17,4 +21,13 @@ test.each([
     'server-time': String(server.clock.now().getTime()),
     'x-content-type-options': 'nosniff',
   });
+});
+
+test.each([
+  [74 * HOUR, 503],
+  [-5 * MINUTE, 503],
+  [0, 200],
+])('with a clock %i ms from the database’s, readiness answers %i', async (offset, status) => {
+  server.clock.set(new Date(Date.now() + offset));
+  expect((await server.guest.get('/health/ready')).status).toBe(status);
 });

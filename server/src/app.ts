@@ -19,8 +19,9 @@ import { replyToError } from './platform/errorReplies';
 import { notFound } from './platform/errors';
 import { eventRoutes } from './platform/eventRoutes';
 import { healthRoutes } from './platform/healthRoutes';
+import { parseJsonBodies } from './platform/jsonBodies';
 import { mediaRoutes } from './platform/mediaRoutes';
-import type { Services } from './platform/services';
+import { onLane, type Services } from './platform/services';
 import { serveWebApp } from './platform/webApp';
 import { addWorkers } from './platform/workers';
 import { reportsRoutes } from './reports/routes';
@@ -30,12 +31,8 @@ import { syncRoutes } from './sync/routes';
 import { trainingRoutes } from './training/routes';
 import { checkpointRoutes } from './trust/routes';
 
-const FEATURES = [
-  accountRoutes,
-  holderRoutes,
-  checkpointRoutes,
-  reportsRoutes,
-  peopleRoutes,
+/** The plain sections. However busy they are, they take no connection from the rest. */
+const SECTIONS = [
   feedRoutes,
   trainingRoutes,
   surveysRoutes,
@@ -102,19 +99,14 @@ export async function buildApp(services: Services, demo: boolean): Promise<Fasti
 }
 
 async function serveApi(api: Api, services: Services, demo: boolean): Promise<void> {
+  const main = onLane(services, 'main');
   const tokens = createTokens(services);
   await api.register(sse, { heartbeatInterval: 20_000 });
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await limitFloods(api, services, tokens);
-  enforceAccess(api, services, tokens);
+  await limitFloods(api, main, tokens);
+  enforceAccess(api, main, tokens);
 
-  // Many clients name JSON as the type of a body that they do not send.
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
-  );
+  parseJsonBodies(api);
   api.addHook('onRoute', (route) => {
     route.config = Object.assign({ helmet: { skipRoute: true } }, route.config);
   });
@@ -130,10 +122,15 @@ async function serveApi(api: Api, services: Services, demo: boolean): Promise<vo
     throw notFound();
   });
 
-  healthRoutes(api, services, demo);
-  signInRoutes(api, services, tokens);
-  syncRoutes(api, services, tokens);
-  eventRoutes(api, services, ACCESS_LIFE_SECONDS);
-  for (const addRoutes of FEATURES) addRoutes(api, services);
-  if (demo) demoRoutes(api, services);
+  healthRoutes(api, main, demo);
+  signInRoutes(api, main, tokens);
+  syncRoutes(api, main, tokens);
+  eventRoutes(api, main, ACCESS_LIFE_SECONDS);
+  accountRoutes(api, main);
+  holderRoutes(api, main);
+  checkpointRoutes(api, onLane(services, 'checkpoint'));
+  reportsRoutes(api, main);
+  peopleRoutes(api, main);
+  for (const addRoutes of SECTIONS) addRoutes(api, onLane(services, 'content'));
+  if (demo) demoRoutes(api, main);
 }

@@ -19,11 +19,12 @@ export async function openServices(
   purpose: Purpose,
   clock: Clock,
 ): Promise<Services> {
-  const { db } = connection;
+  const { db, lanes } = connection;
   const { secretKey, smtpUrl, mailFrom } = settings;
   const demoSecret = await claimDatabase(db, settings, purpose);
   return {
     db,
+    lanes,
     clock,
     settings,
     secrets: new Secrets(secretKey ?? demoSecret),

@@ -1,10 +1,9 @@
-import { join } from 'node:path';
 import { openServices, type Purpose } from '../installation';
 import { systemClock } from '../platform/clock';
 import type { Connection } from '../platform/database';
 import type { Services } from '../platform/services';
 import type { Settings } from '../platform/settings';
-import type { Hold } from './dataDirectory';
+import { embeddedDatabaseIn, type Hold } from './dataDirectory';
 
 /** Opens the database for the length of the work. The embedded one needs the directory's hold. */
 export async function withServices(
@@ -16,7 +15,8 @@ export async function withServices(
   let connection: Connection | undefined;
   try {
     connection = await connect(settings);
-    await work(await openServices(connection, settings, purpose, systemClock));
+    const services = await openServices(connection, settings, purpose, systemClock);
+    await work(services).finally(() => services.mailer.close?.());
   } finally {
     await connection?.close();
     await hold?.release();
@@ -27,5 +27,5 @@ export async function withServices(
 async function connect({ databaseUrl, dataDir }: Settings): Promise<Connection> {
   return databaseUrl
     ? (await import('../platform/postgres')).openPostgres(databaseUrl)
-    : (await import('../platform/embedded')).openEmbedded(join(dataDir, 'database'));
+    : (await import('../platform/embedded')).openEmbedded(embeddedDatabaseIn(dataDir));
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { batchLookups } from './batching';
+import { batchLookups, batchWrites } from './batching';
 
 function table() {
   const queries: { keys: readonly string[]; finish(rows: string[] | Error): void }[] = [];
@@ -51,4 +51,26 @@ describe('batched lookups', () => {
     queries[1]!.finish(['a row']);
     expect(await retried).toBe('a row');
   });
+});
+
+it('writes to one key take turns and gather, while another key goes its own way', async () => {
+  const batches: string[] = [];
+  const write = batchWrites<number>(async (key, items) => {
+    batches.push(`${key}: ${items}`);
+    return [];
+  });
+  await Promise.all([write('a', 1), write('a', 2), write('b', 3), write('a', 4)]);
+  expect(batches).toEqual(['a: 1', 'b: 3', 'a: 2,4']);
+});
+
+it('a long backlog of writes refuses more, and fails as one', async () => {
+  const write = batchWrites<number>(async (_key, [first]) => {
+    if (first === 0) throw new Error('down');
+    return [];
+  });
+  const writes = Array.from({ length: 2001 }, (_, at) =>
+    write('a', at).catch(({ message }) => message),
+  );
+  expect(await Promise.all(writes)).toEqual([...Array(2000).fill('down'), 'writesBacklogged']);
+  await expect(write('a', 1)).resolves.toBeUndefined();
 });

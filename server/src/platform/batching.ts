@@ -1,6 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
+import { Outage } from './errors';
 
 const MAX_BATCH = 256;
+const MAX_WAITING_WRITES = 2000;
+const GATHERING_MS = 50;
 
 /**
  * Lets the requests that arrive together share one query. Nothing is cached, and a query never
@@ -18,4 +22,49 @@ export function batchLookups<Row>(
     { cache: false, maxBatchSize: MAX_BATCH, batchScheduleFn: (run) => setImmediate(run) },
   );
   return (key) => loader.load(key);
+}
+
+interface Write<Item> {
+  item: Item;
+  settle(failure: unknown): void;
+}
+
+/**
+ * Writes a key's items one batch at a time. A lone item goes at once, and those that come meanwhile
+ * go together. `writeAll` gives each item's failure, if any; when it throws, all that wait fail.
+ */
+export function batchWrites<Item>(
+  writeAll: (key: string, items: Item[]) => Promise<(Error | undefined)[]>,
+): (key: string, item: Item) => Promise<void> {
+  const queues = new Map<string, Write<Item>[]>();
+
+  async function drain(key: string, queue: Write<Item>[]): Promise<void> {
+    queues.set(key, queue);
+    try {
+      while (queue.length > 0) {
+        const items = queue.slice(0, MAX_BATCH).map(({ item }) => item);
+        const failures = await writeAll(key, items);
+        queue.splice(0, items.length).forEach(({ settle }, at) => settle(failures[at]));
+        if (queue.length > 0 && queue.length < MAX_BATCH) await sleep(GATHERING_MS);
+      }
+    } catch (error) {
+      queue.forEach(({ settle }) => settle(error));
+    }
+    queues.delete(key);
+  }
+
+  return (key, item) =>
+    new Promise((resolve, reject) => {
+      const write = { item, settle: (failure: unknown) => (failure ? reject(failure) : resolve()) };
+      const queue = queues.get(key);
+      if (!queue) void drain(key, [write]);
+      else if (queue.length < MAX_WAITING_WRITES) queue.push(write);
+      else reject(new Outage('writesBacklogged'));
+    });
+}
+
+/** Calls made while the work is running share that run. */
+export function sharingRuns<Result>(work: () => Promise<Result>): () => Promise<Result> {
+  let running: Promise<Result> | undefined;
+  return () => (running ??= work().finally(() => (running = undefined)));
 }

@@ -13,8 +13,17 @@ export interface Listener {
   onListening(listening: boolean): void;
 }
 
+/** Each kind of request has connections of its own, so that no other kind can keep it waiting. */
+export type LaneName = 'checkpoint' | 'main' | 'content';
+
 export interface Connection {
+  /** For commands and background work: it waits for as long as the database takes. */
   db: Database;
+  /**
+   * For requests: each statement or transaction ends within seconds. A transaction that meets a
+   * lock is run again from its start, so it must change nothing outside the database.
+   */
+  lanes: Record<LaneName, Database>;
   listen(channel: string, listener: Listener): Promise<void>;
   close(): Promise<void>;
 }

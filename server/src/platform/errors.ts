@@ -41,7 +41,7 @@ export type OutageReason =
   | 'clockWrong'
   | 'workersBusy'
   | 'workerDied'
-  | 'surveyBusy'
+  | 'writesBacklogged'
   | 'mailBusy';
 
 /** Work that cannot be done just now. The caller gets 503, and the log gets the reason. */

@@ -1,9 +1,12 @@
 import type { Api } from './api';
 import type { Services } from './services';
 
+const STREAMS_PER_SIGN_IN = 5;
+
 export function eventRoutes(api: Api, { events }: Services, streamLifeSeconds: number): void {
-  const open = new Set<() => void>();
-  api.addHook('preClose', async () => open.forEach((close) => close()));
+  /** By sign-in, what closes each of its streams, oldest first. */
+  const open = new Map<string, Set<() => void>>();
+  api.addHook('preClose', async () => open.forEach((own) => own.forEach((close) => close())));
 
   api.get(
     '/events',
@@ -14,7 +17,8 @@ export function eventRoutes(api: Api, { events }: Services, streamLifeSeconds: n
         tags: ['Account'],
         summary: 'Server-sent events for the caller: `ready`, then `report` at each change',
         description:
-          'The stream ends whenever it may have missed something. Reconnect and refetch.',
+          'The stream ends whenever it may have missed something. Reconnect and refetch. ' +
+          `A sign-in keeps only its ${STREAMS_PER_SIGN_IN} newest streams.`,
       },
     },
     async ({ caller, raw }, reply) => {
@@ -34,12 +38,15 @@ export function eventRoutes(api: Api, { events }: Services, streamLifeSeconds: n
         onGap: close,
       });
       const expiry = setTimeout(close, streamLifeSeconds * 1000);
-      open.add(close);
+      const own = open.get(caller.sessionId) ?? new Set();
+      open.set(caller.sessionId, own.add(close));
       sse.onClose(() => {
         unsubscribe();
         clearTimeout(expiry);
-        open.delete(close);
+        if (own.delete(close) && own.size === 0) open.delete(caller.sessionId);
       });
+      // The oldest gives way: a phone that has lost its signal leaves dead streams behind.
+      [...own].slice(0, -STREAMS_PER_SIGN_IN).forEach((closeOlder) => closeOlder());
       send('ready', {});
     },
   );

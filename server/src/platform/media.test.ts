@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../testing/testServer';
@@ -23,6 +24,14 @@ test('an uploaded image is turned upright and loses its metadata', async () => {
   const stored = await fetch(server.url + (await upload(photo)).body.url);
   const { width, height, exif } = await sharp(await stored.arrayBuffer()).metadata();
   expect({ width, height, exif }).toEqual({ width: 20, height: 40, exif: undefined });
+});
+
+test('a JPEG whose header draws a warning is a cover, unless it is cut short', async () => {
+  const photo = await readFile(
+    new URL('../roster/testing/field/header-warning.jpg', import.meta.url),
+  );
+  expect((await upload(photo)).status).toBe(201);
+  expect((await upload(photo.subarray(0, photo.length / 2))).status).toBe(400);
 });
 
 test.each(['<script>1</script>', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'])(

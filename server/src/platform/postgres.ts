@@ -1,19 +1,23 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { serverPath } from '../paths';
-import type { Connection, Database, Listener } from './database';
+import { sharingRuns } from './batching';
+import type { Connection, Database, LaneName, Listener } from './database';
 import { OperatorError, rootCause } from './errors';
+import { Lane, LANE_LIMITS } from './lanes';
+import { databaseOver, ignoreError, Pool } from './pool';
 
 const POOL_SIZE = 5;
 const CONNECT_TIMEOUT_MS = 10_000;
+const PING_TIMEOUT_MS = 1500;
 const RELISTEN_DELAY_MS = 500;
-const DRIZZLE = { casing: 'snake_case' } as const;
 
-// The query in flight reports a lost connection. Unheard, the event would end the process.
-function ignoreError(): void {}
-
-export async function openPostgres(connectionString: string): Promise<Connection> {
+export async function openPostgres(
+  connectionString: string,
+  limits = LANE_LIMITS,
+): Promise<Connection> {
   const config: pg.ClientConfig = {
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -22,41 +26,33 @@ export async function openPostgres(connectionString: string): Promise<Connection
   };
   await migrateAlone(config);
 
-  const busy = new Set<pg.PoolClient>();
-  // Transactions can wait minutes for an import's locks, and must not take every connection from
-  // the checkpoints meanwhile.
-  const [statements, transactions] = [openPool(config, busy), openPool(config, busy)];
-  const db: Database = drizzle(statements, DRIZZLE);
-  // Drizzle's own keeps the connection for ever if BEGIN fails, so restarts would drain the pool.
-  db.transaction = async (work, options) => {
-    const client = await transactions.connect();
-    try {
-      return await (drizzle(client, DRIZZLE) as Database).transaction(work, options);
-    } finally {
-      client.release();
-    }
-  };
+  const pool = new Pool({ ...config, max: POOL_SIZE });
+  const stops = [() => pool.close()];
+  const ping = sharingRuns(() => pool.query('select 1').then(Boolean, () => false));
+  const answers = (): Promise<boolean> =>
+    Promise.race([ping(), sleep(PING_TIMEOUT_MS, false, { ref: false })]);
 
-  const stops: (() => Promise<void>)[] = [];
+  function openLane(name: LaneName): Database {
+    const lane = new Lane(name, config, limits, answers);
+    stops.push(() => lane.pool.close());
+    return databaseOver(lane.lend);
+  }
+
   return {
-    db,
+    db: databaseOver(async (work) => {
+      const client = await pool.connect();
+      return work(client).finally(() => client.release());
+    }),
+    lanes: {
+      checkpoint: openLane('checkpoint'),
+      main: openLane('main'),
+      content: openLane('content'),
+    },
     listen: async (channel, listener) => {
       stops.push(await keepListening(config, channel, listener));
     },
-    close: async () => {
-      // A connection still busy serves a request already cut off, and a pool would wait for it.
-      const ends = [statements, transactions, ...busy].map((each) => each.end());
-      await Promise.all([...ends, ...stops.map((stop) => stop())]);
-    },
+    close: async () => void (await Promise.all(stops.map((stop) => stop()))),
   };
-}
-
-function openPool(config: pg.ClientConfig, busy: Set<pg.PoolClient>): pg.Pool {
-  return new pg.Pool({ ...config, max: POOL_SIZE })
-    .on('error', ignoreError)
-    .on('connect', (client) => client.on('error', ignoreError))
-    .on('acquire', (client) => busy.add(client))
-    .on('release', (_error, client) => busy.delete(client));
 }
 
 /** The lock ends with the connection, so processes that start together take turns. */

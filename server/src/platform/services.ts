@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import type { Database } from './database';
+import type { Connection, Database, LaneName } from './database';
 import type { Events } from './events';
 import type { Mailer } from './mail';
 import type { Secrets } from './secrets';
@@ -7,10 +7,16 @@ import type { Settings } from './settings';
 
 /** All that a feature may use of the world outside it. */
 export interface Services {
+  /** In a route, this is the lane that `app.ts` has given the feature. */
   db: Database;
+  lanes: Connection['lanes'];
   clock: Clock;
   mailer: Mailer;
   events: Events;
   settings: Settings;
   secrets: Secrets;
+}
+
+export function onLane(services: Services, lane: LaneName): Services {
+  return { ...services, db: services.lanes[lane] };
 }

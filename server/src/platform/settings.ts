@@ -20,9 +20,12 @@ const proxies = z
     error: 'must be addresses or ranges, as in 127.0.0.1,10.0.0.0/8',
   });
 
+const port = z.coerce.number().int().min(0).max(65_535);
+
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8080),
+  PORT: port.default(8080),
+  METRICS_PORT: port.optional(),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: url(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database'),
   SMTP_URL: url(/^smtps?:\/\/./, 'smtps://user:password@host:465'),
@@ -38,6 +41,7 @@ const environment = z.object({
 export interface Settings {
   host: string;
   port: number;
+  metricsPort?: number;
   dataDir: string;
   databaseUrl?: string;
   smtpUrl?: string;
@@ -60,6 +64,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
   return {
     host: data.HOST,
     port: data.PORT,
+    metricsPort: data.METRICS_PORT,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     smtpUrl: data.SMTP_URL,

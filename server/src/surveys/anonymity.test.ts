@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { setUpContentServer } from '../editing/testing/contentServer';
 import { queryRows } from '../platform/database';
 import { hasPostgres } from '../testing/postgres';
-import { COVER_SIZE } from './storeResponse';
+import { COVER_SIZE } from './storeResponses';
 import { answerAsCrowd } from './testing/crowd';
 
 const CROWD = 200;
@@ -22,21 +22,23 @@ async function countPaired(guesses: string) {
 const TRANSACTION = 'xmin::text::bigint';
 const inOrder = (order: string) => (responses: string) => `
   select user_id, answers
-  from (select user_id, row_number() over (order by ${TRANSACTION}) from survey_participations) p
+  from (select user_id, row_number() over (order by ctid) from survey_participations) p
   join (select answers, row_number() over (order by ${order}) from ${responses}) r
   using (row_number)`;
-const inSameTransaction = (order: string) => (responses: string) => `
-  select distinct on (user_id) user_id, answers
-  from survey_participations p join ${responses} r on r.xmin = p.xmin
-  order by user_id, ${order}`;
+const inSameTransaction = (order: string) => (responses: string) => {
+  const place = `${TRANSACTION} as written_in, row_number() over (partition by ${TRANSACTION} order by ${order})`;
+  return `
+    select user_id, answers from (select user_id, ${place} from survey_participations) p
+    join (select answers, ${place} from ${responses}) r using (written_in, row_number)`;
+};
 
 const WAYS_TO_PAIR = {
   'row order': inOrder('ctid'),
   'order of ids': inOrder('id'),
   'order of transactions': inOrder(`${TRANSACTION}, ctid`),
-  'first row of the same transaction': inSameTransaction('r.ctid'),
-  'last row of the same transaction': inSameTransaction('r.ctid desc'),
-  'last command of the same transaction': inSameTransaction('r.cmin::text::int desc'),
+  'first rows of the same transaction': inSameTransaction('ctid'),
+  'last rows of the same transaction': inSameTransaction('ctid desc'),
+  'last commands of the same transaction': inSameTransaction('cmin::text::int desc, ctid desc'),
 };
 
 describe.runIf(hasPostgres)('someone who can read the live tables', () => {
@@ -56,24 +58,36 @@ describe.runIf(hasPostgres)('someone who can read the live tables', () => {
     ]);
   });
 
-  it('cannot pair responses with participants by row order or transaction id', async () => {
-    const survey = await scene.create('surveys');
+  beforeAll(async () => {
     // The control: each response as a plain insert beside its participation would have left it.
+    // The trigger also puts seeded ids in place of random ones, so that luck is the same each run.
     await scene.server.db.execute(`
       create table plain_responses (id serial, answers jsonb);
+      create sequence draws;
+      create function public.gen_random_uuid() returns uuid language sql
+        as $$ select md5(nextval('draws')::text)::uuid $$;
       create function copy_plainly() returns trigger language plpgsql as $$ begin
         insert into plain_responses (answers) values (jsonb_build_object('text', new.user_id));
+        set local search_path = public, pg_catalog;
         return new;
       end $$;
       create trigger copy_plainly after insert on survey_participations
         for each row execute function copy_plainly()`);
-    await answerAsCrowd(scene.server, survey, CROWD);
-
-    for (const [way, guesses] of Object.entries(WAYS_TO_PAIR)) {
-      expect(await countPaired(guesses('plain_responses')), way).toBe(CROWD);
-      expect(await countPaired(guesses('survey_responses')), way).toBeLessThan(LUCK);
-    }
   });
+
+  it.each([1, 20, CROWD])(
+    'cannot pair responses with those who answer %i at a time',
+    async (atOnce) => {
+      await scene.server.db.execute('truncate plain_responses; alter sequence draws restart');
+      await answerAsCrowd(scene.server, await scene.create('surveys'), CROWD, atOnce);
+
+      expect(await rowsOf('select is_called from draws')).toEqual([{ is_called: true }]);
+      for (const [way, guesses] of Object.entries(WAYS_TO_PAIR)) {
+        expect(await countPaired(guesses('plain_responses')), way).toBe(CROWD);
+        expect(await countPaired(guesses('survey_responses')), way).toBeLessThan(LUCK);
+      }
+    },
+  );
 });
 
 it("rewrites a fixed number of one survey's responses for each answer, and loses none", async () => {

@@ -9,7 +9,7 @@ import {
 import { editorRoutes } from '../editing/editorRoutes';
 import { noContent, type Api } from '../platform/api';
 import type { Services } from '../platform/services';
-import { answerSurvey } from './answering';
+import { createSurveyAnswerer } from './answering';
 import { editableSurveys } from './editing';
 import { listComments, listSurveys, readResults, readSurvey } from './reading';
 
@@ -21,6 +21,7 @@ const tags = ['Surveys'];
 
 export function surveysRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
+  const answerSurvey = createSurveyAnswerer(services);
 
   api.get(
     '/surveys',
@@ -59,7 +60,7 @@ export function surveysRoutes(api: Api, services: Services): void {
       },
     },
     async ({ caller, params, body }, reply) => {
-      await answerSurvey(db, clock, { surveyId: params.id, userId: caller.userId }, body);
+      await answerSurvey(params.id, { userId: caller.userId, submission: body });
       return reply.code(204).send();
     },
   );

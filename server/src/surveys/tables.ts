@@ -57,7 +57,7 @@ export const surveyParticipations = pgTable(
 
 /**
  * What was said, and nothing of who said it. Not even a date: on a day when one member answered,
- * it would name them. Write it only through `storeResponse`.
+ * it would name them. Write it only through `storeResponses`.
  */
 export const surveyResponses = pgTable(
   'survey_responses',

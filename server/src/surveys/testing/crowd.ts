@@ -1,7 +1,7 @@
 import type { Answers } from '@companion/core/surveys/answers';
 import { users } from '../../records/tables';
 import type { TestServer } from '../../testing/testServer';
-import { answerSurvey } from '../answering';
+import { createSurveyAnswerer } from '../answering';
 
 export interface SavedSurvey {
   id: string;
@@ -17,15 +17,27 @@ export function submissionFor({ questions }: SavedSurvey, text = '') {
   return { id: crypto.randomUUID(), answers };
 }
 
-/** New members answer one after another, each writing their own user id. Gives the ids. */
-export async function answerAsCrowd(server: TestServer, survey: SavedSurvey, size: number) {
+export async function enlistCrowd(server: TestServer, size: number): Promise<string[]> {
   const record = await server.recordOf('member@example.org');
   const userIds = Array.from({ length: size }, () => crypto.randomUUID());
   await server.db.insert(users).values(userIds.map((id) => ({ ...record, id, serviceNumber: id })));
-  for (const userId of userIds) {
+  return userIds;
+}
+
+/** New members answer, so many at a time, each writing their own user id. Gives the ids. */
+export async function answerAsCrowd(
+  server: TestServer,
+  survey: SavedSurvey,
+  size: number,
+  atOnce = 1,
+) {
+  const userIds = await enlistCrowd(server, size);
+  const answerSurvey = createSurveyAnswerer(server);
+  const answerAs = (userId: string) =>
+    answerSurvey(survey.id, { userId, submission: submissionFor(survey, userId) });
+  for (let done = 0; done < size; done += atOnce) {
     server.clock.advance(1000);
-    const participant = { surveyId: survey.id, userId };
-    await answerSurvey(server.db, server.clock, participant, submissionFor(survey, userId));
+    await Promise.all(userIds.slice(done, done + atOnce).map(answerAs));
   }
   return userIds;
 }

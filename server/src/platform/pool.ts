@@ -1,0 +1,40 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Database } from './database';
+
+const DRIZZLE = { casing: 'snake_case' } as const;
+
+/** Gives the work a connection of its own for as long as it runs. */
+export type Lend = <Result>(work: (client: pg.PoolClient) => Promise<Result>) => Promise<Result>;
+
+// The query in flight reports a lost connection. Unheard, the event would end the process.
+export function ignoreError(): void {}
+
+export class Pool extends pg.Pool {
+  private readonly busy = new Set<pg.PoolClient>();
+  /** Connections whose socket has failed. */
+  readonly lost = new WeakSet<pg.PoolClient>();
+
+  constructor(config: pg.PoolConfig) {
+    super(config);
+    this.on('error', ignoreError)
+      .on('connect', (client) => client.on('error', () => this.lost.add(client)))
+      .on('acquire', (client) => this.busy.add(client))
+      .on('release', (_error, client) => this.busy.delete(client));
+  }
+
+  /** A connection still busy serves a request already cut off, and `end` would wait for it. */
+  async close(): Promise<void> {
+    await Promise.all([this, ...this.busy].map((each) => each.end()));
+  }
+}
+
+/** A database each of whose statements and transactions borrows its connection through `lend`. */
+export function databaseOver(lend: Lend): Database {
+  const query = (config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> =>
+    lend((client) => client.query(config, values));
+  const db: Database = drizzle({ client: { query } as pg.Client, ...DRIZZLE });
+  db.transaction = (work, options) =>
+    lend((client) => (drizzle(client, DRIZZLE) as Database).transaction(work, options));
+  return db;
+}
