@@ -144,6 +144,8 @@ export const historyEntry = z.object({
   /** The imported file that made the change. */
   file: z.string().nullable(),
   reason: z.string().nullable(),
+  /** Of the contract's order that made the change. */
+  orderNumber: z.string().nullable(),
   differences: z.array(difference),
 });
 export type HistoryEntry = z.infer<typeof historyEntry>;
@@ -178,6 +180,6 @@ export type Person = z.infer<typeof person>;
 export const uploadedPhoto = z.object({
   id: z.string(),
   portrait: z.string(),
-  faces: z.enum(['one', 'none', 'several']),
+  faces: z.enum(['one', 'none', 'several']).optional(),
 });
 export type UploadedPhoto = z.infer<typeof uploadedPhoto>;

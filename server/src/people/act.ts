@@ -1,8 +1,6 @@
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 
-const REVIEWER_PREFIX = 'reviewer:';
-
 /** Who changes a record, when and why. */
 export interface Act {
   at: Date;
@@ -10,17 +8,8 @@ export interface Act {
   reason?: string;
   /** Of a change made in People. */
   changeId?: string;
-  /** The second reviewer, in the form of `actor`. */
+  /** The second reviewer's service number. */
   confirmedBy?: string;
-}
-
-export function reviewerActor(reviewer: { serviceNumber: string }): string {
-  return REVIEWER_PREFIX + reviewer.serviceNumber;
-}
-
-/** Null for an operator. */
-export function serviceNumberOfActor(actor: string): string | null {
-  return actor.startsWith(REVIEWER_PREFIX) ? actor.slice(REVIEWER_PREFIX.length) : null;
 }
 
 export function auditAct(

@@ -1,6 +1,7 @@
 import { ROLES } from '@companion/core/api/account';
 import { LANGUAGES } from '@companion/core/people/language';
-import { sql } from 'drizzle-orm';
+import type { PersonName } from '@companion/core/people/names';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -19,6 +20,12 @@ export const units = pgTable('units', {
   name: text().notNull(),
   corps: smallint(),
 });
+
+/** The full name, in the alphabet's order whatever the database's own locale. */
+export function nameOrderOf(name: Record<keyof PersonName, SQLWrapper>): SQL<string> {
+  const parts = sql`${name.lastName} || ' ' || ${name.firstName}`;
+  return sql`((${parts} || coalesce(' ' || ${name.patronymic}, '')) collate "und-x-icu")`;
+}
 
 /** A member's service record. Both documents are issued from it. */
 export const users = pgTable(
@@ -60,6 +67,9 @@ export const users = pgTable(
     index('users_reviewers')
       .on(user.unitId)
       .where(sql`${user.role} = 'reviewer'`),
+    index('users_roll')
+      .on(user.unitId, nameOrderOf(user), user.id)
+      .where(sql`${user.dischargedAt} is null`),
   ],
 );
 
