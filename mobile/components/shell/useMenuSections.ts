@@ -12,6 +12,7 @@ interface MenuSection {
 /** The side menu's links, less those that lead nowhere for this member. */
 export function useMenuSections(): MenuSection[] {
   const { t } = useTranslation('shell', { keyPrefix: 'menu' });
+  const { t: people } = useTranslation('people');
   const { role } = useUser();
   const hasDefenderId = useHasDefenderId();
 
@@ -34,6 +35,7 @@ export function useMenuSections(): MenuSection[] {
       title: t('duties'),
       links: [
         { label: t('queue'), icon: 'fact-check', href: '/queue', hidden: role !== 'reviewer' },
+        { label: people('title'), icon: 'groups', href: '/people', hidden: role !== 'reviewer' },
         { label: t('console'), icon: 'edit-note', href: '/console', hidden: role !== 'editor' },
       ],
     },

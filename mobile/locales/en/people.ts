@@ -1,1 +1,201 @@
-export default {};
+import type { Translation } from '../translation';
+import type uk from '../uk/people';
+
+export default {
+  title: 'People',
+  search: 'Name or service number',
+  filter: 'Whom to show',
+  filters: {
+    noPhoto: 'No photo',
+    noAddress: 'No address',
+    neverSignedIn: 'Never signed in',
+    stopped: 'Suspended or frozen',
+    contractEnding: 'Contract ends within {{days}} days',
+  },
+  noMatch: 'Nobody found',
+  noMatchHint: 'Change the search or the filter.',
+  choose: 'Choose someone from the list',
+  chooseHint: 'Each opening of a person’s page goes into the audit log.',
+  until: 'until {{date}}',
+  renewalFiled: 'Report filed',
+  renewalNotFiled: 'No report filed',
+
+  person: 'Personnel record',
+  asGuardSees: 'As a guard sees it offline',
+  ownRecord: 'This is your own record. Only other reviewers or the operator can change it.',
+  noSecondReviewer:
+    'The unit has no second reviewer to confirm a change. You can stop this person’s access yourself; for anything else, ask the operator.',
+  access: 'Access',
+  record: 'Record',
+  operatorOnly: 'Roles, units and discharge are changed by the operator.',
+  fullName: 'Full name',
+  birthDate: 'Date of birth',
+  document: 'Military document',
+  defenderId: 'Defender’s ID',
+  noAddress: 'none, so they cannot sign in',
+  hasPhoto: 'on file',
+  newPhoto: 'New photo',
+  none: 'none',
+  yes: 'yes',
+  no: 'no',
+  before: 'Before',
+  after: 'After',
+  field: {
+    frozen: 'Frozen',
+    suspended: 'Suspended',
+    documentRevoked: 'Document revoked',
+    defenderIdRevoked: 'Defender’s ID revoked',
+    discharged: 'Discharged',
+    signOut: 'Sign-out on every device',
+    status: 'Status',
+    role: 'Role',
+    email: 'Email address',
+    lastName: 'Surname',
+    firstName: 'First name',
+    patronymic: 'Patronymic',
+    rankId: 'Rank',
+    position: 'Post',
+    contractEnd: 'Contract’s end',
+    photo: 'Photo',
+  },
+  status: {
+    valid: 'valid',
+    suspended: 'suspended',
+    revoked: 'revoked',
+    expired: 'expired',
+    frozen: 'stopped while the record is frozen',
+  },
+  role: { member: 'Service member', reviewer: 'Reviewer', editor: 'Editor' },
+  contract: { kind: 'Contract', dated: 'Until a date', open: 'No end date', none: 'No contract' },
+  devices: {
+    title: 'Devices',
+    none: 'Not signed in on any device now.',
+    never: 'This person has never signed in.',
+    unnamed: 'Unnamed device',
+    used: 'Signed in {{since}} · last seen {{last}}',
+  },
+  reports: 'Reports',
+  noReports: 'No reports filed in this unit.',
+  history: {
+    title: 'History of changes',
+    empty: 'Nothing has been changed yet.',
+    operator: 'The operator',
+    import: 'Import of {{file}}',
+    confirmedBy: 'confirmed by {{name}}',
+    reason: 'Reason: {{reason}}',
+    order: 'order no. {{number}}',
+  },
+
+  holdsAtOnce: 'This holds at once',
+  needsSecond: 'A second reviewer must confirm this',
+  reason: 'Reason',
+  reasonHint: 'The order, report or circumstances. It stays in the history.',
+  propose: 'Send for confirmation',
+  applied: 'Change made: {{name}}',
+  proposed: 'Sent for confirmation: {{name}}',
+  pastHourlyLimit:
+    'Not in force yet. You have stopped {{limit}} people within an hour, so a second reviewer must confirm this.',
+  unanswered:
+    'The server did not answer, so the change may not have arrived. It will not be sent by itself: try again when you have signal.',
+  newAddress: 'New email address',
+  findRank: 'Find another rank',
+  photo: {
+    choose: 'Choose a photo',
+    required: 'A photo is needed',
+    none: 'No face was found. Check that the person can be recognised.',
+    several: 'The photo has several faces. Check that the right one was taken.',
+  },
+  forms: {
+    freeze: {
+      title: 'Freeze',
+      when: 'Captured or missing',
+      effect:
+        'Every sign-in ends, the codes are withdrawn, and nobody can sign in again. The person stays on the unit’s list.',
+    },
+    signOut: {
+      title: 'Sign out everywhere',
+      when: 'A phone is lost',
+      effect:
+        'The codes are withdrawn. Whoever reads the mailbox can sign in again: if it is in the wrong hands, freeze the record.',
+    },
+    suspend: {
+      title: 'Suspend',
+      when: 'Service is suspended',
+      effect:
+        'Both codes stop, and so do a reviewer’s or editor’s powers. The person can still sign in and file reports.',
+    },
+    revokeDocument: {
+      title: 'Revoke the document',
+      when: 'It is no longer valid',
+      effect: 'The military document’s code is withdrawn. The defender’s ID is not affected.',
+    },
+    revokeDefenderId: {
+      title: 'Revoke the defender’s ID',
+      when: 'It is no longer valid',
+      effect: 'The code of the defender’s ID is withdrawn. The military document is not affected.',
+    },
+    unfreeze: {
+      title: 'Unfreeze',
+      when: 'The person is back',
+      effect:
+        'Whoever reads the record’s mailbox will be able to sign in. If it may be in the wrong hands, change the address first.',
+    },
+    liftSuspension: {
+      title: 'Lift the suspension',
+      when: 'Service has resumed',
+      effect: 'The codes and any powers come back. What is revoked stays revoked.',
+    },
+    restoreDocument: {
+      title: 'Restore the document',
+      when: 'The revocation is cancelled',
+      effect: 'The document is valid again. Any suspension ends too.',
+    },
+    restoreDefenderId: {
+      title: 'Restore the defender’s ID',
+      when: 'The revocation is cancelled',
+      effect: 'The defender’s ID is valid again until its last day.',
+    },
+    email: {
+      title: 'Change the address',
+      effect:
+        'Every sign-in ends, and only the new address can sign in. No import brings the old one back.',
+    },
+    name: { title: 'Change the name', effect: 'The document follows once the phone has signal.' },
+    rank: { title: 'Change the rank', effect: 'The document follows once the phone has signal.' },
+    position: {
+      title: 'Change the post',
+      effect: 'The document follows once the phone has signal.',
+    },
+    contract: {
+      title: 'Change the contract’s end',
+      effect: 'This is for corrections. Record the order for an approved report on that report.',
+    },
+    photo: {
+      title: 'Change the photo',
+      effect: 'The photo is cropped and made small. A guard must be able to tell who it shows.',
+    },
+  },
+
+  proposals: {
+    title: 'Awaiting confirmation',
+    closed: 'Proposals that were not applied',
+    empty: 'Nothing to confirm',
+    emptyHint: 'Changes proposed by your unit’s reviewers appear here.',
+    state: {
+      awaiting: 'Awaits a second reviewer',
+      applied: 'Change made',
+      declined: 'Proposal declined',
+      withdrawn: 'Proposal withdrawn',
+      lapsed: 'Proposal lapsed',
+    },
+    formerAddress: 'This address was replaced earlier. Make sure that it is in the right hands.',
+    comment: 'Why it was not applied',
+    confirm: 'Confirm',
+    confirmTitle: 'Confirm this change?',
+    confirmed: 'Change confirmed: {{name}}',
+    decline: 'Decline',
+    declineTitle: 'Decline this proposal?',
+    withdraw: 'Withdraw',
+    withdrawTitle: 'Withdraw your proposal?',
+  },
+} satisfies Translation<typeof uk>;
