@@ -6,6 +6,7 @@ import { setUpByTheGuide } from './testing/guide';
 
 const MEMBER = { serviceNumber: '00100001', email: 'member@example.org' };
 const REVIEWER = { serviceNumber: '00100003', email: 'reviewer@example.org' };
+const EDITOR = { serviceNumber: '00100004', email: 'editor@example.org' };
 const PATIENCE_MS = 300_000;
 
 describe.runIf(hasPostgres)('the operator’s guide, as written', { timeout: PATIENCE_MS }, () => {
@@ -32,7 +33,7 @@ describe.runIf(hasPostgres)('the operator’s guide, as written', { timeout: PAT
 
     await machine.follow('Revoke a document');
     expect(await verify(document)).toMatchObject({ verdict: 'invalid', reason: 'withdrawn' });
-    expect(await machine.follow('The audit log')).toContain('Order 12');
+    expect(await machine.follow('Search the log')).toContain('Order 12');
 
     await expect(machine.follow('Rotate the key')).rejects.toThrow('0 of the 14 days');
     await machine.type('service-companion keys activate --force');
@@ -57,30 +58,36 @@ describe.runIf(hasPostgres)('the operator’s guide, as written', { timeout: PAT
     expect((await verify(renewed)).verdict).toBe('valid');
   });
 
-  test('brings back records, reports and keys after a wipe, and good passes still verify', async () => {
+  test('brings back records, reports and keys after a wipe, and no pass that was withdrawn since', async () => {
     const [member, reviewer] = [await signIn(MEMBER), await signIn(REVIEWER)];
     const { id } = await decide(reviewer, await submit(member, 'corpsTransfer'), 'approved');
     const report = (await member.get(`/reports/${id}`)).body;
     const [document, defenderId] = [await member.fetchPass(), await member.fetchPass('defenderId')];
     const recordsAndKeys = () =>
       machine.type('service-companion export records; service-companion keys list');
-    const before = await recordsAndKeys();
     await machine.follow('Back up');
 
     const unknownToTheDump = await reviewer.fetchPass();
+    const ofDischarged = await (await signIn(EDITOR)).fetchPass();
+    await machine.type(`service-companion status ${EDITOR.serviceNumber} --discharged --reason 13`);
     await machine.follow('Revoke a document');
     await machine.follow('The audit log');
+    const before = await recordsAndKeys();
     await machine.stopServer();
     await machine.type('dropdb --force companion');
 
-    await machine.follow('Restore');
+    const copies = (suffix = '') =>
+      machine.type(`cat {companion.dump,audit.jsonl}${suffix} | cksum`);
+    const goodCopies = await copies();
+    for (const heading of ['Back up', 'The audit log']) {
+      await expect(machine.follow(heading)).rejects.toThrow('does not exist');
+    }
+    expect(await copies()).toBe(goodCopies);
+
+    expect(await machine.follow('Restore')).toContain('Not reapplied: 0.');
     expect(await recordsAndKeys()).toBe(before);
-    expect(JSON.parse(await machine.follow('Reapply later changes'))).toMatchObject({
-      action: 'status',
-      subject: MEMBER.serviceNumber,
-      details: { to: expect.stringContaining('document revoked') },
-    });
-    await machine.follow('Revoke a document');
+    for (const heading of ['Back up', 'The audit log']) await machine.follow(heading);
+    expect(await copies('.~1~')).toBe(goodCopies);
     url = await machine.startServer();
 
     expect(await verify(defenderId)).toMatchObject({
@@ -88,9 +95,10 @@ describe.runIf(hasPostgres)('the operator’s guide, as written', { timeout: PAT
       holder: { photoUrl: expect.any(String) },
     });
     expect(await verify(unknownToTheDump)).toMatchObject({
-      verdict: 'valid',
-      holder: { photoUrl: null },
+      verdict: 'expired',
+      reason: 'passExpired',
     });
+    expect((await verify(ofDischarged)).reason).toBe('withdrawn');
     expect((await verify(document)).reason).toBe('withdrawn');
     expect((await member.via(url).get('/me')).status).toBe(401);
     const again = await signIn(MEMBER);

@@ -11,7 +11,9 @@ import { scratchFolder } from '../../imports/testing/files';
 import { serverPath } from '../../paths';
 import { postgresProgram, startCluster } from '../../testing/postgres';
 
-const GUIDE = readFileSync(serverPath('../docs/operations.md'), 'utf8');
+const GUIDE = ['backup', 'operations']
+  .map((page) => readFileSync(serverPath(`../docs/${page}.md`), 'utf8'))
+  .join('');
 
 /** The shell commands under one of the guide's headings. */
 function commandsUnder(heading: string) {
