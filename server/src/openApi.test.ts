@@ -119,6 +119,7 @@ it('opens to the public only what is meant for it', () => {
     'POST /auth/refresh',
     'POST /auth/sign-out',
     'POST /auth/verify',
+    'POST /demo/samples',
     'POST /qr-verify',
   ]);
   const editing = operations.filter(({ url }) => url.startsWith('/api/editor/'));
