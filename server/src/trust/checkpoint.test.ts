@@ -5,6 +5,7 @@ import { photoHashOf, readPhotoCode } from '@companion/core/pass/photo';
 import { typedByScanner } from '@companion/core/pass/testing/handScanner';
 import { openTrustList } from '@companion/core/pass/trust';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { passTime } from '../auth/testing/passTime';
 import { cleanUp } from '../cleanUp';
 import type { Member } from '../testing/client';
 import { HOUR, MINUTE } from '../testing/testClock';
@@ -233,11 +234,11 @@ describe('a withdrawal', () => {
     ]);
 
     await member.post('/auth/sign-out');
-    server.clock.advance(72 * HOUR);
+    await passTime(server, 72 * HOUR);
     await cleanUp(server.services);
     const { withdrawn } = (await server.guest.get('/trust', unchanged)).body;
     expect(Buffer.from(withdrawn, 'base64url')).toHaveLength(12);
-    server.clock.advance(2 * HOUR);
+    await passTime(server, 2 * HOUR);
     await cleanUp(server.services);
     expect((await server.guest.get('/trust')).body.withdrawn).toBe('');
   });
