@@ -1,12 +1,12 @@
 import { DAY, HOUR, MINUTE } from '../server/src/testing/testClock';
-import { screenshotOf } from './support/camera';
-import { expect, photoCodeOf, restartOffline, test } from './support/checkpoint';
+import { pictureOf, screenshotOf } from './support/camera';
+import { codesOf, expect, photoCodeOf, restartOffline, test } from './support/checkpoint';
 
 const MEMBER = 'member@example.org';
 const MEMBER_NAME = 'Коваленко Олександр Миколайович';
 const MEMBER_NUMBER = '00100001';
 const BY_PHONE = /Checked on this phone at .*, without the server/;
-const BY_SERVER = 'Confirmed by the server';
+const BY_SERVER = 'Checked by the server';
 
 test('check 2: the QR changes after 60 s, and a scan says valid', async ({
   server,
@@ -50,10 +50,11 @@ test("check 4: a member with only a defender's ID finds it in the menu, and it s
 });
 
 test('both offline after a restart: valid, and only the holder’s photo code gives a photo', async ({
+  server,
   guard,
   openHolder,
 }) => {
-  const strangersPhoto = await photoCodeOf(await openHolder('reviewer@example.org'));
+  const strangersPhoto = await pictureOf((await codesOf(server, 'reviewer@example.org')).photoCode);
   const holder = await openHolder(MEMBER);
   await Promise.all([restartOffline(holder), restartOffline(guard.page)]);
   const holdersPhoto = await photoCodeOf(holder);
@@ -66,14 +67,17 @@ test('both offline after a restart: valid, and only the holder’s photo code gi
   await guard.expectVerdict('Valid');
   await guard.expectText(BY_PHONE);
   await guard.expectText(/Withdrawal list updated/);
-  await guard.expectText('Photo not checked');
+  await expect(guard.verdict).toContainText('Now scan the photo code');
+  await guard.expectGreen(false);
 
-  await guard.scanPhoto(strangersPhoto);
-  await guard.expectText('This photo code is not from this document');
+  await guard.camera.aimAt(strangersPhoto);
+  await guard.expectVerdict('The photo does not match');
+  await expect(guard.page.getByText(MEMBER_NAME)).toBeHidden();
   await expect(guard.photo).toBeHidden();
 
   await guard.scanPhoto(holdersPhoto);
   await guard.expectText('Compare the face with the photo');
+  await guard.expectGreen(true);
   await expect(guard.photo.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 
   const stored = await guard.page.evaluate(() => Object.keys(localStorage));
@@ -102,22 +106,26 @@ test('a three-minute-old screenshot is expired, and turning the clock back does 
   await expect(guard.page.getByText(MEMBER_NAME)).toBeHidden();
 });
 
-test('a verifier that jumped a year ahead offline works again once its clock is put right', async ({
+test('a guard whose date is five days ahead is told to check it, and which button to press', async ({
+  server,
   guard,
-  openHolder,
 }) => {
-  const holder = await openHolder(MEMBER);
-  await guard.page.clock.setSystemTime(Date.now() + 365 * DAY);
+  const { code } = await codesOf(server, MEMBER);
+  await guard.page.clock.setSystemTime(Date.now() + 5 * DAY);
   await restartOffline(guard.page);
-  await guard.scan(await screenshotOf(holder, 'pass-code'));
+  await guard.scan(await pictureOf(await code()));
   await guard.expectVerdict('Expired');
-  await guard.expectText('The app takes the time to be');
+  await guard.expectText(/It is a screenshot, or .* check this phone’s date/);
+  await expect(guard.page.getByText('needs to connect')).toBeHidden();
 
   await guard.page.clock.setSystemTime(Date.now());
   await guard.page.reload();
+  await guard.scan(await pictureOf(await code()));
+  await guard.expectVerdict('Cannot check');
+  await guard.expectText('If they are right, press “My clock is right now”');
   await guard.press('My clock is right now');
   await guard.press('Yes, the time is right');
-  await guard.scan(await screenshotOf(holder, 'pass-code'));
+  await guard.scan(await pictureOf(await code()));
   await guard.expectVerdict('Valid');
 });
 
@@ -208,7 +216,7 @@ test('a key rotation goes unnoticed by phones that are offline across it', async
   await rotate();
   const underNewestKey = await openHolder('editor@example.org');
   await scanOf(underNewestKey, 'Cannot check');
-  await expect(guard.verdict).toContainText('An update is needed');
+  await expect(guard.verdict).toContainText('This phone does not know the code’s key');
 
   await guard.sync();
   await restartOffline(guard.page);

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { toBuffer } from 'qrcode';
 import sharp from 'sharp';
 
 // What a browser gets from a camera when it asks for no size.
@@ -31,6 +32,17 @@ export async function screenshotOf(
       height: height + 2 * SURROUND,
     },
   });
+}
+
+/** A picture of QRs that hold those texts, side by side. */
+export async function pictureOf(...texts: string[]): Promise<Buffer> {
+  const codes = await Promise.all(
+    texts.map((text) => toBuffer(text, { errorCorrectionLevel: 'L', scale: 6 })),
+  );
+  if (codes.length === 1) return codes[0]!;
+  return sharp(codes, { join: { across: codes.length, background: 'white' } })
+    .png()
+    .toBuffer();
 }
 
 function frameOf(picture: Buffer, margin: number): Promise<Buffer> {

@@ -1,9 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
+import type { TestServer } from '../../server/src/testing/testServer';
 import { FakeCamera, screenshotOf } from './camera';
 import { test as base, expect, type PhoneOptions } from './fixtures';
 import { goOffline } from './navigation';
 
 export { expect };
+
+const GREEN = 'rgb(46, 125, 50)';
 
 /** A verifier's phone, in English, with no account. */
 class Guard {
@@ -21,12 +24,17 @@ class Guard {
   /** Leaves any verdict on screen, and scans the picture as a document. */
   async scan(picture: Buffer): Promise<void> {
     if (await this.verdict.isVisible()) await this.press('Scan next');
-    await this.read(picture);
+    await expect(this.verdict).toBeHidden();
+    await this.camera.aimAt(picture);
+    await expect(this.verdict).toBeVisible();
+    this.camera.lookAway();
   }
 
+  /** Scans the photo code of the document on screen. */
   async scanPhoto(picture: Buffer): Promise<void> {
-    await this.press('Scan the photo code');
-    await this.read(picture);
+    await this.camera.aimAt(picture);
+    await expect(this.photo).toBeVisible();
+    this.camera.lookAway();
   }
 
   press(name: string): Promise<void> {
@@ -35,6 +43,11 @@ class Guard {
 
   expectVerdict(word: string): Promise<void> {
     return expect(this.verdict.getByRole('heading')).toHaveText(word);
+  }
+
+  expectGreen(isGreen: boolean): Promise<void> {
+    const block = isGreen ? expect(this.verdict) : expect(this.verdict).not;
+    return block.toHaveCSS('background-color', GREEN);
   }
 
   expectText(text: string | RegExp): Promise<void> {
@@ -49,13 +62,24 @@ class Guard {
     await this.page.goto('/verify');
     await expect.poll(stored).not.toBe(before);
   }
+}
 
-  private async read(picture: Buffer): Promise<void> {
-    await expect(this.verdict).toBeHidden();
-    await this.camera.aimAt(picture);
-    await expect(this.verdict).toBeVisible();
-    this.camera.lookAway();
-  }
+/** Gives the text to the verifier's field, which must be open. */
+export async function typeCode(page: Page, text: string): Promise<void> {
+  await page.getByTestId('typed-code').fill(text);
+  await page.keyboard.press('Enter');
+}
+
+/** What a member's phone would show, without the cost of opening one. */
+export async function codesOf(
+  server: TestServer,
+  email: string,
+): Promise<{ code(at?: Date): Promise<string>; photoCode: string }> {
+  const member = await server.signIn(email);
+  return {
+    code: await member.fetchPass(),
+    photoCode: (await member.get('/document')).body.photoCode,
+  };
 }
 
 /** Cuts the network once the app is stored, and starts it again. */

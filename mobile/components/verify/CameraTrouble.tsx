@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { fixedColors, space } from '@/constants/theme';
 import { canOpenSettings, openCameraSettings } from '@/lib/device/camera';
+import { useIsShortScreen } from '@/lib/hooks/verify/useIsShortScreen';
 import { NightText } from './NightText';
 
 const WORDS = { unasked: 'ask', denied: 'denied', broken: 'broken' } as const;
@@ -19,6 +20,7 @@ interface CameraTroubleProps {
 export function CameraTrouble({ state, onAsk }: CameraTroubleProps): ReactElement {
   const { t } = useTranslation(['verify', 'common']);
   const [showsSteps, setShowsSteps] = useState(false);
+  const isShort = useIsShortScreen();
 
   function openSettings() {
     setShowsSteps(!canOpenSettings);
@@ -27,18 +29,23 @@ export function CameraTrouble({ state, onAsk }: CameraTroubleProps): ReactElemen
 
   return (
     <View style={styles.centre}>
-      <View style={styles.icon}>
-        <Icon
-          name={state === 'unasked' ? 'qr-code-scanner' : 'no-photography'}
-          size={56}
-          color={fixedColors.mutedOnBlack}
-        />
-      </View>
+      {!isShort && (
+        <View style={styles.icon}>
+          <Icon
+            name={state === 'unasked' ? 'qr-code-scanner' : 'no-photography'}
+            size={56}
+            color={fixedColors.mutedOnBlack}
+          />
+        </View>
+      )}
       <NightText role="heading" aria-level={2} variant="title" centered>
         {t(`camera.${WORDS[state]}Title`)}
       </NightText>
-      <NightText centered>{t(`camera.${WORDS[state]}Message`)}</NightText>
-      {state === 'denied' && showsSteps && <Banner message={t('camera.browserSteps')} />}
+      {state === 'denied' && showsSteps ? (
+        <Banner message={t('camera.browserSteps')} />
+      ) : (
+        <NightText centered>{t(`camera.${WORDS[state]}Message`)}</NightText>
+      )}
       {state === 'denied' && (
         <Button
           variant="solidOnBlack"

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fixedColors, radius, space } from '@/constants/theme';
+import { useIsShortScreen } from '@/lib/hooks/verify/useIsShortScreen';
 import { usePreferences } from '@/lib/stores/preferences';
 import { NightText } from './NightText';
 
@@ -20,7 +21,9 @@ export function HolderCard({ claims, photo }: HolderCardProps): ReactElement {
   const language = usePreferences((preferences) => preferences.language);
   const { fullName, rankId } = claims;
   // Beside the photo on a narrow phone, a larger size would break a long surname in two.
-  const isCramped = useWindowDimensions().width < NARROW_SCREEN && photo !== null;
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN && photo !== null;
+  const isCramped = useIsShortScreen() || isNarrow;
+  const largest = photo ? 'title' : 'headline';
   return (
     <View style={styles.card}>
       {photo ? (
@@ -34,10 +37,8 @@ export function HolderCard({ claims, photo }: HolderCardProps): ReactElement {
         />
       ) : null}
       <View style={styles.words}>
-        <NightText variant={isCramped ? 'heading' : 'title'} style={!photo && styles.largeName}>
-          {fullName}
-        </NightText>
-        <NightText variant="strong" style={styles.rank}>
+        <NightText variant={isCramped ? 'heading' : largest}>{fullName}</NightText>
+        <NightText variant={isCramped ? 'label' : 'strong'} style={styles.rank}>
           {findRank(rankId)?.[language] ?? t('holder.unknownRank')}
         </NightText>
       </View>
@@ -49,6 +50,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   photo: { width: '40%', maxWidth: 180, aspectRatio: 3 / 4, borderRadius: radius.card },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: space.xs },
-  largeName: { fontSize: 22, lineHeight: 28 },
   rank: { color: fixedColors.mutedOnBlack },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardAvoider } from '@/components/ui/keyboard';
 import { goBack } from '@/components/ui/PageHeader';
 import { fixedColors, space } from '@/constants/theme';
+import { useCheckpoint } from '@/lib/stores/checkpoint';
 import { useSession } from '@/lib/stores/session';
 import { NightText } from './NightText';
 
@@ -16,8 +17,8 @@ interface NightFrameProps {
   /** After the title. */
   action?: ReactNode;
   footer: ReactNode;
-  /** The body starts again from its top when this changes. */
-  bodyKey?: string;
+  /** On black, above the children, which are drawn over the backdrop. */
+  panel: ReactNode;
   children: ReactNode;
 }
 
@@ -25,11 +26,12 @@ export function NightFrame({
   backdrop,
   action,
   footer,
-  bodyKey,
+  panel,
   children,
 }: NightFrameProps): ReactElement {
   const { t } = useTranslation(['verify', 'common']);
   const signedIn = useSession(({ user }) => user !== null);
+  const checkId = useCheckpoint(({ check }) => check?.id);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoider behavior="padding" style={styles.screen}>
@@ -54,12 +56,14 @@ export function NightFrame({
         {action}
       </View>
       <ScrollView
-        key={bodyKey}
+        // With large text the body can scroll, and each check must start from its top.
+        key={checkId}
         tabIndex={0}
         contentContainerStyle={styles.body}
         keyboardShouldPersistTaps="handled"
       >
-        {children}
+        <View style={styles.panel}>{panel}</View>
+        {children ? <View style={styles.rest}>{children}</View> : null}
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>{footer}</View>
     </KeyboardAvoider>
@@ -76,7 +80,14 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.black,
   },
   title: { flex: 1, paddingVertical: space.md },
-  body: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  body: { flexGrow: 1 },
+  panel: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+    backgroundColor: fixedColors.black,
+  },
+  rest: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

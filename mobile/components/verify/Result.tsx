@@ -1,73 +1,66 @@
-import type { TFunction } from 'i18next';
+import { isPhotoFault, type CodeOutcome, type Outcome } from '@companion/core/checkpoint/outcome';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimeInUse } from '@/components/clock/TimeInUse';
-import { scanNext } from '@/lib/services/checkpoint/checkpoint';
-import { photoStateOf } from '@/lib/services/checkpoint/judging';
-import type { Check } from '@/lib/stores/checkpoint';
-import { formatDateTime, formatTime } from '@/lib/utils/dates';
-import { formatGap } from '@/lib/utils/formatGap';
+import { useIsShortScreen } from '@/lib/hooks/verify/useIsShortScreen';
+import { interruptCheck } from '@/lib/services/checkpoint/checkpoint';
+import { formatTime } from '@/lib/utils/dates';
 import { HolderCard } from './HolderCard';
-import { ListAge } from './ListAge';
+import { Readiness } from './Readiness';
 import { NightNote, NightText } from './NightText';
-import { NoticeBanner } from './NoticeBanner';
 import { VerdictBlock } from './VerdictBlock';
+import { adviceOf, isByServer } from './wording';
 
 const SOURCE_ICONS = {
-  asking: 'cloud-sync',
+  asking: 'smartphone',
   phone: 'smartphone',
-  server: 'cloud-done',
-  corrected: 'cloud-done',
+  server: 'cloud-queue',
+  corrected: 'cloud-sync',
 } as const;
 
-function adviceFor(check: Check, byServer: boolean, t: TFunction<'verify'>): string | null {
-  const { reason, claims } = check;
-  const age = check.ageMinutes ?? 0;
-  switch (reason) {
-    case null:
-      return null;
-    case 'staleCode':
-      return t(age < 0 ? 'advice.staleEarly' : 'advice.staleOld', {
-        gap: formatGap(Math.abs(age)),
-      });
-    case 'passExpired':
-      return t('advice.passExpired', { time: formatDateTime((claims?.expiresAt ?? 0) * 1000) });
-    case 'unknownKey':
-      return t(byServer ? 'advice.unknownToServer' : 'advice.unknownKey');
-    default:
-      return t(`advice.${reason}`);
-  }
+function Holder({ outcome }: { outcome: CodeOutcome }): ReactElement | null {
+  const { t } = useTranslation('verify');
+  const { claims, photo, face } = outcome;
+  return (
+    claims && (
+      <>
+        <HolderCard claims={claims} photo={face} />
+        {photo === 'shown' && <NightNote icon="face" text={t('holder.compareFace')} />}
+        {photo === 'none' && <NightNote urgent icon="no-accounts" text={t('holder.noPhoto')} />}
+      </>
+    )
+  );
+}
+
+function Grounds({ outcome }: { outcome: CodeOutcome }): ReactElement {
+  const { t } = useTranslation('verify');
+  const { verdict, reason, source, judgedAt } = outcome;
+  const byPhone = !isByServer(outcome);
+  const restsOnList = verdict === 'valid' || reason === 'unknownKey';
+  const restsOnClock = verdict === 'expired' || reason === 'clockWrong';
+  return (
+    <>
+      {byPhone && restsOnClock && <TimeInUse onBlack onReset={interruptCheck} />}
+      {byPhone && restsOnList && <Readiness />}
+      <NightNote
+        icon={SOURCE_ICONS[source]}
+        text={t(`source.${source}`, { time: formatTime(judgedAt) })}
+      />
+    </>
+  );
 }
 
 /** The verdict, whose it is, what to do about it, and what it rests on. */
-export function Result({ check }: { check: Check }): ReactElement {
+export function Result({ outcome }: { outcome: Outcome }): ReactElement {
   const { t } = useTranslation('verify');
-  const { verdict, reason, claims, source, at } = check;
-  const byServer = source === 'server' || source === 'corrected';
-  const advice = adviceFor(check, byServer, t);
-  const photoState = photoStateOf(check);
-  const restsOnList = verdict === 'valid' || reason === 'withdrawn' || reason === 'unknownKey';
-  const restsOnClock = verdict === 'expired' || reason === 'clockWrong';
-
+  const isShort = useIsShortScreen();
+  const advice = adviceOf(outcome, t);
   return (
     <>
-      <VerdictBlock check={check} />
-      <NoticeBanner />
-      {claims && <HolderCard claims={claims} photo={verdict === 'valid' ? check.photo : null} />}
-      {photoState && (
-        <NightNote
-          urgent={photoState !== 'compareFace'}
-          icon={photoState === 'compareFace' ? 'face' : 'no-accounts'}
-          text={t(`holder.${photoState}`)}
-        />
-      )}
-      {advice ? <NightText>{advice}</NightText> : null}
-      <NightNote
-        icon={SOURCE_ICONS[source]}
-        text={t(`source.${source}`, { time: formatTime(at) })}
-      />
-      {!byServer && restsOnList && <ListAge issuedAt={check.listIssuedAt} at={at} />}
-      {!byServer && restsOnClock && <TimeInUse onBlack onReset={scanNext} />}
+      <VerdictBlock outcome={outcome} />
+      {!isPhotoFault(outcome) && <Holder outcome={outcome} />}
+      {advice ? <NightText variant={isShort ? 'caption' : 'body'}>{advice}</NightText> : null}
+      {!isPhotoFault(outcome) && <Grounds outcome={outcome} />}
     </>
   );
 }

@@ -1,113 +1,61 @@
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import { ClockWarning } from '@/components/clock/ClockWarning';
-import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
-import { Input } from '@/components/ui/Input';
-import { fixedColors, space } from '@/constants/theme';
-import { takeTyped } from '@/lib/services/checkpoint/checkpoint';
+import { fixedColors } from '@/constants/theme';
+import { useOutcome, useTap } from '@/lib/hooks/verify/useCheck';
 import { useCheckpoint } from '@/lib/stores/checkpoint';
+import { CheckPanel } from './CheckPanel';
+import { CodeField } from './CodeField';
+import { Readiness } from './Readiness';
 import { NightFrame } from './NightFrame';
 import { NightText } from './NightText';
-import { NoticeBanner } from './NoticeBanner';
-import { Readiness } from './Readiness';
-import { Result } from './Result';
+import { WithSamples } from './Samples';
 
-/** Empties itself and keeps the focus, so that a hand scanner reads a whole queue with no touch. */
-function CodeField(): ReactElement {
+function Waiting(): ReactElement {
   const { t } = useTranslation('verify');
-  const [text, setText] = useState('');
-  const field = useRef<TextInput>(null);
-
-  function submit(code: string) {
-    setText('');
-    void takeTyped(code);
-  }
-
+  const notice = useCheckpoint((checkpoint) => checkpoint.notice);
+  const isJudging = useCheckpoint(({ check }) => check !== null);
   return (
     <>
-      <NightText variant="label">{t('typed.label')}</NightText>
-      <View style={styles.row}>
-        <Input
-          ref={field}
-          testID="typed-code"
-          aria-label={t('typed.label')}
-          value={text}
-          onChangeText={setText}
-          // The event's text, since a scanner types faster than React renders.
-          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
-          blurOnSubmit={false}
-          autoFocus
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          smartInsertDelete={false}
-          // On iOS any other keyboard turns a code's "--" into a dash.
-          keyboardType="ascii-capable"
-          keyboardAppearance="dark"
-          enterKeyHint="go"
-          style={styles.input}
-        />
-        <Button
-          variant="solidOnBlack"
-          label={t('typed.submit')}
-          disabled={!text.trim()}
-          onPress={() => {
-            submit(text);
-            field.current?.focus();
-          }}
-        />
+      <View style={styles.centre}>
+        {notice ? (
+          <Banner variant="warning" title={t(`help.${notice}`)} />
+        ) : (
+          <NightText centered>{t(isJudging ? 'help.checking' : 'typed.help')}</NightText>
+        )}
       </View>
+      <Readiness />
+      <WithSamples />
     </>
   );
 }
 
-export function TypedScreen({ onScan }: { onScan: () => void }): ReactElement {
+export function TypedScreen(): ReactElement {
   const { t } = useTranslation('verify');
-  const check = useCheckpoint((checkpoint) => checkpoint.check);
+  const outcome = useOutcome();
+  const toCamera = useTap('useCamera');
   const cameraButton = (
     <IconButton
+      {...toCamera}
       icon="photo-camera"
       label={t('typed.useCamera')}
       color={fixedColors.white}
-      onPress={onScan}
     />
   );
 
   return (
     <NightFrame
       action={cameraButton}
+      panel={<CheckPanel outcome={outcome} />}
       footer={<CodeField />}
-      bodyKey={`${check?.verdict} ${check?.reason}`}
     >
-      {check ? (
-        <Result check={check} />
-      ) : (
-        <>
-          <ClockWarning />
-          <NoticeBanner />
-          <View style={styles.centre}>
-            <Icon name="keyboard" size={56} color={fixedColors.mutedOnBlack} />
-            <NightText centered>{t('typed.help')}</NightText>
-          </View>
-          <Readiness />
-        </>
-      )}
+      {!outcome && <Waiting />}
     </NightFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
-  row: { flexDirection: 'row', gap: space.sm },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    color: fixedColors.white,
-    borderColor: fixedColors.mutedOnBlack,
-    backgroundColor: fixedColors.black,
-  },
+  centre: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,63 +1,94 @@
+import type { Outcome } from '@companion/core/checkpoint/outcome';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { fixedColors, fonts, radius, space } from '@/constants/theme';
-import { standingOf } from '@/lib/services/checkpoint/judging';
-import type { Check } from '@/lib/stores/checkpoint';
+import { useIsShortScreen } from '@/lib/hooks/verify/useIsShortScreen';
+import { detailOf, nextStepOf } from './wording';
 
 const { black, white, valid, invalid, caution } = fixedColors;
 
-const LOOKS = {
+const FINAL = {
   valid: { fill: valid, ink: white, icon: 'check-circle' },
   invalid: { fill: invalid, ink: white, icon: 'cancel' },
+  wrongPhoto: { fill: invalid, ink: white, icon: 'no-accounts' },
   expired: { fill: caution, ink: black, icon: 'hourglass-bottom' },
   cannotCheck: { fill: caution, ink: black, icon: 'help' },
+  damagedPhoto: { fill: caution, ink: black, icon: 'broken-image' },
 } as const;
+const UNFINISHED = { fill: black, ink: white, icon: 'face' } as const;
 
-const SMALL_SCREEN = 700;
 const LONG_WORD = 9;
 
-/** A colour, an icon and a word, each enough by itself at arm's length. */
-export function VerdictBlock({ check }: { check: Check }): ReactElement {
+/** A colour, an icon and a word, each enough at arm's length. It has no colour until it is final. */
+export function VerdictBlock({ outcome }: { outcome: Outcome }): ReactElement {
   const { t } = useTranslation('verify');
-  const isSmall = useWindowDimensions().height < SMALL_SCREEN;
-  const standing = standingOf(check);
-  const { fill, ink, icon } = LOOKS[standing];
-  const word = t(`standing.${standing}`);
-  const detail = check.reason
-    ? t(`cause.${check.reason}`)
-    : t(`holder.${check.claims?.kind ?? 'document'}`);
+  const isShort = useIsShortScreen();
+  const { fill, ink, icon } = outcome.isFinal ? FINAL[outcome.heading] : UNFINISHED;
+  const word = t(`heading.${outcome.heading}`);
+  const detail = detailOf(outcome, t);
+  const step = nextStepOf(outcome);
+  const stepWords = step && t(`next.${step}`);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${word}. ${detail}`), [word, detail]);
+  const spoken = [word, detail, stepWords].filter(Boolean).join('. ');
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
 
   return (
     <View
       testID="verdict"
       role="alert"
-      style={[styles.block, !isSmall && styles.roomy, { backgroundColor: fill }]}
+      style={[
+        styles.block,
+        !isShort && styles.roomy,
+        step === 'asking' && styles.provisional,
+        { backgroundColor: fill, borderColor: outcome.isFinal ? fill : ink },
+      ]}
     >
-      <Icon name={icon} size={isSmall ? 40 : 72} color={ink} />
-      <Text
-        role="heading"
-        aria-level={2}
-        centered
-        maxFontSizeMultiplier={1}
-        style={[styles.word, word.length > LONG_WORD && styles.longWord, { color: ink }]}
-      >
-        {word}
-      </Text>
-      <Text variant="strong" centered style={{ color: ink }}>
-        {detail}
-      </Text>
+      <View style={[styles.headline, isShort && styles.inRow]}>
+        {step === 'asking' ? (
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={ink}
+            style={!isShort && styles.spinner}
+          />
+        ) : (
+          <Icon name={icon} size={isShort ? 36 : 56} color={ink} />
+        )}
+        <Text
+          role="heading"
+          aria-level={2}
+          centered
+          maxFontSizeMultiplier={1}
+          style={[styles.word, word.length > LONG_WORD && styles.longWord, { color: ink }]}
+        >
+          {word}
+        </Text>
+      </View>
+      {detail ? (
+        <Text variant={step ? 'caption' : 'strong'} centered style={{ color: ink }}>
+          {detail}
+        </Text>
+      ) : null}
+      {stepWords ? (
+        <Text variant="strong" centered style={styles.step}>
+          {stepWords}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { alignItems: 'center', padding: space.sm, borderRadius: radius.frame },
-  roomy: { gap: space.xs, paddingVertical: space.xl },
-  word: { fontFamily: fonts.bold, fontSize: 42, lineHeight: 48 },
-  longWord: { fontSize: 31, lineHeight: 37 },
+  block: { padding: space.sm, paddingTop: space.xs, borderWidth: 2, borderRadius: radius.frame },
+  roomy: { gap: space.xs, paddingTop: space.lg, paddingBottom: space.lg },
+  provisional: { borderStyle: 'dashed' },
+  headline: { alignItems: 'center', justifyContent: 'center' },
+  inRow: { flexDirection: 'row', gap: space.sm },
+  spinner: { height: 56 },
+  word: { flexShrink: 1, fontFamily: fonts.bold, fontSize: 38, lineHeight: 46 },
+  longWord: { fontSize: 26, lineHeight: 32 },
+  step: { color: caution },
 });

@@ -1,13 +1,26 @@
 import { photoCodeOf, photoHashOf } from '@companion/core/pass/photo';
-import { exampleClaims, exampleCode, shownAt, vectors } from '@companion/core/pass/testing/example';
+import {
+  exampleClaims,
+  exampleCode,
+  exampleTrust,
+  shownAt,
+  vectors,
+} from '@companion/core/pass/testing/example';
 import { typedByScanner } from '@companion/core/pass/testing/handScanner';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, StyleSheet, type AppStateStatus } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { fixedColors } from '@/constants/theme';
+import { sendRequestsAs } from '@/lib/api/bearer';
 import { publicApi } from '@/lib/api/client';
-import { Line, setPhoneTime } from '@/lib/services/checkpoint/testing/verifierPhone';
+import { Line } from '@/lib/services/checkpoint/testing/verifierPhone';
 import { resetClock } from '@/lib/services/clock';
+import { queryClient } from '@/lib/services/queryClient';
+import { loadTrust } from '@/lib/services/trust';
+import { useTrust } from '@/lib/stores/trust';
 import { Verifier } from './Verifier';
 
 jest.mock('expo-camera', () => ({
@@ -17,6 +30,7 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-router', () => ({ router: {} }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
@@ -30,9 +44,23 @@ const permission = (status: string) => ({ status, granted: status === 'granted' 
 let line: Line;
 
 const findCamera = () => screen.UNSAFE_queryByType('CameraView' as never);
-const press = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const expectVerdict = async (word: string) => expect(await screen.findByText(word)).toBeTruthy();
+const isGreen = () =>
+  StyleSheet.flatten(screen.getByTestId('verdict').props.style).backgroundColor ===
+  fixedColors.valid;
+const vibrations = () => jest.mocked(notificationAsync).mock.calls.flat();
+
+/** A tap, and the moment that a person takes before the next one. */
+async function press(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  await wait(700);
+}
+
+function setAppState(state: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return act(async () => calls.forEach(([, onChange]) => onChange(state)));
+}
 
 async function scan(data: string, frames = 1) {
   const { onBarcodeScanned } = findCamera()!.props;
@@ -45,29 +73,37 @@ async function answer(url: string, body: unknown) {
   await act(async () => (await line.next(url)).answer(body));
 }
 
-/** Opens the scanner, which fetches the trust list; then the network goes, unless `online`. */
+/** Opens the scanner on a phone that has the vectors' list, and no network unless `online`. */
 async function open({ online = false, access = 'granted' } = {}) {
   jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(permission(access));
-  render(<Verifier />);
-  await answer('/trust', vectors.trust);
+  line.isDown = true;
+  render(
+    <QueryClientProvider client={queryClient}>
+      <Verifier />
+    </QueryClientProvider>,
+  );
+  await wait(0);
   line.isDown = !online;
+  line.urls.length = 0;
 }
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  jest.useFakeTimers({ now: shownAt });
   line = new Line();
   publicApi.defaults.adapter = line.adapter;
-  setPhoneTime(shownAt);
   await resetClock();
+  await loadTrust();
+  useTrust.setState({ trust: exampleTrust });
 });
 
 describe('with no network', () => {
   test.each([
-    ['a live document', 'Valid', 'Military document', 'success', true],
+    ['a live document', 'Valid', 'Military document', null, true],
     ['a screenshot from two minutes ago', 'Expired', /made 2 min ago/, 'warning', true],
     ['73 hours after the last sync', 'Expired', /does not mean .* revoked/, 'warning', true],
     ['withdrawn', 'Invalid', 'This code was withdrawn', 'error', true],
-    ['signed by an unknown key', 'Cannot check', 'An update is needed', 'warning', false],
+    ['signed by an unknown key', 'Cannot check', /does not know the code’s key/, 'warning', false],
     ['a copied credential on another phone', 'Invalid', /signature does not/, 'error', false],
     ['cut short', 'Invalid', 'The code is damaged', 'error', false],
     ['a web link', 'Invalid', 'This is not a document code', 'error', false],
@@ -77,7 +113,7 @@ describe('with no network', () => {
     await expectVerdict(word);
     expect(screen.getByText(detail)).toBeTruthy();
     expect(screen.queryByText(fullName) !== null).toBe(showsHolder);
-    expect(jest.mocked(notificationAsync).mock.calls).toEqual([[vibration]]);
+    expect(vibrations()).toEqual(vibration ? [vibration] : []);
   });
 
   test('a code from a clock that runs ahead shows the gap', async () => {
@@ -92,13 +128,13 @@ describe('with no network', () => {
     await expectVerdict('Valid');
     expect(screen.getByText('Unknown rank')).toBeTruthy();
     expect(screen.getByText(/This document has no photo/)).toBeTruthy();
-    expect(screen.queryByText('Scan the photo code')).toBeNull();
+    expect(isGreen()).toBe(true);
   });
 
   test('a list over a day old is called out', async () => {
     await open();
     const later = new Date(+shownAt + 30 * 3_600_000);
-    setPhoneTime(later);
+    jest.setSystemTime(later);
     await scan(await exampleCode({}, later));
     expect(await screen.findByText(/updated 31 h ago. This phone knows of no later/)).toBeTruthy();
   });
@@ -106,7 +142,7 @@ describe('with no network', () => {
   test('"My clock is right now" needs a confirmation, and cannot go behind the list', async () => {
     await open();
     const early = new Date(Date.parse(vectors.trust.issuedAt) - 600_000);
-    setPhoneTime(early);
+    jest.setSystemTime(early);
     const screenshot = await exampleCode({}, early);
     await scan(screenshot);
     await press('My clock is right now');
@@ -121,16 +157,48 @@ describe('with no network', () => {
     const pass = await exampleCode({ photoHash: photoHashOf(portrait) });
     await open();
     await scan(pass);
-    await press('Scan the photo code');
-    await scan(pass);
-    expect(screen.getByText('That is a document code. Ask for the photo code')).toBeTruthy();
+    expect([isGreen(), vibrations()]).toEqual([false, []]);
     await scan(photoCodeOf(portrait));
     expect(screen.getByTestId('holder-photo')).toBeTruthy();
+    expect([isGreen(), vibrations()]).toEqual([true, ['success']]);
 
     await press('Scan next');
     await scan(code);
-    await expectVerdict('Photo not checked');
+    await expectVerdict('Now scan the photo code');
     expect(screen.queryByTestId('holder-photo')).toBeNull();
+  });
+
+  test('a newer list judges the code again, as at its scan', async () => {
+    await open();
+    await scan(code);
+    await wait(100_000);
+    const newer = { ...exampleTrust, issuedAt: Math.floor(Date.now() / 1000) };
+    await act(async () => useTrust.setState({ trust: newer }));
+    await expectVerdict('Valid');
+    await act(async () =>
+      useTrust.setState({ trust: { ...newer, withdrawn: exampleClaims.passId } }),
+    );
+    await expectVerdict('Invalid');
+    expect(vibrations()).toEqual(['error']);
+  });
+
+  test.each([
+    ['the app is left', () => setAppState('background')],
+    ['the phone has slept', async () => jest.setSystemTime(Date.now() + 3_600_000)],
+    [
+      'two minutes pass, though the date is turned back',
+      () => {
+        jest.setSystemTime(0);
+        return wait(120_000);
+      },
+    ],
+  ])('a verdict clears when %s', async (_, happen) => {
+    await open();
+    await scan(code);
+    await expectVerdict('Valid');
+    await happen();
+    await wait(100);
+    expect(screen.queryByText(fullName)).toBeNull();
   });
 });
 
@@ -140,7 +208,6 @@ describe('with a network', () => {
     await scan(code, 30);
     await expectVerdict('Valid');
     expect(line.urls.filter((url) => url === '/qr-verify')).toHaveLength(1);
-    expect(notificationAsync).toHaveBeenCalledTimes(1);
 
     await press('Scan next');
     expect(screen.queryByText(fullName)).toBeNull();
@@ -148,24 +215,56 @@ describe('with a network', () => {
     await expectVerdict('Invalid');
   });
 
-  test('the verdict does not wait for the server, and says who gave it', async () => {
+  test('the verdict is provisional until the server gives the present name and rank', async () => {
     await open({ online: true });
-    await scan(code);
-    await expectVerdict('Valid');
-    expect(screen.getByText(/Asking the server/)).toBeTruthy();
+    await scan(await exampleCode({ photoHash: null, fullName: 'Old Name', rankId: 999 }));
+    expect(screen.getByText(/Provisional/)).toBeTruthy();
+    expect([isGreen(), vibrations()]).toEqual([false, []]);
     await answer('/qr-verify', { verdict: 'valid', reason: null, holder });
-    expect(screen.getByText(/Confirmed by the server/)).toBeTruthy();
+    for (const text of [/Checked by the server/, fullName, 'Senior Private']) {
+      expect(screen.getByText(text)).toBeTruthy();
+    }
+    expect([isGreen(), vibrations()]).toEqual([true, ['success']]);
   });
 
   test('a refusal by the server interrupts the photo scan, vibrates and renews the list', async () => {
     await open({ online: true });
     await scan(code);
-    await press('Scan the photo code');
     await answer('/qr-verify', { verdict: 'invalid', reason: 'withdrawn', holder });
     await expectVerdict('Invalid');
     expect(screen.getByText(/The server changed the result/)).toBeTruthy();
-    expect(notificationAsync).toHaveBeenLastCalledWith('error');
-    expect(line.urls).toEqual(['/trust', '/qr-verify', '/trust']);
+    expect([findCamera(), vibrations()]).toEqual([null, ['error']]);
+    expect(line.urls).toEqual(['/qr-verify', expect.stringMatching(/^\/trust/)]);
+  });
+
+  test('a pass that the server does not know is given no date of expiry', async () => {
+    await open({ online: true });
+    await scan(code);
+    await answer('/qr-verify', { verdict: 'expired', reason: 'passExpired', holder });
+    expect(screen.getByText(/The server no longer accepts this code/)).toBeTruthy();
+  });
+
+  test('a refusal that comes after the scanner is closed is still told, by name', async () => {
+    const show = jest.spyOn(Toast, 'show');
+    await open({ online: true });
+    await scan(code);
+    screen.unmount();
+    await answer('/qr-verify', { verdict: 'invalid', reason: 'withdrawn', holder });
+    expect(show.mock.calls).toMatchObject([[{ text1: expect.stringContaining(fullName) }]]);
+  });
+
+  test("a signed-in guard's check carries the token at hand, and renews none", async () => {
+    const signIn = new AbortController();
+    const tokens = { accessToken: 'long-expired', refreshToken: 'unused' };
+    sendRequestsAs({ signal: signIn.signal, tokens, keepTokens: jest.fn(), refused: jest.fn() });
+    await open({ online: true });
+    await scan(code);
+    const { request } = await line.next('/qr-verify');
+    signIn.abort();
+    expect([request.headers.Authorization, line.urls]).toEqual([
+      'Bearer long-expired',
+      ['/qr-verify'],
+    ]);
   });
 
   test('the server vouches for a key that this phone has not met', async () => {
@@ -203,8 +302,7 @@ describe('the camera', () => {
     expect(findCamera()).toBeNull();
 
     jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValue(permission('granted'));
-    const [, onChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
-    await act(async () => onChange('active'));
+    await setAppState('active');
     expect(findCamera()).not.toBeNull();
   });
 
@@ -217,10 +315,10 @@ describe('the camera', () => {
     expect(findCamera()).not.toBeNull();
   });
 
-  test('and its torch are off under a verdict, and back for the next scan', async () => {
+  test('and its torch are off under a final verdict, and back for the next scan', async () => {
     await open();
     fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
-    await scan(code);
+    await scan(codeNamed('withdrawn'));
     expect(findCamera()).toBeNull();
     await press('Scan next');
     expect(findCamera()!.props.enableTorch).toBe(true);

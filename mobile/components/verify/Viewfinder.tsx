@@ -5,22 +5,26 @@ import { NightText } from './NightText';
 
 const FRAME = 260;
 
-export function Viewfinder({ help }: { help: string }): ReactElement {
+/** The frame gives way to the words around it. It only guides the hand: the whole picture is read. */
+export function Viewfinder({ help }: { help: string | null }): ReactElement {
   return (
     <View style={styles.centre}>
       <View style={styles.frame} />
-      <NightText role="status" variant="strong" centered style={styles.help}>
-        {help}
-      </NightText>
+      {help ? (
+        <NightText role="status" variant="strong" centered style={styles.help}>
+          {help}
+        </NightText>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
   frame: {
+    flexGrow: 1,
     width: FRAME,
-    height: FRAME,
+    maxHeight: FRAME,
     borderWidth: 3,
     borderColor: fixedColors.white,
     borderRadius: radius.frame,

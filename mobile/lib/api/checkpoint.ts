@@ -1,5 +1,7 @@
+import type { SampleCodes, SampleName } from '@companion/core/api/checkpoint';
 import type { VerifyReply } from '@companion/core/api/documents';
 import type { TrustList } from '@companion/core/pass/types';
+import { heldAccessToken } from './bearer';
 import { publicApi } from './client';
 
 export interface TaggedTrustList {
@@ -22,6 +24,13 @@ export async function fetchTrustList(held: TaggedTrustList | null): Promise<Tagg
   return { list: data, etag: headers.etag ?? null };
 }
 
-export async function askServerVerdict(code: string, signal: AbortSignal): Promise<VerifyReply> {
-  return (await publicApi.post<VerifyReply>('/qr-verify', { code }, { signal })).data;
+/** A sign-in only earns a flood limit of its own, so its token goes as it is, and is never renewed. */
+export async function askServerVerdict(code: string): Promise<VerifyReply> {
+  const token = heldAccessToken();
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  return (await publicApi.post<VerifyReply>('/qr-verify', { code }, { headers })).data;
+}
+
+export async function fetchSample(sample: SampleName): Promise<SampleCodes> {
+  return (await publicApi.post<SampleCodes>('/demo/samples', { sample })).data;
 }

@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
-import { refreshTrust, scanNext } from '@/lib/services/checkpoint/checkpoint';
+import { AppState } from 'react-native';
+import { interruptCheck, openCheckpoint } from '@/lib/services/checkpoint/checkpoint';
 
-const REFRESH_MS = 5 * 60_000;
-
-/** A guard keeps the scanner open for hours: keeps the trust list fresh, and forgets all on leaving. */
+/** Keeps the checkpoint open while the screen is, and takes a verdict down when the app is left. */
 export function useShift(): void {
+  useEffect(() => openCheckpoint(), []);
   useEffect(() => {
-    refreshTrust();
-    const timer = setInterval(refreshTrust, REFRESH_MS);
-    return () => {
-      clearInterval(timer);
-      scanNext();
-    };
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') interruptCheck();
+    });
+    return () => subscription.remove();
   }, []);
 }

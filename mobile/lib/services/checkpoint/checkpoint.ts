@@ -1,102 +1,107 @@
-import { isPortraitOf, readPhotoCode } from '@companion/core/pass/photo';
-import { cleanScan, kindOfScan } from '@companion/core/pass/scannedText';
-import { base64 } from '@scure/base';
+import { advance, needsTicks, TICK_MS } from '@companion/core/checkpoint/machine';
+import type { Check, CheckpointEvent, Tap } from '@companion/core/checkpoint/state';
+import { cleanScan } from '@companion/core/pass/scannedText';
 import { fetchPhoto } from '@/lib/api/documents';
+import { noteFailure } from '@/lib/device/failures';
 import { feedback } from '@/lib/services/feedback';
 import { syncTrust } from '@/lib/services/trust';
-import { NEW_CHECKPOINT, useCheckpoint, type Check } from '@/lib/stores/checkpoint';
-import { judgeOnPhone, judgeOnServer, standingOf } from './judging';
+import { useCheckpoint } from '@/lib/stores/checkpoint';
+import { useTrust } from '@/lib/stores/trust';
+import { describeCorrection, vibrateOnChange } from './alerts';
+import { judgeOnPhone, judgeOnServer } from './judging';
+import { steadyTime } from './steadyTime';
 
-const { getState, setState } = useCheckpoint;
+// The rules are in core's state machine. This file feeds it, and does the work that it calls for.
 
-const VIBRATION = {
-  valid: 'success',
-  invalid: 'error',
-  expired: 'warning',
-  cannotCheck: 'warning',
-} as const;
+const LIST_REFRESH_MS = 5 * 60_000;
 
-/** Aborted when the guard moves on, so that a late answer never lands on the next person. */
-let current = new AbortController();
+let isOpen = false;
+let lastJudging = Promise.resolve();
+let nextTick: ReturnType<typeof setTimeout> | undefined;
 
-/** Forgets the last person and waits for a document code. */
-export function scanNext(): void {
-  current.abort();
-  current = new AbortController();
-  setState(NEW_CHECKPOINT);
-}
+function dispatch(event: CheckpointEvent): void {
+  const before = useCheckpoint.getState();
+  const after = advance(before, event, steadyTime());
+  if (needsTicks(after)) nextTick ??= setTimeout(tick, TICK_MS);
+  if (after === before) return;
 
-export function scanPhoto(): void {
-  setState({ step: 'scanningPhoto', notice: null });
-}
-
-export function backToResult(): void {
-  setState({ step: 'result', notice: null });
-}
-
-/** With no network the old list stays, and the screen shows its age. */
-export function refreshTrust(): void {
-  syncTrust().catch(() => undefined);
-}
-
-function amendCheck(changes: Partial<Check>): void {
-  setState(({ check }) => ({ check: check && { ...check, ...changes } }));
-}
-
-async function confirm(code: string, onPhone: Check, signal: AbortSignal): Promise<void> {
-  const onServer = await judgeOnServer(code, onPhone, signal).catch(() => null);
-  if (signal.aborted) return;
-  if (!onServer) return amendCheck({ source: 'phone' });
-
-  const { photoUrl, ...confirmed } = onServer;
-  amendCheck(confirmed);
-  if (confirmed.source === 'corrected') {
-    backToResult();
-    feedback.vibrate(VIBRATION[standingOf(confirmed)]);
-    // So that this phone gives the server's verdict by itself if the signal goes.
-    refreshTrust();
+  useCheckpoint.setState(after);
+  vibrateOnChange(before, after);
+  if (after.check && after.check.id !== before.check?.id) runCheck(after.check).catch(noteFailure);
+  if (!isOpen && after.corrections.length > 0) {
+    feedback.error(after.corrections.map(describeCorrection).join('\n'));
+    dispatch({ type: 'closed' });
   }
-  // Until the photo has arrived whole, the screen goes on saying that it is not checked.
-  const photo = photoUrl && (await fetchPhoto(photoUrl).catch(() => null));
-  if (photo && !signal.aborted) amendCheck({ photo });
 }
 
-async function checkDocument(code: string): Promise<void> {
-  scanNext();
-  const { signal } = current;
-  setState({ step: 'judging' });
-  const check = await judgeOnPhone(code);
-  if (signal.aborted) return;
-  setState({ step: 'result', check });
-  feedback.vibrate(VIBRATION[standingOf(check)]);
-  if (check.source === 'asking') await confirm(code, check, signal);
+function tick(): void {
+  nextTick = undefined;
+  dispatch({ type: 'tick' });
 }
 
-function checkPhoto(code: string): void {
-  const { check } = getState();
-  if (check?.verdict !== 'valid' || !check.claims) {
-    setState({ notice: check ? 'photoOfInvalid' : 'documentFirst' });
-    return;
+function checkOnScreen(id: number): Check | null {
+  const { check } = useCheckpoint.getState();
+  return check?.id === id ? check : null;
+}
+
+/** In turn, so that a finding by an older list never lands after one by a newer. */
+function judge({ id, code, startedAt }: Check): Promise<void> {
+  const work = async () =>
+    dispatch({ type: 'judged', id, finding: await judgeOnPhone(code, steadyTime() - startedAt) });
+  return (lastJudging = lastJudging.then(work, work));
+}
+
+/** Not cancelled when the guard moves on: the answer may be that the person must be called back. */
+async function askServer({ id, code }: Check): Promise<void> {
+  const answer = await judgeOnServer(code).catch(noteFailure);
+  if (!answer) return dispatch({ type: 'notAnswered', id });
+
+  const { finding, photoUrl } = answer;
+  dispatch({ type: 'answered', id, finding, hasPhoto: photoUrl !== null });
+  // So that this phone gives the server's verdict by itself if the signal goes.
+  if (finding.reason !== (checkOnScreen(id)?.onPhone?.reason ?? null))
+    syncTrust().catch(noteFailure);
+  if (photoUrl && checkOnScreen(id)) {
+    const uri = await fetchPhoto(photoUrl).catch(noteFailure);
+    dispatch({ type: 'photoFetched', id, uri: uri ?? null });
   }
-  const bytes = readPhotoCode(code);
-  const matches = bytes !== null && isPortraitOf(check.claims, bytes);
-  if (matches) amendCheck({ photo: `data:image/webp;base64,${base64.encode(bytes)}` });
-  setState({ step: 'result', notice: matches ? null : 'wrongPhoto' });
-  feedback.vibrate(matches ? 'success' : 'error');
 }
 
-/** The camera reports a code many times a second; only the first that is awaited counts. */
-export async function takeScanned(text: string): Promise<void> {
-  const { step } = getState();
-  if (step !== 'scanning' && step !== 'scanningPhoto') return;
-  if (kindOfScan(cleanScan(text)) === 'photo') checkPhoto(text);
-  else if (step === 'scanningPhoto') setState({ notice: 'stillDocument' });
-  else await checkDocument(text);
+async function runCheck(check: Check): Promise<void> {
+  await judge(check);
+  const judged = checkOnScreen(check.id);
+  if (judged && judged.reply !== 'settled') await askServer(check);
 }
 
-/** A typed code is deliberate, so it needs no "Scan next" before it. */
-export async function takeTyped(typed: string): Promise<void> {
-  const text = cleanScan(typed);
-  if (kindOfScan(text) === 'photo') checkPhoto(text);
-  else if (text) await checkDocument(text);
+function take(type: 'scanned' | 'typed', received: string): void {
+  const text = cleanScan(received);
+  dispatch({ type, text });
+}
+
+export const takeScanned = (text: string): void => take('scanned', text);
+export const takeTyped = (text: string): void => take('typed', text);
+export const tap = (button: Tap): void => dispatch({ type: 'tapped', button });
+export const noteCamera = (isRunning: boolean): void => dispatch({ type: 'camera', isRunning });
+
+/** Forgets the person on screen, so that even the same code is read afresh. */
+export const interruptCheck = (): void => dispatch({ type: 'interrupted' });
+
+/** A guard keeps the scanner open for hours, so the list is kept fresh. Returns how to close it. */
+export function openCheckpoint(): () => void {
+  isOpen = true;
+  const refreshList = () => syncTrust().catch(noteFailure);
+  refreshList();
+  const timer = setInterval(refreshList, LIST_REFRESH_MS);
+  const stopWatching = useTrust.subscribe(({ trust }, previous) => {
+    const { check } = useCheckpoint.getState();
+    if (check && trust !== previous.trust) judge(check).catch(noteFailure);
+  });
+  return () => {
+    dispatch({ type: 'closed' });
+    isOpen = false;
+    clearInterval(timer);
+    clearTimeout(nextTick);
+    nextTick = undefined;
+    stopWatching();
+  };
 }

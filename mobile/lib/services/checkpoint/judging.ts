@@ -1,69 +1,57 @@
+import type { Finding } from '@companion/core/checkpoint/state';
 import { minuteOf, readCode } from '@companion/core/pass/code';
 import { readCredential } from '@companion/core/pass/credential';
-import { judgeCode, type Judgement } from '@companion/core/pass/judge';
+import { judgeCode, type Authority } from '@companion/core/pass/judge';
 import { nobleVerify } from '@companion/core/pass/nobleSignatures';
 import type { Trust } from '@companion/core/pass/trust';
 import { askServerVerdict } from '@/lib/api/checkpoint';
-import { latestSeenTime, loadClock, now } from '@/lib/services/clock';
+import { noteFailure } from '@/lib/device/failures';
+import { latestSeenTime, now } from '@/lib/services/clock';
 import { loadTrust } from '@/lib/services/trust';
-import type { Check } from '@/lib/stores/checkpoint';
+import { loadClock } from '@/lib/stores/clock';
 
-const NO_TRUST: Trust = { issuedAt: 0, keys: [], withdrawn: new Uint8Array() };
+const NO_LIST: Authority = { issuedAt: 0, keys: [], findPass: () => 'unknown' };
 
-export type Standing = Judgement['verdict'] | 'cannotCheck';
-
-/** What the guard is told. A fault of this phone must never read as the holder's forgery. */
-export function standingOf({ verdict, reason }: Judgement): Standing {
-  return reason === 'unknownKey' || reason === 'clockWrong' ? 'cannotCheck' : verdict;
-}
-
-/** Where the comparison of the face stands. Null when the verdict makes it pointless. */
-export function photoStateOf({
-  verdict,
-  claims,
-  photo,
-}: Check): 'compareFace' | 'photoNotChecked' | 'noPhoto' | null {
-  if (verdict !== 'valid') return null;
-  if (photo) return 'compareFace';
-  return claims?.photoHash ? 'photoNotChecked' : 'noPhoto';
-}
-
-/** Never touches the network. */
-export async function judgeOnPhone(code: string): Promise<Check> {
-  await loadClock();
-  const trust = (await loadTrust()) ?? NO_TRUST;
-  const at = now();
+async function judgeBy(
+  trust: Trust | Authority,
+  code: string,
+  msSinceScan: number,
+): Promise<Finding> {
+  const judgedAt = now();
   // The mark is one more time that the clock cannot truly be before.
-  const issuedAt = Math.max(trust.issuedAt, Math.floor(latestSeenTime().getTime() / 1000));
-  const judgement = await judgeCode(code, { ...trust, issuedAt }, at, nobleVerify);
-  // A stranger's QR may hold anything, and the server would say the same: it stays on the phone.
-  const isSettled = judgement.reason === 'notOurs' || judgement.reason === 'malformed';
-  return {
-    ...judgement,
-    source: isSettled ? 'phone' : 'asking',
-    at,
-    listIssuedAt: trust === NO_TRUST ? null : trust.issuedAt,
-    photo: null,
-  };
+  const floor = Math.max(trust.issuedAt * 1000, latestSeenTime().getTime());
+  const issuedAt = Math.floor((floor - msSinceScan) / 1000);
+  const scannedAt = new Date(judgedAt.getTime() - msSinceScan);
+  return { ...(await judgeCode(code, { ...trust, issuedAt }, scannedAt, nobleVerify)), judgedAt };
 }
 
-/** The server's word on a code that the phone has judged, as changes to that check. */
+/** Never touches the network. A code is judged as at its scan, so a second look does not age it. */
+export async function judgeOnPhone(code: string, msSinceScan: number): Promise<Finding> {
+  try {
+    await loadClock();
+    return await judgeBy((await loadTrust()) ?? NO_LIST, code, msSinceScan);
+  } catch (error) {
+    // With a list that cannot be read, the phone cannot check, and the server still can.
+    noteFailure(error);
+    return judgeBy(NO_LIST, code, msSinceScan);
+  }
+}
+
 export async function judgeOnServer(
   code: string,
-  onPhone: Judgement,
-  signal: AbortSignal,
-): Promise<Judgement & Pick<Check, 'source' | 'at'> & { photoUrl: string | null }> {
-  const { verdict, reason, holder } = await askServerVerdict(code.trim(), signal);
+): Promise<{ finding: Finding; photoUrl: string | null }> {
+  const { verdict, reason, holder } = await askServerVerdict(code);
   // The reply has just set the clock, and vouches for the code's own claims if it names a holder.
-  const at = now();
-  const { credential, minute } = readCode(code.trim());
+  const judgedAt = now();
+  const { credential, minute } = readCode(code);
+  const claims = holder && {
+    ...readCredential(credential).claims,
+    fullName: holder.fullName,
+    rankId: holder.rankId,
+  };
+  const ageMinutes = holder && minuteOf(judgedAt) - minute;
   return {
-    verdict,
-    reason,
-    claims: holder && readCredential(credential).claims,
-    ageMinutes: holder && minuteOf(at) - minute,
-    source: reason === onPhone.reason ? 'server' : 'corrected',
-    at,
+    finding: { verdict, reason, claims, ageMinutes, judgedAt },
     photoUrl: holder?.photoUrl ?? null,
   };
 }
