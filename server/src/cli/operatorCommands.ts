@@ -1,12 +1,12 @@
 import { resolve } from 'node:path';
 import type { Command } from 'commander';
-import { addSignInCommands } from '../auth/commands';
 import { addKeyCommands } from '../documents/keyCommands';
-import { addStatusCommand } from '../people/statusCommand';
+import { addPeopleCommands } from '../people/commands';
 import { addAuditCommand } from '../platform/auditCommand';
 import type { Services } from '../platform/services';
 import { addRecordCommands } from '../roster/commands';
 import { addTermCommands } from '../reports/commands';
+import { addRestoreCommand } from '../restore/command';
 import { addStatisticsCommands } from '../statistics/commands';
 import type { Invocation, Output } from './invocation';
 import type { CommandLine, Operator } from '../platform/operator';
@@ -16,8 +16,8 @@ const FEATURES = [
   addRecordCommands,
   addTermCommands,
   addStatisticsCommands,
-  addStatusCommand,
-  addSignInCommands,
+  addPeopleCommands,
+  addRestoreCommand,
   addKeyCommands,
   addAuditCommand,
 ];
