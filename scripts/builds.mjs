@@ -1,6 +1,7 @@
 import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { buildFaceDetector } from './faceDetector.mjs';
 import { announce, root, run, whenChanged } from './steps.mjs';
 
 const dist = join(root, 'server/dist');
@@ -27,6 +28,7 @@ export async function buildServer() {
     charset: 'utf8',
     external: Object.keys(dependencies),
   });
+  await buildFaceDetector();
 }
 
 export async function buildWebApp() {
