@@ -4,7 +4,11 @@ import { reportError } from '@/lib/device/crashReports';
 import { useSession } from '@/lib/stores/session';
 import type { SharedFile } from './types';
 
-const APPLE_TYPES = { 'application/pdf': 'com.adobe.pdf', 'image/png': 'public.png' };
+const APPLE_TYPES = {
+  'application/pdf': 'com.adobe.pdf',
+  'image/png': 'public.png',
+  'text/csv': 'public.comma-separated-values-text',
+};
 
 const sharedFolder = () => new Directory(Paths.cache, 'shared');
 
