@@ -6,11 +6,13 @@ import {
   verifyReply,
   verifyRequest,
 } from '@companion/core/api/documents';
+import { partQuery } from '@companion/core/api/trust';
 import { negotiate } from '@fastify/accept-negotiator';
 import { z } from 'zod';
 import { createCredentialIssuer } from '../documents/credentials';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { createPartWriter } from './pages';
 import { createJudge } from './verdicts';
 import { createWholeListCache, gzippedBodyOf, plainBodyOf, readRevision } from './wholeList';
 
@@ -21,6 +23,7 @@ export function checkpointRoutes(api: Api, services: Services): void {
   const issue = createCredentialIssuer(services);
   const judge = createJudge(services);
   const wholeListAt = createWholeListCache(db);
+  const writePart = createPartWriter(services);
 
   api.get(
     '/qr-token',
@@ -79,6 +82,23 @@ export function checkpointRoutes(api: Api, services: Services): void {
           ...(encoding && { 'content-encoding': encoding }),
         })
         .send(Readable.from(body) as never);
+    },
+  );
+
+  api.get(
+    '/trust/pages',
+    {
+      config: { access: 'public' },
+      compress: false,
+      schema: {
+        tags,
+        summary: 'The keys, and the signed pages of withdrawals that the caller lacks, as CBOR',
+        querystring: partQuery,
+      },
+    },
+    async ({ query }, reply) => {
+      const part = await writePart(query);
+      return reply.type('application/cbor').send(part);
     },
   );
 }
