@@ -60,6 +60,19 @@ CREATE TABLE "reapplied_entries" (
 	"fingerprint" "bytea" PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "unpaged_withdrawals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"withdrawn" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "withdrawal_pages" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"mark" bigint NOT NULL,
+	"previous" bigint NOT NULL,
+	"written_at" timestamp (3) with time zone NOT NULL,
+	"withdrawn" "bytea" NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "passes" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ALTER COLUMN "email" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "number" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
@@ -90,6 +103,7 @@ CREATE INDEX "person_changes_person_id_proposed_at_index" ON "person_changes" US
 CREATE INDEX "person_changes_proposer_id_proposed_at_index" ON "person_changes" USING btree ("proposer_id","proposed_at");--> statement-breakpoint
 CREATE INDEX "person_changes_awaiting" ON "person_changes" USING btree ("unit_id","proposed_at","id") WHERE "person_changes"."state" = 'awaiting';--> statement-breakpoint
 CREATE INDEX "uploaded_photos_uploader_id_index" ON "uploaded_photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "withdrawal_pages_mark_index" ON "withdrawal_pages" USING btree ("mark");--> statement-breakpoint
 CREATE INDEX "users_roll" ON "users" USING btree ("unit_id",(("last_name" || ' ' || "first_name" || coalesce(' ' || "patronymic", '')) collate "und-x-icu"),"id") WHERE "users"."discharged_at" is null;--> statement-breakpoint
 CREATE INDEX "report_events_submissions" ON "report_events" USING btree ("actor_id","at") WHERE "report_events"."revision" is not null;--> statement-breakpoint
 CREATE INDEX "reports_awaiting_order" ON "reports" USING btree ("unit_id","queue_rank","id","user_id") WHERE ("reports"."status" = 'approved' and "reports"."type" = 'contract' and "reports"."contract_order" is null);--> statement-breakpoint

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { radius } from '@/constants/theme';
+import { fixedColors, radius } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
 
-export function ProgressBar({
-  label,
-  done,
-  total,
-}: {
+interface ProgressBarProps {
   label: string;
   done: number;
   total: number;
-}): ReactElement {
+  /** For the scanner, which is black in both themes. */
+  onBlack?: boolean;
+}
+
+export function ProgressBar({ label, done, total, onBlack }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const percent = total > 0 ? Math.min(100, (done / total) * 100) : 0;
   return (
@@ -21,9 +21,9 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={done}
-      style={styles.track}
+      style={[styles.track, onBlack && styles.trackOnBlack]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.fill, onBlack && styles.fillOnBlack, { width: `${percent}%` }]} />
     </View>
   );
 }
@@ -36,4 +36,6 @@ const useStyles = makeStyles((palette) => ({
     backgroundColor: palette.borderLight,
   },
   fill: { height: '100%', backgroundColor: palette.primary },
+  trackOnBlack: { backgroundColor: fixedColors.borderOnBlack },
+  fillOnBlack: { backgroundColor: fixedColors.white },
 }));

@@ -1,71 +1,116 @@
-import { vectors } from '@companion/core/pass/testing/example';
-import { startPhone, wipeStorage, type Exchange } from './checkpoint/testing/verifierPhone';
+import { phone, startApp } from './testing/phone';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { exampleTrust, vectors } from '@companion/core/pass/testing/example';
+import {
+  HOUR,
+  MORNING,
+  sampleList,
+  type SampleList,
+} from '@companion/core/trust/testing/sampleList';
 
-type Phone = Awaited<ReturnType<typeof startPhone>>;
+jest.mock('expo-file-system', () => jest.requireActual('@/lib/device/testing/fileSystem'));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: async (kind: string) => mockVibrations.push(kind),
+}));
 
-const list = vectors.trust;
-const issuedAt = Date.parse(list.issuedAt) / 1000;
+const NOON = MORNING + 4 * HOUR;
+const mockVibrations: string[] = [];
+const withdrawnIn010 = exampleTrust.withdrawn.subarray(0, 6);
 
-async function sync(phone: Phone, ...reply: Parameters<Exchange['answer']>) {
-  const syncing = phone.syncTrust();
-  const exchange = await phone.line.next('/trust');
-  exchange.answer(...reply);
-  await syncing;
-  return exchange.request;
+const breakStorage = () => rmSync(process.env.PHONE_DOCUMENTS!, { recursive: true, force: true });
+
+beforeEach(() => {
+  process.env.PHONE_DOCUMENTS = mkdtempSync(join(tmpdir(), 'documents-'));
+  mockVibrations.length = 0;
+  jest.setSystemTime(NOON * 1000);
+});
+afterEach(breakStorage);
+
+async function restart() {
+  await startApp();
+  return {
+    ...jest.requireActual<typeof import('./trust')>('./trust'),
+    ...jest.requireActual<typeof import('./handOver')>('./handOver'),
+    ...jest.requireActual<typeof import('@/lib/stores/trust')>('@/lib/stores/trust'),
+  };
 }
 
-beforeEach(wipeStorage);
+async function syncedWith(list: SampleList) {
+  const app = await restart();
+  phone.answer = async () => ({ status: 200, data: await list.whole() });
+  await app.syncTrust();
+  return app;
+}
 
-test('the list is there after a restart, with no request', async () => {
-  const first = await startPhone();
-  expect(await first.loadTrust()).toBeNull();
-  await sync(first, list);
+function storeAs010Did() {
+  phone.disk.set('device.trust', JSON.stringify({ list: vectors.trust, etag: 'W/"1"' }));
+}
 
-  const phone = await startPhone();
-  expect(await phone.loadTrust()).toMatchObject({ issuedAt });
-  expect(phone.line.urls).toEqual([]);
+test('the list is in files after a restart, with no request', async () => {
+  expect(await (await restart()).loadTrust()).toBeNull();
+  const list = await sampleList(130);
+  await syncedWith(list);
+
+  const trust = await (await restart()).loadTrust();
+  expect([trust?.completeAt, trust?.findPass(list.ids[129]!)]).toEqual([MORNING, 'withdrawn']);
+  expect(phone.sent.map(({ path }) => path)).toEqual(['/trust/pages']);
+  expect(phone.disk.has('device.trust')).toBe(false);
 });
 
-test('an unchanged list is not sent again, but its age is renewed', async () => {
-  await sync(await startPhone(), list, { headers: { etag: '"1"' } });
-  const request = await sync(await startPhone(), '', {
-    status: 304,
-    serverTime: (issuedAt + 600) * 1000,
+test('a reply that is no list leaves the old one in place', async () => {
+  const app = await syncedWith(await sampleList(1));
+  const before = await app.loadTrust();
+  phone.answer = () => ({ status: 200, data: new TextEncoder().encode('<html>Log in</html>') });
+  await expect(app.syncTrust()).rejects.toThrow();
+  expect(await app.loadTrust()).toBe(before);
+});
+
+test('a list that cannot be stored keeps the old age, and says so', async () => {
+  const app = await syncedWith(await sampleList(1));
+  const later = await sampleList(2, { issuedAt: NOON });
+  phone.answer = async () => ({ status: 200, data: await later.whole() });
+  breakStorage();
+  await expect(app.syncTrust()).rejects.toThrow();
+  expect(app.useTrust.getState()).toMatchObject({
+    isStored: false,
+    trust: { completeAt: MORNING },
   });
-  expect(request.headers.get('If-None-Match')).toBe('"1"');
-
-  const trust = await (await startPhone()).loadTrust();
-  expect(trust?.issuedAt).toBe(issuedAt + 600);
-  expect(trust?.keys).toHaveLength(list.keys.length);
 });
 
-test('the reply to the latest request wins, whichever arrives last', async () => {
-  const phone = await startPhone();
-  const syncs = [phone.syncTrust(), phone.syncTrust()];
-  const [earlier, later] = [await phone.line.next('/trust'), await phone.line.next('/trust')];
-  later.answer(list);
-  await syncs[1];
-  earlier.answer({ ...list, issuedAt: '2030-01-01T00:00:00Z', withdrawn: '' });
-  await syncs[0];
-  expect(await (await startPhone()).loadTrust()).toMatchObject({ issuedAt });
+test('the list of 0.1.0 opens whole, takes a hand-over, and goes at the first sync', async () => {
+  storeAs010Did();
+  const app = await restart();
+  expect(await app.loadTrust()).toMatchObject({ completeAt: MORNING, keys: exampleTrust.keys });
+  await expect(app.syncTrust()).rejects.toThrow();
+  const list = await sampleList(1, { issuedAt: NOON });
+  list.frames.forEach(app.takeFrame);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const trust = await (await restart()).loadTrust();
+  expect([trust?.completeAt, trust?.findPass(withdrawnIn010)]).toEqual([NOON, 'withdrawn']);
+  await syncedWith(list);
+  expect(phone.disk.has('device.trust')).toBe(false);
 });
 
-test.each(['<html>Log in to this network</html>', { ...list, withdrawn: 'AAAA' }])(
-  'a reply that is no list leaves the old one in place',
-  async (body) => {
-    const phone = await startPhone();
-    await sync(phone, list);
-    const before = await phone.loadTrust();
-    await expect(sync(phone, body)).rejects.toThrow('Not a trust list');
-    expect(await phone.loadTrust()).toBe(before);
-    expect(await (await startPhone()).loadTrust()).toMatchObject({ issuedAt });
-  },
-);
+test('an unreadable list of 0.1.0 bars no new one', async () => {
+  phone.disk.set('device.trust', '{"list":');
+  expect(await (await syncedWith(await sampleList(1))).loadTrust()).not.toBeNull();
+});
 
-test('a read that fails while the phone is locked is tried again', async () => {
-  await sync(await startPhone(), list);
-  const phone = await startPhone();
-  phone.storage.getItem.mockRejectedValueOnce(new Error('Locked'));
-  expect(await phone.loadTrust()).toBeNull();
-  expect(await phone.loadTrust()).toMatchObject({ issuedAt });
+test('a hand-over vibrates once however long the camera stays, and then leaves the screen', async () => {
+  const app = await syncedWith(await sampleList(1));
+  const { frames } = await sampleList(130, { issuedAt: NOON });
+  for (const frame of [...frames, ...frames]) {
+    [frame, frame].forEach(app.takeFrame);
+    await jest.advanceTimersByTimeAsync(200);
+  }
+  expect([app.useHandOver.getState().progress, mockVibrations]).toEqual([
+    { step: 'done' },
+    ['success'],
+  ]);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(app.useHandOver.getState().progress).toBeNull();
 });
