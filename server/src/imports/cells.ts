@@ -1,5 +1,6 @@
 import { normalizeServiceNumber } from '@companion/core/people/identifiers';
 import { foldForMatching } from '@companion/core/people/names';
+import { limitMarks } from '@companion/core/text/marks';
 import { quoted } from './faults';
 import { unguardFormula } from './formulas';
 
@@ -13,6 +14,9 @@ export type CellReader<Value> = (cell: Cell) => Value;
 /** Its message is the cause, and reads on from the cell's quoted value. */
 export class BadCell extends Error {}
 
+/** No field takes as much, however it is padded. */
+const MAX_CELL_LENGTH = 2000;
+
 // Most cells need no tidying, and one test is cheaper than four replacements.
 const PLAIN = /^[\dA-Za-zЄІЇА-яєіїҐґ](?: ?[\w@.\-ЄІЇА-яєіїҐґ])*$/;
 const INVISIBLE = /\p{Cf}/gu;
@@ -23,13 +27,27 @@ const SPREADSHEET_ERROR = /^#(?:#+|N\/A|Н\/Д|[\p{Lu}/0]+[!?])$/u;
 // The last part is what Ukrainian in UTF-8 looks like when read as windows-1251.
 const GARBLED = /[\p{Cc}\p{Cs}\uFFFD]|\?\?|[РС][ЂЃЉЊЋЌЏђѓљњћќџѕј°±µ]/u;
 
-/** The cell without stray or invisible spaces. Null when it says nothing. */
+function isOverlong(cell: RawCell): boolean {
+  return typeof cell === 'string' && cell.length > MAX_CELL_LENGTH;
+}
+
+/** The cell without stray or invisible spaces, unless it is overlong. Null when it says nothing. */
 export function tidy(cell: RawCell): Cell | null {
-  if (typeof cell !== 'string') return cell;
-  const text = PLAIN.test(cell)
-    ? cell
-    : unguardFormula(cell.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim());
+  if (typeof cell !== 'string' || isOverlong(cell)) return cell;
+  const text = PLAIN.test(cell) ? cell : tidyText(cell);
   return WORD_FOR_NOTHING.test(text) || DATABASE_NULL.test(text) ? null : text;
+}
+
+function tidyText(text: string): string {
+  const visible = limitMarks(text.replace(INVISIBLE, ''));
+  return unguardFormula(visible.normalize('NFC').replace(/\s+/g, ' ').trim());
+}
+
+/** The value of a cell as a file gives it. Undefined when it says nothing. */
+export function readCell<Value>(read: CellReader<Value>, raw: RawCell): Value | undefined {
+  if (isOverlong(raw)) throw new BadCell(`is longer than ${MAX_CELL_LENGTH} characters`);
+  const cell = tidy(raw);
+  return cell === null ? undefined : read(cell);
 }
 
 export function showCell(cell: Cell): string {

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
 import { OperatorError } from '../platform/errors';
-import { hasHeader, HEADER_SEARCH_ROWS, type HeaderMatcher } from './header';
+import { HEADER_SEARCH_ROWS, likeliest, type HeaderFinder } from './header';
 import { checkFile, MEGABYTE, readText } from './text';
 
 export const MAX_CSV_BYTES = 4000 * MEGABYTE;
@@ -26,14 +26,14 @@ function unquoted(cells: string[]): string[] {
   return cells.map((cell) => (cell.startsWith('"') ? cell.replace(STILL_QUOTED, '$1') : cell));
 }
 
-/** Every row of a CSV file, the empty ones too, a few at a time. None if it has no header. */
+/** Every row of a CSV file, the empty ones too, a few at a time. */
 export async function* readCsv(
   path: string,
   encoding: string,
-  match: HeaderMatcher,
+  findHeader: HeaderFinder,
 ): AsyncGenerator<string[][]> {
   await checkFile(path, MAX_CSV_BYTES, 'Split it into several files.');
-  const delimiter = await findDelimiter(path, encoding, match);
+  const delimiter = await findDelimiter(path, encoding, findHeader);
   if (!delimiter) return;
   const parser = parse({ ...DIALECT, delimiter });
   // A failure of either stream reaches the loop below.
@@ -53,16 +53,18 @@ export async function* readCsv(
   }
 }
 
-/** The delimiter under which the top of the file has a header. */
+/** The delimiter under which the top of the file looks most like a header. None if it is empty. */
 async function findDelimiter(
   path: string,
   encoding: string,
-  match: HeaderMatcher,
+  findHeader: HeaderFinder,
 ): Promise<string | undefined> {
   for await (const top of readText(path, encoding)) {
     const options = { ...DIALECT, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-    return DELIMITERS.find((delimiter) =>
-      hasHeader(parseAll(top, { ...options, delimiter }).map(unquoted), match),
-    );
+    const readings = DELIMITERS.map((delimiter) => ({
+      delimiter,
+      header: findHeader(parseAll(top, { ...options, delimiter }).map(unquoted)),
+    }));
+    return likeliest(readings, ({ header }) => header)?.delimiter;
   }
 }

@@ -3,6 +3,7 @@ import { BadCell, type Cell } from './cells';
 
 const EARLIEST_YEAR = 1900;
 const LATEST_YEAR = 9999;
+const MAX_DATE_LENGTH = 60;
 const HOW_TO_WRITE = 'write it as dd.mm.yyyy';
 
 const MONTH_NAMES = [
@@ -34,6 +35,7 @@ export function readDate(cell: Cell): IsoDate {
     const day = new Date(Math.round(cell.getTime() / 1000) * 1000);
     return calendarDate(day.getUTCFullYear(), day.getUTCMonth() + 1, day.getUTCDate());
   }
+  if (String(cell).length > MAX_DATE_LENGTH) throw new BadCell(`is not a date: ${HOW_TO_WRITE}`);
   const text = String(cell).toLowerCase().replace(MIDNIGHT_OR_YEAR_WORD, '');
   let parts: RegExpExecArray | null;
   if ((parts = YEAR_FIRST.exec(text))) {

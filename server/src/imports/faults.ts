@@ -15,9 +15,9 @@ export function rowOf(path: string, row: number): string {
 }
 
 /** A value from a file, made short and safe to print on a terminal. */
-export function quoted(value: string): string {
-  const short = value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value;
-  return `"${short.replace(/[\p{Cc}\p{Cf}]/gu, '\uFFFD')}"`;
+export function quoted(value: string, maxLength = MAX_QUOTED_LENGTH): string {
+  const short = value.length > maxLength ? `${value.slice(0, maxLength)}…` : value;
+  return `"${short.replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '\uFFFD')}"`;
 }
 
 export function faultsOf({ issues }: z.ZodError): Fault[] {

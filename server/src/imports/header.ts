@@ -1,44 +1,148 @@
-import { spellingKey, type CellReader, type RawCell } from './cells';
+import { spellingKey, tidy, type RawCell } from './cells';
+import { keyOf, type Column, type Columns, type TableOptions } from './columns';
+import { quoted } from './faults';
 
 /** Title rows may push the header down this far. */
 export const HEADER_SEARCH_ROWS = 50;
-const MAX_HEADER_LENGTH = 100;
+export const MAX_TITLE_LENGTH = 300;
+const MAX_TITLES_LISTED = 100;
 
-export interface Column<Value = unknown> {
-  uk: string;
-  read: CellReader<Value>;
+const NOTE = /\([^()]*\)|\[[^[\]]*\]/g;
+
+/** How surely a title names a field. Only the surest claims to a field count. */
+const SURENESS = { none: 0, loose: 1, exact: 2 } as const;
+
+export interface Header {
+  /** The rows that it takes up: one, or two with a row of group titles. */
+  rows: RawCell[][];
+  /** The number of its last row. */
+  end: number;
+  /** Empty for a column with none. */
+  titles: string[];
+  /** By field, the columns whose titles name it. */
+  claims: Map<string, number[]>;
+  /** Whether it names the key and something to store. If not, it is only the likeliest row. */
+  usable: boolean;
 }
 
-/** By English header. The first column is the table's key. */
-export type Columns = Record<string, Column>;
+export type HeaderFinder = (rows: RawCell[][]) => Header;
 
-/** For each cell of a header row, the column that it names. */
-export type HeaderNames = (string | undefined)[];
-
-/** Reads a row as a header. Null unless it names the key and at least one other column. */
-export type HeaderMatcher = (cells: RawCell[]) => HeaderNames | null;
-
-export function keyOf(columns: Columns): string {
-  return Object.keys(columns)[0] ?? '';
+function titleOf(cell: RawCell = null): string {
+  return typeof cell === 'string' && cell.length <= MAX_TITLE_LENGTH
+    ? String(tidy(cell) ?? '')
+    : '';
 }
 
-export function headerMatcher(columns: Columns): HeaderMatcher {
-  const bySpelling = new Map(
-    Object.entries(columns).flatMap(([name, { uk }]) => [
-      [spellingKey(name), name],
-      [spellingKey(uk), name],
-    ]),
-  );
-  return (cells) => {
-    const names = cells.map((cell) =>
-      typeof cell === 'string' && cell.length <= MAX_HEADER_LENGTH
-        ? bySpelling.get(spellingKey(cell))
-        : undefined,
-    );
-    return names.includes(keyOf(columns)) && names.filter(Boolean).length > 1 ? names : null;
+function looseKey(title: string): string {
+  return spellingKey(title.replace(NOTE, '')).replace(/[,/\\]/g, '');
+}
+
+interface Title {
+  exact: string;
+  loose: string;
+  notes: string;
+}
+
+type Recogniser = (title: Title) => number;
+
+function byOption(header: string): Recogniser {
+  const [exact, loose] = [spellingKey(header), looseKey(header)];
+  const hasNote = header.match(NOTE) !== null;
+  return (title) => {
+    if (exact === '') return SURENESS.none;
+    if (title.exact === exact) return SURENESS.exact;
+    return !hasNote && title.loose === loose ? SURENESS.loose : SURENESS.none;
   };
 }
 
-export function hasHeader(rows: RawCell[][], match: HeaderMatcher): boolean {
-  return rows.slice(0, HEADER_SEARCH_ROWS).some(match);
+function bySpelling(field: string, { uk, synonyms = [], unlessNoted }: Column): Recogniser {
+  const exact = [field, uk].map(spellingKey);
+  const loose = [field, uk, ...synonyms].map(looseKey);
+  return (title) => {
+    if (exact.includes(title.exact)) return SURENESS.exact;
+    const named = loose.includes(title.loose) && !unlessNoted?.test(title.notes);
+    return named ? SURENESS.loose : SURENESS.none;
+  };
+}
+
+export function headerFinder(
+  columns: Columns,
+  { column: chosen = {}, value = {} }: TableOptions,
+): HeaderFinder {
+  const key = keyOf(columns);
+  const fieldsNeeded = Object.keys(value).length > 0 ? 1 : 2;
+  // The chosen come first, since no other field may have their columns.
+  const recognisers = [
+    ...Object.entries(chosen).map(([field, header]) => [field, byOption(header)] as const),
+    ...Object.entries(columns)
+      .filter(([field]) => !(field in chosen))
+      .map(([field, column]) => [field, bySpelling(field, column)] as const),
+  ];
+
+  /** Of two rows, the lower gives the title where it has one. */
+  function readHeader(rows: RawCell[][], end: number): Header {
+    const length = Math.max(0, ...rows.map((cells) => cells.length));
+    const titles = Array.from(
+      { length },
+      (_, at) => rows.map((cells) => titleOf(cells[at])).findLast(Boolean) ?? '',
+    );
+    const free = titles.map((title): Title | null => {
+      const notes = title.match(NOTE)?.join() ?? '';
+      return title ? { exact: spellingKey(title), loose: looseKey(title), notes } : null;
+    });
+    const claims = new Map<string, number[]>();
+    for (const [field, recognise] of recognisers) {
+      const sureness = free.map((title) => (title ? recognise(title) : SURENESS.none));
+      const surest = sureness.includes(SURENESS.exact) ? SURENESS.exact : SURENESS.loose;
+      const found = [...sureness.keys()].filter((at) => sureness[at] === surest);
+      if (found.length > 0) claims.set(field, found);
+      for (const at of found) free[at] = null;
+    }
+    return { rows, end, titles, claims, usable: claims.has(key) && claims.size >= fieldsNeeded };
+  }
+
+  /** Whether a title spans columns of which the first is not its field, as «за штатом» is not. */
+  function qualifies(lower: Header, upper: Header): boolean {
+    return [...upper.claims].some(
+      ([field, [at = 0]]) =>
+        !upper.titles[at + 1] &&
+        lower.titles[at + 1] &&
+        columns[field]?.unlessNoted?.test(lower.titles[at] ?? ''),
+    );
+  }
+
+  /** Whether both rows name columns, and the lower one is no entry. */
+  function belongTogether(upper: Header, lower: Header): boolean {
+    if (upper.claims.size === 0) return false;
+    if (lower.claims.size === 0 && !qualifies(lower, upper)) return false;
+    const [keyAt] = upper.claims.get(key) ?? [];
+    if (keyAt === undefined) return lower.claims.has(key);
+    return lower.claims.get(key)?.[0] === keyAt || tidy(lower.rows[0]?.[keyAt] ?? null) === null;
+  }
+
+  return (rows) => {
+    const single = rows.slice(0, HEADER_SEARCH_ROWS).map((row, at) => readHeader([row], at + 1));
+    const candidates = single.map((upper, at) => {
+      const lower = single[at + 1];
+      if (!lower || !belongTogether(upper, lower)) return upper;
+      return readHeader([...upper.rows, ...lower.rows], lower.end);
+    });
+    return likeliest(candidates, (header) => header) ?? readHeader([], 0);
+  };
+}
+
+/** The first with a usable header, or else the one that names the most fields and columns. */
+export function likeliest<Item>(items: Item[], headerOf: (item: Item) => Header): Item | undefined {
+  const fields = (item: Item): number => headerOf(item).claims.size;
+  const titles = (item: Item): number => headerOf(item).titles.filter(Boolean).length;
+  return (
+    items.find((item) => headerOf(item).usable) ??
+    items.toSorted((a, b) => fields(b) - fields(a) || titles(b) - titles(a))[0]
+  );
+}
+
+/** Whole, so that one can be copied into `--column`. */
+export function listTitles(titles: string[]): string {
+  const listed = [...new Set(titles)].filter(Boolean).slice(0, MAX_TITLES_LISTED);
+  return listed.map((title) => quoted(title, MAX_TITLE_LENGTH)).join(', ');
 }

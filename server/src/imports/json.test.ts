@@ -17,3 +17,13 @@ test.each([
 ])('%j is refused in one line', async (text, message) => {
   await expect(read(text)).rejects.toThrow(message);
 });
+
+test('runs of combining marks are cut, in names and in texts, however they are spelled', async () => {
+  const cut = `x${'\u0301'.repeat(4)}`;
+  const file = `[{"x${'\u0301'.repeat(99)}": ["x${'\\u0301'.repeat(99)}"]}]`;
+  expect(await read(file)).toEqual([{ [cut]: [cut] }]);
+});
+
+test.each(['\u0301\u0323', '\\u0301'])('an overlong text is refused (%#)', async (unit) => {
+  await expect(read(`[\n"a${unit.repeat(250_000)}"]`)).rejects.toThrow('line 2: a text is longer');
+});

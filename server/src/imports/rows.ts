@@ -1,6 +1,7 @@
-import { BadCell, showCell, tidy, type CellReader, type RawCell } from './cells';
+import { BadCell, readCell, showCell, tidy, type CellReader, type RawCell } from './cells';
+import { keyOf, type Column, type Columns, type DoubtfulRow, type TableForm } from './columns';
 import type { Fault } from './faults';
-import { keyOf, type Column, type Columns, type HeaderNames } from './header';
+import type { Layout } from './layout';
 
 const REMEMBERED_CELLS = 20_000;
 const REMEMBERED_LENGTH = 100;
@@ -15,6 +16,8 @@ export interface TableRow<Table extends Columns> {
   row: number;
   values: Values<Table>;
   faults: Fault[];
+  /** What the row is, if it is no entry. */
+  skippedAs?: string;
 }
 
 /** Gives null for a row that is empty, or only numbers the columns. */
@@ -24,48 +27,79 @@ export type RowReader<Table extends Columns> = (
 ) => TableRow<Table> | null;
 
 export function rowReader<Table extends Columns>(
-  columns: Table,
-  names: HeaderNames,
+  form: TableForm<Table>,
+  layout: Layout,
+  width: number,
+  fillers: Record<string, string> = {},
 ): RowReader<Table> {
-  const key = keyOf(columns);
-  const fields = names.flatMap((name, index) =>
-    name ? [{ name, index, read: remembering((columns[name] as Column).read) }] : [],
-  );
+  const key = keyOf(form.columns);
+  const columnOf = (name: string): Column => form.columns[name] as Column;
+  const fields = [...layout].map(([name, index]) => {
+    const { read, parts } = columnOf(name);
+    const given = parts?.filter((part) => !layout.has(part));
+    return { name, index, read: remembering(read), given };
+  });
+  const defaults = Object.entries(fillers).map(([name, text]) => ({
+    name,
+    value: readCell(columnOf(name).read, text),
+  }));
 
   return (cells, row) => {
     if (cells.every(isEmpty) || isColumnNumbering(cells)) return null;
 
     const values: Record<string, unknown> = {};
     const faults: Fault[] = [];
-    for (const { name, index, read } of fields) {
+    const result = { row, values: values as Values<Table>, faults };
+    let filled = 0;
+    for (const { name, index, read, given } of fields) {
       const cell = cells[index] ?? '';
       try {
-        values[name] = read(cell);
+        const value = read(cell);
+        if (value !== undefined) filled += 1;
+        if (!given) values[name] = value;
+        else for (const part of given) values[part] = (value as typeof values | undefined)?.[part];
       } catch (error) {
         if (!(error instanceof BadCell)) throw error;
         faults.push({ column: name, cause: `${showCell(tidy(cell) ?? '')} ${error.message}` });
       }
     }
-    if (values[key] === undefined && !faults.some(({ column }) => column === key)) {
-      faults.unshift({ column: key, cause: 'is empty' });
-    }
 
     // When the cells are out of place, what is wrong with each is beside the point.
-    const misshapen = shapeFault(cells, names.length);
-    return { row, values: values as Values<Table>, faults: misshapen ? [misshapen] : faults };
+    const misshapen = shapeFault(cells, width);
+    if (misshapen) return { ...result, faults: [misshapen] };
+
+    const keyless = values[key] === undefined;
+    if (keyless || filled === 1 || faults.length > 0) {
+      const skippedAs = form.skippedAs?.(doubtful(cells, layout, faults));
+      if (skippedAs) return { ...result, skippedAs };
+    }
+    if (keyless && !faults.some(({ column }) => column === key)) {
+      faults.unshift({ column: key, cause: 'is empty' });
+    }
+    for (const { name, value } of defaults) values[name] ??= value;
+    return result;
   };
 }
 
-/** Tidies and reads a cell. Names, dates, ranks and units repeat, so each is read only once. */
+function doubtful(cells: RawCell[], layout: Layout, faults: Fault[]): DoubtfulRow {
+  return {
+    cells,
+    faults,
+    cellOf(field) {
+      const index = layout.get(field);
+      return index === undefined ? undefined : tidy(cells[index] ?? null);
+    },
+  };
+}
+
+/** Names, dates, ranks and units repeat, so each is read only once. */
 function remembering(read: CellReader<unknown>): CellReader<unknown> {
   const known = new Map<RawCell, unknown>();
   return (raw) => {
     if (raw === '') return undefined;
     let value = known.get(raw);
     if (value !== undefined) return value;
-    const cell = tidy(raw);
-    if (cell === null) return undefined;
-    value = read(cell);
+    value = readCell(read, raw);
     const worthKeeping = typeof raw === 'string' && raw.length <= REMEMBERED_LENGTH;
     if (worthKeeping && known.size < REMEMBERED_CELLS) known.set(raw, value);
     return value;

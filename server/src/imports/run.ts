@@ -6,12 +6,14 @@ import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';
 import type { Services } from '../platform/services';
+import type { TableOptions } from './columns';
 import { describeFault, type Fault } from './faults';
 
-export interface ImportOptions {
+export interface ImportOptions extends TableOptions {
   dryRun?: boolean;
   skipBadRows?: boolean;
   encoding?: string;
+  restoreReplaced?: boolean;
 }
 
 /** One import, inside its one transaction. */
@@ -20,6 +22,8 @@ export interface ImportRun {
   now: Date;
   actor: string;
   encoding: string;
+  table: TableOptions;
+  restoreReplaced: boolean;
   /** Prints a bad row's faults. Call it once a row, and leave that row out. */
   reject(place: string, faults: Fault[]): void;
   /** Ends an import that bad rows have already doomed, with any notes that may explain them. */
@@ -49,8 +53,9 @@ export async function runImport(
   { services, out, err, actor }: Importing,
   importer: Importer,
   paths: string[],
-  { dryRun = false, skipBadRows = false, encoding = 'utf-8' }: ImportOptions = {},
+  options: ImportOptions = {},
 ): Promise<ImportSummary> {
+  const { dryRun, skipBadRows, encoding = 'utf-8', restoreReplaced = false, ...table } = options;
   let summary: ImportSummary = { counts: {} };
   let rejected = 0;
 
@@ -75,7 +80,8 @@ export async function runImport(
       // Imports of one kind take turns, so that each compares its rows with what the last one left.
       await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${`import ${importer.name}`}))`);
       const now = services.clock.now();
-      const run = { tx, now, actor, encoding, reject, stopIfRejected, progress };
+      const settings = { encoding, table, restoreReplaced };
+      const run = { tx, now, actor, ...settings, reject, stopIfRejected, progress };
       summary = await importer.apply(run, paths);
       stopIfRejected();
       if (rejected > 0) summary.counts.skipped = rejected;

@@ -1,34 +1,11 @@
 import { truncateSync } from 'node:fs';
-import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { RECORD_COLUMNS } from '../roster/columns';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { MAX_CSV_BYTES } from './csv';
-import { describeFault } from './faults';
-import { readTable } from './table';
-import { CHART, scratchFolder, sheetXml, workbook } from './testing/files';
+import { CHART, sheetXml } from './testing/files';
+import { tableReaders } from './testing/tableReaders';
 import { MAX_WORKBOOK_BYTES } from './workbook';
 
-const folder = scratchFolder();
-afterAll(folder.remove);
-
-async function readPath(path: string, encoding = 'utf-8', maxRows = 100_000) {
-  const notes: string[] = [];
-  const rows = [];
-  for await (const batch of readTable(RECORD_COLUMNS, { path, encoding, maxRows, notes })) {
-    rows.push(...batch);
-  }
-  return {
-    notes,
-    good: rows
-      .filter(({ faults }) => !faults.length)
-      .map(({ row, values }) => ({ row, ...values })),
-    faults: rows.flatMap(({ row, faults }) => faults.map((each) => describeFault(`${row}`, each))),
-  };
-}
-
-const read = (content: string | Buffer, encoding?: string) =>
-  readPath(folder.write('table.csv', content), encoding);
-const readSheets = (...content: Parameters<typeof workbook>) =>
-  readPath(folder.write('table.XLSX', workbook(...content)));
+const { folder, readPath, read, readSheets } = tableReaders();
 
 const ONE_ROW = [{ row: 2, service_number: '007', last_name: 'Ґава' }];
 const TEXT = 'service_number,last_name\n007,Ґава\n';
@@ -72,10 +49,10 @@ describe('CSV', () => {
 
   test('is UTF-8 unless a byte-order mark or the option says otherwise', async () => {
     expect((await read(Buffer.from(`\uFEFF${TEXT}`, 'utf16le'))).good).toEqual(ONE_ROW);
-    expect((await read(`\uFEFF${TEXT}`, 'windows-1251')).good).toEqual(ONE_ROW);
-    expect((await read(IN_WINDOWS_1251, 'windows-1251')).good).toEqual(ONE_ROW);
+    expect((await read(`\uFEFF${TEXT}`, { encoding: 'windows-1251' })).good).toEqual(ONE_ROW);
+    expect((await read(IN_WINDOWS_1251, { encoding: 'windows-1251' })).good).toEqual(ONE_ROW);
     await expect(read(IN_WINDOWS_1251)).rejects.toThrow('--encoding windows-1251');
-    expect((await read(TEXT, 'windows-1251')).faults[0]).toContain('wrong encoding');
+    expect((await read(TEXT, { encoding: 'windows-1251' })).faults[0]).toContain('wrong encoding');
   });
 
   test('keeps every letter across the pieces in which it is read', async () => {
@@ -221,8 +198,8 @@ test('a file past a limit, or absent, is refused', async () => {
   }
   // A spreadsheet also saves the empty rows that were only ever formatted.
   const long = folder.write('long.csv', `${TEXT}008,Сова\n,\n,\n`);
-  expect((await readPath(long, 'utf-8', 2)).good).toHaveLength(2);
-  await expect(readPath(long, 'utf-8', 1)).rejects.toThrow('of 1 rows');
+  expect((await readPath(long, { maxRows: 2 })).good).toHaveLength(2);
+  await expect(readPath(long, { maxRows: 1 })).rejects.toThrow('of 1 rows');
   await expect(readPath(`${folder.path}/absent.csv`)).rejects.toThrow('does not exist');
   await expect(readPath(folder.path)).rejects.toThrow('not a file');
 });

@@ -1,78 +1,101 @@
 import { basename, extname } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { OperatorError } from '../platform/errors';
-import { showCell, tidy, type RawCell } from './cells';
+import type { RawCell } from './cells';
+import { keyOf, type Columns, type TableForm, type TableOptions } from './columns';
 import { readCsv } from './csv';
 import { rowOf } from './faults';
 import {
   HEADER_SEARCH_ROWS,
-  headerMatcher,
-  keyOf,
-  type Columns,
-  type HeaderMatcher,
-  type HeaderNames,
+  headerFinder,
+  listTitles,
+  type Header,
+  type HeaderFinder,
 } from './header';
+import { describeLayout, layoutOf } from './layout';
 import { rowReader, type RowReader, type TableRow } from './rows';
+import { SkippedRows } from './skippedRows';
 
 const BATCH_ROWS = 2000;
 const OTHER_SPREADSHEETS = ['.xls', '.xlsb', '.ods', '.numbers'];
 
-export interface TableFile {
+export interface TableFile extends TableOptions {
   path: string;
   encoding: string;
   maxRows: number;
-  /** Gets the line that names the ignored columns. */
+  /** Gets the summary's lines on the columns and the skipped rows. */
   notes: string[];
+  onHeader?(titles: string[], fields: string[]): void;
 }
 
 /** The data rows of a CSV or XLSX file, in batches. */
 export async function* readTable<Table extends Columns>(
-  columns: Table,
-  { path, encoding, maxRows, notes }: TableFile,
+  form: TableForm<Table>,
+  file: TableFile,
 ): AsyncGenerator<TableRow<Table>[]> {
-  const match = headerMatcher(columns);
-  const key = keyOf(columns);
-  let header: { names: HeaderNames; read: RowReader<Table> } | undefined;
+  const { path, maxRows, notes } = file;
+  const findHeader = headerFinder(form.columns, file);
+  const skipped = new SkippedRows();
+  let readRow: RowReader<Table> | undefined;
   let batch: TableRow<Table>[] = [];
   let [row, dataRows] = [0, 0];
-  for await (const rows of rawRows(path, encoding, match)) {
+  for await (const rows of withTopWhole(rawRows(file, findHeader))) {
+    readRow ??= bodyReader(form, file, rows, findHeader);
     for (const cells of rows) {
-      row += 1;
-      if (!header) {
-        const names = match(cells);
-        if (!names) continue;
-        refuseRepeats(rowOf(path, row), names);
-        notes.push(...ignoredColumns(path, cells, names));
-        header = { names, read: rowReader(columns, names) };
-        continue;
-      }
-      const data = header.read(cells, row);
+      const data = readRow(cells, ++row);
       if (!data) continue;
-      // Matching is slow, and a header has either a bad cell or no digit where the key belongs.
-      const again =
-        (data.faults.length > 0 || !/\d/.test(String(data.values[key]))) && match(cells);
-      if (again) {
-        refuseAnotherTable(rowOf(path, row), header.names, again);
-        continue;
-      }
-      dataRows += 1;
-      if (dataRows > maxRows) {
+      if (++dataRows > maxRows) {
         throw new OperatorError(`${basename(path)} is over the limit of ${maxRows} rows.`);
       }
-      batch.push(data);
+      if (data.skippedAs) skipped.add(data.skippedAs, row);
+      else batch.push(data);
       if (batch.length === BATCH_ROWS) {
         yield batch;
         batch = [];
       }
     }
   }
-  if (!header) throw noHeader(path, columns);
+  notes.push(...skipped.describe(basename(path)));
   if (batch.length > 0) yield batch;
 }
 
+/** Also gives null for the header, what is above it, and its repeats. */
+function bodyReader<Table extends Columns>(
+  form: TableForm<Table>,
+  file: TableFile,
+  top: RawCell[][],
+  findHeader: HeaderFinder,
+): RowReader<Table> {
+  const { columns } = form;
+  const { path } = file;
+  const header = findHeader(top);
+  const heading = top.slice(0, header.end);
+  if (!header.usable) throw noHeader(path, columns, header);
+  const layout = layoutOf(rowOf(path, header.end), header, columns, file);
+  file.notes.push(...describeLayout(basename(path), header.titles, layout, columns));
+  file.onHeader?.(header.titles, [...layout.keys()]);
+  const read = rowReader(form, layout, header.titles.length, file.value);
+  const key = keyOf(columns);
+
+  return (cells, row) => {
+    const data = row > header.end ? read(cells, row) : null;
+    // Matching is slow, and a header has either a bad cell or no digit where the key belongs.
+    if (!data || (data.faults.length === 0 && /\d/.test(String(data.values[key])))) return data;
+    if (heading.some((own) => isDeepStrictEqual(own, cells))) return null;
+    const again = findHeader([cells]);
+    if (!again.usable) return data;
+    if (isDeepStrictEqual(layoutOf(rowOf(path, row), again, columns, file), layout)) return null;
+    // The rows under it would be read into the wrong columns.
+    throw new OperatorError(
+      `${rowOf(path, row)}: a second header has other columns than the first. ` +
+        'Save each table as its own file.',
+    );
+  };
+}
+
 async function* rawRows(
-  path: string,
-  encoding: string,
-  match: HeaderMatcher,
+  { path, encoding, sheet }: TableFile,
+  findHeader: HeaderFinder,
 ): AsyncGenerator<RawCell[][]> {
   const extension = extname(path).toLowerCase();
   if (OTHER_SPREADSHEETS.includes(extension)) {
@@ -80,37 +103,33 @@ async function* rawRows(
   }
   if (extension === '.xlsx' || extension === '.xlsm') {
     const { readWorkbook } = await import('./workbook');
-    yield await readWorkbook(path, match);
+    yield await readWorkbook(path, sheet, findHeader);
   } else {
-    yield* readCsv(path, encoding, match);
+    yield* readCsv(path, encoding, findHeader);
   }
 }
 
-function refuseRepeats(place: string, names: HeaderNames): void {
-  const repeated = names.find((name, index) => name && names.indexOf(name) < index);
-  if (repeated) throw new OperatorError(`${place}: the header has column ${repeated} twice.`);
+/** The same rows, in at least one batch, the first of which has all that may hold the header. */
+async function* withTopWhole(batches: AsyncIterable<RawCell[][]>): AsyncGenerator<RawCell[][]> {
+  let top: RawCell[][] | null = [];
+  for await (const batch of batches) {
+    const rows: RawCell[][] = top ? top.concat(batch) : batch;
+    top = top && rows.length < HEADER_SEARCH_ROWS ? rows : null;
+    if (!top) yield rows;
+  }
+  if (top) yield top;
 }
 
-/** The rows under a header of another layout would be read into the wrong columns. */
-function refuseAnotherTable(place: string, first: HeaderNames, again: HeaderNames): void {
-  if (first.join(' ').trimEnd() === again.join(' ').trimEnd()) return;
-  throw new OperatorError(
-    `${place}: a second header has other columns than the first. Save each table as its own file.`,
-  );
-}
-
-function ignoredColumns(path: string, header: RawCell[], names: HeaderNames): string[] {
-  const ignored = header.flatMap((cell, index) => {
-    const title = names[index] ? null : tidy(cell);
-    return title === null ? [] : [showCell(title)];
-  });
-  return ignored.length > 0 ? [`Ignored columns of ${basename(path)}: ${ignored.join(', ')}.`] : [];
-}
-
-function noHeader(path: string, columns: Columns): OperatorError {
+function noHeader(path: string, columns: Columns, { titles, claims, end }: Header): OperatorError {
   const [key, ...others] = Object.entries(columns).map(([name, { uk }]) => `${name} (${uk})`);
-  return new OperatorError(
-    `${basename(path)} has no header in its first ${HEADER_SEARCH_ROWS} rows. Separated by ` +
-      `commas, semicolons or tabs, it must name ${key} and any of: ${others.join(', ')}.`,
-  );
+  const hasKey = claims.has(keyOf(columns));
+  const fault =
+    claims.size > 1 && !hasKey
+      ? `has no column for ${key}.`
+      : `has no header in its first ${HEADER_SEARCH_ROWS} rows. Separated by commas, semicolons ` +
+        `or tabs, it must name ${key} and any of: ${others.join(', ')}.`;
+  const found = listTitles(titles);
+  const remedy = `Name a column with --column ${hasKey ? 'FIELD' : keyOf(columns)}=HEADER.`;
+  const advice = found && `\nThe headers in row ${end} are: ${found}.\n${remedy}`;
+  return new OperatorError(`${basename(path)} ${fault}${advice}`);
 }

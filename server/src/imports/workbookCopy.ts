@@ -24,6 +24,8 @@ const MENDS: [RegExp, string][] = [
   [/(<(?:\w+:)?workbookPr\s[^<>]*?\bdate1904=["'])true/g, '$011'],
   // It takes a date of Excel's strict format for local time, which is the day before in UTC.
   [/(<(?:\w+:)?v>\d{4}-\d\d-\d\dT[\d:.]+)(?=<)/g, '$1Z'],
+  // It leaves Excel's spelling of a carriage return in the text.
+  [/_x000D_/g, ' '],
 ];
 
 export interface WorkbookCopy {

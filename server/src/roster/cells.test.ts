@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
-import { tidy } from '../imports/cells';
-import { RECORD_COLUMNS, UNIT_COLUMNS } from './columns';
+import { readCell } from '../imports/cells';
+import { RECORD_TABLE, UNIT_COLUMNS } from './columns';
 
-const COLUMNS = { ...UNIT_COLUMNS, ...RECORD_COLUMNS };
-const read = (column: keyof typeof COLUMNS, text: string) => COLUMNS[column].read(tidy(text)!);
+const COLUMNS = { ...UNIT_COLUMNS, ...RECORD_TABLE.columns };
+const read = (column: keyof typeof COLUMNS, text: string) =>
+  readCell<unknown>(COLUMNS[column].read, text);
 
 test.each([
   ['service_number', ' ab-0 01\u200B', 'АВ-001'],
@@ -18,6 +19,10 @@ test.each([
   ['rank', 'ШТАБ СЕРЖАНТ', 8],
   ['rank', 'старшина 2 статті', 104],
   ['rank', '107', 107],
+  ['contract_end', 'до оголошення демобілізації', 'open'],
+  ['contract_end', 'До демобілізації.', 'open'],
+  ['contract_end', 'до закінчення\nособливого періоду', 'open'],
+  ['contract_end', 'open', 'open'],
   ['role', 'Reviewer', 'reviewer'],
   ['document_status', 'Анульовано', 'revoked'],
   ['corps', '16-й армійський корпус', 16],
@@ -41,10 +46,23 @@ test.each([
   ['position', 'Водій\0', 'damaged'],
   ['unit_code', '-в/ч', 'letters and digits'],
   ['rank', '1.2', 'not a rank'],
-  ['rank', 'ст. солдат', 'not a rank'],
+  ['service_number', 'ВАКАНТ', 'vacant post'],
+  ['contract_end', 'до перемоги', 'not a date'],
+  ['defender_id_valid_until', 'до демобілізації', 'not a date'],
   ['role', 'admin', 'member, reviewer or editor'],
   ['document_status', 'недійсний', 'valid, suspended or revoked'],
   ['corps', '16/19', 'not the number of a corps'],
 ] as const)('%s %j is refused: %s', (column, text, cause) => {
   expect(() => read(column, text)).toThrow(cause);
+});
+
+test('a run of combining marks is cut, also where invisible characters part it', () => {
+  expect(read('position', `x${'\u0301\u200B'.repeat(900)}`)).toBe(`x${'\u0301'.repeat(4)}`);
+});
+
+test('every column refuses an overlong cell before tidying could shorten it', () => {
+  const marks = `a${'\u0301\u0323'.repeat(250_000)}`;
+  for (const column of Object.keys(COLUMNS) as (keyof typeof COLUMNS)[]) {
+    expect(() => read(column, marks)).toThrow('longer than 2000');
+  }
 });

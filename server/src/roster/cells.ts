@@ -1,7 +1,9 @@
 import { email, serviceNumber } from '@companion/core/api/account';
 import { normalizeServiceNumber, normalizeUnitCode } from '@companion/core/people/identifiers';
-import { RANKS } from '@companion/core/people/ranks';
-import { BadCell, oneOf, textOf, type Cell } from '../imports/cells';
+import type { IsoDate } from '@companion/core/time/kyiv';
+import { BadCell, textOf, type Cell } from '../imports/cells';
+import { readDate } from '../imports/dates';
+import { saysOpenEnded, saysVacant } from './spellings';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_CODE_LENGTH = 32;
@@ -10,6 +12,8 @@ const MAX_TYPED_LENGTH = 300;
 // Only what a member can type on an English or Ukrainian keyboard.
 const KEY = /^[\dA-ZА-ЯЄІЇҐ][\dA-ZА-ЯЄІЇҐ/-]*$/;
 const ROUNDED = /^\d+(?:[.,]\d+)?[eе]\+\d+$|^\d[.,]\d+[eе]\d+$/i;
+// It counts days from 1900, so none that is in use starts with a zero.
+const TAX_NUMBER = /^\d{10}$/;
 // The two ways in which people make a spreadsheet keep leading zeros.
 const KEPT_AS_TEXT = /^'(\d+)$|^="([\p{L}\d][\p{L}\d/-]*)"$/u;
 
@@ -26,10 +30,12 @@ function identifierText(cell: Cell): string {
 }
 
 export function readServiceNumber(cell: Cell): string {
-  const { data } = serviceNumber.safeParse(identifierText(cell));
+  const text = TAX_NUMBER.test(String(cell)) ? String(cell) : identifierText(cell);
+  const { data } = serviceNumber.safeParse(text);
   if (data === undefined || !KEY.test(data)) {
     throw new BadCell(`must be up to ${MAX_CODE_LENGTH} letters, digits, dashes and slashes`);
   }
+  if (!/\d/.test(data) && saysVacant(data)) throw new BadCell('marks a vacant post');
   return data;
 }
 
@@ -61,6 +67,7 @@ const LATIN_TWINS = /[ABCEHIKMOPTXaceiopxy]/g;
 export function readNamePart(cell: Cell): string {
   const name = textOf(cell, MAX_NAME_LENGTH);
   if (!/\p{L}/u.test(name)) throw new BadCell('has no letters');
+  if (saysVacant(name)) throw new BadCell('marks a vacant post');
   if (name.includes('?')) throw new BadCell('has a letter that was lost in saving');
   return /[a-z]/i.test(name) ? name.replace(/[\p{L}'’]+/gu, withoutLatinTwins) : name;
 }
@@ -74,10 +81,9 @@ function withoutLatinTwins(word: string): string {
   return /\p{Script=Cyrillic}/u.test(word) && !/[a-z]/i.test(mended) ? mended : word;
 }
 
-export const readRank = oneOf(
-  RANKS.map(({ id, uk, en }) => [id, uk, en] as const),
-  'is not a rank: give its full name in Ukrainian or English, or its id',
-);
+export function readContractEnd(cell: Cell): IsoDate | 'open' {
+  return saysOpenEnded(cell) ? 'open' : readDate(cell);
+}
 
 export function readCorps(cell: Cell): number {
   const number = /^(\d{1,3})(?:[.,]0)?(?:-?й)?(?: ?ак| (?:армійський )?корпус)?$/i.exec(

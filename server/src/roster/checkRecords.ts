@@ -1,8 +1,11 @@
+import { basename } from 'node:path';
 import { sql, type SQL } from 'drizzle-orm';
 import { rowOf, type Fault } from '../imports/faults';
+import { listTitles } from '../imports/header';
 import type { ImportRun } from '../imports/run';
-import type { RecordColumn } from './columns';
 import { inBatches } from '../platform/cursor';
+import type { RecordColumn } from './columns';
+import type { StagedHeader } from './stageRecords';
 
 /** A fault that shows only beside the stored record `u` or the other rows of the file. */
 interface Check {
@@ -32,7 +35,15 @@ const CHECKS: Check[] = [
     cause: sql`format('"%s" has lost the leading zeros of "%s": store the column as text',
       i.service_number, padded.service_number)`,
   },
-  ...(['email', 'last_name', 'first_name', 'birth_date', 'rank'] as const).map((column) =>
+  {
+    column: 'service_number',
+    // With a second record, a revoked member would sign in to a valid document. A record that gets
+    // its first address is checked as a new one is.
+    when: sql`u.email is null and padded.id is null and same.service_number <> i.service_number`,
+    cause: sql`format('"%s" has the address and birth date of "%s": keep to the stored number',
+      i.service_number, same.service_number)`,
+  },
+  ...(['last_name', 'first_name', 'birth_date', 'rank'] as const).map((column) =>
     needed(column, isNew, FOR_NEW),
   ),
   { ...needed('unit_code', isNew, FOR_NEW), when: sql`${isNew} and i.unit_id is null` },
@@ -49,8 +60,15 @@ const CHECKS: Check[] = [
   ),
 ];
 
-/** Rejects the rows of `incoming` that fail a check, and leaves only good rows in it. */
-export async function dropBadRecords(run: ImportRun, path: string): Promise<void> {
+/**
+ * Rejects the rows of `incoming` that fail a check, and leaves only good rows in it. Gives advice
+ * on the fields that rows needed and the file has no column for.
+ */
+export async function dropBadRecords(
+  run: ImportRun,
+  path: string,
+  header: StagedHeader,
+): Promise<string[]> {
   const { tx } = run;
   const causes = CHECKS.map(({ when, cause }) => sql`case when ${when} then ${cause} end`);
   const failing = CHECKS.map(({ when }) => sql`(${when})`);
@@ -66,13 +84,21 @@ export async function dropBadRecords(run: ImportRun, path: string): Promise<void
     left join users padded
       on ltrim(padded.service_number, '0') = i.service_number
       and (i.email is null or padded.email = i.email or padded.birth_date = i.birth_date)
+    left join (
+      select service_number, email, birth_date from users
+      union all
+      select service_number, value, birth_date
+      from replaced_values join users on id = user_id where field = 'email'
+    ) as same on same.email = i.email and same.birth_date = coalesce(i.birth_date, u.birth_date)
     where not i.rejected and (${sql.join(failing, sql` or `)})`);
 
+  const lacking = new Set<string>();
   const listed = sql`select * from faulty order by line`;
   for await (const rows of inBatches<{ line: number; causes: (string | null)[] }>(tx, listed)) {
     for (const { line, causes } of rows) {
       const faults = CHECKS.flatMap(({ column }, index): Fault[] => {
         const cause = causes[index];
+        if (cause && !header.fields.includes(column)) lacking.add(column);
         return cause ? [{ column, cause }] : [];
       });
       run.reject(rowOf(path, line), faults);
@@ -82,4 +108,18 @@ export async function dropBadRecords(run: ImportRun, path: string): Promise<void
   await tx.execute(sql`delete from incoming where rejected`);
   await tx.execute(sql`delete from incoming where line in (select line from faulty)`);
   await tx.execute(sql`drop table faulty`);
+  return lacking.size > 0 ? adviceOn([...lacking], path, header.titles) : [];
+}
+
+function adviceOn(lacking: string[], path: string, titles: string[]): string[] {
+  const [field] = lacking;
+  return [
+    `${basename(path)} has no column for ${lacking.join(', ')}. ` +
+      `Its headers are: ${listTitles(titles)}.`,
+    field === 'last_name' || field === 'first_name'
+      ? `Name each column as in --column ${field}=HEADER, or --column full_name=HEADER for a ` +
+        'whole name. --value FIELD=TEXT gives everyone the same text.'
+      : `Name each column as in --column ${field}=HEADER, or give everyone the same text with ` +
+        `--value ${field}=TEXT.`,
+  ];
 }

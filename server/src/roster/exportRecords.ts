@@ -3,10 +3,10 @@ import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'drizzle-orm';
 import { guardFormula } from '../imports/formulas';
+import { inBatches } from '../platform/cursor';
 import type { Database, Queryable } from '../platform/database';
 import { RECORD_COLUMNS, type RecordColumn } from './columns';
-import { inBatches } from '../platform/cursor';
-import { STORED_STATUS } from './mergeRecords';
+import { STORED_CONTRACT_END, STORED_STATUS } from './recordSql';
 
 const COLUMNS = Object.keys(RECORD_COLUMNS);
 
@@ -24,7 +24,7 @@ async function* csvText(tx: Queryable): AsyncGenerator<string> {
       case when document_issued_at is not null then ${STORED_STATUS} end as document_status,
       defender_id_number,
       to_char(defender_id_valid_until, 'YYYY-MM-DD') as defender_id_valid_until,
-      to_char(contract_end, 'YYYY-MM-DD') as contract_end
+      ${STORED_CONTRACT_END} as contract_end
     from users u join units on units.id = u.unit_id
     where discharged_at is null order by service_number collate "C"`;
   for await (const rows of inBatches<Record<RecordColumn, string | null>>(tx, records)) {

@@ -18,9 +18,9 @@ export const unitsImporter: Importer = {
     const counts = { added: 0, changed: 0, unchanged: 0 };
     const notes: string[] = [];
     for (const path of paths) {
-      const file = { path, encoding: run.encoding, maxRows: MAX_UNIT_ROWS, notes };
+      const file = { ...run.table, path, encoding: run.encoding, maxRows: MAX_UNIT_ROWS, notes };
       const rows: TableRow<typeof UNIT_COLUMNS>[] = [];
-      for await (const batch of readTable(UNIT_COLUMNS, file)) rows.push(...batch);
+      for await (const batch of readTable({ columns: UNIT_COLUMNS }, file)) rows.push(...batch);
       await mergeUnits(run, path, rows, counts);
     }
     run.stopIfRejected(notes);

@@ -2,15 +2,24 @@ import { basename } from 'node:path';
 import { kyivDate } from '@companion/core/time/kyiv';
 import { sql, type SQL } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
-import { sessions } from '../auth/tables';
 import { afterLastCredential, withdrawPasses } from '../documents/passes';
-import { passes } from '../documents/tables';
-import { rowOf } from '../imports/faults';
+import { passes, sessions } from '../documents/tables';
 import type { ImportRun } from '../imports/run';
 import { queryRows, type Queryable } from '../platform/database';
+import { stopsPass } from '../records/status';
+import { users } from '../records/tables';
+import { forgetReplaced, holdBackReplaced, listReplaced, listStatusesKept } from './holdBack';
+import {
+  GIVEN_END_DATE,
+  GIVEN_SEVERITY,
+  list,
+  STORED_CONTRACT_END,
+  STORED_SEVERITY,
+  STORED_STATUS,
+} from './recordSql';
 
-/** The columns of `users` that a filled cell of `incoming` replaces, each with that cell. */
-const REPLACED = Object.entries({
+/** The columns of `users` into which a filled cell is copied as it is, each with that cell. */
+const COPIED = Object.entries({
   email: 'email',
   last_name: 'last_name',
   first_name: 'first_name',
@@ -23,45 +32,63 @@ const REPLACED = Object.entries({
   issuer: 'issuer',
   defender_id_number: 'defender_id_number',
   defender_id_valid_until: 'defender_id_valid_until',
-  contract_end: 'contract_end',
 }).map(([stored, given]) => ({ stored: sql.identifier(stored), given: sql.identifier(given) }));
 
-/** Of the stored record `u`. Null with no document and no suspension. */
-export const STORED_STATUS = sql`case when u.document_revoked then 'revoked'
-  when u.suspended then 'suspended' when u.document_issued_at is not null then 'valid' end`;
-
-const severity = (status: SQL): SQL =>
-  sql`coalesce(array_position(array['valid', 'suspended', 'revoked'], ${status}), 0)`;
-const GIVEN_SEVERITY = severity(sql`i.document_status`);
-const STORED_SEVERITY = severity(STORED_STATUS);
-
-const list = (items: SQL[], separator = ', '): SQL => sql.join(items, sql.raw(separator));
+const WORSENS = sql`${GIVEN_SEVERITY} > ${STORED_SEVERITY}`;
+const ALTERS_RECORD = sql`u.discharged_at is null and (
+  ${list(
+    COPIED.map(
+      ({ stored, given }) => sql`coalesce(i.${given}, u.${stored}) is distinct from u.${stored}`,
+    ),
+    ' or ',
+  )}
+  or i.contract_end is not null and i.contract_end is distinct from ${STORED_CONTRACT_END}
+  or i.document_status is not null and u.document_issued_at is null
+  or ${WORSENS})`;
 
 export interface Merged {
   added: number;
   changed: number;
   unchanged: number;
   signInsEnded: number;
-  heldBack: string[];
+  /** Summary lines. */
+  statusesKept: string[];
+  replaced: string[];
 }
 
-/** Writes the rows of `incoming` into the service records, with all that follows from them. */
+/**
+ * Writes the rows of `incoming` into the service records, with all that follows from them. Only the
+ * records that differ from the file are locked, and only for the last steps.
+ */
 export async function mergeRecords(run: ImportRun, path: string): Promise<Merged> {
   const { tx } = run;
-  const heldBack = await listHeldBack(tx, path);
-  await findChanges(tx);
+  const statusesKept = await listStatusesKept(tx, path);
+  await tx.execute(sql`
+    create temporary table differing as
+    select i.*, u.id as user_id from incoming i join users u using (service_number)
+    where ${ALTERS_RECORD}`);
+  await tx.execute(sql`analyze differing (line, user_id)`);
   // Apart from the insert: one that reads `users` as it fills it can be planned as quadratic.
   const known = await countOf(
     tx,
     sql`delete from incoming i using users u where u.service_number = i.service_number returning 1`,
   );
   const added = await insertNew(run, path);
+
+  // Compared again under the lock, so that an officer's change made meanwhile is not overwritten.
+  await countOf(
+    tx,
+    sql`select from users where id in (select user_id from differing) for no key update`,
+  );
+  const replaced = await listReplaced(tx, path);
+  if (replaced.length > 0) await (run.restoreReplaced ? forgetReplaced(tx) : holdBackReplaced(tx));
+  await findChanges(tx);
   await auditChanges(run, path);
-  // Last, so that the rows of members who are using the service stay locked only briefly.
   const changed = await updateStored(run);
+  await rememberOldAddresses(tx);
   const signInsEnded = await stopWhatNoLongerHolds(run);
-  await tx.execute(sql`drop table changes`);
-  return { added, changed, unchanged: known - changed, signInsEnded, heldBack };
+  await tx.execute(sql`drop table differing, changes`);
+  return { added, changed, unchanged: known - changed, signInsEnded, statusesKept, replaced };
 }
 
 async function countOf(tx: Queryable, query: SQL): Promise<number> {
@@ -70,85 +97,66 @@ async function countOf(tx: Queryable, query: SQL): Promise<number> {
   return row?.count ?? 0;
 }
 
-async function listHeldBack(tx: Queryable, path: string): Promise<string[]> {
-  const rows = await queryRows<{ line: number; service_number: string; stays: string }>(
-    tx,
-    sql`select * from (
-          select line, service_number, case
-            when u.discharged_at is not null then 'stays discharged'
-            when i.document_status = 'suspended' and u.document_revoked and not u.suspended
-              and u.defender_id_number is not null and not u.defender_id_revoked
-              then 'stays revoked but not suspended, so the defender''s ID is not stopped'
-            when i.document_status is not null and ${GIVEN_SEVERITY} < ${STORED_SEVERITY}
-              then 'stays ' || ${STORED_STATUS}
-            when u.defender_id_revoked and i.defender_id_number <> u.defender_id_number
-              then 'has a new defender''s ID, which stays revoked'
-          end as stays
-          from incoming i join users u using (service_number)
-        ) as compared where stays is not null order by line`,
-  );
-  return rows.map(
-    ({ line, service_number, stays }) => `${rowOf(path, line)}: ${service_number} ${stays}`,
-  );
-}
-
 /** Keeps in `changes` each row that alters a record, beside what the record held before. */
 async function findChanges(tx: Queryable): Promise<void> {
-  const differs = REPLACED.map(
-    ({ stored, given }) => sql`coalesce(i.${given}, u.${stored}) is distinct from u.${stored}`,
-  );
-  const worsens = sql`${GIVEN_SEVERITY} > ${STORED_SEVERITY}`;
   await tx.execute(sql`
     create temporary table changes as
-    select i.*, u.id as user_id, u.email as old_email, u.role as old_role,
+    select i.*, u.email as old_email, u.role as old_role,
       u.defender_id_valid_until as old_valid_until, ${STORED_STATUS} as old_status,
-      case when ${worsens} then i.document_status end as new_status
-    from incoming i join users u using (service_number)
-    where u.discharged_at is null and (
-      ${list(differs, ' or ')} or ${worsens}
-      or i.document_status is not null and u.document_issued_at is null)`);
+      case when ${WORSENS} then i.document_status end as new_status
+    from differing i join users u on u.id = i.user_id
+    where ${ALTERS_RECORD}`);
   await tx.execute(sql`analyze changes`);
 }
 
 function updateStored({ tx, now }: ImportRun): Promise<number> {
-  const replace = REPLACED.map(
-    ({ stored, given }) => sql`${stored} = coalesce(c.${given}, u.${stored})`,
+  const copy = COPIED.map(
+    ({ stored, given }) => sql`${stored} = coalesce(i.${given}, u.${stored})`,
   );
-  // The flags are only ever raised, so a `status` command running meanwhile is never undone.
+  // The flags of a status are only ever raised, and `frozen` is never touched.
   return countOf(
     tx,
-    sql`update users u set ${list(replace)},
-          document_issued_at = coalesce(u.document_issued_at, ${issuedAt(sql`c`, now)}),
-          suspended = u.suspended or ${is(sql`c.new_status`, 'suspended')},
-          document_revoked = u.document_revoked or ${is(sql`c.new_status`, 'revoked')}
-        from changes c where u.id = c.user_id returning 1`,
+    sql`update users u set ${list(copy)},
+          contract_end = case when i.contract_end is null then u.contract_end else ${GIVEN_END_DATE} end,
+          contract_open_ended = coalesce(i.contract_end = 'open', u.contract_open_ended),
+          document_issued_at = coalesce(u.document_issued_at, ${issuedAt(now)}),
+          suspended = u.suspended or ${is(sql`i.new_status`, 'suspended')},
+          document_revoked = u.document_revoked or ${is(sql`i.new_status`, 'revoked')}
+        from changes i where u.id = i.user_id returning 1`,
   );
 }
 
-function is(status: SQL, value: string): SQL {
-  return sql`(${status} is not distinct from ${value})`;
+function is(cell: SQL, value: string): SQL {
+  return sql`(${cell} is not distinct from ${value})`;
 }
 
-function issuedAt(row: SQL, now: Date): SQL {
-  return sql`case when ${row}.document_status is not null then ${now}::timestamptz end`;
+function issuedAt(now: Date): SQL {
+  return sql`case when i.document_status is not null then ${now}::timestamptz end`;
+}
+
+/** Whoever took the phone may have the old mailbox, so an older file must not bring it back. */
+async function rememberOldAddresses(tx: Queryable): Promise<void> {
+  await tx.execute(sql`
+    insert into replaced_values (user_id, field, value)
+    select user_id, 'email', old_email from changes where email <> old_email
+    on conflict do nothing`);
 }
 
 /** Withdraws the passes that the changes void. Gives how many sign-ins it ended. */
-async function stopWhatNoLongerHolds({ tx, now }: ImportRun): Promise<number> {
+async function stopWhatNoLongerHolds({ tx, now, actor }: ImportRun): Promise<number> {
+  const by = { actor, cause: 'import' };
   const readdressed = sql`select user_id from changes where email <> old_email`;
-  const ended = await endSessions(tx, now, sql`${sessions.userId} in (${readdressed})`);
+  const ended = await endSessions(tx, now, sql`${sessions.userId} in (${readdressed})`, by);
   // A credential already issued may outlast an ID whose last day was brought forward.
-  const idCutShort = sql`c.defender_id_valid_until
-    < least(c.old_valid_until, ${kyivDate(afterLastCredential(now))}::date)`;
+  const idCutShort = sql`i.defender_id_valid_until
+    < least(i.old_valid_until, ${kyivDate(afterLastCredential(now))}::date)`;
   // The address counts here too, since a pass from before a restore has no sign-in.
-  await withdrawPasses(
-    tx,
-    now,
-    sql`exists (select from changes c where c.user_id = ${passes.userId} and (
-          c.new_status = 'suspended' or c.email <> c.old_email
-          or c.new_status = 'revoked' and ${passes.kind} = 'document'
-          or ${idCutShort} and ${passes.kind} = 'defenderId'))`,
-  );
+  const voided = sql`exists (
+    select from changes i join ${users} on ${users.id} = i.user_id
+    where i.user_id = ${passes.userId} and (
+      ${stopsPass(users, passes.kind)} or i.email <> i.old_email
+      or ${idCutShort} and ${passes.kind} = 'defenderId'))`;
+  await withdrawPasses(tx, now, voided, by);
   return ended;
 }
 
@@ -183,13 +191,14 @@ async function insertNew(run: ImportRun, path: string): Promise<number> {
         ) as change (action, new)
         where (document_status <> 'valid' or role <> 'member') and new is not null`,
   );
-  const copied = REPLACED.filter(({ stored }) => stored.value !== 'role');
+  const copied = COPIED.filter(({ stored }) => stored.value !== 'role');
   return countOf(
     run.tx,
     sql`insert into users (service_number, role, document_issued_at, suspended, document_revoked,
-          ${list(copied.map(({ stored }) => sql`${stored}`))})
-        select service_number, coalesce(role, 'member'), ${issuedAt(sql`i`, run.now)},
+          contract_end, contract_open_ended, ${list(copied.map(({ stored }) => sql`${stored}`))})
+        select service_number, coalesce(role, 'member'), ${issuedAt(run.now)},
           ${is(sql`document_status`, 'suspended')}, ${is(sql`document_status`, 'revoked')},
+          ${GIVEN_END_DATE}, ${is(sql`contract_end`, 'open')},
           ${list(copied.map(({ given }) => sql`${given}`))}
         from incoming i order by service_number collate "C" returning 1`,
   );

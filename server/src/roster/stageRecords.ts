@@ -6,8 +6,9 @@ import type { TableRow } from '../imports/rows';
 import type { ImportRun } from '../imports/run';
 import { readTable } from '../imports/table';
 import type { Queryable } from '../platform/database';
-import { RECORD_COLUMNS, type RecordColumn, type RecordValues } from './columns';
 import { units } from '../records/tables';
+import { RECORD_COLUMNS, RECORD_TABLE, type RecordColumn, type RecordValues } from './columns';
+import { NAME_PARTS } from './fullName';
 
 const MAX_RECORD_ROWS = 5_000_000;
 const PROGRESS_ROWS = 100_000;
@@ -25,7 +26,6 @@ const SQL_TYPES: Record<string, string> = {
   rank: 'smallint',
   birth_date: 'date',
   defender_id_valid_until: 'date',
-  contract_end: 'date',
 };
 const COPIED = (Object.keys(RECORD_COLUMNS) as RecordColumn[]).filter(
   (name) => name !== 'unit_code',
@@ -33,23 +33,37 @@ const COPIED = (Object.keys(RECORD_COLUMNS) as RecordColumn[]).filter(
 const STAGED = ['line', 'rejected', 'unit_id', ...COPIED];
 const typeOf = (column: string): SQL => sql.raw(SQL_TYPES[column] ?? 'text');
 
-type Row = TableRow<typeof RECORD_COLUMNS>;
+type Row = TableRow<typeof RECORD_TABLE.columns>;
+
+/** A file's headers, and the fields that its columns give. */
+export interface StagedHeader {
+  titles: string[];
+  fields: string[];
+}
 
 /**
  * Streams a file into the temporary table `incoming`, where null means "leave as it is".
  * A row with a bad cell is rejected here, but staged too, so that its duplicates are found.
  */
-export async function stageRecords(run: ImportRun, path: string, notes: string[]): Promise<void> {
+export async function stageRecords(
+  run: ImportRun,
+  path: string,
+  notes: string[],
+): Promise<StagedHeader> {
   const { tx, encoding } = run;
   const definitions = STAGED.map((name) => sql`${sql.identifier(name)} ${typeOf(name)}`);
   await tx.execute(sql`create temporary table incoming (${sql.join(definitions, sql`, `)})`);
   const unitIds = new Map((await tx.select().from(units)).map(({ code, id }) => [code, id]));
   const thisYear = Number(kyivDate(run.now).slice(0, 4));
 
-  const file = { path, encoding, maxRows: MAX_RECORD_ROWS, notes };
+  let header: StagedHeader = { titles: [], fields: [] };
+  const onHeader = (titles: string[], read: string[]): void => {
+    header = { titles, fields: read.includes('full_name') ? [...read, ...NAME_PARTS] : read };
+  };
+  const file = { ...run.table, path, encoding, maxRows: MAX_RECORD_ROWS, notes, onHeader };
   let writing = Promise.resolve();
   let count = 0;
-  for await (const batch of readTable(RECORD_COLUMNS, file)) {
+  for await (const batch of readTable(RECORD_TABLE, file)) {
     for (const { row, values, faults } of batch) {
       faults.push(...implausible(values, unitIds, thisYear));
       if (faults.length > 0) run.reject(rowOf(path, row), faults);
@@ -63,7 +77,10 @@ export async function stageRecords(run: ImportRun, path: string, notes: string[]
     writing.catch(() => {});
   }
   await writing;
-  await tx.execute(sql`analyze incoming (service_number, email, rejected, document_status)`);
+  await tx.execute(
+    sql`analyze incoming (service_number, email, birth_date, rejected, document_status)`,
+  );
+  return header;
 }
 
 /** Each column goes as one text, a line for a row: a cell that has been read holds no line break. */

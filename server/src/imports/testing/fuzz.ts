@@ -3,8 +3,8 @@ import { ok, strictEqual } from 'node:assert';
 import fc from 'fast-check';
 import { serverPath } from '../../paths';
 import { OperatorError } from '../../platform/errors';
-import { RECORD_COLUMNS, UNIT_COLUMNS } from '../../roster/columns';
-import { BadCell, tidy, type CellReader } from '../cells';
+import { RECORD_COLUMNS, RECORD_TABLE, UNIT_COLUMNS } from '../../roster/columns';
+import { BadCell, readCell, type CellReader } from '../cells';
 import { guardFormula } from '../formulas';
 import { readJsonArray } from '../json';
 import { readTable } from '../table';
@@ -45,8 +45,7 @@ function assertStorable(value: unknown) {
 
 function valueOf(read: CellReader<unknown>, text: string) {
   try {
-    const cell = tidy(text);
-    return cell === null ? undefined : read(cell);
+    return readCell(read, text);
   } catch (error) {
     if (!(error instanceof BadCell)) throw error;
   }
@@ -90,7 +89,7 @@ function fileProperty(
 async function readRecords(path: string) {
   let last = 1;
   const file = { path, encoding: 'utf-8', maxRows: 1000, notes: [] };
-  for await (const batch of readTable(RECORD_COLUMNS, file)) {
+  for await (const batch of readTable(RECORD_TABLE, file)) {
     for (const { row, values, faults } of batch) {
       ok(row > last, 'rows come in order');
       ok(values.service_number || faults.length > 0, 'a good row has its key');
