@@ -14,6 +14,8 @@ export async function readPicture<Result>(
   read: (picture: Sharp) => Promise<Result>,
 ): Promise<Result> {
   const { default: sharp } = await import('sharp');
+  // No picture is read twice, and the cache would keep a large one's decoder alive.
+  sharp.cache(false);
   const options = { limitInputPixels: MAX_PICTURE_PIXELS, autoOrient: true };
   try {
     return await read(sharp(bytes, { ...options, failOn: 'warning' }));

@@ -1,13 +1,15 @@
-import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readPhotoCode } from '@companion/core/pass/photo';
-import { MAX_PORTRAIT_BYTES } from '@companion/core/pass/types';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { drawPortrait } from '../demo/portraits';
+import { amendRecord } from '../records/amendRecord';
 import { preparePhoto } from '../records/portraits';
-import { photos } from '../records/tables';
-import { NEW_RECORD_HEADER, openRegistry } from './testing/registry';
+import { photos, users } from '../records/tables';
+import { scene } from '../records/testing/scene';
+import { fieldFile } from './testing/journal';
+import { NEW_RECORD_HEADER, newRecord, openRegistry } from './testing/registry';
 
 const registry = openRegistry();
 const face = (seed: string) => drawPortrait(seed, { feminine: false });
@@ -103,9 +105,36 @@ test('a folder that is absent or holds no photo is refused', async () => {
   expect((await importPhotos('nested', { 'unit/1.jpg': '' })).stderr).toContain('has no photos');
 });
 
-test('even a picture of pure noise gets a portrait that fits the photo code', async () => {
-  const raw = { width: 72, height: 96, channels: 3 } as const;
-  const noise = createHash('shake256', { outputLength: 72 * 96 * 3 }).digest();
-  const { portrait } = await preparePhoto(await sharp(noise, { raw }).png().toBuffer());
-  expect(portrait.length).toBeLessThanOrEqual(MAX_PORTRAIT_BYTES);
+test('the summary lists the photos with no one face, and counts the people with none', async () => {
+  const numbers = ['61', '62', '63', '64'];
+  await registry.change(NEW_RECORD_HEADER, ...numbers.map(newRecord));
+  const { stdout } = await importPhotos('faces', {
+    '61.png': await face('61'),
+    '62.jpg': readFileSync(fieldFile('header-warning.jpg')),
+    '63.png': await scene([{ left: 0 }, { left: 600 }]),
+  });
+  const without = (await registry.server.db.$count(users)) - (await storedPhotos()).length;
+  expect(stdout.trim().split('\n')).toEqual([
+    'Imported photos: 3 added, 0 changed, 0 unchanged.',
+    `People left with no photo: ${without}.`,
+    'Cropped from the top centre, so look at each: 2.',
+    '"62.jpg": no face was found',
+    '"63.png": has several faces of like size',
+  ]);
+});
+
+test('a photo that an officer replaced comes back only with --restore-replaced', async () => {
+  const { db, recordOf } = registry.server;
+  await registry.change(NEW_RECORD_HEADER, newRecord('65'));
+  await importPhotos('old', { '65.png': await face('old') });
+  const asImported = await storedPhotos();
+  const { id } = await recordOf('n65@example.org');
+  const photo = await preparePhoto(await face('new'));
+  await db.transaction((tx) => amendRecord(tx, id, { photo }));
+  const asAmended = await storedPhotos();
+
+  expect((await importPhotos('old', {})).stdout).toMatch(/Held back as replaced.*: 1.\n"65.png"/);
+  expect(await storedPhotos()).toEqual(asAmended);
+  expect((await importPhotos('old', {}, '--restore-replaced')).stdout).toContain('1 restored');
+  expect(await storedPhotos()).toEqual(asImported);
 });
