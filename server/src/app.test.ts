@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { marked } from './platform/testing/spoil';
 import { HOUR, MINUTE } from './testing/testClock';
 import { startTestServer, type TestServer } from './testing/testServer';
 
@@ -30,4 +31,12 @@ test.each([
 ])('with a clock %i ms from the database’s, readiness answers %i', async (offset, status) => {
   server.clock.set(new Date(Date.now() + offset));
   expect((await server.guest.get('/health/ready')).status).toBe(status);
+});
+
+test.each([
+  ['half a million marks', marked(500_000), 'Check these fields: serviceNumber'],
+  ['half a million values', Array(500_000).fill(0), 'The request holds too many values'],
+])('a stranger’s %s are refused', async (_what, serviceNumber, message) => {
+  const reply = await server.guest.post('/auth/code', { serviceNumber, email: 'a@example.org' });
+  expect(reply).toMatchObject({ status: 400, body: { message } });
 });

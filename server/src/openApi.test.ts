@@ -3,12 +3,13 @@ import { errorReply } from '@companion/core/api/common';
 import type { InjectOptions } from 'fastify';
 import { afterAll, describe, expect, it } from 'vitest';
 import { buildApp } from './app';
-import { authSamples } from './auth/testing/samples';
+import { authSamples, newPerson } from './auth/testing/samples';
 import { benefitsSamples } from './benefits/testing/samples';
 import { documentsSamples } from './documents/testing/samples';
 import { editingSamples } from './editing/testing/samples';
 import { peopleSamples } from './people/testing/samples';
 import type { Access } from './platform/api';
+import { costlyWorkIn, unboundedTextsIn } from './platform/testing/longText';
 import type { Sample, Samples, Staff } from './platform/testing/sample';
 import { mediaSamples } from './platform/testing/samples';
 import {
@@ -21,17 +22,19 @@ import {
 import { reportsSamples } from './reports/testing/samples';
 import { surveysSamples } from './surveys/testing/samples';
 import { syncSamples } from './sync/testing/samples';
+import type { Member } from './testing/client';
 import { startTestServer } from './testing/testServer';
 import { trainingSamples } from './training/testing/samples';
 
 interface Described {
   'x-access': Access;
   tags: string[];
-  parameters?: { in: 'path' | 'query'; name: string }[];
+  parameters?: { in: 'path' | 'query'; name: string; schema: object }[];
   requestBody?: object;
 }
 
 const OVER_EVERY_LIMIT = Buffer.alloc(16 * 1024 * 1024, ' ');
+const LONGEST_REFUSAL = 1000;
 const SLOW = { timeout: 600_000 };
 
 const settings = { REQUESTS_PER_MINUTE: '1000000' };
@@ -50,6 +53,24 @@ const staff: Staff = {
 };
 const signedOut = await server.signIn('editor@example.org');
 await signedOut.post('/auth/sign-out');
+async function suspendedLike(email: string) {
+  const person = await newPerson(server, email);
+  await server.run(
+    'status',
+    person.serviceNumber,
+    '--document',
+    'suspended',
+    '--reason',
+    'Order 1',
+  );
+  return server.signIn(person.email);
+}
+const suspended = {
+  reviewer: await suspendedLike('reviewer@example.org'),
+  editor: await suspendedLike('editor@example.org'),
+};
+const otherUnitsReviewer = await server.signIn('reviewer3@example.org');
+const member = await server.recordOf('member@example.org');
 const samples: Samples = Object.assign(
   {},
   ...[
@@ -97,12 +118,12 @@ async function send(operation: Operation, sample: Sample, headers: InjectOptions
     payloadAsStream: true,
   });
   const status = reply.statusCode;
-  if (status < 400) {
+  if (reply.headers['content-type'] === 'text/event-stream') {
     reply.stream().resume();
-    return { status };
+    return { status, text: '' };
   }
   const text = Buffer.concat(await reply.stream().toArray()).toString();
-  return { status, code: errorReply.parse(JSON.parse(text)).code };
+  return { status, text, code: status < 400 ? undefined : errorReply.parse(JSON.parse(text)).code };
 }
 
 it('opens to the public only what is meant for it', () => {
@@ -121,6 +142,7 @@ it('opens to the public only what is meant for it', () => {
     'POST /auth/verify',
     'POST /demo/samples',
     'POST /qr-verify',
+    'POST /sync',
   ]);
   const editing = operations.filter(({ url }) => url.startsWith('/api/editor/'));
   expect(new Set(editing.map(({ access }) => access))).toEqual(new Set(['editor']));
@@ -139,7 +161,8 @@ describe.each(operations)('$name', (operation) => {
   if (access === 'public') {
     it('answers with no sign-in', async () => {
       const { status } = await send(operation, await makers[0]());
-      expect([200, 204, 400, 404]).toContain(status);
+      // The test's clock is not the database's.
+      expect(name === 'GET /health/ready' ? [200, 503] : [200, 204, 400, 404]).toContain(status);
     });
   } else {
     it(`admits the ${access} role and nobody beneath it`, async () => {
@@ -154,13 +177,38 @@ describe.each(operations)('$name', (operation) => {
           expect(['forbidden', 'signInRequired'], role).not.toContain(reply.code);
           expect(reply.status, role).toBeLessThan(500);
         } else {
-          expect(reply, role).toEqual({ status: 403, code: 'forbidden' });
+          expect(reply, role).toMatchObject({ status: 403, code: 'forbidden' });
+        }
+      }
+    });
+
+    it('gives no powers to the suspended, and a reviewer none over another unit', async () => {
+      for (const makeSample of makers) {
+        const sample = await makeSample();
+        const role = sample.as ?? access;
+        const sendAs = ({ authorization }: Member) => send(operation, sample, { authorization });
+        if (role === 'member') {
+          const { code } = await sendAs(suspended.reviewer);
+          expect(['forbidden', 'signInRequired'], 'still a member').not.toContain(code);
+        } else {
+          const { status } = await sendAs(suspended[role]);
+          expect(access === role ? [403] : [403, 404]).toContain(status);
+        }
+        if (role === 'reviewer') {
+          const { status, text } = await sendAs(otherUnitsReviewer);
+          expect(status).toBe(sample.params ? 404 : 200);
+          for (const sign of [member.id, member.serviceNumber]) expect(text).not.toContain(sign);
         }
       }
     });
   }
 
   if (!requestBody && parameters.length === 0) return;
+
+  it('limits the length of every text', () => {
+    const inUrl = Object.fromEntries(parameters.map(({ name: key, schema }) => [key, schema]));
+    expect(unboundedTextsIn({ inUrl, requestBody })).toEqual([]);
+  });
 
   it.each(makers)('fails on no spoilt request (sample %#)', SLOW, async (makeSample) => {
     const lists = operations.filter(
@@ -170,9 +218,13 @@ describe.each(operations)('$name', (operation) => {
     let sample = await makeSample();
 
     async function attempt(what: unknown, change: Sample, headers?: InjectOptions['headers']) {
-      const { status } = await send(operation, { ...sample, ...change }, headers);
+      const [{ status, text }, costly] = await costlyWorkIn(() =>
+        send(operation, { ...sample, ...change }, headers),
+      );
       const label = JSON.stringify(what).slice(0, 120);
       if (status >= 500) failures.push(label);
+      if (status >= 400 && text.length > LONGEST_REFUSAL) failures.push(`echoes ${label}`);
+      failures.push(...costly.map((work) => `${work} of ${label}`));
       if (status >= 400 || method === 'GET') return status;
       // What was taken must not break the lists that show it.
       for (const list of lists) {

@@ -7,6 +7,9 @@ export const isoDate = z.iso.date();
 export const errorReply = z.object({ code: z.string(), message: z.string() });
 export type ErrorReply = z.infer<typeof errorReply>;
 
+/** An id that the caller makes, in the form in which the database gives it back. */
+export const givenId = z.uuid({ abort: true }).toLowerCase();
+
 export const idParams = z.object({ id: z.uuid() });
 export const cursorQuery = z.object({ cursor: textField(400).optional() });
 

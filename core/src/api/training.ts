@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cursorQuery, filter, isoTime } from './common';
+import { cursorQuery, filter, givenId, isoTime } from './common';
 import {
   fault,
   markdown,
@@ -23,7 +23,7 @@ export const enrollment = z.object({
 });
 export type Enrollment = z.infer<typeof enrollment>;
 
-export const lessonParams = z.object({ id: z.uuid(), lessonId: z.uuid().toLowerCase() });
+export const lessonParams = z.object({ id: z.uuid(), lessonId: givenId });
 
 /** `GET /certificates`: a page of the caller's, those of deleted courses too, newest first. */
 export const certificate = z.object({
@@ -107,7 +107,7 @@ export type TestResult = z.infer<typeof testResult>;
 
 export const lessonInput = z.object({
   /** Send a saved lesson's id back, so that members keep their progress. A new one has none. */
-  id: z.uuid().toLowerCase().optional(),
+  id: givenId.optional(),
   title,
   body: markdown,
   videoUrl: optionalMediaLink,

@@ -2,6 +2,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, loggable, outageIn, rootCause, type Outage } from './errors';
 
 const FIELDS_NAMED = 5;
+/** A path may hold a key that the caller made up. */
+const LONGEST_PATH = 80;
 const RETRY_AFTER_SECONDS = 5;
 /** SQLSTATE class 22: a value that the database cannot hold, such as a NUL or the year 0. */
 const DATA_EXCEPTION = /^22[0-9A-Z]{3}$/;
@@ -26,7 +28,7 @@ function refusalFor(error: FastifyError): ApiError {
   const outage = outageIn(error);
   if (outage) return unavailable(outage);
   if (error.validation) {
-    const paths = error.validation.map(({ instancePath }) => instancePath.slice(1));
+    const paths = error.validation.map(({ instancePath }) => instancePath.slice(1, LONGEST_PATH));
     const fields = [...new Set(paths)].filter(Boolean).slice(0, FIELDS_NAMED).join(', ');
     if (!fields) return badRequest(400);
     return new ApiError(400, 'badRequest', {
