@@ -7,8 +7,9 @@ import { NewerFormatError, StorageError } from '@/lib/device/storage/types';
  * - `member`: work that exists nowhere else. It waits through a forced sign-out for the same
  *   member, and goes when they sign out by choice.
  * - `signIn`: goes when the sign-in ends, however it ends.
+ * - `visitor`: typed by someone who is signing in. Encrypted, and goes when a sign-in begins.
  */
-export type Owner = 'device' | 'member' | 'signIn';
+export type Owner = 'device' | 'member' | 'signIn' | 'visitor';
 
 export interface Stored<Value, Of extends Owner = Owner> {
   /** Not encrypted, and never changed once released. */

@@ -12,6 +12,7 @@ export type Vault = Shelf<'signIn' | 'member'>;
 const LEASE = 'lease';
 // As first released, a member's entries are named after their outbox: `outbox:<id>[:<name>]`.
 const OUTBOX = 'outbox';
+const VISITOR = 'visitor:';
 
 const turns = takingTurns();
 let leasedTo: string | null = null;
@@ -46,11 +47,23 @@ function changingHands<Result>(task: () => Promise<Result>): Promise<Result> {
   return turns.take(LEASE, () => asStorage(task));
 }
 
+/** Uses the values that exist only while nobody is signed in, never amid a change of hands. */
+export function asVisitor<Result>(
+  task: (shelf: Shelf<'visitor'>) => Promise<Result>,
+): Promise<Result> {
+  const placeOf = ({ name }: Stored<unknown>) => ({ store: sealedStore, entry: VISITOR + name });
+  return changingHands(() => task(openShelf(placeOf, () => leasedTo === null)));
+}
+
 /** Ends the lease, and erases all but the values of the members whom `spares` accepts. */
-async function sweep(spares: (userId: string) => boolean = () => true): Promise<void> {
+async function sweep(
+  spares: (userId: string) => boolean = () => true,
+  sparesVisitor = false,
+): Promise<void> {
   leasedTo = null;
   await shelvesIdle();
   const goes = (entry: string) => {
+    if (entry.startsWith(VISITOR)) return !sparesVisitor;
     const userId = memberOf(entry);
     return userId === undefined || !spares(userId);
   };
@@ -73,7 +86,7 @@ async function sweep(spares: (userId: string) => boolean = () => true): Promise<
 export function findLease(): Promise<string | null> {
   return changingHands(async () => {
     leasedTo = await sealedStore.get(LEASE);
-    if (leasedTo === null) await sweep();
+    if (leasedTo === null) await sweep(() => true, true);
     return leasedTo;
   });
 }
