@@ -7,7 +7,7 @@ import { ELIGIBILITY_RULES, type AgreedContract, type ContractTerm } from '../re
 import { tidyText } from '../reports/text';
 import { REPORT_STATUSES, REPORT_TYPES } from '../reports/transitions';
 import { textField } from '../text/field';
-import { cursorQuery, filter, isoDate, isoTime } from './common';
+import { cursorQuery, filter, givenId, isoDate, isoTime } from './common';
 
 // Error codes and their messages are in reports/refusals.ts.
 
@@ -175,7 +175,7 @@ export type Report = z.infer<typeof report>;
  * `DELETE /reports/{id}` → 204 deletes a draft.
  */
 export const newReport = z.object({
-  id: z.uuid().toLowerCase(),
+  id: givenId,
   type: reportType,
   payload: sentPayload,
   submit: z.boolean(),
