@@ -136,6 +136,7 @@ it('opens to the public only what is meant for it', () => {
     'GET /media/{id}',
     'GET /photos/{link}',
     'GET /trust',
+    'GET /trust/pages',
     'POST /auth/code',
     'POST /auth/refresh',
     'POST /auth/sign-out',
