@@ -6,6 +6,7 @@ import { dropSpentPasses } from './documents/passes';
 import { createRunningTimeCounter } from './documents/runningTime';
 import { loggable } from './platform/errors';
 import type { Services } from './platform/services';
+import { dropSpentPages } from './trust/pages';
 
 const COUNT_INTERVAL_MS = 60_000;
 const CLEAN_UP_INTERVAL_MS = 30 * 60_000;
@@ -15,6 +16,7 @@ export async function cleanUp({ db, clock }: Services): Promise<void> {
   for (const drop of [dropOldCodes, dropLapsedSessions, dropSpentPasses, dropSpentKeys]) {
     await drop(db, clock.now());
   }
+  await dropSpentPages(db);
 }
 
 /** Counts running time and cleans up, until the returned function is called. */
