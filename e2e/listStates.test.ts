@@ -1,6 +1,6 @@
 import { EDITOR_RESOURCES } from '../core/src/api/editing';
 import { expect, test } from './support/fixtures';
-import { press, shown } from './support/navigation';
+import { goOffline, goOnline, press, shown } from './support/navigation';
 
 const CONTENT = /\/api\/(reports|posts|courses|certificates|surveys|offers|statistics|editor)/;
 
@@ -69,3 +69,22 @@ for (const language of ['uk', 'en'] as const) {
     }
   });
 }
+
+test('a screen opened at an offline start reloads by itself when the network returns', async ({
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone();
+  await signIn(page, 'member@example.org');
+  for (const [path, content] of [
+    ['/benefits', 'No offers'],
+    ['/settings', /^Chrome/],
+  ] as const) {
+    await goOffline(page);
+    await page.goto(path);
+    await expect(shown(page, 'The server cannot be reached')).toBeVisible();
+    await goOnline(page);
+    await expect(shown(page, content)).toBeVisible();
+    await expect(shown(page, 'The server cannot be reached')).toBeHidden();
+  }
+});

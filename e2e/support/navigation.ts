@@ -19,11 +19,20 @@ export async function openFromMenu(page: Page, name: string): Promise<void> {
   await page.getByRole('dialog').getByRole('link', { name }).click();
 }
 
-/** Asks twice, since the first answer may fall between two writes. */
+/** Runs in the page. Each write has a nonce of its own, so any write changes the list of them. */
 async function isVaultIdle(): Promise<boolean> {
-  const isFree = async () =>
-    !(await navigator.locks.query()).held?.some(({ name }) => name === 'vault');
-  return (await isFree()) && isFree();
+  const result = <Value>(request: IDBRequest<Value>) =>
+    new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const database = await result(indexedDB.open('vault'));
+  const seen = new Set<string>();
+  // More steps than a write takes, through the same queues as a write.
+  for (let step = 0; step < 6; step++) {
+    const entries = await result(database.transaction('entries').objectStore('entries').getAll());
+    seen.add(entries.map(({ iv }) => iv).join());
+    await crypto.subtle.generateKey({ name: 'AES-GCM', length: 256 }, false, ['encrypt']);
+  }
+  database.close();
+  return seen.size === 1;
 }
 
 /** Cuts the network once the service worker has the whole app, and lets storage catch up. */

@@ -2,24 +2,16 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
-import { openStorage } from '@/lib/services/openStorage';
+import { Upkeep } from '@/components/shell/Upkeep';
 import { queryClient } from '@/lib/services/queryClient';
-import { keepSharedFilesSwept } from '@/lib/device/sharing/shareFile';
 import { startSyncTriggers } from '@/lib/services/syncTriggers';
 import { useSession } from '@/lib/stores/session';
-import { finishStartUpSoon, useStartedUp } from '@/lib/stores/startUp';
+import { finishStartUpSoon } from '@/lib/stores/startUp';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
-// Storage is read while React is still starting.
-void openStorage();
-
-function Upkeep(): null {
-  const startedUp = useStartedUp();
-  useEffect(() => (startedUp ? startSyncTriggers() : undefined), [startedUp]);
-  useEffect(() => (startedUp ? keepSharedFilesSwept() : undefined), [startedUp]);
-  return null;
-}
+// Storage is read while React is still starting, and the sync leaves before any screen's request.
+startSyncTriggers();
 
 function Routes(): ReactElement {
   const signedIn = useSession(({ user }) => user !== null);

@@ -1,4 +1,3 @@
-import type { Offer } from '@companion/core/api/benefits';
 import type { OfferCategory } from '@companion/core/benefits/offers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -7,6 +6,8 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
+import { useCodedOffer } from '@/lib/hooks/content/useBenefits';
+import type { OfferTerms } from '@/lib/services/offerCodes';
 
 export const CATEGORY_ICONS: Record<OfferCategory, IconName> = {
   travel: 'train',
@@ -19,8 +20,9 @@ export const CATEGORY_ICONS: Record<OfferCategory, IconName> = {
   other: 'local-offer',
 };
 
-export function OfferCard({ offer }: { offer: Offer }): ReactElement {
+export function OfferCard({ offer }: { offer: OfferTerms }): ReactElement {
   const { t } = useTranslation('benefits');
+  const coded = useCodedOffer(offer.id);
   return (
     <Card role="link" onPress={() => router.push(`/benefits/${offer.id}`)}>
       <ListRow
@@ -28,7 +30,7 @@ export function OfferCard({ offer }: { offer: Offer }): ReactElement {
         title={offer.title}
         subtitle={`${t(`categories.${offer.category}`)} · ${offer.partner}`}
       />
-      {offer.code && <Pill icon="check" label={t('hasCode')} />}
+      {coded && <Pill icon="check" label={t('hasCode')} />}
     </Card>
   );
 }

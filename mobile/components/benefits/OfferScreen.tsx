@@ -1,4 +1,3 @@
-import type { Offer } from '@companion/core/api/benefits';
 import { dottedDate } from '@companion/core/time/kyiv';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -11,22 +10,24 @@ import { Page } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { errorMessage } from '@/lib/api/errors';
-import { isRunning, useClaimOffer, useOffer } from '@/lib/hooks/content/useBenefits';
+import { useClaimOffer, useCodedOffer, useOffer } from '@/lib/hooks/content/useBenefits';
 import { feedback } from '@/lib/services/feedback';
 import { openLink } from '@/lib/device/links';
+import { isRunning, type OfferTerms } from '@/lib/services/offerCodes';
 import { CodeDialog } from './CodeDialog';
 import { CATEGORY_ICONS } from './OfferCard';
 
-function UseButton({ offer }: { offer: Offer }) {
+function UseButton({ offer }: { offer: OfferTerms }) {
   const { t } = useTranslation('benefits');
   const claim = useClaimOffer();
+  const coded = useCodedOffer(offer.id);
   const [shownCode, setShownCode] = useState<string | null>(null);
   const isLink = offer.codeMode === 'link';
 
   const redeem = async () => {
     try {
       // What is already known needs no network, and opens within the tap, as a popup blocker wants.
-      const known = isLink ? claim.data : offer.code && offer;
+      const known = isLink ? claim.data : coded;
       const { code, link } = known || (await claim.mutateAsync(offer));
       if (isLink && link) await openLink(link);
       else setShownCode(code);

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
-import { isRunning, useMyCodes, useOffers } from '@/lib/hooks/content/useBenefits';
+import { useMyCodes, useOffers } from '@/lib/hooks/content/useBenefits';
+import { isRunning } from '@/lib/services/offerCodes';
 import { itemsOf } from '@/lib/utils/paging';
 import { OfferCard } from './OfferCard';
 

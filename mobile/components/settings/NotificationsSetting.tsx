@@ -5,8 +5,9 @@ import { Linking } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { feedback } from '@/lib/services/feedback';
+import { noteFailure } from '@/lib/device/failures';
 import { notices } from '@/lib/device/notices/notices';
+import { feedback } from '@/lib/services/feedback';
 import { syncPushToken } from '@/lib/services/push/registration';
 import { setPreferences, usePreferences } from '@/lib/stores/preferences';
 
@@ -25,7 +26,7 @@ export function NotificationsSetting(): ReactElement {
     if (notifications) await notices.askPermission();
     await permission.refetch();
     // With no network, the next sync tells the server.
-    await Promise.allSettled([syncPushToken()]);
+    await syncPushToken().catch(noteFailure);
   }
 
   return (

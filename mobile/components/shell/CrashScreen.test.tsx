@@ -1,7 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { startCrashReports } from '@/lib/device/crashReports';
-import { useSession } from '@/lib/stores/session';
+import { markCrashReports, startCrashReports } from '@/lib/device/crashReports';
+import { noteFailure } from '@/lib/device/failures';
+import { SignedOutError } from '@/lib/device/storage/types';
+import '@/lib/stores/preferences';
 import { CrashScreen } from './CrashScreen';
 
 const mockSdk = { getCrashlytics: jest.fn(), recordError: jest.fn(), setUserId: jest.fn() };
@@ -13,12 +15,15 @@ jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 const configure = (crashReports: boolean) =>
   Object.assign(Constants.expoConfig!, { extra: { crashReports } });
 
+const enablePromiseRejectionTracker = jest.fn();
+Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
+
 beforeEach(() => jest.clearAllMocks());
 
 test('without Firebase it offers a retry and reports nothing', () => {
   configure(false);
   const retry = jest.fn();
-  startCrashReports();
+  startCrashReports(noteFailure);
   render(<CrashScreen error={new Error('Broken')} retry={retry} />);
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(retry).toHaveBeenCalled();
@@ -41,7 +46,7 @@ test.each([new TypeError('No rank for Коваленко'), 'Коваленко'
     const release = jest.replaceProperty(globalThis as never, '__DEV__', false);
     const sdkHandler = jest.fn();
     mockSdk.getCrashlytics.mockImplementationOnce(() => ErrorUtils.setGlobalHandler(sdkHandler));
-    const stop = startCrashReports();
+    const stop = startCrashReports(noteFailure);
     ErrorUtils.getGlobalHandler()(thrown, true);
     stop();
     release.restore();
@@ -51,11 +56,20 @@ test.each([new TypeError('No rank for Коваленко'), 'Коваленко'
   },
 );
 
-test('reports carry the id of whoever is signed in, and nothing else about them', () => {
+test('a release build reports a rejection that nothing handled, unless it is a sign-out', () => {
   configure(true);
-  const stop = startCrashReports();
-  useSession.setState({ user: { id: 'opaque-id', fullName: 'Коваленко' } as never });
-  useSession.setState({ user: null });
-  stop();
-  expect(mockSdk.setUserId.mock.calls.map(([, id]) => id)).toEqual(['', 'opaque-id', '']);
+  const release = jest.replaceProperty(globalThis as never, '__DEV__', false);
+  startCrashReports(noteFailure)();
+  release.restore();
+  const [[{ onUnhandled }]] = enablePromiseRejectionTracker.mock.calls;
+  onUnhandled(1, new SignedOutError());
+  onUnhandled(2, new RangeError('No rank for Коваленко'));
+  expect(mockSdk.recordError.mock.calls.map(([, error]) => error.message)).toEqual(['RangeError']);
+});
+
+test('reports carry the id of whoever is signed in, until they sign out', () => {
+  configure(true);
+  markCrashReports('opaque-id');
+  markCrashReports(undefined);
+  expect(mockSdk.setUserId.mock.calls.map(([, id]) => id)).toEqual(['opaque-id', '']);
 });

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { errorMessage } from '@/lib/api/errors';
 import { askToConfirm } from '@/lib/services/confirm';
 import { feedback } from '@/lib/services/feedback';
-import { cancelQueued } from '@/lib/services/outbox';
+import { takeFromOutbox } from '@/lib/services/outbox';
 import type { OutboxItem } from '@/lib/stores/outbox';
 
 /** Answers that the server would not take: why, and whatever was typed, until they are discarded. */
@@ -23,7 +23,7 @@ export function RefusedAnswers({ item }: { item: OutboxItem<SurveySubmission> })
       confirmLabel: t('common:delete'),
       destructive: true,
     });
-    if (sure) await cancelQueued(item.id).catch((error) => feedback.error(errorMessage(error)));
+    if (sure) await takeFromOutbox(item.id).catch((error) => feedback.error(errorMessage(error)));
   };
 
   return (

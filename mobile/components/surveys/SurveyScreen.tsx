@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
-import { queueAnswers, useSurvey, useUnsentAnswers } from '@/lib/hooks/content/useSurveys';
+import { submitAnswers, useSurvey, useUnsentAnswers } from '@/lib/hooks/content/useSurveys';
 import { feedback } from '@/lib/services/feedback';
 import { useUser } from '@/lib/stores/session';
 import { formatDateTime } from '@/lib/utils/dates';
@@ -63,7 +63,7 @@ export function SurveyScreen(): ReactElement {
         initialAnswers={unsent?.body.answers}
         submitLabel={t('submit')}
         onSubmit={async (answers) => {
-          await queueAnswers(id, answers);
+          await submitAnswers(id, answers);
           feedback.vibrate('success');
         }}
       >

@@ -9,9 +9,10 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { space } from '@/constants/theme';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { Button } from './Button';
 import { PageFrame, pageContent, scrollerTabIndex, type PageFrameProps } from './PageFrame';
-import { MissingData, StaleNotice, usePullToRefresh, type PageQuery } from './QueryStates';
+import { MissingData, StaleNotice, usePullToRefresh } from './QueryStates';
 
 /** A query's result; an infinite query's also brings paging. */
 export interface ListQuery extends PageQuery {
@@ -107,7 +108,7 @@ export function ListPage<Item>({
         tabIndex={scrollerTabIndex}
         onEndReached={() => setCountAtEnd(items?.length ?? null)}
         ListHeaderComponent={
-          above || query.error || query.isPaused ? (
+          above || query.error ? (
             <View style={styles.above}>
               <StaleNotice query={query} />
               {above}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { KeyboardScroll } from './keyboard';
 import { PageFrame, pageContent, scrollerTabIndex, type PageFrameProps } from './PageFrame';
-import { MissingData, StaleNotice, usePullToRefresh, type PageQuery } from './QueryStates';
+import { MissingData, StaleNotice, usePullToRefresh } from './QueryStates';
 
 interface PageProps<Data> extends Omit<PageFrameProps, 'children'> {
   query?: PageQuery<Data>;

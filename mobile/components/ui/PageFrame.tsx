@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/theme';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import { formatRecent } from '@/lib/utils/dates';
 import { IconButton } from './IconButton';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
-import type { PageQuery } from './QueryStates';
 
 export interface PageFrameProps extends PageHeaderProps {
   /** Gives the page its loading, error and "last updated" states, and pull to refresh. */

@@ -2,35 +2,26 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { errorMessage, errorStatus } from '@/lib/api/errors';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { usePalette } from '@/lib/hooks/useTheme';
+import { useConnection } from '@/lib/stores/connection';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 
-/** The part of a TanStack Query result that a page reads. */
-export interface PageQuery<Data = unknown> {
-  data: Data | undefined;
-  dataUpdatedAt: number;
-  error: unknown;
-  isPaused: boolean;
-  refetch: () => Promise<unknown>;
-}
+export type { PageQuery };
 
 /** Stands in for content that has not arrived: a spinner, or the reason and a retry. */
 export function MissingData({ query }: { query: PageQuery }): ReactElement {
   const { t } = useTranslation();
-  if (!query.error && !query.isPaused) return <Spinner />;
+  if (!query.error) return <Spinner />;
   if (errorStatus(query.error) === 404)
     return (
       <EmptyState icon="search-off" title={errorMessage(query.error)} message={t('goneHint')} />
     );
   return (
-    <EmptyState
-      icon="cloud-off"
-      title={t('loadFailed')}
-      message={query.error ? errorMessage(query.error) : t('offlineEmpty')}
-    >
+    <EmptyState icon="cloud-off" title={t('loadFailed')} message={errorMessage(query.error)}>
       <Button
         variant="outline"
         icon="refresh"
@@ -44,8 +35,9 @@ export function MissingData({ query }: { query: PageQuery }): ReactElement {
 /** Says so when what is on the page could not be refreshed. */
 export function StaleNotice({ query }: { query?: PageQuery }): ReactElement | null {
   const { t } = useTranslation();
-  if (query?.data === undefined || (!query.error && !query.isPaused)) return null;
-  return <Banner icon="cloud-off" message={t(query.isPaused ? 'offlineSaved' : 'showingSaved')} />;
+  const online = useConnection((connection) => connection.online);
+  if (query?.data === undefined || !query.error) return null;
+  return <Banner icon="cloud-off" message={t(online ? 'showingSaved' : 'offlineSaved')} />;
 }
 
 /** Spins for the user's own pull only, not for refreshes in the background. */

@@ -99,6 +99,14 @@ api.interceptors.response.use(
   },
 );
 
+/** For a request that axios cannot make, such as a stream. */
+export async function accessTokenAfterRenewals(): Promise<string> {
+  const bearer = requireBearer();
+  await afterRenewals(bearer);
+  checkSignedIn(bearer);
+  return bearer.tokens.accessToken;
+}
+
 /** A token that the server has just accepted, for a request that axios cannot make, such as a stream. */
 export async function freshAccessToken(): Promise<string> {
   await api.get('/me');

@@ -1,6 +1,12 @@
 import type * as Sdk from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
-import { useSession } from '@/lib/stores/session';
+
+interface Hermes {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
+}
 
 /** Null in a build without Firebase's files, where the SDK is not linked and would throw on load. */
 function loadSdk(): typeof Sdk | null {
@@ -17,23 +23,31 @@ function withoutMessage(error: unknown): Error {
   return anonymous;
 }
 
-/** Turns on reports of fatal errors, marked with the member's opaque id. Returns the undo. */
-export function startCrashReports(): () => void {
+/** Turns on reports of fatal errors and of rejections that nothing handles. Returns the undo. */
+export function startCrashReports(onUnhandled: (error: unknown) => void = reportError): () => void {
   const sdk = loadSdk();
   if (!sdk) return () => undefined;
-  const crashlytics = sdk.getCrashlytics();
+  sdk.getCrashlytics();
   // The SDK has just put in its own handler, which sends whatever it is given.
   const handleFatal = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, fatal) =>
     handleFatal(__DEV__ ? error : withoutMessage(error), fatal),
   );
-  const identify = () => void sdk.setUserId(crashlytics, useSession.getState().user?.id ?? '');
-  identify();
-  const unsubscribe = useSession.subscribe(identify);
-  return () => {
-    unsubscribe();
-    ErrorUtils.setGlobalHandler(handleFatal);
-  };
+  // The SDK watches only a polyfill of promises, which Hermes does not use. In development the
+  // tracker is React Native's own.
+  if (!__DEV__) {
+    (HermesInternal as Hermes).enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_, error) => onUnhandled(error),
+    });
+  }
+  return () => ErrorUtils.setGlobalHandler(handleFatal);
+}
+
+/** Marks later reports with the member's opaque id, or with none. */
+export function markCrashReports(userId = ''): void {
+  const sdk = loadSdk();
+  void sdk?.setUserId(sdk.getCrashlytics(), userId);
 }
 
 /** Reports an error that the app survived. */

@@ -4,6 +4,8 @@ export function startCrashReports(): () => void {
   return () => undefined;
 }
 
+export function markCrashReports(): void {}
+
 export function reportError(error: unknown): void {
   console.error(error);
 }

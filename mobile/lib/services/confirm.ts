@@ -17,9 +17,14 @@ export const useOpenQuestion = create<{ question: OpenQuestion | null }>(() => (
   question: null,
 }));
 
+/** Answers no to the open question, if there is one. */
+export function withdrawQuestion(): void {
+  useOpenQuestion.getState().question?.answer(false);
+}
+
 /** Asks in a dialog of the app's own, since `Alert` does nothing in a browser. */
 export function askToConfirm(question: Question): Promise<boolean> {
-  useOpenQuestion.getState().question?.answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useOpenQuestion.setState({ question: null });

@@ -1,6 +1,7 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 import { noteFailure } from '@/lib/device/failures';
+import { showInfoToast } from '@/lib/device/toast';
 
 const HAPTICS = {
   /** Something was read, and nothing is decided yet. */
@@ -21,15 +22,7 @@ export const feedback = {
     vibrate('success');
     Toast.show({ type: 'success', text1: message });
   },
-  /** With `onPress` the toast is a button, and stays long enough to be reached. */
-  info(message: string, onPress?: () => void): void {
-    Toast.show({
-      type: 'info',
-      text1: message,
-      props: { onPress },
-      visibilityTime: onPress ? 8000 : 3000,
-    });
-  },
+  info: showInfoToast,
   error(message: string): void {
     vibrate('error');
     Toast.show({ type: 'error', text1: message, visibilityTime: 7000 });

@@ -1,5 +1,7 @@
 import { phone, signInAs, startApp, type Reply, type Sent } from './testing/phone';
 
+jest.mock('@/lib/device/notices/notices', () => ({}));
+
 const OK: Reply = { status: 200, data: {} };
 const REFUSED: Reply = { status: 409, data: { code: 'termInactive', message: 'Not on offer' } };
 
@@ -20,7 +22,7 @@ beforeEach(async () => {
 
 function store(id: string, text: string) {
   const write = { id, path: '/reports', body: { id, text }, refreshes: ['reports'] };
-  return app.enqueue({ kind: 'report', ...write });
+  return app.addToOutbox({ kind: 'report', ...write });
 }
 
 async function file(id: string, text = `secret ${id}`) {
@@ -34,7 +36,7 @@ function serve(answerWrite: (request: Sent) => Reply | Promise<Reply>) {
 }
 const noReply = () => Promise.reject(new Error('timeout'));
 const writes = () => phone.sent.filter(({ path }) => path === '/reports').map(({ body }) => body);
-const queue = () => app.useOutboxView.getState().items;
+const outbox = () => app.useOutboxView.getState().items;
 
 test('a write made with no signal is encrypted, outlasts a restart and is sent once', async () => {
   await file('a');
@@ -70,12 +72,12 @@ test.each<[string, () => Reply | Promise<Reply>]>([
 ])('after %s the same request is retried with no prompting', async (_, failure) => {
   serve(failure);
   await file('a');
-  expect(queue()).toMatchObject([{ refusal: null }]);
+  expect(outbox()).toMatchObject([{ refusal: null }]);
   expect(app.useOutboxView.getState().delay).toBeTruthy();
 
   serve(() => OK);
   await jest.advanceTimersByTimeAsync(30_000);
-  expect(queue()).toEqual([]);
+  expect(outbox()).toEqual([]);
   expect(new Set(writes().map((body) => JSON.stringify(body))).size).toBe(1);
   expect(app.currentSession()).not.toBeNull();
 });
@@ -85,7 +87,7 @@ test('neither a refused write nor a failing one holds up the next', async () => 
   serve(({ body }) => ({ refused: REFUSED, failing: { status: 500 } })[body.id as string] ?? OK);
   await app.drainOutbox();
   await app.drainOutbox();
-  expect(queue()).toMatchObject([
+  expect(outbox()).toMatchObject([
     { id: 'refused', body: { text: 'secret refused' }, refusal: REFUSED.data },
     { id: 'failing', refusal: null },
   ]);
@@ -106,7 +108,7 @@ test('a write that never left can be cancelled, even while the server is being f
   await file('a');
   let cancelled: unknown;
   phone.answer = async () => {
-    cancelled = await app.cancelQueued('a');
+    cancelled = await app.takeFromOutbox('a');
     return OK;
   };
   await app.drainOutbox();
@@ -118,30 +120,30 @@ test('a cancelled write says that it may have arrived, even after a restart', as
   serve(noReply);
   await file('a');
   app = await launch();
-  expect(await app.cancelQueued('a')).toMatchObject({ mayHaveArrived: true });
-  expect(queue()).toEqual([]);
+  expect(await app.takeFromOutbox('a')).toMatchObject({ mayHaveArrived: true });
+  expect(outbox()).toEqual([]);
 });
 
 test('a write cancelled while the one before it is being retried does not leave again', async () => {
   serve(() => ({ status: 500 }));
   for (const id of ['a', 'b']) await file(id);
   phone.sent = [];
-  serve(() => app.cancelQueued('b').then(() => OK));
+  serve(() => app.takeFromOutbox('b').then(() => OK));
   await app.drainOutbox();
   expect(writes()).toMatchObject([{ id: 'a' }]);
-  expect(await app.cancelQueued('a')).toBeUndefined();
+  expect(await app.takeFromOutbox('a')).toBeUndefined();
 });
 
 test.each([OK, REFUSED])('a late $status to a cancelled write spares the next', async (late) => {
   serve(async ({ body }) => {
     if (body.text !== 'first') return noReply();
-    await app.cancelQueued('a');
+    await app.takeFromOutbox('a');
     await jest.advanceTimersByTimeAsync(5_000);
     await store('a', 'second');
     return late;
   });
   await file('a', 'first');
-  expect(queue()).toMatchObject([{ body: { text: 'second' }, refusal: null }]);
+  expect(outbox()).toMatchObject([{ body: { text: 'second' }, refusal: null }]);
 });
 
 test('a sign-out counts half-typed reports as unsent, each report once', async () => {
@@ -153,26 +155,26 @@ test('a sign-out counts half-typed reports as unsent, each report once', async (
   expect(await app.countUnsent()).toBe(2);
 });
 
-test('a write that cannot be stored is refused at once, and the queue is unharmed', async () => {
+test('a write that cannot be stored is refused at once, and the outbox is unharmed', async () => {
   await file('a');
   phone.full = true;
   serve(() => OK);
   await expect(file('b')).rejects.toThrow('The device storage failed');
   await app.drainOutbox();
-  expect(queue()).toMatchObject([{ id: 'a' }]);
+  expect(outbox()).toMatchObject([{ id: 'a' }]);
 
   phone.full = false;
   await app.drainOutbox();
   expect(writes()).toMatchObject([{ id: 'a' }]);
 });
 
-test('after a forced sign-out the queue waits for its own member', async () => {
+test('after a forced sign-out the outbox waits for its own member', async () => {
   await file('a');
   await app.endRefusedSession(app.requireSession());
   serve(() => OK);
   await signInAs(app, 'borys');
   await app.drainOutbox();
-  expect([queue(), writes()]).toEqual([[], []]);
+  expect([outbox(), writes()]).toEqual([[], []]);
 
   await app.endRefusedSession(app.requireSession());
   await signInAs(app, 'anna');

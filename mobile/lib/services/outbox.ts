@@ -6,15 +6,16 @@ import {
   storedOutbox,
   useOutboxView,
   type OutboxItem,
-  type QueuedWrite,
+  type OutboxWrite,
 } from '@/lib/stores/outbox';
 import { backoffMs } from '@/lib/utils/backoff';
 import { oneAtATime } from '@/lib/utils/oneAtATime';
 import { currentSession, requireSession, type Session } from './account/session';
 import { now } from './clock';
+import { ON_DELIVERY } from './deliveries';
 import { queryClient } from './queryClient';
 import { halfTypedIds } from './reports/typing';
-import { queriesStored } from './storedQueries';
+import { queriesRestored, queriesStored } from './storedQueries';
 
 type DeliveryListener = (item: OutboxItem, reply: unknown) => void;
 
@@ -26,7 +27,7 @@ let failedRounds = 0;
 
 const isPending = (item: OutboxItem) => item.refusal === null;
 const without = (items: OutboxItem[], id: string) => items.filter((item) => item.id !== id);
-// While a write is on its way, it can be cancelled and another queued under its id.
+// While a write is on its way, it can be cancelled and another added under its id.
 const isSame = (a: OutboxItem, b: OutboxItem) => a.id === b.id && a.queuedAt === b.queuedAt;
 
 function show(session: Session, items: OutboxItem[]): OutboxItem[] {
@@ -65,7 +66,7 @@ async function change(
   return show(session, items ?? []);
 }
 
-/** False if the item has left the queue. */
+/** False if the item has left the outbox. */
 async function amend(
   session: Session,
   item: OutboxItem,
@@ -86,10 +87,10 @@ async function send(session: Session, item: OutboxItem): Promise<void> {
   // A failed send cannot be told from a lost reply. Asking first keeps an item that was filed
   // with no signal certainly unsent, so that cancelling it is certain too.
   if (!item.mayHaveArrived) await fetchHealth();
-  const stillQueued = item.mayHaveArrived
+  const stillThere = item.mayHaveArrived
     ? (await read(session)).some((other) => isSame(other, item))
     : await amend(session, item, { mayHaveArrived: true });
-  if (!stillQueued || session.signal.aborted) return;
+  if (!stillThere || session.signal.aborted) return;
 
   let reply: unknown;
   try {
@@ -105,8 +106,12 @@ async function send(session: Session, item: OutboxItem): Promise<void> {
     void queryClient.invalidateQueries({ queryKey: item.refreshes });
     return;
   }
+  // The stored list must be back in the cache first, or this item alone would replace it.
+  await queriesRestored();
+  if (session.signal.aborted) return;
+  ON_DELIVERY[item.kind](item, reply);
   deliveryListeners.forEach((listener) => listener(item, reply));
-  // Whenever the app is closed, the item is in the stored queue or in its stored list.
+  // Whenever the app is closed, the item is in the stored outbox or in its stored list.
   await queriesStored();
   await change(session, (items) => items.filter((other) => !isSame(other, item)));
 }
@@ -147,8 +152,8 @@ export const drainOutbox = oneAtATime(async (): Promise<void> => {
  * Resolves once the write is stored, and sends it after that. Rejects if it could not be stored.
  * Resolves to false, changing nothing, if a write with that id is still pending.
  */
-export async function enqueue<Body, Shown = unknown>(
-  write: QueuedWrite<Body, Shown>,
+export async function addToOutbox<Body, Shown = unknown>(
+  write: OutboxWrite<Body, Shown>,
 ): Promise<boolean> {
   const item = { ...write, queuedAt: now().toISOString(), mayHaveArrived: false, refusal: null };
   const items = await change(requireSession(), (all) =>
@@ -161,7 +166,7 @@ export async function enqueue<Body, Shown = unknown>(
 }
 
 /** Takes an item out and returns it, unless it has been delivered. See its `mayHaveArrived`. */
-export async function cancelQueued(id: string): Promise<OutboxItem | undefined> {
+export async function takeFromOutbox(id: string): Promise<OutboxItem | undefined> {
   let cancelled: OutboxItem | undefined;
   await change(requireSession(), (items) => {
     cancelled = items.find((item) => item.id === id);
@@ -176,7 +181,7 @@ export async function countUnsent(): Promise<number> {
   return new Set([...queued.map(({ id }) => id), ...halfTyped]).size;
 }
 
-/** Hears the server's reply just before its item leaves the queue. Returns the way to stop. */
+/** Hears that the server has taken an item. Returns the way to stop. */
 export function onDelivered(listener: DeliveryListener): () => void {
   deliveryListeners.add(listener);
   return () => deliveryListeners.delete(listener);
@@ -187,3 +192,6 @@ export function onRefused(listener: (item: OutboxItem) => void): () => void {
   refusalListeners.add(listener);
   return () => refusalListeners.delete(listener);
 }
+
+// To be deleted with their last callers.
+export { addToOutbox as enqueue, takeFromOutbox as cancelQueued };

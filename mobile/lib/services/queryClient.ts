@@ -1,14 +1,38 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
-import { isRetryable } from '@/lib/api/errors';
+import type { Page } from '@companion/core/api/common';
+import {
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { errorStatus, isRetryable, isUnreachable } from '@/lib/api/errors';
+import { noteFailure } from '@/lib/device/failures';
 import { useConnection } from '@/lib/stores/connection';
+import { itemsOf } from '@/lib/utils/paging';
+
+onlineManager.setEventListener((setOnline) => {
+  setOnline(useConnection.getState().online);
+  return useConnection.subscribe(({ online }) => setOnline(online));
+});
+
+/** A screen shows the server's refusal in its own words. Of a bug it can only say that it failed. */
+function noteUnlessRefused(error: unknown): void {
+  if (errorStatus(error) === null) noteFailure(error);
+}
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: noteUnlessRefused }),
+  mutationCache: new MutationCache({ onError: noteUnlessRefused }),
   defaultOptions: {
     queries: {
       // Always try: the system may say "offline" while our server is reachable.
       networkMode: 'always',
       staleTime: 30_000,
       gcTime: Infinity,
+      // Only these: on a line that drops one route, refetching the rest would reconnect without end.
+      refetchOnReconnect: ({ state }) => isUnreachable(state.error) && 'always',
       retry: (failures, error) =>
         failures < 1 && isRetryable(error) && useConnection.getState().online,
     },
@@ -24,4 +48,15 @@ export function showChange<Data>(
   queryClient.setQueryData<Data>(queryKey, change);
   // A fetch under way may have been answered before the change, and would undo it.
   void queryClient.refetchQueries({ queryKey, exact: true, fetchStatus: 'fetching' });
+}
+
+/** An item as some cached list has it, so that it opens offline without having been opened before. */
+export function listedItem<Item extends { id: string }>(
+  lists: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey: lists })
+    .flatMap(([, list]) => itemsOf(list))
+    .find((item) => item.id === id);
 }

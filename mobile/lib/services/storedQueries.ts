@@ -26,10 +26,16 @@ const MAX_STORED_CHARACTERS = 400_000;
 
 const cache = queryClient.getQueryCache();
 let lastTask = Promise.resolve();
+let restoring = lastTask;
 
 /** What cannot be read or written now is simply fetched again later. */
 function inTurn(task: () => Promise<void>): void {
   lastTask = lastTask.then(task).catch(noteFailure);
+}
+
+/** Resolves once what the last run stored is back in the cache, or could not be read. */
+export function queriesRestored(): Promise<void> {
+  return restoring;
 }
 
 /** Resolves once everything fetched so far is in storage. */
@@ -134,6 +140,7 @@ export function keepQueries({ id, vault, signal }: SignIn): void {
   }
 
   inTurn(restore);
+  restoring = lastTask;
   cache
     .findAll({ predicate: ({ meta, state }) => !!meta?.persist && state.data !== undefined })
     .forEach(store);

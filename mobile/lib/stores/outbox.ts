@@ -7,7 +7,7 @@ const OUTBOX_KINDS = ['report', 'survey'] as const;
 export type OutboxKind = (typeof OUTBOX_KINDS)[number];
 
 /** A POST that the server applies once, however often it arrives. */
-export interface QueuedWrite<Body = unknown, Shown = unknown> {
+export interface OutboxWrite<Body = unknown, Shown = unknown> {
   /** What the write is about. It replaces a refused write with the same id. */
   id: string;
   kind: OutboxKind;
@@ -19,7 +19,7 @@ export interface QueuedWrite<Body = unknown, Shown = unknown> {
   refreshes: QueryKey;
 }
 
-export interface OutboxItem<Body = unknown, Shown = unknown> extends QueuedWrite<Body, Shown> {
+export interface OutboxItem<Body = unknown, Shown = unknown> extends OutboxWrite<Body, Shown> {
   queuedAt: string;
   /** It has left the phone with no answer yet, so only the server knows whether it arrived. */
   mayHaveArrived: boolean;

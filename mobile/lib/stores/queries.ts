@@ -20,5 +20,9 @@ export const storedQueries = declareStored({
   name: 'query',
   owner: 'signIn',
   schema: storedQuery as z.ZodType<StoredQuery>,
-  version: 1,
+  version: 2,
+  migrations: {
+    // Every phone held the list of other units. Now only the transfer form stores it.
+    1: (old: StoredQuery) => (old.queryKey[1] === 'transferUnits' ? null : old),
+  },
 });

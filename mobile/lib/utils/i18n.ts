@@ -1,4 +1,5 @@
 import './pluralRules';
+import type { Language } from '@companion/core/people/language';
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { resources } from '@/locales/resources';
@@ -23,3 +24,5 @@ void i18n.use(initReactI18next).init({
   // React shows text as text, and escaping would garble the apostrophes in names.
   interpolation: { escapeValue: false },
 });
+
+export const currentLanguage = (): Language => i18n.language as Language;

@@ -23,7 +23,6 @@ export default {
   goneHint: 'It may have been removed. Go back to the list.',
   showingSaved: 'Could not refresh. Showing saved data.',
   offlineSaved: 'No connection. Showing saved data.',
-  offlineEmpty: 'There is no connection and nothing saved yet. Connect and try again.',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   form: {

@@ -1,8 +1,7 @@
 import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { i18n } from '@/lib/utils/i18n';
-import { usePreferences } from '@/lib/stores/preferences';
+import { currentLanguage, i18n } from '@/lib/utils/i18n';
 import type { NoticePermission, Notices } from './types';
 
 // The app's config names it too, as the channel of the relay's pushes.
@@ -80,7 +79,7 @@ export const notices: Notices = {
       // A later change of the same report replaces the earlier notice.
       identifier: `report-${reportId}`,
       content: {
-        title: STATUS_CHANGED[usePreferences.getState().language],
+        title: STATUS_CHANGED[currentLanguage()],
         data: { reportId },
         sound: false,
       },

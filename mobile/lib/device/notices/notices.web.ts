@@ -1,6 +1,6 @@
 import { STATUS_CHANGED } from '@companion/core/reports/notices';
-import { feedback } from '@/lib/services/feedback';
-import { usePreferences } from '@/lib/stores/preferences';
+import { showInfoToast } from '@/lib/device/toast';
+import { currentLanguage } from '@/lib/utils/i18n';
 import type { Notices } from './types';
 
 const tapHandlers = new Set<(reportId: string) => void>();
@@ -12,7 +12,7 @@ export const notices: Notices = {
   deviceToken: async () => null,
 
   async show(reportId) {
-    feedback.info(STATUS_CHANGED[usePreferences.getState().language], () =>
+    showInfoToast(STATUS_CHANGED[currentLanguage()], () =>
       tapHandlers.forEach((handler) => handler(reportId)),
     );
   },

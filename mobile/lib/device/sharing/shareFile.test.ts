@@ -1,9 +1,7 @@
-import type { User } from '@companion/core/api/account';
 import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
-import { useSession } from '@/lib/stores/session';
 import { shareImageOf } from '@/lib/services/shareImage';
-import { keepSharedFilesSwept, shareFile } from './shareFile';
+import { shareFile, sweepSharedFiles } from './shareFile';
 
 const mockFiles = new Map<string, Uint8Array>();
 
@@ -33,19 +31,10 @@ jest.mock('expo-file-system', () => ({
 const pdf = { name: 'raport.pdf', type: 'application/pdf', bytes: Uint8Array.of(37, 80) } as const;
 const lastShared = () => mockFiles.get(jest.mocked(shareAsync).mock.lastCall![0]);
 
-test('the file outlasts the share sheet, and goes at sign-out', async () => {
-  keepSharedFilesSwept();
-  useSession.setState({ user: { id: 'anna' } as User });
+test('the file outlasts the share sheet, until it is swept', async () => {
   await shareFile(pdf);
   expect(lastShared()).toEqual(pdf.bytes);
-
-  useSession.setState({ user: null });
-  expect(mockFiles.size).toBe(0);
-});
-
-test('what an earlier run shared goes at the next start', async () => {
-  await shareFile(pdf);
-  keepSharedFilesSwept();
+  sweepSharedFiles();
   expect(mockFiles.size).toBe(0);
 });
 

@@ -1,7 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { reportError } from '@/lib/device/crashReports';
-import { useSession } from '@/lib/stores/session';
 import type { SharedFile } from './types';
 
 const APPLE_TYPES = {
@@ -22,20 +21,13 @@ export async function shareFile({ name, type, bytes }: SharedFile): Promise<void
   await shareAsync(file.uri, { mimeType: type, UTI: APPLE_TYPES[type] });
 }
 
-function sweep(): void {
+/** Shared files are not encrypted, so this is for each start and each sign-out. */
+export function sweepSharedFiles(): void {
   try {
     const folder = sharedFolder();
     if (folder.exists) folder.delete();
   } catch (error) {
     // Neither a start nor a sign-out may fail over it, and the next one tries again.
-    reportError(error as Error);
+    reportError(error);
   }
-}
-
-/** Shared files are not encrypted, so they go now and at each sign-out. Returns the way to stop. */
-export function keepSharedFilesSwept(): () => void {
-  sweep();
-  return useSession.subscribe(({ user }, before) => {
-    if (before.user && !user) sweep();
-  });
 }

@@ -13,6 +13,4 @@ export async function shareFile({ name, type, bytes }: SharedFile): Promise<void
 }
 
 /** A download is the user's own, and a page cannot remove it. */
-export function keepSharedFilesSwept(): () => void {
-  return () => undefined;
-}
+export function sweepSharedFiles(): void {}

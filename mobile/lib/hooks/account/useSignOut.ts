@@ -1,17 +1,18 @@
+import { useTranslation } from 'react-i18next';
 import { errorMessage } from '@/lib/api/errors';
+import { noteFailure } from '@/lib/device/failures';
 import { signOut } from '@/lib/services/account/signOut';
 import { askToConfirm } from '@/lib/services/confirm';
 import { feedback } from '@/lib/services/feedback';
 import { countUnsent } from '@/lib/services/outbox';
 import { useConnection } from '@/lib/stores/connection';
-import { useTranslation } from 'react-i18next';
 
 /** Says what a sign-out will cost, and signs out if the member agrees. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation('account');
   return async () => {
-    // A queue that cannot be read must not keep anyone from wiping their phone.
-    const unsent = await countUnsent().catch(() => 0);
+    // An outbox that cannot be read must not keep anyone from wiping their phone.
+    const unsent = (await countUnsent().catch(noteFailure)) ?? 0;
     const warnings = [
       unsent > 0 && t('signOut.unsent', { count: unsent }),
       t('signOut.message'),

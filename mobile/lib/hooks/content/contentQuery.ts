@@ -7,10 +7,9 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import type { PageQuery } from '@/components/ui/QueryStates';
 import { errorStatus } from '@/lib/api/errors';
-import { queryClient } from '@/lib/services/queryClient';
-import { cursorPaging, itemsOf } from '@/lib/utils/paging';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
+import { cursorPaging } from '@/lib/utils/paging';
 
 export type ContentList<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
@@ -41,7 +40,6 @@ export function useContent<Data>(
     data = standIn,
     dataUpdatedAt,
     error,
-    isPaused,
     refetch,
   } = useQuery({
     ...useContentOptions(),
@@ -53,18 +51,6 @@ export function useContent<Data>(
     data: gone ? undefined : data,
     dataUpdatedAt: gone ? 0 : dataUpdatedAt,
     error,
-    isPaused,
     refetch,
   };
-}
-
-/** An item as some cached list has it, so that it opens offline without having been opened before. */
-export function listedItem<Item extends { id: string }>(
-  lists: QueryKey,
-  id: string,
-): Item | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey: lists })
-    .flatMap(([, list]) => itemsOf(list))
-    .find((item) => item.id === id);
 }

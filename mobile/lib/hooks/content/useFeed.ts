@@ -1,6 +1,6 @@
 import type { Post, PostCard } from '@companion/core/api/feed';
-import type { PageQuery } from '@/components/ui/QueryStates';
 import { fetchPost, fetchPosts, fetchPostTags } from '@/lib/api/feed';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { useContent, useContentList, type ContentList } from './contentQuery';
 
 const postKeys = {

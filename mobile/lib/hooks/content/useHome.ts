@@ -1,7 +1,7 @@
 import type { PostCard } from '@companion/core/api/feed';
 import type { Survey } from '@companion/core/api/surveys';
 import type { CourseCard } from '@companion/core/api/training';
-import type { PageQuery } from '@/components/ui/QueryStates';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import type { DailySeries } from '@/lib/utils/dailySeries';
 import { itemsOf } from '@/lib/utils/paging';
 import { usePosts } from './useFeed';
@@ -44,7 +44,6 @@ export function useHome(): PageQuery<HomeBlocks> {
     data: loaded.length > 0 ? blocks : undefined,
     dataUpdatedAt: loaded.length > 0 ? Math.min(...loaded.map((part) => part.dataUpdatedAt)) : 0,
     error: parts.find(({ error }) => error)?.error,
-    isPaused: parts.some(({ isPaused }) => isPaused),
     refetch: () => Promise.all(parts.map(({ refetch }) => refetch())),
   };
 }

@@ -1,5 +1,5 @@
-import type { PageQuery } from '@/components/ui/QueryStates';
 import { fetchRecentStatistics } from '@/lib/api/statistics';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { seriesOf, type DailySeries } from '@/lib/utils/dailySeries';
 import { useContent } from './contentQuery';
 

@@ -7,7 +7,6 @@ import type {
 import type { Answers } from '@companion/core/surveys/answers';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import type { PageQuery } from '@/components/ui/QueryStates';
 import {
   answersPath,
   fetchSurvey,
@@ -16,33 +15,12 @@ import {
   fetchSurveys,
   type SurveyFilter,
 } from '@/lib/api/surveys';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { useOutbox, type Outbox } from '@/lib/hooks/useOutbox';
-import { enqueue, onDelivered } from '@/lib/services/outbox';
-import { queryClient, showChange } from '@/lib/services/queryClient';
+import { addToOutbox } from '@/lib/services/outbox';
+import { listedSurvey, surveyKeys } from '@/lib/services/surveyCache';
 import { cursorPaging } from '@/lib/utils/paging';
-import { listedItem, useContent, useContentList, type ContentList } from './contentQuery';
-
-const surveyKeys = {
-  all: ['surveys'],
-  lists: ['surveys', 'list'],
-  list: (status: SurveyFilter) => ['surveys', 'list', { status }],
-  each: ['surveys', 'one'],
-  one: (id: string) => ['surveys', 'one', id],
-  results: (id: string) => ['surveys', 'results', id],
-  comments: (id: string) => ['surveys', 'comments', id],
-};
-
-const listedSurvey = (id: string) => listedItem<Survey>(surveyKeys.lists, id);
-
-// A delivery can fill a survey's query before it is opened, and must be stored then too.
-queryClient.setQueryDefaults(surveyKeys.each, { meta: { persist: true } });
-
-// Without this the empty form would show again between the delivery and the next fetch.
-onDelivered(({ kind, id }) => {
-  if (kind !== 'survey') return;
-  const survey = queryClient.getQueryData<Survey>(surveyKeys.one(id)) ?? listedSurvey(id);
-  if (survey) showChange(surveyKeys.one(id), () => ({ ...survey, answered: true }));
-});
+import { useContent, useContentList, type ContentList } from './contentQuery';
 
 export function useSurveys(status: SurveyFilter): ContentList<Survey> {
   return useContentList(surveyKeys.list(status), (cursor) => fetchSurveys({ status, cursor }));
@@ -71,8 +49,8 @@ export function useUnsentAnswers(): Outbox<SurveySubmission> {
 }
 
 /** Resolves once the answers are stored; the outbox sends them when it can. */
-export async function queueAnswers(surveyId: string, answers: Answers): Promise<void> {
-  await enqueue<SurveySubmission>({
+export async function submitAnswers(surveyId: string, answers: Answers): Promise<void> {
+  await addToOutbox<SurveySubmission>({
     id: surveyId,
     kind: 'survey',
     path: answersPath(surveyId),

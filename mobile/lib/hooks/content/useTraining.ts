@@ -7,7 +7,6 @@ import type {
   TestSubmission,
 } from '@companion/core/api/training';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { PageQuery } from '@/components/ui/QueryStates';
 import { errorCode } from '@/lib/api/errors';
 import {
   completeLesson,
@@ -16,6 +15,7 @@ import {
   fetchCourses,
   submitTest,
 } from '@/lib/api/training';
+import type { PageQuery } from '@/lib/hooks/pageQuery';
 import { queryClient, showChange } from '@/lib/services/queryClient';
 import { useContent, useContentList, type ContentList } from './contentQuery';
 

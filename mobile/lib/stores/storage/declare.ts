@@ -18,7 +18,7 @@ export interface Stored<Value, Of extends Owner = Owner> {
   /** Checked at each read and write. */
   schema: ZodType<Value>;
   version: number;
-  /** By version, the step to the next one. A value with no way to today's version is dropped. */
+  /** By version, the step to the next one. A step that is missing, or gives null, drops the value. */
   migrations?: Record<number, (old: never) => unknown>;
   /** Kept in the Keychain or Keystore itself, where putting the app's files back cannot undo it. */
   secure?: Of extends 'signIn' ? true : never;
@@ -54,9 +54,9 @@ export function fromText<Value>(stored: Stored<Value>, text: string): Value | nu
     let value: unknown = JSON.parse(text.replace(VERSION_MARK, ''));
     for (let version = writtenAs; version < stored.version; version++) {
       const migrate = stored.migrations?.[version];
-      if (migrate) value = migrate(value as never);
-      else if (stored.owner === 'member') throw new Error(`No migration from v${version}`);
-      else return null;
+      if (!migrate && stored.owner === 'member') throw new Error(`No migration from v${version}`);
+      value = migrate ? migrate(value as never) : null;
+      if (value === null) return null;
     }
     return stored.schema.parse(value);
   } catch (cause) {

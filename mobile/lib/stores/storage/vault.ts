@@ -55,24 +55,19 @@ export function asVisitor<Result>(
   return changingHands(() => task(openShelf(placeOf, () => leasedTo === null)));
 }
 
-/** Ends the lease, and erases all but the values of the members whom `spares` accepts. */
-async function sweep(
-  spares: (userId: string) => boolean = () => true,
-  sparesVisitor = false,
-): Promise<void> {
+const isMembers = (entry: string) => memberOf(entry) !== undefined;
+
+/** Ends the lease, and erases all but the entries that `spares` accepts. */
+async function sweep(spares: (entry: string) => boolean): Promise<void> {
   leasedTo = null;
   await shelvesIdle();
-  const goes = (entry: string) => {
-    if (entry.startsWith(VISITOR)) return !sparesVisitor;
-    const userId = memberOf(entry);
-    return userId === undefined || !spares(userId);
-  };
+  const goes = (entry: string) => !spares(entry);
   const entries = await sealedStore.names();
   if (entries.every(goes)) {
     await sealedStore.destroy();
   } else {
     // If this is interrupted, the next start erases what is left of a sign-in, but not of a member.
-    await sealedStore.remove(entries.filter((entry) => memberOf(entry) && goes(entry)));
+    await sealedStore.remove(entries.filter(isMembers).filter(goes));
     await sealedStore.remove([LEASE]);
     await sealedStore.remove(entries.filter(goes));
   }
@@ -86,7 +81,7 @@ async function sweep(
 export function findLease(): Promise<string | null> {
   return changingHands(async () => {
     leasedTo = await sealedStore.get(LEASE);
-    if (leasedTo === null) await sweep(() => true, true);
+    if (leasedTo === null) await sweep((entry) => isMembers(entry) || entry.startsWith(VISITOR));
     return leasedTo;
   });
 }
@@ -97,7 +92,7 @@ export function beginLease(
   fill: (shelf: Shelf<'signIn'>) => Promise<void>,
 ): Promise<void> {
   return changingHands(async () => {
-    await sweep();
+    await sweep(isMembers);
     await fill(openShelf(placeForSignIn));
     await sealedStore.set(LEASE, leaseId);
   });
@@ -106,7 +101,7 @@ export function beginLease(
 /** Erases a sign-in's values and keeps every member's, unless another has taken the vault since. */
 export function endLease(leaseId: string): Promise<void> {
   return changingHands(async () => {
-    if (leasedTo === leaseId) await sweep();
+    if (leasedTo === leaseId) await sweep(isMembers);
   });
 }
 
@@ -115,7 +110,7 @@ export function eraseVault(userId?: string): Promise<void> {
   return changingHands(async () => {
     const leaseId = leasedTo;
     try {
-      await sweep((other) => userId !== undefined && other !== userId);
+      await sweep((entry) => !!userId && isMembers(entry) && memberOf(entry) !== userId);
     } catch (error) {
       // The member is told, and stays signed in to try again.
       leasedTo = leaseId;
