@@ -46,6 +46,7 @@ test.each([
   ['position', 'Водій\0', 'damaged'],
   ['unit_code', '-в/ч', 'letters and digits'],
   ['rank', '1.2', 'not a rank'],
+  ['service_number', 'новий 9000000001', 'a word beside the number'],
   ['service_number', 'ВАКАНТ', 'vacant post'],
   ['contract_end', 'до перемоги', 'not a date'],
   ['defender_id_valid_until', 'до демобілізації', 'not a date'],

@@ -14,6 +14,7 @@ const KEY = /^[\dA-ZА-ЯЄІЇҐ][\dA-ZА-ЯЄІЇҐ/-]*$/;
 const ROUNDED = /^\d+(?:[.,]\d+)?[eе]\+\d+$|^\d[.,]\d+[eе]\d+$/i;
 // It counts days from 1900, so none that is in use starts with a zero.
 const TAX_NUMBER = /^\d{10}$/;
+const REMARK_ON_TAX_NUMBER = /\p{L}{3} \d{10}$|^\d{10} \p{L}{3}/u;
 // The two ways in which people make a spreadsheet keep leading zeros.
 const KEPT_AS_TEXT = /^'(\d+)$|^="([\p{L}\d][\p{L}\d/-]*)"$/u;
 
@@ -31,6 +32,7 @@ function identifierText(cell: Cell): string {
 
 export function readServiceNumber(cell: Cell): string {
   const text = TAX_NUMBER.test(String(cell)) ? String(cell) : identifierText(cell);
+  if (REMARK_ON_TAX_NUMBER.test(text)) throw new BadCell('has a word beside the number');
   const { data } = serviceNumber.safeParse(text);
   if (data === undefined || !KEY.test(data)) {
     throw new BadCell(`must be up to ${MAX_CODE_LENGTH} letters, digits, dashes and slashes`);

@@ -43,6 +43,12 @@ const CHECKS: Check[] = [
     cause: sql`format('"%s" has the address and birth date of "%s": keep to the stored number',
       i.service_number, same.service_number)`,
   },
+  {
+    column: 'service_number',
+    // A remark such as «уточнюється» or «б/н», where the number is not known.
+    when: sql`${isNew} and i.service_number !~ '[0-9]'`,
+    cause: sql`format('"%s" has no digit, so it is no number', i.service_number)`,
+  },
   ...(['last_name', 'first_name', 'birth_date', 'rank'] as const).map((column) =>
     needed(column, isNew, FOR_NEW),
   ),

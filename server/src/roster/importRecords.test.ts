@@ -81,6 +81,7 @@ describe('rows', () => {
       `${NEW_RECORD_HEADER}\n100001,moved@example.org,Коваленко,Олександр,15.03.1994,солдат,А0001`,
       'has lost the leading zeros of "00100001"',
     ],
+    [`${NEW_RECORD_HEADER}\nб/н,,Новак,Іван,01.02.2000,солдат,А0001`, 'has no digit'],
     ['service_number,defender_id_valid_until\n00100001,31.12.1935', 'is in the last century'],
     ['service_number,contract_end\n00100001,01.02.1930', 'is in the last century'],
     [
