@@ -57,10 +57,11 @@ class Guard {
   /** Opens the scanner with a network, and waits for the trust list. */
   async sync(): Promise<void> {
     await this.page.context().setOffline(false);
-    const stored = () => this.page.evaluate(() => localStorage.getItem('device.trust'));
-    const before = this.page.url() === 'about:blank' ? null : await stored();
+    await this.page.goto('about:blank');
+    const fetched = this.page.waitForResponse('**/api/trust/pages*');
     await this.page.goto('/verify');
-    await expect.poll(stored).not.toBe(before);
+    await (await fetched).finished();
+    await expect(this.page.getByTestId('list-age')).toContainText('just now');
   }
 }
 
@@ -70,15 +71,19 @@ export async function typeCode(page: Page, text: string): Promise<void> {
   await page.keyboard.press('Enter');
 }
 
+interface HolderCodes {
+  code(at?: Date): Promise<string>;
+  photoCode: string;
+  signOut(): Promise<unknown>;
+}
+
 /** What a member's phone would show, without the cost of opening one. */
-export async function codesOf(
-  server: TestServer,
-  email: string,
-): Promise<{ code(at?: Date): Promise<string>; photoCode: string }> {
+export async function codesOf(server: TestServer, email: string): Promise<HolderCodes> {
   const member = await server.signIn(email);
   return {
     code: await member.fetchPass(),
     photoCode: (await member.get('/document')).body.photoCode,
+    signOut: () => member.post('/auth/sign-out'),
   };
 }
 

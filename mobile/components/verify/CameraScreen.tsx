@@ -7,9 +7,10 @@ import { fixedColors } from '@/constants/theme';
 import { useCamera } from '@/lib/hooks/verify/useCamera';
 import { useOutcome, useTap } from '@/lib/hooks/verify/useCheck';
 import { useCheckpoint } from '@/lib/stores/checkpoint';
+import { useHandOver } from '@/lib/stores/trust';
 import { CameraTrouble } from './CameraTrouble';
 import { CheckPanel } from './CheckPanel';
-import { Readiness } from './Readiness';
+import { ListAge } from './ListAge';
 import { NightFrame } from './NightFrame';
 import { WithSamples } from './Samples';
 import { Scanner } from './Scanner';
@@ -19,12 +20,13 @@ export function CameraScreen(): ReactElement {
   const { t } = useTranslation('verify');
   const outcome = useOutcome();
   const help = useCheckpoint(({ check, notice }) => (check ? 'checking' : (notice ?? 'aim')));
+  const isCovered = useHandOver(({ sharing }) => sharing);
   const { state, ask, markBroken } = useCamera();
   const [torch, setTorch] = useState(false);
   const scanNext = useTap('scanNext');
   const enterCode = useTap('enterCode');
 
-  const isLive = state === 'ready' && needsCamera(outcome);
+  const isLive = state === 'ready' && needsCamera(outcome) && !isCovered;
   const torchSwitch = isLive && (
     <IconButton
       role="switch"
@@ -44,7 +46,7 @@ export function CameraScreen(): ReactElement {
     />
   ) : (
     <>
-      <Readiness />
+      <ListAge />
       <WithSamples>
         <Button
           {...enterCode}

@@ -1,6 +1,7 @@
 import type { Outcome } from '@companion/core/checkpoint/outcome';
 import type { ReactElement } from 'react';
 import { ClockWarning } from '@/components/clock/ClockWarning';
+import { HandOverProgress } from '@/components/handOver/HandOverProgress';
 import { CorrectionAlert } from './CorrectionAlert';
 import { Result } from './Result';
 
@@ -10,6 +11,7 @@ export function CheckPanel({ outcome }: { outcome: Outcome | null }): ReactEleme
     <>
       <CorrectionAlert />
       {outcome ? <Result outcome={outcome} /> : <ClockWarning />}
+      <HandOverProgress />
     </>
   );
 }

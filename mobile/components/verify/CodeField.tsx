@@ -8,6 +8,7 @@ import { fixedColors, space } from '@/constants/theme';
 import { useTap } from '@/lib/hooks/verify/useCheck';
 import { takeTyped } from '@/lib/services/checkpoint/checkpoint';
 import { useCheckpoint } from '@/lib/stores/checkpoint';
+import { useHandOver } from '@/lib/stores/trust';
 import { NightText } from './NightText';
 
 /** Empties itself and keeps the focus, so that a hand scanner reads a whole queue with no touch. */
@@ -17,12 +18,13 @@ export function CodeField(): ReactElement {
   const field = useRef<TextInput>(null);
   const hasCheck = useCheckpoint(({ check }) => check !== null);
   const corrections = useCheckpoint((checkpoint) => checkpoint.corrections);
+  const isCovered = useHandOver(({ sharing }) => sharing);
   const scanNext = useTap('scanNext');
 
   // A button that was pressed has the focus, and would take the next scan's Enter.
   useEffect(() => {
-    field.current?.focus();
-  }, [hasCheck, corrections]);
+    if (!isCovered) field.current?.focus();
+  }, [hasCheck, corrections, isCovered]);
 
   function submit(code: string) {
     setText('');

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ShareList } from '@/components/handOver/ShareList';
 import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardAvoider } from '@/components/ui/keyboard';
 import { goBack } from '@/components/ui/PageHeader';
@@ -53,6 +54,7 @@ export function NightFrame({
         >
           {t('title')}
         </NightText>
+        <ShareList />
         {action}
       </View>
       <ScrollView

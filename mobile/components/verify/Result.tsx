@@ -6,7 +6,7 @@ import { useIsShortScreen } from '@/lib/hooks/verify/useIsShortScreen';
 import { interruptCheck } from '@/lib/services/checkpoint/checkpoint';
 import { formatTime } from '@/lib/utils/dates';
 import { HolderCard } from './HolderCard';
-import { Readiness } from './Readiness';
+import { ListAge } from './ListAge';
 import { NightNote, NightText } from './NightText';
 import { VerdictBlock } from './VerdictBlock';
 import { adviceOf, isByServer } from './wording';
@@ -41,7 +41,7 @@ function Grounds({ outcome }: { outcome: CodeOutcome }): ReactElement {
   return (
     <>
       {byPhone && restsOnClock && <TimeInUse onBlack onReset={interruptCheck} />}
-      {byPhone && restsOnList && <Readiness />}
+      {byPhone && restsOnList && <ListAge />}
       <NightNote
         icon={SOURCE_ICONS[source]}
         text={t(`source.${source}`, { time: formatTime(judgedAt) })}

@@ -8,7 +8,7 @@ import { useOutcome, useTap } from '@/lib/hooks/verify/useCheck';
 import { useCheckpoint } from '@/lib/stores/checkpoint';
 import { CheckPanel } from './CheckPanel';
 import { CodeField } from './CodeField';
-import { Readiness } from './Readiness';
+import { ListAge } from './ListAge';
 import { NightFrame } from './NightFrame';
 import { NightText } from './NightText';
 import { WithSamples } from './Samples';
@@ -26,7 +26,7 @@ function Waiting(): ReactElement {
           <NightText centered>{t(isJudging ? 'help.checking' : 'typed.help')}</NightText>
         )}
       </View>
-      <Readiness />
+      <ListAge />
       <WithSamples />
     </>
   );

@@ -1,7 +1,13 @@
 import type { Outcome } from '@companion/core/checkpoint/outcome';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type TextStyle,
+} from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { fixedColors, fonts, radius, space } from '@/constants/theme';
@@ -20,7 +26,11 @@ const FINAL = {
 } as const;
 const UNFINISHED = { fill: black, ink: white, icon: 'face' } as const;
 
-const LONG_WORD = 9;
+/** The largest size at which the heading stays compact on a narrow phone. */
+function sizeOf({ length }: string): TextStyle {
+  if (length <= 9) return { fontSize: 38, lineHeight: 46 };
+  return length <= 12 ? { fontSize: 28, lineHeight: 36 } : { fontSize: 20, lineHeight: 26 };
+}
 
 /** A colour, an icon and a word, each enough at arm's length. It has no colour until it is final. */
 export function VerdictBlock({ outcome }: { outcome: Outcome }): ReactElement {
@@ -62,7 +72,7 @@ export function VerdictBlock({ outcome }: { outcome: Outcome }): ReactElement {
           aria-level={2}
           centered
           maxFontSizeMultiplier={1}
-          style={[styles.word, word.length > LONG_WORD && styles.longWord, { color: ink }]}
+          style={[styles.word, sizeOf(word), { color: ink }]}
         >
           {word}
         </Text>
@@ -88,7 +98,6 @@ const styles = StyleSheet.create({
   headline: { alignItems: 'center', justifyContent: 'center' },
   inRow: { flexDirection: 'row', gap: space.sm },
   spinner: { height: 56 },
-  word: { flexShrink: 1, fontFamily: fonts.bold, fontSize: 38, lineHeight: 46 },
-  longWord: { fontSize: 26, lineHeight: 32 },
+  word: { flexShrink: 1, fontFamily: fonts.bold },
   step: { color: caution },
 });

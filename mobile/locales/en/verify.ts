@@ -116,13 +116,6 @@ export default {
     withdrawn: 'A withdrawn code',
     changed: 'A changed code',
   },
-  list: {
-    fresh: 'Withdrawal list updated just now',
-    age: 'Withdrawal list updated {{gap}} ago',
-    dated: 'Withdrawal list of {{time}}',
-    old: 'Withdrawal list updated {{gap}} ago. This phone knows of no later withdrawals',
-    none: 'This phone has nothing to check codes against yet. Connect to a network once',
-  },
   clock: {
     behindTitle: 'The clock was turned back',
     behindMessage:

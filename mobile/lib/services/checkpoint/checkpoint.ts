@@ -1,9 +1,10 @@
 import { advance, needsTicks, TICK_MS } from '@companion/core/checkpoint/machine';
 import type { Check, CheckpointEvent, Tap } from '@companion/core/checkpoint/state';
-import { cleanScan } from '@companion/core/pass/scannedText';
+import { cleanScan, kindOfScan } from '@companion/core/pass/scannedText';
 import { fetchPhoto } from '@/lib/api/documents';
 import { noteFailure } from '@/lib/device/failures';
 import { feedback } from '@/lib/services/feedback';
+import { takeFrame } from '@/lib/services/handOver';
 import { syncTrust } from '@/lib/services/trust';
 import { useCheckpoint } from '@/lib/stores/checkpoint';
 import { useTrust } from '@/lib/stores/trust';
@@ -75,6 +76,7 @@ async function runCheck(check: Check): Promise<void> {
 
 function take(type: 'scanned' | 'typed', received: string): void {
   const text = cleanScan(received);
+  if (kindOfScan(text) === 'listFrame') takeFrame(text);
   dispatch({ type, text });
 }
 

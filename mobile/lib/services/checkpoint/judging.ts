@@ -3,7 +3,6 @@ import { minuteOf, readCode } from '@companion/core/pass/code';
 import { readCredential } from '@companion/core/pass/credential';
 import { judgeCode, type Authority } from '@companion/core/pass/judge';
 import { nobleVerify } from '@companion/core/pass/nobleSignatures';
-import type { Trust } from '@companion/core/pass/trust';
 import { askServerVerdict } from '@/lib/api/checkpoint';
 import { noteFailure } from '@/lib/device/failures';
 import { latestSeenTime, now } from '@/lib/services/clock';
@@ -12,11 +11,7 @@ import { loadClock } from '@/lib/stores/clock';
 
 const NO_LIST: Authority = { issuedAt: 0, keys: [], findPass: () => 'unknown' };
 
-async function judgeBy(
-  trust: Trust | Authority,
-  code: string,
-  msSinceScan: number,
-): Promise<Finding> {
+async function judgeBy(trust: Authority, code: string, msSinceScan: number): Promise<Finding> {
   const judgedAt = now();
   // The mark is one more time that the clock cannot truly be before.
   const floor = Math.max(trust.issuedAt * 1000, latestSeenTime().getTime());

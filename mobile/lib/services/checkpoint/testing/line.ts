@@ -42,35 +42,3 @@ export class Line {
     }
   }
 }
-
-/** Sets the phone's own clock, and leaves timers real. */
-export function setPhoneTime(time: Date | number): void {
-  jest.spyOn(Date, 'now').mockReturnValue(Number(time));
-}
-
-/** Starts the app's services afresh, as a restart does: only storage is carried over. */
-export async function startPhone({ locked = false } = {}) {
-  const storage = jest.requireMock('@react-native-async-storage/async-storage');
-  const stored = await storage.multiGet(await storage.getAllKeys());
-  jest.resetModules();
-  const freshStorage = jest.requireMock('@react-native-async-storage/async-storage');
-  await freshStorage.multiSet(stored);
-
-  const line = new Line();
-  jest.requireActual<typeof import('@/lib/api/client')>(
-    '@/lib/api/client',
-  ).publicApi.defaults.adapter = line.adapter;
-  const phone = {
-    line,
-    storage: freshStorage,
-    ...jest.requireActual<typeof import('../../clock')>('../../clock'),
-    ...jest.requireActual<typeof import('../../trust')>('../../trust'),
-  };
-  if (locked) freshStorage.getItem.mockRejectedValueOnce(new Error('Locked'));
-  await phone.loadClock();
-  return phone;
-}
-
-export async function wipeStorage(): Promise<void> {
-  await jest.requireMock('@react-native-async-storage/async-storage').clear();
-}
