@@ -23,10 +23,6 @@ export function keyIdOf(publicKey: Uint8Array): Uint8Array {
   return sha256(publicKey).slice(0, KEY_ID_BYTES);
 }
 
-export function findKey(trust: Trust, keyId: Uint8Array): Uint8Array | undefined {
-  return trust.keys.find((key) => equalBytes(key.id, keyId))?.publicKey;
-}
-
 /** The id at that index, as a number: 48 bits fit one exactly. */
 function passIdAt(ids: Uint8Array, index: number): number {
   let value = 0;
