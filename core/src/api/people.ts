@@ -128,8 +128,11 @@ export const proposal = changeReply.extend({
   proposedAt: isoTime,
   reason: z.string(),
   differences: z.array(difference),
-  /** It brings back an address that the record had before, which may be in the wrong hands. */
-  formerAddress: z.boolean(),
+  /**
+   * It would let in a mailbox that may be in the wrong hands: it brings back a former address, or
+   * unfreezes someone whose new address is not confirmed yet.
+   */
+  warning: z.enum(['formerAddress', 'addressAwaits']).nullable(),
   /** Why it was declined or withdrawn. */
   comment: z.string().nullable(),
 });

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Page } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useIsDesk } from '@/components/ui/TwoPanes';
 import { space } from '@/constants/theme';
 import { usePerson } from '@/lib/hooks/people/usePeople';
@@ -28,11 +29,16 @@ function PersonDetails({ person }: { person: Person }): ReactElement {
   return (
     <>
       <Card style={styles.summary}>
-        <Portrait portrait={person.portrait} caption={t('asGuardSees')} />
+        <Portrait portrait={person.portrait} />
         <View style={styles.words}>
           <PersonRow person={person} />
           {person.role !== 'member' && <Pill label={t(`role.${person.role}`)} />}
           <StopPills person={person} />
+          {person.portrait && (
+            <Text variant="caption" tone="muted" style={styles.note}>
+              {t('asGuardSees')}
+            </Text>
+          )}
         </View>
       </Card>
       {isOwn && <Banner message={t('ownRecord')} />}
@@ -75,4 +81,5 @@ export function PersonScreen({ id }: { id: string }): ReactElement {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row' },
   words: { flex: 1, gap: space.sm },
+  note: { marginTop: 'auto' },
 });

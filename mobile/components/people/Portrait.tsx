@@ -10,7 +10,7 @@ import { makeStyles } from '@/lib/hooks/useTheme';
 interface PortraitProps {
   /** WebP in base64. */
   portrait: string | null;
-  caption: string;
+  caption?: string;
 }
 
 /** The small picture in the photo code: all that a guard has with no signal. */
@@ -32,9 +32,9 @@ export function Portrait({ portrait, caption }: PortraitProps): ReactElement {
           <Text variant="caption">{t('filters.noPhoto')}</Text>
         </View>
       )}
-      <Text variant="caption" tone="muted" centered>
+      {caption ? (<Text variant="caption" tone="muted" centered>
         {caption}
-      </Text>
+      </Text>) : null}
     </View>
   );
 }

@@ -62,11 +62,11 @@ export function ProposalCard({ proposal, heading }: ProposalCardProps): ReactEle
         label={t(`state.${state}`)}
       />
       <Differences of={proposal.differences} />
-      {awaiting && proposal.formerAddress && (
-        <Banner variant="warning" message={t('formerAddress')} />
+      {awaiting && proposal.warning && (
+        <Banner variant="warning" message={t(proposal.warning)} />
       )}
       <View>
-        <Text selectable>{proposal.reason}</Text>
+        <DetailRow label={t('reason')} value={proposal.reason} />
         <Text variant="caption" tone="muted">
           {`${proposal.proposer.fullName} · ${formatDateTime(proposal.proposedAt)}`}
         </Text>

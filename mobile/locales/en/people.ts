@@ -21,7 +21,7 @@ export default {
   renewalNotFiled: 'No report filed',
 
   person: 'Personnel record',
-  asGuardSees: 'As a guard sees it offline',
+  asGuardSees: 'The photo as a guard sees it offline',
   ownRecord: 'This is your own record. Only other reviewers or the operator can change it.',
   noSecondReviewer:
     'The unit has no second reviewer to confirm a change. You can stop this person’s access yourself; for anything else, ask the operator.',
@@ -189,6 +189,8 @@ export default {
       lapsed: 'Proposal lapsed',
     },
     formerAddress: 'This address was replaced earlier. Make sure that it is in the right hands.',
+    addressAwaits: 'Confirm the new address first, or the old mailbox will be able to sign in.',
+    reason: 'Reason',
     comment: 'Why it was not applied',
     confirm: 'Confirm',
     confirmTitle: 'Confirm this change?',

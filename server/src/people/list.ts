@@ -12,7 +12,6 @@ import { readCursor, toPage } from '../platform/paging';
 import type { Services } from '../platform/services';
 import type { ServiceRecord } from '../records/lockRecord';
 import { searchWordsOf } from '../records/search';
-import { serving } from '../records/status';
 import { photos, users } from '../records/tables';
 import { renewalFiled } from '../reports/contracts';
 import { cacheRolls, NAME_ORDER, onRoll } from './roll';
@@ -28,7 +27,7 @@ const FILTERS: Record<PeopleFilter, (today: IsoDate) => SQL> = {
   noPhoto: () => sql`not exists (select from ${photos} where ${eq(photos.userId, users.id)})`,
   noAddress: () => isNull(users.email),
   neverSignedIn: () => not(EVER_SIGNED_IN),
-  stopped: () => not(serving(users)),
+  stopped: () => sql`(${users.suspended} or ${users.frozen})`,
   contractEnding: (today) =>
     between(users.contractEnd, today, plusDays(today, CONTRACT_REMINDER_DAYS)),
 };

@@ -60,16 +60,25 @@ test('a new address shuts the old mailbox out, and going back to it is pointed o
   expect(await awaiting(proposal)).toMatchObject({
     proposer: { fullName: 'Ґалаґан Ірина Петрівна' },
     differences: [{ field: 'email', from: email, to: 'safe@example.org' }],
-    formerAddress: false,
+    warning: null,
   });
   await desk.confirm(proposal);
   expect((await member.get('/me')).status).toBe(401);
   expect(await verdicts()).toEqual(['invalid', 'invalid']);
 
   const back = await desk.propose(id, { email });
-  expect((await awaiting(back))?.formerAddress).toBe(true);
+  expect((await awaiting(back))?.warning).toBe('formerAddress');
   await desk.confirm(back);
   expect((await desk.page(id)).email).toBe(email);
+});
+
+test('unfreezing someone ahead of their new address is pointed out', async () => {
+  const { id } = await desk.addPerson({ frozen: true });
+  const unfreeze = await desk.propose(id, { frozen: false });
+  const address = await desk.propose(id, { email: 'back@example.org' });
+  expect((await awaiting(unfreeze))?.warning).toBe('addressAwaits');
+  await desk.confirm(address);
+  expect((await awaiting(unfreeze))?.warning).toBeNull();
 });
 
 test('nobody proposes, sees or decides a change to their own record', async () => {

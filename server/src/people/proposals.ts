@@ -16,11 +16,18 @@ const PAGE_SIZE = 30;
 const SHOWN_FOR_A_PERSON = 10;
 
 const proposers = alias(users, 'proposers');
-const PROPOSES_FORMER_ADDRESS = and(
-  eq(replacedValues.userId, personChanges.personId),
-  eq(replacedValues.field, 'email'),
-  eq(replacedValues.value, sql`${personChanges.change} ->> 'email'`),
-);
+const others = alias(personChanges, 'others');
+
+const WARNING = sql<Proposal['warning']>`case
+  when exists (
+    select from ${replacedValues} where ${replacedValues.userId} = ${personChanges.personId}
+    and ${replacedValues.field} = 'email'
+    and ${replacedValues.value} = ${personChanges.change} ->> 'email'
+  ) then 'formerAddress'
+  when ${personChanges.change} = '{"frozen": false}' and exists (
+    select from ${personChanges} as ${others} where ${others.personId} = ${personChanges.personId}
+    and ${others.state} = 'awaiting' and ${others.change} ? 'email'
+  ) then 'addressAwaits' end`;
 
 /** What waits for a second reviewer in the caller's unit, oldest first. */
 export async function listAwaiting(
@@ -54,21 +61,20 @@ async function readProposals(
       proposal: personChanges,
       person: users,
       proposer: proposers,
-      formerAddress: replacedValues.value,
+      warning: WARNING,
       oldPortrait: photos.portrait,
       newPortrait: uploadedPhotos.portrait,
     })
     .from(personChanges)
     .innerJoin(users, eq(users.id, personChanges.personId))
     .innerJoin(proposers, eq(proposers.id, personChanges.proposerId))
-    .leftJoin(replacedValues, PROPOSES_FORMER_ADDRESS)
     .leftJoin(uploadedPhotos, and(AWAITING, PROPOSES_UPLOAD))
     .leftJoin(photos, eq(photos.userId, uploadedPhotos.personId))
     .where(and(eq(personChanges.unitId, unitId), ne(personChanges.personId, userId), where))
     .orderBy(order)
     .limit(limit);
 
-  return rows.map(({ proposal, person, proposer, formerAddress, oldPortrait, newPortrait }) => {
+  return rows.map(({ proposal, person, proposer, warning, oldPortrait, newPortrait }) => {
     const [from = null, to = null] = [oldPortrait, newPortrait].map((portrait) =>
       portrait?.toString('base64'),
     );
@@ -79,7 +85,7 @@ async function readProposals(
       proposedAt: proposal.proposedAt.toISOString(),
       differences:
         'photo' in proposal.change ? [{ field: 'photo', from, to }] : proposal.differences,
-      formerAddress: formerAddress !== null,
+      warning,
     };
   });
 }

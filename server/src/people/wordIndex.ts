@@ -1,8 +1,9 @@
+const SPACE = 0x20;
+
 /** Finds entries by the starts of their words, in the order in which they were added. */
 export class WordIndex {
   private readonly entries: { id: string; text: string }[] = [];
-  /** For each pair of adjacent characters, the places of the entries that have it. */
-  private readonly placesByPair = new Map<number, number[]>();
+  private readonly placesByTrigram = new Map<number, number[]>();
 
   get size(): number {
     return this.entries.length;
@@ -11,9 +12,9 @@ export class WordIndex {
   add(id: string, words: string): void {
     const text = ` ${words}`;
     const place = this.entries.push({ id, text }) - 1;
-    for (const pair of pairsIn(text)) {
-      const places = this.placesByPair.get(pair);
-      if (!places) this.placesByPair.set(pair, [place]);
+    for (const trigram of trigramsIn(text)) {
+      const places = this.placesByTrigram.get(trigram);
+      if (!places) this.placesByTrigram.set(trigram, [place]);
       else if (places.at(-1) !== place) places.push(place);
     }
   }
@@ -22,8 +23,8 @@ export class WordIndex {
   *find(starts: string[], batchSize: number, afterId?: string): Generator<string[]> {
     const wanted = starts.map((start) => ` ${start}`);
     const candidates = wanted
-      .flatMap(pairsIn)
-      .map((pair) => this.placesByPair.get(pair) ?? [])
+      .flatMap(trigramsIn)
+      .map((trigram) => this.placesByTrigram.get(trigram) ?? [])
       .reduce((fewest, places) => (places.length < fewest.length ? places : fewest));
     const passed = afterId ? candidates.findIndex((at) => this.entries[at]?.id === afterId) : -1;
 
@@ -40,10 +41,14 @@ export class WordIndex {
   }
 }
 
-function pairsIn(text: string): number[] {
-  const pairs = [];
-  for (let at = 1; at < text.length; at++) {
-    pairs.push((text.charCodeAt(at - 1) << 16) | text.charCodeAt(at));
+/** Each character with up to two before it, back to the space that starts its word, as a number. */
+function trigramsIn(text: string): number[] {
+  const trigrams = [];
+  let trigram = 0;
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    trigram = code === SPACE ? SPACE : ((trigram & 0xfffff) << 10) | (code & 0x3ff);
+    trigrams.push(trigram);
   }
-  return pairs;
+  return trigrams;
 }

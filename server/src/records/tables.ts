@@ -70,6 +70,12 @@ export const users = pgTable(
     index('users_roll')
       .on(user.unitId, nameOrderOf(user), user.id)
       .where(sql`${user.dischargedAt} is null`),
+    index('users_roll_stopped')
+      .on(user.unitId, nameOrderOf(user), user.id)
+      .where(sql`${user.suspended} or ${user.frozen}`),
+    index('users_roll_unaddressed')
+      .on(user.unitId, nameOrderOf(user), user.id)
+      .where(sql`${user.email} is null`),
   ],
 );
 
