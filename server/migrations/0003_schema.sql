@@ -105,6 +105,8 @@ CREATE INDEX "person_changes_awaiting" ON "person_changes" USING btree ("unit_id
 CREATE INDEX "uploaded_photos_uploader_id_index" ON "uploaded_photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "withdrawal_pages_mark_index" ON "withdrawal_pages" USING btree ("mark");--> statement-breakpoint
 CREATE INDEX "users_roll" ON "users" USING btree ("unit_id",(("last_name" || ' ' || "first_name" || coalesce(' ' || "patronymic", '')) collate "und-x-icu"),"id") WHERE "users"."discharged_at" is null;--> statement-breakpoint
+CREATE INDEX "users_roll_stopped" ON "users" USING btree ("unit_id",(("last_name" || ' ' || "first_name" || coalesce(' ' || "patronymic", '')) collate "und-x-icu"),"id") WHERE "users"."suspended" or "users"."frozen";--> statement-breakpoint
+CREATE INDEX "users_roll_unaddressed" ON "users" USING btree ("unit_id",(("last_name" || ' ' || "first_name" || coalesce(' ' || "patronymic", '')) collate "und-x-icu"),"id") WHERE "users"."email" is null;--> statement-breakpoint
 CREATE INDEX "report_events_submissions" ON "report_events" USING btree ("actor_id","at") WHERE "report_events"."revision" is not null;--> statement-breakpoint
 CREATE INDEX "reports_awaiting_order" ON "reports" USING btree ("unit_id","queue_rank","id","user_id") WHERE ("reports"."status" = 'approved' and "reports"."type" = 'contract' and "reports"."contract_order" is null);--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_register_number_unique" UNIQUE("register_number");

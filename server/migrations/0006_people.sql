@@ -14,8 +14,8 @@ CREATE TRIGGER record_changed AFTER UPDATE ON users
   REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT
   EXECUTE FUNCTION announce_record_change($$
     SELECT id FROM new_rows n JOIN old_rows o USING (id)
-    WHERE CASE WHEN EXISTS (SELECT FROM public.sessions WHERE user_id = n.id)
-      THEN to_jsonb(n) - 'language' <> to_jsonb(o) - 'language' END
+    WHERE n IS DISTINCT FROM o
+      AND (n.language = o.language OR to_jsonb(n) - 'language' <> to_jsonb(o) - 'language')
   $$);
 --> statement-breakpoint
 CREATE TRIGGER photo_added AFTER INSERT ON photos

@@ -183,6 +183,6 @@ export type Person = z.infer<typeof person>;
 export const uploadedPhoto = z.object({
   id: z.string(),
   portrait: z.string(),
-  faces: z.enum(['one', 'none', 'several']).optional(),
+  faces: z.enum(['one', 'none', 'several']),
 });
 export type UploadedPhoto = z.infer<typeof uploadedPhoto>;

@@ -117,9 +117,7 @@ function PhotoFields({ control, person }: FieldsProps): ReactElement {
   return (
     <FieldFrame error={upload.error ? { message: errorMessage(upload.error) } : missing}>
       <PortraitPair from={person.portrait} to={chosen?.portrait ?? null} />
-      {chosen?.faces && chosen.faces !== 'one' && (
-        <Banner variant="warning" message={t(chosen.faces)} />
-      )}
+      {chosen && chosen.faces !== 'one' && <Banner variant="warning" message={t(chosen.faces)} />}
       <Button
         variant="outline"
         icon="add-photo-alternate"

@@ -32,9 +32,11 @@ export function Portrait({ portrait, caption }: PortraitProps): ReactElement {
           <Text variant="caption">{t('filters.noPhoto')}</Text>
         </View>
       )}
-      {caption ? (<Text variant="caption" tone="muted" centered>
-        {caption}
-      </Text>) : null}
+      {caption ? (
+        <Text variant="caption" tone="muted" centered>
+          {caption}
+        </Text>
+      ) : null}
     </View>
   );
 }

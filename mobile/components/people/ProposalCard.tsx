@@ -62,9 +62,7 @@ export function ProposalCard({ proposal, heading }: ProposalCardProps): ReactEle
         label={t(`state.${state}`)}
       />
       <Differences of={proposal.differences} />
-      {awaiting && proposal.warning && (
-        <Banner variant="warning" message={t(proposal.warning)} />
-      )}
+      {awaiting && proposal.warning && <Banner variant="warning" message={t(proposal.warning)} />}
       <View>
         <DetailRow label={t('reason')} value={proposal.reason} />
         <Text variant="caption" tone="muted">

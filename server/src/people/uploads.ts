@@ -22,7 +22,7 @@ export async function uploadPhoto(
   const [person] = await db.select({ id: users.id }).from(users).where(knownTo(caller, personId));
   if (!person) throw notFound();
   if (person.id === caller.userId) throw refuse('ownRecord');
-  const photo = await api.offload(preparePhoto, picture).catch((error: Error) => {
+  const { faces, ...photo } = await api.offload(preparePhoto, picture).catch((error: Error) => {
     throw error.name === 'BadPhoto' ? refuse('badPhoto') : error;
   });
 
@@ -34,7 +34,7 @@ export async function uploadPhoto(
   const own = eq(uploadedPhotos.uploaderId, caller.userId);
   await db.delete(uploadedPhotos).where(and(own, notExists(proposals)));
   await db.insert(uploadedPhotos).values({ id, personId, uploaderId: caller.userId, ...photo });
-  return { ...photo, id, portrait: photo.portrait.toString('base64') };
+  return { id, faces, portrait: photo.portrait.toString('base64') };
 }
 
 export async function readUpload(
