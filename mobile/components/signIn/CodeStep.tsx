@@ -25,14 +25,18 @@ interface CodeStepProps {
 export function CodeStep({ attempt, isDemo, onResent, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation('account');
   const { serviceNumber, email } = attempt;
-  const { control, handleSubmit, setValue, reset } = useZodForm(codeForm, { code: '' });
+  const { control, handleSubmit, getValues, setValue, reset } = useZodForm(codeForm, { code: '' });
   const signingIn = useMutation({ mutationFn: attempt.finish, gcTime: 0 });
   const resending = useMutation({
     mutationFn: () => beginSignIn({ serviceNumber, email }),
     gcTime: 0,
-    onMutate: () => signingIn.reset(),
-    onSuccess(next) {
-      reset();
+    onMutate() {
+      signingIn.reset();
+      return getValues('code');
+    },
+    onSuccess(next, _nothing, typed) {
+      // The letter before this one may have come meanwhile, and its code still works.
+      if (getValues('code') === typed) reset();
       onResent(next);
       feedback.success(t('signIn.resent'));
     },
@@ -90,6 +94,7 @@ export function CodeStep({ attempt, isDemo, onResent, onBack }: CodeStepProps): 
         variant="plain"
         label={t('signIn.resend')}
         busy={resending.isPending}
+        disabled={signingIn.isPending}
         onPress={() => resending.mutate()}
       />
     </>

@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { errorMessage } from '@/lib/api/errors';
-import { beginSignIn, type SignInAttempt } from '@/lib/services/account/signIn';
+import { awaitCode, beginSignIn, type SignInAttempt } from '@/lib/services/account/signIn';
 
 interface IdentityStepProps {
   initial: CodeRequest;
@@ -20,6 +20,7 @@ export function IdentityStep({ initial, onSent }: IdentityStepProps): ReactEleme
   const { control, handleSubmit, setFocus } = useZodForm(codeRequest, initial);
   const sending = useMutation({ mutationFn: beginSignIn, onSuccess: onSent, gcTime: 0 });
   const submit = handleSubmit((request) => sending.isPending || sending.mutate(request));
+  const enterCodeInHand = handleSubmit((request) => awaitCode(request).then(onSent));
 
   return (
     <>
@@ -58,6 +59,7 @@ export function IdentityStep({ initial, onSent }: IdentityStepProps): ReactEleme
         busy={sending.isPending}
         onPress={() => void submit()}
       />
+      <Button variant="plain" label={t('signIn.haveCode')} onPress={() => void enterCodeInHand()} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { CodeRequest } from '@companion/core/api/account';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { space } from '@/constants/theme';
 import { useIsDemo } from '@/lib/hooks/account/useDemo';
-import type { SignInAttempt } from '@/lib/services/account/signIn';
+import { abandonSignIn, resumeSignIn, type SignInAttempt } from '@/lib/services/account/signIn';
 import { useSession } from '@/lib/stores/session';
 import { CodeStep } from './CodeStep';
 import { DemoPeople } from './DemoPeople';
@@ -16,27 +16,29 @@ import { IdentityStep } from './IdentityStep';
 import { LanguageSwitch } from './LanguageSwitch';
 import { StorageTrouble } from './StorageTrouble';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen(): ReactElement | null {
   const { t } = useTranslation(['account', 'common']);
   const { storage, endedByServer } = useSession();
   const isDemo = useIsDemo();
   const [identity, setIdentity] = useState<CodeRequest>({ serviceNumber: '', email: '' });
-  const [attempt, setAttempt] = useState<SignInAttempt | null>(null);
+  // Undefined until storage has told whether the app was closed at the code step.
+  const [attempt, setAttempt] = useState<SignInAttempt | null>();
 
-  const onSent = (sent: SignInAttempt) => {
-    setIdentity({ serviceNumber: sent.serviceNumber, email: sent.email });
-    setAttempt(sent);
-  };
+  useEffect(() => {
+    if (storage === 'open') void resumeSignIn().then(setAttempt);
+  }, [storage]);
 
-  if (attempt) {
+  if (storage === 'open' && attempt === undefined) return null;
+
+  if (storage === 'open' && attempt) {
+    const goBack = () => {
+      setIdentity({ serviceNumber: attempt.serviceNumber, email: attempt.email });
+      setAttempt(null);
+      void abandonSignIn();
+    };
     return (
-      <Page key="code" title={t('signIn.title')} onBack={() => setAttempt(null)}>
-        <CodeStep
-          attempt={attempt}
-          isDemo={isDemo}
-          onResent={onSent}
-          onBack={() => setAttempt(null)}
-        />
+      <Page key="code" title={t('signIn.title')} onBack={goBack}>
+        <CodeStep attempt={attempt} isDemo={isDemo} onResent={setAttempt} onBack={goBack} />
       </Page>
     );
   }
@@ -48,7 +50,7 @@ export function SignInScreen(): ReactElement {
       )}
       {isDemo && <Banner icon="science" title={t('demo.title')} message={t('demo.message')} />}
       {storage === 'open' ? (
-        <IdentityStep initial={identity} onSent={onSent} />
+        <IdentityStep initial={identity} onSent={setAttempt} />
       ) : (
         <StorageTrouble tooNew={storage === 'tooNew'} />
       )}
@@ -60,7 +62,7 @@ export function SignInScreen(): ReactElement {
       />
       {isDemo && storage === 'open' && (
         <View style={styles.people}>
-          <DemoPeople onSent={onSent} />
+          <DemoPeople onSent={setAttempt} />
         </View>
       )}
     </Page>
