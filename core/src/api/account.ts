@@ -9,13 +9,14 @@ export type Role = (typeof ROLES)[number];
 
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;
+export const MAX_TOKEN_LENGTH = 200;
 
 export const serviceNumber = textField(32, { tidy: normalizeServiceNumber }).min(1);
 export const email = textField(254, { tidy: normalizeEmail }).check(z.email());
 const signInCode = textField(SIGN_IN_CODE_DIGITS, {
   tidy: (code) => code.replace(/[\s-]/g, ''),
 }).regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`));
-const token = textField(200);
+const token = textField(MAX_TOKEN_LENGTH);
 
 export const codeRequest = z.object({ serviceNumber, email });
 export type CodeRequest = z.infer<typeof codeRequest>;

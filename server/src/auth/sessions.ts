@@ -79,7 +79,7 @@ export async function endSessions(
   tx: Queryable,
   now: Date,
   where: SQL,
-  by?: Withdrawer,
+  by: Withdrawer,
 ): Promise<number> {
   const matching = tx.select({ id: sessions.id }).from(sessions).where(where);
   // Locked first, so that no pass is created between the withdrawal and the deletion.

@@ -11,8 +11,6 @@ import {
 import { bytes, instant } from '../platform/columns';
 import { users } from '../records/tables';
 
-export { sessions } from '../documents/tables';
-
 /** A row for each code asked for in the last hour. Keyed digests only: it names nobody. */
 export const signInCodes = pgTable(
   'sign_in_codes',

@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-import type { SignInTokens } from '@companion/core/api/account';
+import { MAX_TOKEN_LENGTH, type SignInTokens } from '@companion/core/api/account';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { Services } from '../platform/services';
 
@@ -30,6 +30,11 @@ export interface Tokens {
   readRefresh(token: unknown): SessionGeneration | null;
   /** The session id in a token that can only end its sign-in. */
   readSignOut(token: unknown): string | null;
+}
+
+/** The flood limit reads a token before its request is validated. */
+function isTokenLike(token: unknown): token is string {
+  return typeof token === 'string' && token.length <= MAX_TOKEN_LENGTH;
 }
 
 function isSame(token: string, genuine: string): boolean {
@@ -92,14 +97,14 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
     readSender: (headers) => sessionIdIn(headers, SENDER_KNOWN_SECONDS),
 
     readRefresh(token) {
-      if (typeof token !== 'string') return null;
+      if (!isTokenLike(token)) return null;
       const [sessionId = '', generation] = token.split('.', 2);
       const session = { sessionId, generation: Number(generation) };
       return isSame(token, refreshTokenOf(session)) ? session : null;
     },
 
     readSignOut(token) {
-      if (typeof token !== 'string') return null;
+      if (!isTokenLike(token)) return null;
       const [sessionId = ''] = token.split('.', 1);
       return isSame(token, signOutTokenOf(sessionId)) ? sessionId : null;
     },

@@ -64,7 +64,7 @@ export async function withdrawPasses(
   tx: Queryable,
   now: Date,
   where: SQL,
-  { actor, cause }: Withdrawer = { actor: 'operator', cause: 'status' },
+  { actor, cause }: Withdrawer,
 ): Promise<number> {
   const withdraw = tx
     .update(passes)

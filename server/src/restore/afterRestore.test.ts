@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
 import { passTime } from '../auth/testing/passTime';
+import { newPerson } from '../auth/testing/samples';
 import { cleanUp } from '../cleanUp';
 import { listKeys } from '../documents/issuerKeys';
 import { scratchFolder } from '../imports/testing/files';
@@ -149,6 +150,34 @@ withDump(
     expect([await reasonFor(pass), await idOf('active')]).toEqual(['unknownKey', spare]);
   },
 );
+
+withDump('an officer’s freeze, suspension, revocation and sign-out all hold again', async () => {
+  const changes = [
+    { frozen: true },
+    { document: 'suspended' },
+    { document: 'revoked' },
+    { signOut: true },
+  ];
+  const people: { email: string; change: object; pass: Pass }[] = [];
+  for (const change of changes) {
+    const { email } = await newPerson(server);
+    people.push({ email, change, pass: await (await server.signIn(email)).fetchPass() });
+  }
+  const records = () => Promise.all(people.map(({ email }) => server.recordOf(email)));
+  await backUp();
+  const officer = await server.signIn('reviewer@example.org');
+  for (const { email, change } of people) {
+    const page = `/people/${(await server.recordOf(email)).id}`;
+    await officer.get(page);
+    const request = { id: crypto.randomUUID(), reason: 'Captured', change };
+    expect((await officer.post(`${page}/changes`, request)).body.state).toBe('applied');
+  }
+  const stopped = await records();
+
+  expect(await replay(await restore())).toContain('Not reapplied: 0.');
+  expect(await records()).toEqual(stopped);
+  for (const { pass } of people) expect(await reasonFor(pass)).toBe('withdrawn');
+});
 
 test('nothing is applied twice, and a change made since the restore stands', async () => {
   const frozen = { details: { set: { frozen: true } } };

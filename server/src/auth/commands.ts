@@ -1,1 +1,0 @@
-export { addRestoreCommand as addSignInCommands } from '../restore/command';

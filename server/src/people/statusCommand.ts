@@ -1,1 +1,0 @@
-export { addPeopleCommands as addStatusCommand } from './commands';
