@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { layerRules } from './eslint.layers.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 
@@ -37,6 +38,7 @@ export default defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
+  layerRules(tests),
   forbidImports(
     ['core/**'],
     ['node:*', 'react', 'react-*', 'expo*', '**/server/**', '**/mobile/**'],
