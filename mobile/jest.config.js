@@ -14,10 +14,7 @@ const UNTRANSPILED_PACKAGES = [
   'stringify-entities',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  // Jest's default would also take the route `training/[id]/test.tsx`.
-  testMatch: ['**/*.test.{ts,tsx}'],
+const shared = {
   setupFiles: ['<rootDir>/testing/setup.ts'],
   moduleNameMapper: {
     // cborg exports itself to `import` only.
@@ -25,5 +22,24 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/$1',
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+// The platforms' presets leave Babel's own preset to a config file, which the app does not need.
+const SOURCE = '\\.[jt]sx?$';
+const [babel, options] = require('jest-expo/jest-preset').transform[SOURCE];
+
+const projectFor = (platform, tests) => ({
+  ...shared,
+  preset: `jest-expo/${platform}`,
+  transform: { [SOURCE]: [babel, { ...options, caller: { ...options.caller, platform } }] },
+  testMatch: [tests],
+});
+
+module.exports = {
+  projects: [
+    // Jest's default would also take the route `training/[id]/test.tsx`.
+    projectFor('ios', '**/*.test.{ts,tsx}'),
+    projectFor('android', '<rootDir>/testing/*.test.ts'),
+  ],
   testTimeout: 60_000,
 };
