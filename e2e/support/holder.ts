@@ -38,7 +38,7 @@ export function shiftClock(page: Page, ms: number) {
 
 /** Asks for a sync as the member would, and waits for the server's answer or the lack of one. */
 export async function refresh(page: Page) {
-  const request = page.waitForRequest(/\/api\/(document|defender-id)$/);
+  const request = page.waitForRequest('/api/sync');
   await page.getByRole('button', { name: 'Refresh' }).filter({ visible: true }).click();
   await (await request).response();
 }

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { fixedColors, space } from '@/constants/theme';
-import type { Stop } from '@/lib/services/documents/standing';
+import type { PassState } from '@/lib/services/documents/passState';
 import type { Held } from '@/lib/stores/documents';
 import { useLanguage } from '@/lib/stores/preferences';
+import { formatDateTime } from '@/lib/utils/dates';
 import { CardText } from './CardText';
 import { Portrait } from './Portrait';
 import { rankNameOf } from './rankName';
 
 interface CardBackProps {
   held: Held;
-  stop: Stop | null;
+  state: PassState['state'];
   onFlip: () => void;
 }
 
@@ -36,13 +37,18 @@ function detailsOf(fields: Held['fields']) {
   ] as const;
 }
 
-const WIDE_FIELDS = ['unit', 'position', 'issuer'];
+const WIDE_FIELDS = ['lastConfirmed', 'unit', 'position', 'issuer'];
 
-export function CardBack({ held: { fields, photo }, stop, onFlip }: CardBackProps): ReactElement {
+export function CardBack({ held: { fields, photo }, state, onFlip }: CardBackProps): ReactElement {
   const { t } = useTranslation('document');
   const language = useLanguage();
   const largeText = useWindowDimensions().fontScale > 1.15;
-  const details = [['status', t(`statuses.${stop ?? 'valid'}`)] as const, ...detailsOf(fields)];
+  // After 72 hours with no word from the server, the phone cannot know that it is still valid.
+  const status =
+    state === 'needsSync'
+      ? (['lastConfirmed', formatDateTime(fields.syncedAt)] as const)
+      : (['status', t(`statuses.${state === 'active' ? 'valid' : state}`)] as const);
+  const details = [status, ...detailsOf(fields)];
 
   return (
     <>

@@ -5,10 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { fixedColors, radius, space } from '@/constants/theme';
 import { useCheckpointDisplay } from '@/lib/hooks/documents/useCheckpointDisplay';
 import { usePassCode } from '@/lib/hooks/documents/usePassCode';
-import { useSeconds } from '@/lib/hooks/documents/useSeconds';
-import { now } from '@/lib/services/clock';
+import { useClock } from '@/lib/hooks/useClock';
 import { PASS_CORRECTION } from '@/lib/services/documents/passCode';
-import { useCardLayout } from './cardLayout';
 import { CardText } from './CardText';
 import { Countdown } from './Countdown';
 import { QrSquare } from './QrSquare';
@@ -16,6 +14,7 @@ import { QrSquare } from './QrSquare';
 interface CodePanelProps {
   credential: string;
   photoCode: string | null;
+  size: number;
   onShow: boolean;
   onPress: () => void;
 }
@@ -24,12 +23,12 @@ interface CodePanelProps {
 export function CodePanel({
   credential,
   photoCode,
+  size,
   onShow,
   onPress,
 }: CodePanelProps): ReactElement {
   const { t } = useTranslation('document');
-  const { codeSize: size } = useCardLayout();
-  const time = useSeconds(now, onShow);
+  const { time } = useClock(onShow);
   const passCode = usePassCode(credential, time);
   const [wantsPhoto, setWantsPhoto] = useState(false);
   const showsPhoto = wantsPhoto && photoCode !== null;

@@ -11,22 +11,24 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
 import { MissingData } from '@/components/ui/QueryStates';
 import { useDocumentRefresh } from '@/lib/hooks/documents/useDocumentRefresh';
-import { useDocumentSlot, useHasDefenderId } from '@/lib/hooks/documents/useDocuments';
+import { useDocumentSlot, useHasUsableDefenderId } from '@/lib/hooks/documents/useDocuments';
 import { useOnShow } from '@/lib/hooks/documents/useOnShow';
 import { blockCapture } from '@/lib/device/display';
+import { useRenewal } from '@/lib/stores/renewal';
 import { MAX_PAGE_WIDTH } from './cardLayout';
 import { HeldDocument } from './HeldDocument';
 
 export function DocumentScreen({ kind }: { kind: DocumentKind }): ReactElement {
   const { t } = useTranslation(['document', 'common']);
-  const { held, error, syncing, unsaved } = useDocumentSlot(kind);
-  const offersDefenderId = useHasDefenderId() && kind === 'document';
+  const { held, unsaved } = useDocumentSlot(kind);
+  const error = useRenewal((renewal) => renewal.error);
+  const offersDefenderId = useHasUsableDefenderId() && kind === 'document';
   const onShow = useOnShow();
   const refresh = useDocumentRefresh(kind, onShow);
   // By focus alone: the app switcher takes its picture just as the app leaves the foreground.
   useFocusEffect(blockCapture);
 
-  const query = { data: undefined, dataUpdatedAt: 0, error, isPaused: false, refetch: refresh };
+  const query = { data: undefined, dataUpdatedAt: 0, error, refetch: refresh };
   return (
     <Page
       title={t(`${kind}.title`)}
@@ -37,7 +39,7 @@ export function DocumentScreen({ kind }: { kind: DocumentKind }): ReactElement {
       onRefresh={refresh}
       contentStyle={styles.content}
     >
-      {held && <HeldDocument {...{ kind, held, onShow, syncing, unsaved, refresh }} />}
+      {held && <HeldDocument {...{ kind, held, onShow, unsaved, refresh }} />}
       {held === undefined && <MissingData query={query} />}
       {held === null && (
         <EmptyState

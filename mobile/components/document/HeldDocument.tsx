@@ -1,28 +1,29 @@
 import type { DocumentKind } from '@companion/core/pass/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ClockWarning } from '@/components/clock/ClockWarning';
 import { TimeInUse } from '@/components/clock/TimeInUse';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { useSeconds } from '@/lib/hooks/documents/useSeconds';
+import { Text } from '@/components/ui/Text';
 import { useClock } from '@/lib/hooks/useClock';
-import { latestSeenTime } from '@/lib/services/clock';
-import { standingOf } from '@/lib/services/documents/standing';
+import { passStateOf } from '@/lib/services/documents/passState';
 import { useConnection } from '@/lib/stores/connection';
 import type { Held } from '@/lib/stores/documents';
+import { formatDateTime } from '@/lib/utils/dates';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
+import { useCardLayout } from './cardLayout';
+import { CardLine } from './CardLine';
 import { CodePanel } from './CodePanel';
 import { FlipCard } from './FlipCard';
 import { Freshness } from './Freshness';
+import { timeLeftText, warningText } from './passWording';
 import { ReconnectPanel } from './ReconnectPanel';
 
 interface HeldDocumentProps {
   kind: DocumentKind;
   held: Held;
   onShow: boolean;
-  syncing?: boolean;
   unsaved?: boolean;
   refresh: () => Promise<void>;
 }
@@ -31,20 +32,41 @@ export function HeldDocument({
   kind,
   held,
   onShow,
-  syncing,
   unsaved,
   refresh,
 }: HeldDocumentProps): ReactElement {
   const { t } = useTranslation('document');
-  const standing = standingOf(held, useSeconds(latestSeenTime, onShow));
-  const { isBehindMark, isCorrected } = useClock();
+  const { latestSeen, isBehindMark, isCorrected } = useClock(onShow);
   const online = useConnection((connection) => connection.online);
-  const { state } = standing;
+  const pass = passStateOf(held, latestSeen);
+  const { state } = pass;
   const stop = state === 'active' || state === 'needsSync' ? null : state;
-  const warning = standing.state === 'active' ? standing.warning : null;
+  const warning = warningText(t, pass);
+  // A pass also seems to run out when the clock jumps ahead.
   const ranOut = held.pass !== null && (state === 'needsSync' || state === 'expired');
   // A clock put right since the last sync is now corrected wrongly, and nothing else would tell.
   const mayBeMiscorrected = state === 'active' && isCorrected && !online;
+  const clockTrouble = isBehindMark ? 'turnedBack' : mayBeMiscorrected ? 'corrected' : null;
+  const { codeSize } = useCardLayout(clockTrouble ? 2 : 1);
+
+  const lines = (
+    <>
+      {warning && <CardLine warns icon="warning-amber" text={warning} />}
+      {pass.state === 'active' && !warning && (
+        <CardLine
+          icon={online ? 'cloud-done' : 'cloud-off'}
+          text={t(online ? 'worksOffline' : 'offlineLeft', { left: timeLeftText(t, pass.msLeft) })}
+        />
+      )}
+      {state === 'needsSync' && (
+        <CardLine
+          icon="cloud-off"
+          text={t('verifiedAt', { time: formatDateTime(held.fields.syncedAt) })}
+        />
+      )}
+      {clockTrouble && <CardLine warns icon="history" text={t(`clock.${clockTrouble}.title`)} />}
+    </>
+  );
 
   return (
     <>
@@ -56,44 +78,33 @@ export function HeldDocument({
           message={t(`stopped.${stop}`)}
         />
       )}
-      {isBehindMark && <ClockWarning />}
       <FlipCard
         front={(flip) => (
-          <CardFront
-            kind={kind}
-            held={held}
-            stop={stop}
-            warning={warning && t(`warning.${warning}.title`)}
-            onFlip={flip}
-          >
-            {standing.state === 'active' && (
+          <CardFront held={held} stop={stop} lines={lines} onFlip={flip}>
+            {pass.state === 'active' && (
               <CodePanel
-                credential={standing.credential}
+                credential={pass.credential}
                 photoCode={held.fields.photoCode}
+                size={codeSize}
                 onShow={onShow}
                 onPress={flip}
               />
             )}
-            {state === 'needsSync' && <ReconnectPanel busy={syncing} onRetry={refresh} />}
+            {state === 'needsSync' && <ReconnectPanel height={codeSize} onRetry={refresh} />}
           </CardFront>
         )}
-        back={(flip) => <CardBack held={held} stop={stop} onFlip={flip} />}
+        back={(flip) => <CardBack held={held} state={state} onFlip={flip} />}
       />
-      {mayBeMiscorrected && !isBehindMark && (
-        <Banner icon="schedule" title={t('corrected.title')} message={t('corrected.message')}>
+      {(clockTrouble || ranOut) && (
+        <Card>
+          {clockTrouble && <Text>{t(`clock.${clockTrouble}.message`)}</Text>}
           <TimeInUse />
-        </Banner>
+        </Card>
       )}
       {unsaved && (
         <Banner variant="warning" title={t('unsaved.title')} message={t('unsaved.message')} />
       )}
-      <Freshness syncedAt={held.fields.syncedAt} standing={standing} />
-      {/* A pass also seems to run out when the clock jumps ahead. */}
-      {ranOut && !isBehindMark && (
-        <Card>
-          <TimeInUse />
-        </Card>
-      )}
+      {state !== 'needsSync' && <Freshness syncedAt={held.fields.syncedAt} pass={pass} />}
     </>
   );
 }

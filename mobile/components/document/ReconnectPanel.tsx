@@ -4,20 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { fixedColors, radius, space } from '@/constants/theme';
-import { useCardLayout } from './cardLayout';
+import { useRenewal } from '@/lib/stores/renewal';
 import { CardText } from './CardText';
 
 interface ReconnectPanelProps {
-  busy?: boolean;
+  height: number;
   onRetry: () => Promise<void>;
 }
 
 /** Takes the code's place once the pass has run out. */
-export function ReconnectPanel({ busy, onRetry }: ReconnectPanelProps): ReactElement {
+export function ReconnectPanel({ height, onRetry }: ReconnectPanelProps): ReactElement {
   const { t } = useTranslation(['document', 'common']);
-  const { codeSize } = useCardLayout();
+  const busy = useRenewal(({ underWay }) => underWay);
   return (
-    <View role="alert" style={[styles.panel, { minHeight: codeSize }]}>
+    <View role="alert" style={[styles.panel, { minHeight: height }]}>
       <Icon name="cloud-off" size={40} color={fixedColors.white} />
       <CardText variant="title" centered>
         {t('reconnect.title')}

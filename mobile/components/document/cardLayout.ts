@@ -1,4 +1,5 @@
-import { useWindowDimensions, type ScaledSize } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/theme';
 
 export const MAX_PAGE_WIDTH = 420;
@@ -11,6 +12,8 @@ const BORDER = 1;
 const TEXT_HEIGHT = 160;
 /** That text, the tab bar and the gaps between them. */
 const HEIGHT_BESIDE_CODE = 306;
+/** A line of time left or of warning, with its gap. */
+const LINE_HEIGHT = 28;
 const SMALLEST_CODE = 214;
 
 interface CardLayout {
@@ -21,17 +24,17 @@ interface CardLayout {
 }
 
 /** Worked out from the window, not measured, so that the code is drawn once and in the first frame. */
-export function useCardLayout(): CardLayout {
-  return cardLayoutFor(useWindowDimensions());
-}
-
-export function cardLayoutFor({ width, height, fontScale }: Omit<ScaledSize, 'scale'>): CardLayout {
+export function useCardLayout(lines = 1): CardLayout {
+  const { width, height: windowHeight, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const height = windowHeight - top - bottom;
   const compact = height < SHORT_SCREEN;
   const padding = compact ? space.md : space.lg;
   const fullWidth = Math.min(width, MAX_PAGE_WIDTH) - 2 * (space.lg + padding + BORDER);
   // The code gives way to a short screen and to larger text, and so stays whole.
   const growth = Math.max(0, Math.min(fontScale, MAX_FRONT_FONT_SCALE) - 1);
-  const room = Math.round(height - HEIGHT_BESIDE_CODE - growth * TEXT_HEIGHT);
+  const linesHeight = lines * LINE_HEIGHT * (1 + growth);
+  const room = Math.round(height - HEIGHT_BESIDE_CODE - linesHeight - growth * TEXT_HEIGHT);
   const codeSize = Math.min(fullWidth, Math.max(room, SMALLEST_CODE));
   return { compact, padding, codeSize };
 }

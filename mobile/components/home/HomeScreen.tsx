@@ -10,6 +10,7 @@ import { MissingData } from '@/components/ui/QueryStates';
 import { Section } from '@/components/ui/Section';
 import { useHome, type HomeBlocks } from '@/lib/hooks/content/useHome';
 import { DocumentShortcut } from './DocumentShortcut';
+import { NewSignIns } from './NewSignIns';
 import { StatisticsCard } from './StatisticsCard';
 
 const CATEGORIES_SHOWN = 4;
@@ -55,6 +56,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Page title={t('tabs.home')} leading="menu" query={home.data && home}>
       <DocumentShortcut />
+      <NewSignIns />
       {home.data ? <Blocks {...home.data} /> : <MissingData query={home} />}
     </Page>
   );

@@ -1,23 +1,13 @@
 import { router } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState, Platform } from 'react-native';
+import { useEffect } from 'react';
 import { feedback } from '@/lib/services/feedback';
 import { i18n } from '@/lib/utils/i18n';
 import { onDelivered, onRefused } from '@/lib/services/outbox';
-import { pushGateway } from '@/lib/services/push/gateway';
+import { followServer } from '@/lib/services/push/liveUpdates';
 import { notices } from '@/lib/device/notices/notices';
 import { refreshOwnReports } from '@/lib/services/reports/ownReports';
-import { applyToQueue, refreshQueue } from '@/lib/services/reports/queueCache';
 import type { OutboxItem } from '@/lib/stores/outbox';
 import { useUser } from '@/lib/stores/session';
-
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-// A browser allows six connections to a server across all tabs, so hidden ones give theirs up.
-const shouldListen = () => Platform.OS !== 'web' || AppState.currentState === 'active';
 
 function openReport(id: string): void {
   void refreshOwnReports();
@@ -34,25 +24,10 @@ function tellOfRefusal({ kind, id }: OutboxItem): void {
   feedback.info(i18n.t('reports:outbox.refused'), () => openReport(id));
 }
 
-/** Keeps reports live for as long as someone is signed in, and opens the one whose notice is tapped. */
+/** Keeps the app live for as long as someone is signed in, and opens the report whose notice is tapped. */
 export function LiveReports(): null {
   const userId = useUser().id;
-  const listening = useSyncExternalStore(watchAppState, shouldListen);
-
-  useEffect(() => {
-    if (!listening) return;
-    return pushGateway.onMessage((message) => {
-      if (message.kind === 'connected') {
-        void refreshOwnReports();
-        refreshQueue();
-      } else if (message.change.authorId === userId) {
-        void refreshOwnReports();
-      } else {
-        applyToQueue(message.change);
-      }
-    });
-  }, [listening, userId]);
-
+  useEffect(() => followServer(userId), [userId]);
   useEffect(() => notices.onTap(openReport), []);
 
   // A queued report may go hours later, whichever screen is open then.

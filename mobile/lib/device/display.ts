@@ -1,6 +1,7 @@
 import * as Brightness from 'expo-brightness';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import { noteFailure } from './failures';
 
 // Two documents can overlap while one slides over the other. Each effect therefore counts its
 // holders and applies changes in order, or "restore" could save, and keep, full brightness.
@@ -16,7 +17,7 @@ function shared(apply: () => Promise<() => Promise<void>>): () => () => void {
   const count = (change: number) => {
     holders += change;
     // A phone that refuses must still show the code.
-    changes = Promise.allSettled([changes.then(settle)]);
+    changes = changes.then(settle).catch(noteFailure);
   };
 
   return () => {
@@ -27,10 +28,10 @@ function shared(apply: () => Promise<() => Promise<void>>): () => () => void {
 
 /** Full brightness, for scanners in daylight. Returns the way back. */
 export const raiseBrightness = shared(async () => {
-  const before = await Brightness.getBrightnessAsync();
-  await Brightness.setBrightnessAsync(1);
   // Android overrides brightness per window; setting the old level would leave it pinned there.
-  return Platform.OS === 'android'
+  const before = Platform.OS === 'android' ? null : await Brightness.getBrightnessAsync();
+  await Brightness.setBrightnessAsync(1);
+  return before === null
     ? Brightness.restoreSystemBrightnessAsync
     : () => Brightness.setBrightnessAsync(before);
 });

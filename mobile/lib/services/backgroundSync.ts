@@ -1,7 +1,5 @@
-import { focusManager } from '@tanstack/react-query';
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import { AppState } from 'react-native';
 import { openStorage } from './openStorage';
 import { queriesStored } from './storedQueries';
 import { syncNow } from './sync';
@@ -13,13 +11,10 @@ const INTERVAL_MINUTES = 6 * 60;
 // The system may start the app for this task alone, with no screen, so the entry file loads this module.
 TaskManager.defineTask(TASK_NAME, async () => {
   await openStorage();
-  // Out of focus, a query's retry waits for the foreground, and every later sync waits behind it.
-  focusManager.setFocused(true);
-  const complete = await syncNow();
-  focusManager.setFocused(AppState.currentState === 'active');
+  const failures = await syncNow();
   await queriesStored();
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
-  return complete ? Success : Failed;
+  return failures.length === 0 ? Success : Failed;
 });
 
 export async function scheduleBackgroundSync(): Promise<void> {

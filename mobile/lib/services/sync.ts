@@ -1,36 +1,49 @@
-import { changeUser, fetchUser } from '@/lib/api/account';
+import { changeUser } from '@/lib/api/account';
+import { isUnreachable } from '@/lib/api/errors';
+import type { Synced } from '@/lib/api/sync';
+import { noteFailure } from '@/lib/device/failures';
 import { usePreferences } from '@/lib/stores/preferences';
-import { oneAtATime } from '@/lib/utils/oneAtATime';
-import { currentSession, updateUser, type Session } from './account/session';
+import { takingTurns } from '@/lib/utils/takingTurns';
+import { currentSession, type Session } from './account/session';
 import { reportSignOuts } from './account/signOut';
-import { syncDocument } from './documents/syncDocuments';
+import { fetchMissingPhoto } from './documents/syncDocuments';
 import { drainOutbox } from './outbox';
+import { syncPushToken } from './push/registration';
 import { queryClient } from './queryClient';
-import { syncReports } from './reportSync';
+import { renew } from './renewal';
 import { syncTrust } from './trust';
 
-async function syncProfile(session: Session): Promise<void> {
-  const user = await fetchUser();
-  await updateUser(session, user);
+// So that syncs which overlap do not each download the photo.
+const turns = takingTurns();
+
+async function syncLanguage({ signal }: Session, { profile }: Synced): Promise<void> {
   const { language } = usePreferences.getState();
-  if (user.language !== language && !session.signal.aborted) await changeUser({ language });
+  if (profile.language !== language && !signal.aborted) await changeUser({ language });
 }
 
-/** Brings everything that the phone keeps up to date. Never rejects; false if any part failed. */
-export const syncNow = oneAtATime(async (): Promise<boolean> => {
+/**
+ * Renews the passes, and only then brings the rest up to date. Never rejects: it gives the errors
+ * of the parts that failed.
+ */
+export async function syncNow(): Promise<unknown[]> {
+  const failures: unknown[] = [];
+  const attempt = <Result>(work: Promise<Result>): Promise<Result | undefined> =>
+    work.catch((error: unknown) => void failures.push(error));
+
+  const session = currentSession();
+  const synced = session && (await attempt(renew()));
   // What was fetched before the clock was put back would count as fresh until that time comes again.
   void queryClient.invalidateQueries({
     predicate: ({ state }) => state.dataUpdatedAt > Date.now(),
   });
-  const session = currentSession();
-  const personal = session
-    ? [
-        syncDocument.document(),
-        syncDocument.defenderId(),
-        syncProfile(session),
-        drainOutbox().then(syncReports),
-      ]
-    : [];
-  const outcomes = await Promise.allSettled([...personal, syncTrust(), reportSignOuts()]);
-  return outcomes.every(({ status }) => status === 'fulfilled');
-});
+
+  const rest = [drainOutbox()];
+  if (synced) {
+    const photo = turns.take('photo', () => fetchMissingPhoto(session, synced));
+    rest.push(photo, syncLanguage(session, synced), syncPushToken());
+  }
+  if (!failures.some(isUnreachable)) rest.push(reportSignOuts(), syncTrust());
+  await Promise.all(rest.map(attempt));
+  failures.forEach(noteFailure);
+  return failures;
+}

@@ -19,9 +19,6 @@ export interface Held<Kind extends DocumentKind = DocumentKind> {
 export interface DocumentSlot<Kind extends DocumentKind = DocumentKind> {
   /** Undefined until the server has answered once; null when the member has no such document. */
   held?: Held<Kind> | null;
-  syncing?: boolean;
-  /** Why the last sync failed, if it did. */
-  error?: unknown;
   /** What shows could not be stored, so it would be gone after a restart. */
   unsaved?: boolean;
 }

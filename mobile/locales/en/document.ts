@@ -25,6 +25,7 @@ export default {
   statuses: { valid: 'Valid', revoked: 'Revoked', suspended: 'Suspended', expired: 'Expired' },
   fields: {
     status: 'Status',
+    lastConfirmed: 'Last confirmed',
     serviceNumber: 'Service number',
     birthDate: 'Date of birth',
     issuedAt: 'Date of issue',
@@ -41,7 +42,6 @@ export default {
   details: 'Details',
   turnBack: 'Turn over',
   number: 'No.\u00A0{{number}}',
-  unitCode: 'Unit\u00A0{{code}}',
   until: 'Valid until {{date}}',
   passCode: 'Document QR code',
   photoCode: 'Photo code',
@@ -56,21 +56,30 @@ export default {
   offlineLeft: 'Offline, {{left}} left',
   warning: {
     sync: {
-      title: 'Connect within a day',
+      title: 'Connect within {{left}}',
       message: 'Or the QR code will stop. A few seconds of signal give it another 72 hours.',
     },
     lastDay: {
-      title: 'Last day of validity',
+      title: 'Last day: {{left}} left',
       message: 'The QR code stops at midnight, Kyiv time. Contact your unit.',
     },
   },
   reconnect: {
     title: 'Reconnect to refresh',
+    onHome: 'No QR code until you connect',
     message: 'The QR code lasts up to 72 hours offline. It returns as soon as you have a signal.',
   },
-  corrected: {
-    title: 'This phone’s clock was wrong',
-    message: 'The code allows for that. If the clock has since been put right, confirm it.',
+  clock: {
+    turnedBack: {
+      title: 'The clock was turned back',
+      message:
+        'This phone has already shown a later time. The code will not work until you correct the time or connect to a network.',
+    },
+    corrected: {
+      title: 'This phone’s clock was wrong',
+      message:
+        'The code allows for the clock’s error. If the clock has since been put right, confirm it.',
+    },
   },
   unsaved: {
     title: 'Not saved for offline use',

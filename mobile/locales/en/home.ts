@@ -3,6 +3,14 @@ import type uk from '../uk/home';
 
 export default {
   showDocument: 'Show document',
+  newSignIn: {
+    title: 'New sign-in on another device',
+    notice: 'Another device has signed in to your account',
+    unnamed: 'Unnamed device',
+    advice: 'If it was not you, remove that device and tell your personnel office at once.',
+    mine: 'Got it',
+    devices: 'My devices',
+  },
   surveys: 'Open surveys',
   continueLearning: 'Continue learning',
   latestPosts: 'Latest posts',

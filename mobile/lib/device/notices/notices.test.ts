@@ -1,4 +1,5 @@
-import { phone, signInAs, startApp } from '@/lib/services/testing/phone';
+import { phone, signInAs, startApp, userOf } from '@/lib/services/testing/phone';
+import { syncReply } from '@/lib/services/testing/syncReply';
 
 const mockSystem = {
   granted: true,
@@ -38,13 +39,15 @@ const relayPush = (move: number, reportId = 'r1') => ({
   request: { content: { data: { reportId, at: timeOfMove(move) } } },
 });
 
+jest.mock('@/lib/services/trust', () => ({ syncTrust: async () => undefined }));
+
 async function launch() {
   const load = jest.requireActual;
   const app = {
     ...(await startApp()),
-    ...load<typeof import('@/lib/services/reportSync')>('../reportSync'),
+    ...load<typeof import('@/lib/services/sync')>('@/lib/services/sync'),
     ...load<typeof import('./notices')>('./notices'),
-    ...load<typeof import('@/lib/services/push/registration')>('./registration'),
+    ...load<typeof import('@/lib/services/push/registration')>('@/lib/services/push/registration'),
     ...load<typeof import('@/lib/stores/preferences')>('@/lib/stores/preferences'),
   };
   await app.setPreferences({ language: 'en' });
@@ -72,21 +75,22 @@ beforeEach(async () => {
       at: timeOfMove(index),
     }));
     const report = { id: 'r1', userId: 'anna', events };
-    return { status: 200, data: { items: path === '/reports' ? [report] : [], nextCursor: null } };
+    const profile = { ...userOf('anna'), pushToken: tokensSent().at(-1) ?? null };
+    return path === '/sync' ? syncReply({ profile, reports: [report] }) : { status: 200 };
   };
   app = await launch();
   await signInAs(app, 'anna');
 });
 
 test('a background sync announces what was missed, once, and says nothing private', async () => {
-  await app.syncReports();
+  await app.syncNow();
   expect(mockSystem.shown).toEqual([]);
 
   actors.push('reviewer');
-  await (await launch()).syncReports();
+  await (await launch()).syncNow();
   const title = 'The status of your report has changed';
   expect(mockSystem.shown).toEqual([{ title, data: { reportId: 'r1' }, sound: false }]);
-  await (await launch()).syncReports();
+  await (await launch()).syncNow();
   expect(mockSystem.shown).toHaveLength(1);
 });
 
@@ -95,56 +99,56 @@ test.each([
   ['an earlier change', relayPush(1), 1],
   ['another report', relayPush(2, 'r2'), 1],
 ])('a sync repeats no push of the relay: the tray holds one of %s', async (_, push, announced) => {
-  await app.syncReports();
+  await app.syncNow();
   actors.push('reviewer');
   mockSystem.tray = [push];
-  await app.syncReports();
+  await app.syncNow();
   expect(mockSystem.shown).toHaveLength(announced);
 });
 
 test.each(['before', 'after'])(
   'a tapped push is not repeated by a sync %s its report opens',
   async (when) => {
-    await app.syncReports();
+    await app.syncNow();
     actors.push('reviewer');
     mockSystem.lastTap = { notification: relayPush(2) };
     if (when === 'after') app.notices.onTap(jest.fn());
-    await app.syncReports();
+    await app.syncNow();
     expect(mockSystem.shown).toEqual([]);
 
     actors.push('reviewer');
-    await app.syncReports();
+    await app.syncNow();
     expect(mockSystem.shown).toHaveLength(1);
   },
 );
 
 test('the member’s own move and a change of unit are not announced', async () => {
-  await app.syncReports();
+  await app.syncNow();
   actors.push('anna', null);
-  await app.syncReports();
+  await app.syncNow();
   expect(mockSystem.shown).toEqual([]);
 });
 
 test('turning notifications off takes the token back and silences changes', async () => {
-  await app.syncReports();
-  await app.syncReports();
+  await app.syncNow();
+  await app.syncNow();
   await app.setPreferences({ notifications: false });
   actors.push('reviewer');
-  await app.syncReports();
+  await app.syncNow();
   expect(tokensSent()).toEqual(['device-token', null]);
   expect(mockSystem.shown).toEqual([]);
 });
 
 test('the token goes to the server once permission is given', async () => {
   mockSystem.granted = false;
-  await app.syncReports();
+  await app.syncNow();
   expect(tokensSent()).not.toContain('device-token');
   await app.offerNotifications();
   expect(tokensSent().at(-1)).toBe('device-token');
 });
 
 test('the silent channel exists before the server can push to it', async () => {
-  await app.syncReports();
+  await app.syncNow();
   expect(tokensSent()).toEqual(['device-token']);
   expect(mockSystem.channels).toMatchObject({ reports: { sound: null } });
 });
@@ -159,18 +163,18 @@ test.each([
 });
 
 test('with no push service the sync succeeds and keeps the last token', async () => {
-  await app.syncReports();
+  await app.syncNow();
   mockSystem.token = null;
-  await app.syncReports();
+  await app.syncNow();
   expect(tokensSent()).toEqual(['device-token']);
 });
 
 test('a push service that never answers does not hold the sync up', async () => {
   const system = jest.requireMock('expo-notifications');
   system.getDevicePushTokenAsync = () => new Promise(() => undefined);
-  const sync = app.syncReports();
+  const sync = app.syncNow();
   await jest.advanceTimersByTimeAsync(10_000);
-  await expect(sync).resolves.toBeUndefined();
+  await expect(sync).resolves.toEqual([]);
 });
 
 test('the tap that started the app opens its report, once', () => {

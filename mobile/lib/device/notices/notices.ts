@@ -87,6 +87,15 @@ export const notices: Notices = {
     });
   },
 
+  async tell(title) {
+    await createChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: title,
+      content: { title, sound: false },
+      trigger: { channelId: CHANNEL },
+    });
+  },
+
   onTap(handler) {
     const open = (tap: Notifications.NotificationResponse | null) => {
       const reportId = tap?.notification.request.content.data?.reportId;

@@ -17,6 +17,8 @@ export const notices: Notices = {
     );
   },
 
+  tell: async (title) => showInfoToast(title),
+
   onTap(handler) {
     tapHandlers.add(handler);
     return () => tapHandlers.delete(handler);

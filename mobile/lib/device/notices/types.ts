@@ -1,7 +1,7 @@
 /** `blocked` can be changed only in the system's settings. */
 export type NoticePermission = 'granted' | 'askable' | 'blocked';
 
-/** How a platform tells the member that a report's status changed. */
+/** How a platform tells the member of news. */
 export interface Notices {
   permission(): Promise<NoticePermission>;
   askPermission(): Promise<NoticePermission>;
@@ -9,6 +9,8 @@ export interface Notices {
   deviceToken(): Promise<string | null>;
   /** Shows nothing if the relay's push has already told of the change made at that time. */
   show(reportId: string, changedAt: string): Promise<void>;
+  /** A notice that leads nowhere. Its title may show on a locked screen. */
+  tell(title: string): Promise<void>;
   /** Also hears the tap that started the app. Returns the way to stop. */
   onTap(handler: (reportId: string) => void): () => void;
 }

@@ -21,18 +21,20 @@ export async function openDocuments({ vault, signal }: Holder): Promise<void> {
   await Promise.all(DOCUMENT_KINDS.map(load));
 }
 
-/** Stores a document and shows it. A full storage does not keep it off the screen. */
+/** Shows a document and stores it. A full storage does not keep it off the screen. */
 export async function keepDocument(
   { vault, signal }: Holder,
   kind: DocumentKind,
   held: Held | null,
 ): Promise<void> {
+  if (signal.aborted) return;
+  changeSlot(kind, { held });
   let unsaved = false;
   await vault.write(storedDocuments[kind], { held }).catch((error: unknown) => {
     noteFailure(error);
     unsaved = true;
   });
-  if (!signal.aborted) changeSlot(kind, { held, unsaved });
+  if (!signal.aborted) changeSlot(kind, { unsaved });
   // Removing needs no free space, and a withdrawn pass must not come back at the next start.
   if (unsaved && !held?.pass) await vault.remove(storedDocuments[kind]);
 }

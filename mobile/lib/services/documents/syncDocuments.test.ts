@@ -1,40 +1,57 @@
 import { phone, signInAs, startApp, type App, type Reply } from '../testing/phone';
-import { issueCredential } from '@companion/core/pass/issue';
-import { photoCodeOf, photoHashOf } from '@companion/core/pass/photo';
+import { digestOf } from '@companion/core/sync/digest';
+import { syncReply } from '../testing/syncReply';
 
-const OLD_FACE = Uint8Array.of(1);
-const NEW_FACE = Uint8Array.of(2);
-const HOLDER = { fullName: 'Дем’яненко Ївга', rankId: 2 };
+jest.mock('@/lib/device/notices/notices', () => ({}));
+jest.mock('../push/registration', () => ({ syncPushToken: async () => undefined }));
+jest.mock('expo-file-system', () =>
+  jest.requireActual('@/testing/fileSystem').fileSystemOn(() => new Map()),
+);
 
-function fieldsWith(face: Uint8Array, status = 'valid'): Reply {
-  const data = { ...HOLDER, status, photoCode: photoCodeOf(face), photoUrl: '/api/photos/link' };
-  return { status: 200, data };
+const ISSUED = '2027-01-06T09:00:00.000Z';
+const PHOTO_URL = '/api/photos/link';
+const CARD = {
+  userId: 'anna',
+  fullName: 'Дем’яненко Ївга',
+  rankId: 2,
+  serviceNumber: '00100009',
+  rank: 'Private',
+  unitName: 'Навчальний центр',
+  unitCode: 'А0000',
+  position: null,
+  birthDate: '1998-05-20',
+  issuer: 'Міністерство оборони України',
+  status: 'valid',
+  issuedAt: ISSUED,
+};
+const NO_PASSES = { document: null, defenderId: null };
+
+const passFor = (face: string) => ({
+  docKind: 'document',
+  userId: 'anna',
+  issuedAt: ISSUED,
+  expiresAt: ISSUED,
+  credential: `for ${face}`,
+});
+
+const replyWith = (face: string, change: object = {}) =>
+  syncReply({
+    passes: { ...NO_PASSES, document: passFor(face) },
+    document: CARD,
+    face: { photoCode: face },
+    photoUrl: PHOTO_URL,
+    ...change,
+  });
+
+const photoOf = (byte: number): Reply => ({ status: 200, data: Uint8Array.of(byte).buffer });
+
+/** Whatever else is asked gets no answer. */
+function serve(synced: Reply, photo?: Reply | Promise<Reply>) {
+  const replies: Record<string, typeof photo> = { '/sync': synced, [PHOTO_URL]: photo };
+  phone.answer = ({ path }) => replies[path] ?? Promise.reject(new Error());
 }
 
-async function passWith(face: Uint8Array): Promise<Reply> {
-  const credential = await issueCredential(
-    {
-      ...HOLDER,
-      kind: 'document',
-      issuedAt: 1,
-      expiresAt: 2,
-      passId: new Uint8Array(6),
-      devicePublicKey: new Uint8Array(32),
-      photoHash: photoHashOf(face),
-    },
-    { keyId: new Uint8Array(4), sign: () => new Uint8Array(64) },
-  );
-  return { status: 200, data: { credential: Buffer.from(credential).toString('base64url') } };
-}
-
-const photoOf = (face: Uint8Array): Reply => ({ status: 200, data: face.slice().buffer });
-
-/** A part left out gets no answer. */
-function serve(fields: Reply, pass?: Promise<Reply> | Reply, photo?: Reply) {
-  const replies = { '/document': fields, '/qr-token': pass, '/api/photos/link': photo };
-  phone.answer = ({ path }) => replies[path as keyof typeof replies] ?? Promise.reject(new Error());
-}
-
+const sync = () => jest.requireActual('../sync').syncNow();
 const slotOf = (app: App) => app.useDocumentSlots.getState().document;
 
 let app: App;
@@ -42,8 +59,9 @@ let app: App;
 beforeEach(async () => {
   app = await startApp();
   await signInAs(app, 'anna');
-  serve(fieldsWith(OLD_FACE), passWith(OLD_FACE), photoOf(OLD_FACE));
-  await app.syncDocument.document();
+  serve(replyWith('old face'), photoOf(1));
+  await sync();
+  phone.sent = [];
 });
 
 test('the document, its pass and its photo are there after a restart', async () => {
@@ -51,52 +69,67 @@ test('the document, its pass and its photo are there after a restart', async () 
   expect(slotOf(await startApp()).held).toEqual(slotOf(app).held);
 });
 
-test('an unchanged photo is not fetched again', async () => {
+test('after a restart, an unchanged card and photo are not fetched again', async () => {
+  const before = slotOf(app).held!;
+  app = await startApp();
+  const [document, face] = [CARD, { photoCode: 'old face' }].map(digestOf);
+  serve(replyWith('renewed', { document, face, photoUrl: null }));
+  await sync();
+
+  expect(phone.sent[0].body).toMatchObject({
+    known: expect.arrayContaining([document, face]),
+    lacksPhoto: false,
+  });
+  expect(phone.sent.map(({ path }) => path)).not.toContain(PHOTO_URL);
+  expect(slotOf(app).held).toEqual({ ...before, pass: passFor('renewed') });
+});
+
+test('a photo that does not arrive costs no pass, the old face goes, and it is asked for again', async () => {
+  serve(replyWith('new face'));
+  await sync();
+  expect(slotOf(await startApp()).held).toMatchObject({ pass: passFor('new face'), photo: null });
+
   phone.sent = [];
-  await app.syncDocument.document();
-  expect(phone.sent.map(({ path }) => path)).toEqual(['/document', '/qr-token']);
+  await sync();
+  expect(phone.sent[0].body.lacksPhoto).toBe(true);
+});
+
+test('a photo that arrives after a revocation brings no pass back', async () => {
+  let deliver = (_: Reply) => {};
+  serve(replyWith('new face'), new Promise((resolve) => (deliver = resolve)));
+  const slow = sync();
+  await jest.advanceTimersByTimeAsync(0);
+  serve(replyWith('new face', { document: { ...CARD, status: 'revoked' }, passes: NO_PASSES }));
+  const later = sync();
+  await jest.advanceTimersByTimeAsync(0);
+  deliver(photoOf(2));
+  await Promise.all([slow, later]);
+  expect(slotOf(await startApp()).held).toMatchObject({ pass: null, photo: expect.any(String) });
 });
 
 test.each([
-  ['does not arrive', () => undefined],
-  ['was issued for the old one', () => passWith(OLD_FACE)],
-])('a new photo code is not taken when its pass %s', async (_, pass) => {
-  const before = slotOf(app).held;
-  serve(fieldsWith(NEW_FACE), pass(), photoOf(NEW_FACE));
-  await expect(app.syncDocument.document()).rejects.toThrow();
-  expect(slotOf(app).held).toEqual(before);
-});
-
-test('a photo that does not arrive costs no pass, and the old face goes', async () => {
-  serve(fieldsWith(NEW_FACE), passWith(NEW_FACE));
-  await expect(app.syncDocument.document()).rejects.toThrow();
-  const pass = (await passWith(NEW_FACE)).data;
-  expect(slotOf(await startApp()).held).toMatchObject({ pass, photo: null });
-});
-
-test.each<[string, Reply, Reply?]>([
-  ['a revocation', fieldsWith(OLD_FACE, 'revoked'), undefined],
-  ['a refused pass', fieldsWith(OLD_FACE), { status: 403 }],
-  ['a document that is gone', { status: 404 }, undefined],
-])('%s drops the pass for good, even with storage full', async (_, fields, pass) => {
+  ['a revocation', { ...CARD, status: 'revoked' }],
+  ['a refused pass', CARD],
+  ['a document that is gone', null],
+])('%s drops the pass for good, even with storage full', async (_, document) => {
   phone.full = true;
-  serve(fields, pass);
-  await app.syncDocument.document();
+  serve(replyWith('old face', { document, passes: NO_PASSES }));
+  await sync();
   expect(slotOf(app).held?.pass).toBeFalsy();
   expect(slotOf(await startApp()).held?.pass).toBeFalsy();
 });
 
-test('a captive portal’s 404 drops nothing', async () => {
-  serve({ status: 404, foreign: true });
-  await expect(app.syncDocument.document()).rejects.toThrow();
-  expect(slotOf(app).held?.pass).toBeTruthy();
+test.each([200, 401, 404])('a captive portal’s %i drops nothing', async (status) => {
+  serve({ ...syncReply(), status, foreign: true });
+  await sync();
+  expect(slotOf(app).held?.pass).toEqual(passFor('old face'));
 });
 
 test('with storage full the fresh document shows as unsaved, and the stored one stays', async () => {
   const before = slotOf(app).held;
   phone.full = true;
-  serve(fieldsWith(NEW_FACE), passWith(NEW_FACE), photoOf(NEW_FACE));
-  await app.syncDocument.document();
-  expect(slotOf(app)).toMatchObject({ unsaved: true, held: { fields: fieldsWith(NEW_FACE).data } });
+  serve(replyWith('new face'), photoOf(2));
+  await sync();
+  expect(slotOf(app)).toMatchObject({ unsaved: true, held: { pass: passFor('new face') } });
   expect(slotOf(await startApp()).held).toEqual(before);
 });

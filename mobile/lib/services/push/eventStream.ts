@@ -1,11 +1,15 @@
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
-import { freshAccessToken, serverUrl } from '@/lib/api/client';
+import { accessTokenAfterRenewals } from '@/lib/api/client';
+import { noteFailure } from '@/lib/device/failures';
+import { renew } from '@/lib/services/renewal';
 import { useConnection } from '@/lib/stores/connection';
 import { backoffMs } from '@/lib/utils/backoff';
+import { serverUrl } from '@/lib/utils/serverUrl';
 
 // The server's heartbeat comes every 20 s. A mobile network drops a line without a word.
 const SILENCE_MS = 45_000;
+const ENDED = { done: true } as const;
 
 interface StreamHandlers {
   onEvent: (event: EventSourceMessage) => void;
@@ -17,22 +21,22 @@ async function listen(line: AbortController, onEvent: StreamHandlers['onEvent'])
   const hangUpLater = () => setTimeout(() => line.abort(), SILENCE_MS);
   let watchdog = hangUpLater();
   // On a phone, a line that fails between its headers and the first read never ends that read.
-  const hungUp = new Promise<{ done: true }>((resolve) =>
-    line.signal.addEventListener('abort', () => resolve({ done: true })),
+  const hungUp = new Promise<typeof ENDED>((resolve) =>
+    line.signal.addEventListener('abort', () => resolve(ENDED)),
   );
   try {
-    const token = await freshAccessToken();
+    const token = await accessTokenAfterRenewals();
     if (line.signal.aborted) return;
     const response = await fetch(serverUrl('/api/events'), {
       headers: { Accept: 'text/event-stream', Authorization: `Bearer ${token}` },
       signal: line.signal,
-    });
-    if (!response.ok || !response.body) return;
+    }).catch(() => null);
+    if (!response?.ok || !response.body) return;
 
     const reader = response.body.getReader();
     const decoder = new TextDecoder();
     const parser = createParser({ onEvent });
-    const read = () => Promise.race([reader.read(), hungUp]);
+    const read = () => Promise.race([reader.read().catch(() => ENDED), hungUp]);
     for (let chunk = await read(); !chunk.done; chunk = await read()) {
       clearTimeout(watchdog);
       watchdog = hangUpLater();
@@ -51,25 +55,32 @@ export function openEventStream({ onEvent, onDown }: StreamHandlers): () => void
   let failures = 0;
   let stopped = false;
 
+  const isOnline = (): boolean => useConnection.getState().online;
+
   async function connect(): Promise<void> {
     clearTimeout(retryTimer);
+    if (stopped || line || !isOnline()) return;
     line = new AbortController();
-    // However the line ends, the remedy is the same.
-    await Promise.allSettled([
-      listen(line, (event) => {
-        failures = 0;
-        onEvent(event);
-      }),
-    ]);
+    await listen(line, (event) => {
+      failures = 0;
+      onEvent(event);
+    }).catch(noteFailure);
     line = null;
     if (stopped) return;
     onDown();
-    retryTimer = setTimeout(connect, backoffMs(failures++));
+    retryTimer = setTimeout(reconnect, backoffMs(failures++));
+  }
+
+  // The renewal replaces an expired token, notices a lost signal or an ended sign-in, and brings
+  // the news where a stream cannot get through at all.
+  async function reconnect(): Promise<void> {
+    if (isOnline()) await renew().catch(noteFailure);
+    await connect();
   }
 
   const stopWatching = useConnection.subscribe(({ online }) => {
-    if (!online) line?.abort();
-    else if (!line) void connect();
+    if (online) void connect();
+    else line?.abort();
   });
   void connect();
 

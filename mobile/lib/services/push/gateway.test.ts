@@ -1,4 +1,5 @@
 import { phone, signInAs, startApp } from '../testing/phone';
+import { syncReply } from '../testing/syncReply';
 import type { PushMessage } from './gateway';
 
 type Chunk = { done: boolean; value?: Uint8Array };
@@ -16,6 +17,8 @@ jest.mock('expo/fetch', () => ({
   },
 }));
 
+jest.mock('@/lib/device/notices/notices', () => ({}));
+
 const READY = 'event: ready\ndata: {}\n\n';
 let messages: PushMessage[];
 let stop: () => void;
@@ -31,7 +34,7 @@ async function receive(text: string | null) {
 beforeEach(async () => {
   mockLines.length = 0;
   messages = [];
-  phone.answer = () => ({ status: 200, data: {} });
+  phone.answer = () => syncReply();
   await signInAs(await startApp(), 'anna');
   const { pushGateway } = jest.requireActual<typeof import('./gateway')>('./gateway');
   const { useLiveStatus } = jest.requireActual('@/lib/stores/liveStatus');
@@ -47,12 +50,13 @@ test('an event that comes in pieces is one message', async () => {
   expect(messages).toEqual([{ kind: 'connected' }, { kind: 'report', change: { reportId: 'r1' } }]);
 });
 
-test('a closed stream is opened again, and asks for a catch-up', async () => {
+test('a closed stream is opened again after a renewal, and asks for a catch-up', async () => {
   await receive(null);
   expect(isConnected()).toBe(false);
   await jest.advanceTimersByTimeAsync(1_000);
   await receive(READY);
   expect(isConnected()).toBe(true);
+  expect(phone.sent.map(({ path }) => path)).toEqual(['/sync']);
   expect(messages).toEqual([{ kind: 'connected' }, { kind: 'connected' }]);
 });
 

@@ -3,8 +3,12 @@ import { changeUser } from '@/lib/api/account';
 import { useLiveStatus } from '@/lib/stores/liveStatus';
 import { openEventStream } from './eventStream';
 
-/** `connected` means that messages may have been missed before it. */
-export type PushMessage = { kind: 'connected' } | { kind: 'report'; change: ReportChanged };
+export type PushMessage =
+  /** Messages may have been missed before it. */
+  | { kind: 'connected' }
+  /** The member's record has changed, or another device has signed in. */
+  | { kind: 'account' }
+  | { kind: 'report'; change: ReportChanged };
 
 export interface PushGateway {
   /** Gives the server this device's push token, or takes it back with null. */
@@ -23,6 +27,7 @@ export const pushGateway: PushGateway = {
           useLiveStatus.setState({ connected: true });
           handler({ kind: 'connected' });
         }
+        if (event === 'recordChanged' || event === 'signIn') handler({ kind: 'account' });
         if (event === 'report') {
           handler({ kind: 'report', change: JSON.parse(data) as ReportChanged });
         }

@@ -7,7 +7,7 @@ const WARNING_MS = 24 * 3600 * 1000;
 /** Why a document shows no code, whatever the network does. */
 export type Stop = 'revoked' | 'suspended' | 'expired';
 
-export type Standing =
+export type PassState =
   | { state: Stop | 'needsSync' }
   | {
       state: 'active';
@@ -17,13 +17,13 @@ export type Standing =
       warning: 'sync' | 'lastDay' | null;
     };
 
-export function stopOf(fields: Held['fields']): Stop | null {
+function stopOf(fields: Held['fields']): Stop | null {
   if (fields.status !== 'valid') return fields.status;
   return 'holderSuspended' in fields && fields.holderSuspended ? 'suspended' : null;
 }
 
 /** What a document can do at `time`. Pass the latest time seen, so that a clock turned back revives nothing. */
-export function standingOf({ fields, pass }: Held, time: Date): Standing {
+export function passStateOf({ fields, pass }: Held, time: Date): PassState {
   const stop = stopOf(fields);
   if (stop) return { state: stop };
   if (!pass) return { state: 'needsSync' };

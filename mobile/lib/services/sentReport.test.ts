@@ -1,8 +1,8 @@
 import { phone, signInAs, startApp } from './testing/phone';
+import { syncReply } from './testing/syncReply';
 
 // Push is native, and has tests of its own.
 jest.mock('@/lib/device/notices/notices', () => ({}));
-jest.mock('./push/registration', () => ({ syncPushToken: async () => undefined }));
 
 const REPORT = { id: 'r1', version: 1, events: [] };
 
@@ -10,7 +10,9 @@ async function placesOfReport(disk: Map<string, string>) {
   phone.disk = disk;
   const app = await startApp();
   await jest.advanceTimersByTimeAsync(0);
-  const queue = await app.vault.read<unknown[]>('outbox:anna');
+  const queue = await app
+    .requireSession()
+    .vault.read<unknown[]>(jest.requireActual('@/lib/stores/outbox').storedOutbox);
   const list = app.queryClient.getQueryData<unknown[]>(['reports', 'own']);
   return [queue?.length && 'queue', list?.length && 'list'].filter(Boolean);
 }
@@ -20,12 +22,11 @@ test.each([
   ['was never fetched', false],
 ])('a sent report shows whenever the app is closed, if the list %s', async (_, fetched) => {
   await signInAs(await startApp(), 'anna');
-  const { syncReports } = jest.requireActual('./reportSync');
-  phone.answer = ({ body }) => ({
-    status: 200,
-    data: body ? REPORT : { items: [], nextCursor: null },
-  });
-  if (fetched) await syncReports();
+  phone.answer = ({ path, body }) =>
+    path === '/sync'
+      ? syncReply()
+      : { status: 200, data: body ? REPORT : { items: [REPORT], nextCursor: null } };
+  if (fetched) await jest.requireActual('./renewal').renew();
   await jest.advanceTimersByTimeAsync(0);
 
   const afterEachWrite: Map<string, string>[] = [];
@@ -38,6 +39,7 @@ test.each([
   await jest.requireActual('./outbox').enqueue(queued);
   await jest.advanceTimersByTimeAsync(0);
   write.mockRestore();
+  afterEachWrite.push(new Map(phone.disk));
 
   const places = new Set<string>();
   for (const disk of afterEachWrite) places.add((await placesOfReport(disk)).join(' and '));

@@ -1,5 +1,5 @@
 import type { Held } from '@/lib/stores/documents';
-import { standingOf } from './standing';
+import { passStateOf } from './passState';
 
 function held(fields: object, issuedAt: string, expiresAt: string): Held {
   const pass = { issuedAt, expiresAt, credential: 'credential' };
@@ -16,7 +16,7 @@ test.each([
   ['2027-03-29T09:59:59Z', { state: 'active', msLeft: 1000 }],
   ['2027-03-29T10:00:00Z', { state: 'needsSync' }],
 ])('72 hours are exact across a clock change: %s', (time, expected) => {
-  expect(standingOf(held({}, ...THREE_DAYS), new Date(time))).toMatchObject(expected);
+  expect(passStateOf(held({}, ...THREE_DAYS), new Date(time))).toMatchObject(expected);
 });
 
 test.each([
@@ -24,12 +24,12 @@ test.each([
   ['2027-07-01T21:00:00Z', { state: 'expired' }],
 ])('a defender’s ID ends at Kyiv midnight: %s', (time, expected) => {
   const id = held({ validUntil: '2027-07-01' }, '2027-06-30T08:00:00Z', '2027-07-01T21:00:00Z');
-  expect(standingOf(id, new Date(time))).toMatchObject(expected);
+  expect(passStateOf(id, new Date(time))).toMatchObject(expected);
 });
 
 test('a defender’s ID that only lacks a sync is not called expired', () => {
   const id = held({ validUntil: '2035-12-31' }, ...THREE_DAYS);
-  expect(standingOf(id, new Date('2027-04-01'))).toEqual({ state: 'needsSync' });
+  expect(passStateOf(id, new Date('2027-04-01'))).toEqual({ state: 'needsSync' });
 });
 
 test.each([
@@ -39,5 +39,5 @@ test.each([
   [{ holderSuspended: true }, 'suspended'],
   [{ status: 'revoked', holderSuspended: true }, 'revoked'],
 ])('%j shows no code, even with a pass at hand', (fields, state) => {
-  expect(standingOf(held(fields, ...THREE_DAYS), new Date(THREE_DAYS[0]))).toEqual({ state });
+  expect(passStateOf(held(fields, ...THREE_DAYS), new Date(THREE_DAYS[0]))).toEqual({ state });
 });
