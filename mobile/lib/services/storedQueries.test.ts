@@ -34,6 +34,13 @@ async function restoredSizes() {
   return Object.fromEntries(found.map(([[name], data]) => [name, data?.length]));
 }
 
+const slowForQueries =
+  (disk: Map<string, string>) =>
+  (name: string): any =>
+    name.startsWith('vault.entry.query:')
+      ? new Promise((resolve) => setTimeout(resolve, 1000, disk.get(name)))
+      : disk.get(name);
+
 test('only what asks for it is stored, for as long as it takes', async () => {
   await fetchSized(await signedInApp(), { posts: 10, private: 10 });
   jest.setSystemTime(Date.now() + 30 * DAY);
@@ -76,6 +83,18 @@ test('a failed request leaves its token out of the cache, and the data in', asyn
   expect(JSON.stringify(state)).not.toContain('access-anna');
 });
 
+test('a request that fails before storage is read still counts as failed', async () => {
+  await fetchSized(await signedInApp(), { posts: 1 });
+  const disk = new Map(phone.disk);
+  const read = jest.spyOn(phone.disk, 'get').mockImplementation(slowForQueries(disk));
+  const app = await startApp();
+  await expect(fetchOne(app, 'posts', () => app.api.get('/posts'))).rejects.toThrow();
+  await settle();
+  read.mockRestore();
+  const { data, error } = app.queryClient.getQueryState(['posts'])!;
+  expect([data, app.isUnreachable(error)]).toEqual(['x', true]);
+});
+
 test('what the server says is gone does not come back offline', async () => {
   const app = await signedInApp();
   await fetchSized(app, { post: 10, courses: 10 });
@@ -97,10 +116,7 @@ test('everything is forgotten at sign-out', async () => {
 test('a slow read does not hand one member’s data to the next', async () => {
   await fetchSized(await signedInApp(), { posts: 10 });
   const disk = new Map(phone.disk);
-  const read = jest.spyOn(phone.disk, 'get').mockImplementation((name): any => {
-    if (!name.startsWith('vault.entry.query:')) return disk.get(name);
-    return new Promise((resolve) => setTimeout(resolve, 1000, disk.get(name)));
-  });
+  const read = jest.spyOn(phone.disk, 'get').mockImplementation(slowForQueries(disk));
   const app = await startApp();
   await jest.advanceTimersByTimeAsync(0);
   read.mockRestore();

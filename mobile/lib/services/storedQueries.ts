@@ -56,7 +56,10 @@ function toStored(query: Query): StoredQuery {
  */
 function toRestored(stored: StoredQuery): StoredQuery {
   const isInvalidated = !stored.meta?.essential || stored.state.dataUpdatedAt > Date.now();
-  return { ...stored, state: { ...stored.state, isInvalidated } };
+  // With no signal a request fails sooner than storage is read, and its screen must still say so.
+  const error = cache.get(stored.queryHash)?.state.error ?? null;
+  const status = error ? 'error' : 'success';
+  return { ...stored, state: { ...stored.state, isInvalidated, error, status } };
 }
 
 /**
