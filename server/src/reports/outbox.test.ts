@@ -73,13 +73,26 @@ test('a failure is logged with its cause, and with no token or report', async ()
   expect(log.warn.mock.calls).toEqual([[{ failure: 'HTTP 503', attempts: 2 }, 'pushRelayFailed']]);
 });
 
-test('a push is given up after three days', async () => {
+test('a push is given up after three days’ worth of attempts', async () => {
   relay.answer = 500;
   await submit(office.member);
   await untilRetryIn(1, 2);
-  office.clock.advance(3 * DAY);
+  await office.db.update(pushOutbox).set({ attempts: 299 });
+  office.clock.advance(MINUTE);
   await untilEmpty();
   expect(relay.received).toHaveLength(2);
+});
+
+test('a clock that was days ahead neither drops a push nor holds it back', async () => {
+  relay.answer = 500;
+  await submit(office.member);
+  await untilRetryIn(1, 2);
+  office.clock.advance(4 * DAY);
+  await untilRetryIn(2, 4);
+  relay.answer = 200;
+  office.clock.advance(-4 * DAY);
+  await untilEmpty();
+  expect(relay.received).toHaveLength(3);
 });
 
 test('nothing more goes to a phone that has signed out', async () => {

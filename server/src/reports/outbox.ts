@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { STATUS_CHANGED } from '@companion/core/reports/notices';
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { sessions } from '../documents/tables';
 import { loggable } from '../platform/errors';
@@ -15,7 +15,8 @@ const TIMEOUT_MS = 10_000;
 const LEASE_MS = 60_000;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 15 * 60_000;
-const GIVE_UP_MS = 72 * 3600_000;
+/** About three days' worth. They are counted, so that a clock set ahead gives up on nothing. */
+const MOST_ATTEMPTS = 300;
 
 type Push = typeof pushOutbox.$inferSelect;
 type RelayServices = Pick<Services, 'db' | 'clock' | 'settings'> & {
@@ -49,17 +50,17 @@ export function startPushRelay(services: RelayServices): () => Promise<void> {
 export async function deliverDuePushes(services: RelayServices, url: string): Promise<number> {
   const { db, clock } = services;
   const now = clock.now();
-  const due = db
-    .$with('due')
-    .as(
-      db
-        .select({ id: pushOutbox.id })
-        .from(pushOutbox)
-        .where(lte(pushOutbox.nextAttemptAt, now))
-        .orderBy(pushOutbox.nextAttemptAt)
-        .limit(BATCH_SIZE)
-        .for('update', { skipLocked: true }),
-    );
+  // Only a clock that was ahead can have put an attempt later than this.
+  const horizon = new Date(now.getTime() + 2 * LONGEST_RETRY_MS);
+  const due = db.$with('due').as(
+    db
+      .select({ id: pushOutbox.id })
+      .from(pushOutbox)
+      .where(or(lte(pushOutbox.nextAttemptAt, now), gt(pushOutbox.nextAttemptAt, horizon)))
+      .orderBy(pushOutbox.nextAttemptAt)
+      .limit(BATCH_SIZE)
+      .for('update', { skipLocked: true }),
+  );
   const claimed = await db
     .with(due)
     .update(pushOutbox)
@@ -92,7 +93,7 @@ async function deliver({ db, clock, log }: RelayServices, url: string, push: Pus
 
   const now = clock.now().getTime();
   const thisPush = eq(pushOutbox.id, push.id);
-  if (!failure || now - push.createdAt.getTime() >= GIVE_UP_MS) {
+  if (!failure || push.attempts >= MOST_ATTEMPTS) {
     await db.delete(pushOutbox).where(thisPush);
   } else {
     const wait = Math.min(FIRST_RETRY_MS * 2 ** (push.attempts - 1), LONGEST_RETRY_MS);
