@@ -29,7 +29,7 @@ test('a cancelled report is never sent, and its text goes back to the form', asy
   await goOffline(phone);
   await fileContract(phone);
   await cancelSending(phone, /^Nothing will be sent/);
-  await expect(text(phone, 'No reports yet')).toBeVisible();
+  await expect(button(phone, /Only on this device/)).toContainText(NOTE);
   await goOnline(phone);
   await expect(text(phone, /Showing saved data/)).toBeHidden();
 

@@ -28,7 +28,7 @@ export const test = base.extend<Fixtures>({
   phone: async ({ openPhone, signIn }, provide) => {
     const page = await openPhone();
     await signIn(page, MEMBER);
-    for (const query of ['own', 'terms', 'transferUnits']) {
+    for (const query of ['own', 'terms']) {
       await expect.poll(() => readVault(page)).toContain(`["reports","${query}"]`);
     }
     await provide(page);

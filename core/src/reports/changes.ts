@@ -1,9 +1,8 @@
 import type { ReportPayload } from './payloads';
 import type { ContractTerm } from './terms';
 
-/** The fields that a reviewer reads, in the order shown. A term's id and version count as one. */
-export const COMPARED_FIELDS = [
-  'termId',
+/** What a report says besides its term, in the order shown. */
+export const DETAIL_FIELDS = [
   'startDate',
   'leftOn',
   'reason',
@@ -12,21 +11,10 @@ export const COMPARED_FIELDS = [
   'phone',
   'note',
 ] as const;
-export type ComparedField = (typeof COMPARED_FIELDS)[number];
+export type DetailField = (typeof DETAIL_FIELDS)[number];
 
-export interface FieldChange {
-  field: ComparedField;
-  before: string | null;
-  after: string | null;
-}
-
-/** What differs between two revisions. Equal term ids in a change mean new conditions. */
-export function changesBetween(before: ReportPayload, after: ReportPayload): FieldChange[] {
-  return COMPARED_FIELDS.filter(
-    (field) =>
-      before[field] !== after[field] ||
-      (field === 'termId' && before.termVersion !== after.termVersion),
-  ).map((field) => ({ field, before: before[field] ?? null, after: after[field] ?? null }));
+export function changesBetween(before: ReportPayload, after: ReportPayload): DetailField[] {
+  return DETAIL_FIELDS.filter((field) => before[field] !== after[field]);
 }
 
 /** What a member agrees to in a term. A change to any of these makes a new version of it. */

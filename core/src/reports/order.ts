@@ -30,7 +30,7 @@ export type OrderDoubt = 'length' | AgeRule | 'datedAhead';
 
 /** What a reviewer confirms before recording an order. The order prevails, so none is a refusal. */
 export function doubtsAbout(
-  order: ContractOrder,
+  order: Omit<ContractOrder, 'number'>,
   term: ContractTerm,
   birthDate: IsoDate,
   today: IsoDate,

@@ -72,7 +72,8 @@ export function DecisionDialog(props: DecisionDialogProps): ReactElement {
       </FieldFrame>
       <View>
         {STOCK_REASONS[decision].map((name) => {
-          const reason = t(`reasons.${name}`);
+          // The member and the printed report read it, whatever language the reviewer uses.
+          const reason = t(`reasons.${name}`, { lng: 'uk' });
           return comment.includes(reason) ? null : (
             <Touchable
               key={name}
@@ -81,7 +82,7 @@ export function DecisionDialog(props: DecisionDialogProps): ReactElement {
             >
               <Icon name="add" size={18} />
               <Text variant="caption" style={styles.words}>
-                {reason}
+                {t(`reasons.${name}`)}
               </Text>
             </Touchable>
           );

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
+import { useIsDesk } from '@/components/ui/TwoPanes';
+import { size, space } from '@/constants/theme';
 import { useQueue } from '@/lib/hooks/queue/useQueue';
 import { stillMatches } from '@/lib/services/reports/queueOrder';
 import { useQueueFilters } from '@/lib/stores/queueFilters';
 import { itemsOf } from '@/lib/utils/paging';
-import { QueueCard } from './QueueCard';
-import { QueueFilterBar } from './QueueFilterBar';
+import { ExportButton } from './ExportButton';
+import { QueueCard, QueueRow } from './QueueCard';
+import { QueueChips, QueueSearch } from './QueueFilterBar';
 
-export function QueueScreen(): ReactElement {
+export function QueueList(): ReactElement {
   const { t } = useTranslation('queue');
+  const isDesk = useIsDesk();
   const query = useQueue();
   const { status, type, q } = useQueueFilters();
   const filtered = status !== 'waiting' || type !== undefined || q !== '';
@@ -19,10 +24,21 @@ export function QueueScreen(): ReactElement {
     <ListPage
       title={t('title')}
       query={query}
-      above={<QueueFilterBar />}
+      actions={
+        <>
+          {isDesk && <QueueSearch style={styles.searchInHeader} />}
+          <ExportButton />
+        </>
+      }
+      above={
+        <>
+          {!isDesk && <QueueSearch />}
+          <QueueChips />
+        </>
+      }
       items={itemsOf(query.data).filter((item) => stillMatches(item, status))}
       keyOf={({ id }) => id}
-      renderItem={(item) => <QueueCard item={item} />}
+      renderItem={(item) => (isDesk ? <QueueRow item={item} /> : <QueueCard item={item} />)}
       empty={
         filtered ? (
           <EmptyState icon="search-off" title={t('noMatch')} message={t('noMatchHint')} />
@@ -33,3 +49,14 @@ export function QueueScreen(): ReactElement {
     />
   );
 }
+
+/** The queue with no report open. At a desk the list has a pane of its own. */
+export function QueueScreen(): ReactElement {
+  const { t } = useTranslation('queue');
+  if (!useIsDesk()) return <QueueList />;
+  return <EmptyState icon="fact-check" title={t('choose')} message={t('chooseHint')} />;
+}
+
+const styles = StyleSheet.create({
+  searchInHeader: { width: 236, minHeight: size.target, paddingVertical: space.sm },
+});

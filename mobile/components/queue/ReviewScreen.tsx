@@ -2,6 +2,7 @@ import { isWaiting } from '@companion/core/reports/transitions';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OrderCard } from '@/components/reports/OrderCard';
 import { PdfButton } from '@/components/reports/PdfButton';
 import { ReportFields } from '@/components/reports/ReportFields';
 import { StatusLine } from '@/components/reports/StatusLine';
@@ -9,18 +10,21 @@ import { StatusTrail } from '@/components/reports/StatusTrail';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
+import { useIsDesk } from '@/components/ui/TwoPanes';
 import { errorStatus } from '@/lib/api/errors';
 import { useNextReportId } from '@/lib/hooks/queue/useQueue';
 import { useReviewedReport } from '@/lib/hooks/queue/useReview';
+import { ChangesSinceReturn } from './ChangesSinceReturn';
 import { ReviewActions, showNext } from './ReviewActions';
-import { ChangesSinceReturn, MemberCard, RuleChecks } from './ReviewSections';
+import { MemberCard, RuleChecks } from './ReviewSections';
 
-export function ReviewScreen({ id }: { id: string }): ReactElement {
+export function ReviewScreen({ id, passing }: { id: string; passing: boolean }): ReactElement {
   const { t } = useTranslation(['queue', 'reports']);
   const query = useReviewedReport(id);
   const report = query.data;
   const nextId = useNextReportId(report ?? { id, dueOn: null, submittedAt: null });
-  const frame = { title: t('reports:one'), backTo: '/queue' } as const;
+  const leading = useIsDesk() ? 'none' : 'back';
+  const frame = { title: t('reports:one'), backTo: '/queue', leading } as const;
 
   // It may have followed its member to another unit while it was open here.
   if (errorStatus(query.error) === 404) {
@@ -38,6 +42,7 @@ export function ReviewScreen({ id }: { id: string }): ReactElement {
     <Page
       {...frame}
       title={t(`reports:type.${report.type}`)}
+      subtitle={query.error ? undefined : t('reports:numbered', { number: report.registerNumber })}
       query={query}
       actions={
         nextId &&
@@ -45,11 +50,12 @@ export function ReviewScreen({ id }: { id: string }): ReactElement {
           <IconButton icon="skip-next" label={t('skip')} onPress={() => showNext(nextId)} />
         )
       }
-      footer={<ReviewActions report={report} nextId={nextId} />}
+      footer={<ReviewActions report={report} passing={passing} nextId={nextId} />}
     >
-      <StatusLine standing={report.status} changedAt={report.updatedAt} report={report} />
+      <StatusLine stage={report.status} changedAt={report.updatedAt} report={report} />
+      {report.order && <OrderCard order={report.order} />}
       <MemberCard review={review} />
-      <ChangesSinceReturn review={review} />
+      <ChangesSinceReturn revisions={review.revisions} />
       <RuleChecks review={review} />
       <ReportFields content={report} />
       <StatusTrail events={report.events} />

@@ -4,8 +4,8 @@ import { contentOf } from '@/lib/schemas/reportForm';
 import type { ReportContent } from '@/lib/services/reports/entries';
 import { ReportFields } from './ReportFields';
 
-/** A draft only names its term or unit, so they are looked up among today's. */
+/** An unsent text only names its term or unit, so they are looked up among today's. */
 export function DraftFields({ content }: { content: ReportContent }): ReactElement {
-  const { context } = useReportContext(content.type);
+  const { context } = useReportContext(content.type, 'reading');
   return <ReportFields content={contentOf(content.type, content.payload, context)} />;
 }

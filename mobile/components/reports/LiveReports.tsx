@@ -1,27 +1,32 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { feedback } from '@/lib/services/feedback';
 import { i18n } from '@/lib/utils/i18n';
 import { onDelivered, onRefused } from '@/lib/services/outbox';
 import { followServer } from '@/lib/services/push/liveUpdates';
 import { notices } from '@/lib/device/notices/notices';
+import type { ReportContent } from '@/lib/services/reports/entries';
 import { refreshOwnReports } from '@/lib/services/reports/ownReports';
 import type { OutboxItem } from '@/lib/stores/outbox';
 import { useUser } from '@/lib/stores/session';
+import { showOwnReport } from './navigation';
 
 function openReport(id: string): void {
   void refreshOwnReports();
-  router.navigate({ pathname: '/reports/[id]', params: { id } }, { withAnchor: true });
+  showOwnReport(id);
 }
 
-function tellOfDelivery({ kind }: OutboxItem): void {
-  if (kind === 'report') feedback.success(i18n.t('reports:outbox.sent'));
+function named({ shown }: OutboxItem): { report: string } {
+  return { report: i18n.t(`reports:type.${(shown as ReportContent).type}`) };
 }
 
-function tellOfRefusal({ kind, id }: OutboxItem): void {
-  if (kind !== 'report') return;
+function tellOfDelivery(item: OutboxItem): void {
+  if (item.kind === 'report') feedback.success(i18n.t('reports:outbox.sent', named(item)));
+}
+
+function tellOfRefusal(item: OutboxItem): void {
+  if (item.kind !== 'report') return;
   feedback.vibrate('error');
-  feedback.info(i18n.t('reports:outbox.refused'), () => openReport(id));
+  feedback.info(i18n.t('reports:outbox.refused', named(item)), () => openReport(item.id));
 }
 
 /** Keeps the app live for as long as someone is signed in, and opens the report whose notice is tapped. */
@@ -30,7 +35,7 @@ export function LiveReports(): null {
   useEffect(() => followServer(userId), [userId]);
   useEffect(() => notices.onTap(openReport), []);
 
-  // A queued report may go hours later, whichever screen is open then.
+  // A pending report may go hours later, whichever screen is open then.
   useEffect(() => onDelivered(tellOfDelivery), []);
   useEffect(() => onRefused(tellOfRefusal), []);
 

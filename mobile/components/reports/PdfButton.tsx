@@ -1,27 +1,15 @@
 import type { Report } from '@companion/core/api/reports';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { errorMessage } from '@/lib/api/errors';
 import { fetchReportPdf } from '@/lib/api/reports';
-import { feedback } from '@/lib/services/feedback';
-import { shareFile } from '@/lib/device/sharing/shareFile';
+import { useDownload } from '@/lib/hooks/reports/useDownload';
 
 export function PdfButton({ report: { id } }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');
-  const onError = (error: unknown) => feedback.error(errorMessage(error));
-  const print = useMutation({
-    async mutationFn() {
-      const bytes = new Uint8Array(await fetchReportPdf(id));
-      // Not awaited: iOS never answers if an app is picked in the sheet and then cancelled.
-      shareFile({ name: `raport-${id.slice(0, 8)}.pdf`, type: 'application/pdf', bytes }).catch(
-        onError,
-      );
-    },
-    onError,
-  });
+  const name = `raport-${id.slice(0, 8)}.pdf`;
+  const print = useDownload({ name, type: 'application/pdf' }, () => fetchReportPdf(id));
   return (
     <Button
       variant="outline"

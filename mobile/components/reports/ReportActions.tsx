@@ -3,30 +3,37 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { useDiscardDraft, useWithdraw } from '@/lib/hooks/reports/useOwnReports';
+import { useDiscardDraft, useDiscardTyping, useWithdraw } from '@/lib/hooks/reports/useOwnReports';
 import { askToConfirm } from '@/lib/services/confirm';
 import { feedback } from '@/lib/services/feedback';
+import type { ReportEntry } from '@/lib/services/reports/entries';
+
+interface EndingButtonProps {
+  label: string;
+  question: { title: string; message: string };
+  busy: boolean;
+  onConfirm: () => void;
+}
+
+/** An action that cannot be undone, so it asks first. */
+function EndingButton({ label, question, busy, onConfirm }: EndingButtonProps): ReactElement {
+  async function onPress(): Promise<void> {
+    if (await askToConfirm({ ...question, confirmLabel: label, destructive: true })) onConfirm();
+  }
+  return <Button variant="dangerOutline" label={label} busy={busy} onPress={onPress} />;
+}
 
 export function WithdrawButton({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');
-  const withdraw = useWithdraw(() => feedback.success(t('withdraw.done')));
-
-  async function onPress(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('withdraw.title'),
-      message: t('withdraw.message'),
-      confirmLabel: t('withdraw.action'),
-      destructive: true,
-    });
-    if (confirmed) withdraw.mutate(report);
-  }
-
+  const withdraw = useWithdraw(() =>
+    feedback.success(t('withdraw.done', { report: t(`type.${report.type}`) })),
+  );
   return (
-    <Button
-      variant="dangerOutline"
+    <EndingButton
       label={t('withdraw.action')}
+      question={{ title: t('withdraw.title'), message: t('withdraw.message') }}
       busy={withdraw.isPending}
-      onPress={onPress}
+      onConfirm={() => withdraw.mutate(report)}
     />
   );
 }
@@ -37,23 +44,27 @@ export function DeleteDraftButton({ report }: { report: Report }): ReactElement 
     feedback.success(t('draft.deleted'));
     router.dismissTo('/reports');
   });
-
-  async function onPress(): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: t('draft.deleteTitle'),
-      message: t('outbox.textLost'),
-      confirmLabel: t('draft.delete'),
-      destructive: true,
-    });
-    if (confirmed) discard.mutate(report);
-  }
-
   return (
-    <Button
-      variant="dangerOutline"
+    <EndingButton
       label={t('draft.delete')}
+      question={{ title: t('draft.deleteTitle'), message: t('outbox.textLost') }}
       busy={discard.isPending}
-      onPress={onPress}
+      onConfirm={() => discard.mutate(report)}
+    />
+  );
+}
+
+export function DiscardTypingButton({ entry }: { entry: ReportEntry }): ReactElement {
+  const { t } = useTranslation('reports');
+  const discard = useDiscardTyping(() => {
+    if (entry.stage === 'kept') router.dismissTo('/reports');
+  });
+  return (
+    <EndingButton
+      label={t('kept.discard')}
+      question={{ title: t('kept.discardTitle'), message: t('kept.discardMessage') }}
+      busy={discard.isPending}
+      onConfirm={() => discard.mutate(entry.content.type)}
     />
   );
 }

@@ -13,13 +13,16 @@ import { useWording } from './wording';
 export function ReportCard({ entry }: { entry: ReportEntry }): ReactElement {
   const { t } = useTranslation('reports');
   const words = useWording();
-  const { id, standing, content, report, queued } = entry;
+  const { id, stage, content, report, outgoing, typed } = entry;
   const subject = words.field('termId', content) ?? words.field('targetUnitCode', content);
-  const remark = queued ? queued.refusal && words.refusal(queued.refusal) : report?.comment;
+  const ownWords = stage === 'kept' ? content.payload.reason || content.payload.note : undefined;
+  const remark = outgoing
+    ? outgoing.refusal && words.refusal(outgoing.refusal)
+    : (report?.comment ?? ownWords);
 
   return (
     <Card
-      stripe={standing === 'notSent' ? 'danger' : standing === 'returned' ? 'primary' : undefined}
+      stripe={stage === 'notSent' ? 'danger' : stage === 'returned' ? 'primary' : undefined}
       onPress={() => router.push({ pathname: '/reports/[id]', params: { id } })}
     >
       <ListRow
@@ -33,6 +36,7 @@ export function ReportCard({ entry }: { entry: ReportEntry }): ReactElement {
           {remark}
         </Text>
       ) : null}
+      {typed && stage !== 'kept' && <Text variant="label">{t('kept.changes')}</Text>}
       <StatusLine {...entry} />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { COMPARED_FIELDS } from '@companion/core/reports/changes';
+import { DETAIL_FIELDS } from '@companion/core/reports/changes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -10,15 +10,12 @@ import { DemoTermsNote } from './DemoTermsNote';
 import { TermFacts, TermHeading } from './TermFacts';
 import { useWording } from './wording';
 
-// The term has a card of its own.
-const FIELDS = COMPARED_FIELDS.filter((field) => field !== 'termId');
-
 /** All that a report says, the same on the confirmation, the member's screen and the reviewer's. */
 export function ReportFields({ content }: { content: ReportContent }): ReactElement {
   const { t } = useTranslation('reports');
   const words = useWording();
   const { contract, payload } = content;
-  const rows = FIELDS.flatMap((field) => {
+  const rows = DETAIL_FIELDS.flatMap((field) => {
     const value = words.field(field, content);
     return value ? [<DetailRow key={field} label={t(`field.${field}`)} value={value} />] : [];
   });

@@ -8,14 +8,15 @@ import { ListPage } from '@/components/ui/ListPage';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useOwnReports } from '@/lib/hooks/reports/useOwnReports';
-import type { ReportEntry, Standing } from '@/lib/services/reports/entries';
+import type { ReportEntry, Stage } from '@/lib/services/reports/entries';
 import { useUser } from '@/lib/stores/session';
+import { MyContract } from './MyContract';
 import { ReportCard } from './ReportCard';
 import { useWording } from './wording';
 
-function withHeadings(entries: ReportEntry[]): (ReportEntry | Standing)[] {
+function withHeadings(entries: ReportEntry[]): (ReportEntry | Stage)[] {
   return entries.flatMap((entry, index) =>
-    entry.standing === entries[index - 1]?.standing ? [entry] : [entry.standing, entry],
+    entry.stage === entries[index - 1]?.stage ? [entry] : [entry.stage, entry],
   );
 }
 
@@ -37,22 +38,25 @@ export function ReportListScreen(): ReactElement {
       keyOf={(item) => (typeof item === 'string' ? item : item.id)}
       renderItem={(item) =>
         typeof item === 'string' ? (
-          <Section title={words.standing(item)} />
+          <Section title={words.stage(item)} />
         ) : (
           <ReportCard entry={item} />
         )
       }
       above={
-        role === 'reviewer' && (
-          <Card>
-            <ListRow
-              icon="fact-check"
-              title={t('queue:title')}
-              subtitle={t('queue:linkHint')}
-              onPress={() => router.push('/queue')}
-            />
-          </Card>
-        )
+        <>
+          <MyContract />
+          {role === 'reviewer' && (
+            <Card>
+              <ListRow
+                icon="fact-check"
+                title={t('queue:title')}
+                subtitle={t('queue:linkHint')}
+                onPress={() => router.push('/queue')}
+              />
+            </Card>
+          )}
+        </>
       }
       empty={<EmptyState icon="description" title={t('empty')} message={t('emptyHint')} />}
       footer={<Button icon="add" label={t('new')} onPress={() => router.push('/reports/new')} />}

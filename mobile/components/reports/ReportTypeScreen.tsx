@@ -19,7 +19,9 @@ export function ReportTypeScreen(): ReactElement {
     <Page title={t('new')} backTo="/reports">
       <Text tone="muted">{t('chooseType')}</Text>
       {REPORT_TYPES.map((type) => {
-        const open = openEntryOf(entries, type);
+        const begun =
+          openEntryOf(entries, type)?.entry ??
+          entries.find(({ typed, content }) => typed && content.type === type);
         return (
           <Card
             key={type}
@@ -31,7 +33,7 @@ export function ReportTypeScreen(): ReactElement {
               subtitle={t(`typeHint.${type}`)}
               trailing={<Icon name="chevron-right" tone="muted" />}
             />
-            {open && <StatusLine {...open.entry} />}
+            {begun && <StatusLine {...begun} />}
           </Card>
         );
       })}

@@ -1,4 +1,5 @@
 import type { Report } from '@companion/core/api/reports';
+import { awaitsOrder } from '@companion/core/reports/actions';
 import { isOverdue } from '@companion/core/reports/dueDates';
 import { isWaiting } from '@companion/core/reports/transitions';
 import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
@@ -9,31 +10,44 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { now } from '@/lib/services/clock';
-import type { Standing } from '@/lib/services/reports/entries';
+import type { Stage } from '@/lib/services/reports/entries';
 import { formatDay } from '@/lib/utils/dates';
-import { STANDING_LOOKS } from './appearance';
+import { STAGE_LOOKS } from './appearance';
 import { useWording } from './wording';
 
 interface StatusLineProps {
-  standing: Standing;
-  changedAt: string;
-  report?: Pick<Report, 'status' | 'dueOn'>;
+  stage: Stage;
+  changedAt?: string;
+  report?: Pick<Report, 'type' | 'status' | 'dueOn' | 'order'>;
 }
 
-/** The status pill, with the due date while a reviewer has the report and the last change otherwise. */
-export function StatusLine({ standing, changedAt, report }: StatusLineProps): ReactElement {
+export function StatusPill({ stage }: Pick<StatusLineProps, 'stage'>): ReactElement {
+  return <Pill label={useWording().stage(stage)} {...STAGE_LOOKS[stage]} />;
+}
+
+/** What the report waits for, or else the day of its last change. */
+export function StatusNote({ changedAt, report }: Omit<StatusLineProps, 'stage'>): ReactElement {
   const { t } = useTranslation('reports');
-  const words = useWording();
-  const dueOn = report && isWaiting(report.status) ? report.dueOn : null;
   const overdue = report !== undefined && isOverdue(report, kyivDate(now()));
+
+  function note(): string {
+    if (report && awaitsOrder(report)) return t('order.awaited');
+    if (!report?.dueOn || !isWaiting(report.status)) return changedAt ? formatDay(changedAt) : '';
+    return t(overdue ? 'overdueSince' : 'dueOn', { date: dottedDate(report.dueOn) });
+  }
+
+  return (
+    <Text variant={overdue ? 'label' : 'caption'} tone={overdue ? 'danger' : 'muted'}>
+      {note()}
+    </Text>
+  );
+}
+
+export function StatusLine({ stage, changedAt, report }: StatusLineProps): ReactElement {
   return (
     <View style={styles.line}>
-      <Pill label={words.standing(standing)} {...STANDING_LOOKS[standing]} />
-      <Text variant={overdue ? 'label' : 'caption'} tone={overdue ? 'danger' : 'muted'}>
-        {dueOn
-          ? t(overdue ? 'overdueSince' : 'dueOn', { date: dottedDate(dueOn) })
-          : formatDay(changedAt)}
-      </Text>
+      <StatusPill stage={stage} />
+      <StatusNote changedAt={changedAt} report={report} />
     </View>
   );
 }

@@ -3,39 +3,51 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
-import { formatDateTime } from '@/lib/utils/dates';
-import { STANDING_LOOKS } from './appearance';
+import { formatWithZone } from '@/lib/utils/formatWithZone';
+import { ORDER_ICON, STAGE_LOOKS } from './appearance';
+import { useWording } from './wording';
 
-function Step({ event, last }: { event: ReportEvent; last: boolean }): ReactElement {
+interface StepProps {
+  event: ReportEvent;
+  earlier: ReportEvent | undefined;
+  last: boolean;
+}
+
+function Step({ event, earlier, last }: StepProps): ReactElement {
   const { t } = useTranslation('reports');
   const styles = useStyles();
-  const { fromStatus, toStatus, movedToUnit, actorName, comment, at } = event;
-  const resubmitted = fromStatus === 'returned' && toStatus === 'submitted';
-  const status = t(resubmitted ? 'trail.resubmitted' : `status.${toStatus}`);
+  const words = useWording();
+  const { fromStatus, toStatus, movedToUnit, order, actorName, at } = event;
+  const comment = order ? Object.values(words.order(order)).join('\n') : event.comment;
+
+  function heading(): [IconName, string] {
+    if (movedToUnit) return ['swap-horiz', t('trail.moved', { unit: movedToUnit })];
+    if (order) return [ORDER_ICON, t(earlier?.order ? 'trail.orderMended' : 'trail.ordered')];
+    const resubmitted = fromStatus === 'returned' && toStatus === 'submitted';
+    return [
+      STAGE_LOOKS[toStatus].icon,
+      t(resubmitted ? 'trail.resubmitted' : `status.${toStatus}`),
+    ];
+  }
+  const [icon, title] = heading();
 
   return (
     <View role="listitem" style={styles.step}>
       <View style={styles.rail}>
         <View style={[styles.dot, last && styles.currentDot]}>
-          <Icon
-            name={movedToUnit ? 'swap-horiz' : STANDING_LOOKS[toStatus].icon}
-            size={15}
-            tone={last ? 'onPrimary' : 'muted'}
-          />
+          <Icon name={icon} size={15} tone={last ? 'onPrimary' : 'muted'} />
         </View>
         {!last && <View style={styles.line} />}
       </View>
       <View style={[styles.words, !last && styles.spaced]}>
-        <Text variant="strong">
-          {movedToUnit ? t('trail.moved', { unit: movedToUnit }) : status}
-        </Text>
+        <Text variant="strong">{title}</Text>
         <Text variant="caption" tone="muted">
-          {[formatDateTime(at), actorName].filter(Boolean).join(' · ')}
+          {[formatWithZone(at), actorName].filter(Boolean).join(' · ')}
         </Text>
         {comment ? (
           <Text selectable style={styles.comment}>
@@ -55,7 +67,12 @@ export function StatusTrail({ events }: { events: ReportEvent[] }): ReactElement
       <Card>
         <View role="list" aria-label={t('trail.title')}>
           {events.map((event, index) => (
-            <Step key={index} event={event} last={index === events.length - 1} />
+            <Step
+              key={index}
+              event={event}
+              earlier={events[index - 1]}
+              last={index === events.length - 1}
+            />
           ))}
         </View>
       </Card>

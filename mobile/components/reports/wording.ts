@@ -1,13 +1,14 @@
 import type { Unit } from '@companion/core/api/reports';
 import type { Language } from '@companion/core/people/language';
 import { findRank } from '@companion/core/people/ranks';
-import type { ComparedField } from '@companion/core/reports/changes';
+import type { DetailField } from '@companion/core/reports/changes';
+import type { ContractOrder } from '@companion/core/reports/order';
 import { formatPhone } from '@companion/core/reports/phone';
 import { isRefusal, REFUSALS } from '@companion/core/reports/refusals';
 import type { ContractTerm } from '@companion/core/reports/terms';
 import { dottedDate } from '@companion/core/time/kyiv';
 import { useTranslation } from 'react-i18next';
-import type { ReportContent, Standing } from '@/lib/services/reports/entries';
+import type { ReportContent, Stage } from '@/lib/services/reports/entries';
 import type { OutboxItem } from '@/lib/stores/outbox';
 import { useLanguage } from '@/lib/stores/preferences';
 
@@ -18,11 +19,12 @@ export const unitLabel = ({ code, name }: Pick<Unit, 'code' | 'name'>): string =
 
 export interface Wording {
   language: Language;
-  standing(standing: Standing): string;
+  stage(stage: Stage): string;
   rank(rankId: number): string;
   term(term: TermName): string;
+  order(order: ContractOrder): { name: string; period: string };
   /** One field of a report as people read it, or null when it is empty. */
-  field(field: ComparedField, content: Omit<ReportContent, 'type'>): string | null;
+  field(field: 'termId' | DetailField, content: Omit<ReportContent, 'type'>): string | null;
   /** In today's language, although it may have been refused in the other. */
   refusal(refusal: NonNullable<OutboxItem['refusal']>): string;
 }
@@ -36,11 +38,16 @@ export function useWording(): Wording {
   return {
     language,
     term,
-    standing(standing) {
-      if (standing === 'pending') return t('common:pendingSending');
-      return standing === 'notSent' ? t('common:notSent') : t(`status.${standing}`);
+    stage(stage) {
+      if (stage === 'kept') return t('kept.stage');
+      if (stage === 'pending') return t('common:pendingSending');
+      return stage === 'notSent' ? t('common:notSent') : t(`status.${stage}`);
     },
     rank: (rankId) => findRank(rankId)?.[language] ?? '',
+    order: ({ number, date, start, end }) => ({
+      name: t('order.name', { number, date: dottedDate(date) }),
+      period: t('order.period', { start: dottedDate(start), end: dottedDate(end) }),
+    }),
     field(field, { payload, contract, requestedUnit }) {
       const value = payload[field];
       if (!value) return null;
@@ -48,6 +55,9 @@ export function useWording(): Wording {
         case 'termId':
           return contract && term(contract.term);
         case 'startDate':
+          return contract && value < contract.expectedStart
+            ? t('term.startPassed', { date: dottedDate(value) })
+            : dottedDate(value);
         case 'leftOn':
           return dottedDate(value);
         case 'targetUnitCode':

@@ -1,13 +1,12 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useShowsTwoPanes, WIDEST_DESK } from '@/components/ui/TwoPanes';
 import { palettes, size } from '@/constants/theme';
 import { makeStyles, useScheme } from '@/lib/hooks/useTheme';
-import { startCrashReports } from '@/lib/device/crashReports';
 import { i18n } from '@/lib/utils/i18n';
 import { ConfirmHost } from './ConfirmHost';
 import { PlatformRoot } from './PlatformRoot';
@@ -36,7 +35,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const theme = useNavigationTheme();
   const ready = useAppReady();
-  useEffect(() => startCrashReports(), []);
   return (
     <I18nextProvider i18n={i18n}>
       <PlatformRoot>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { fonts, size } from '@/constants/theme';
+import { useOutbox } from '@/lib/hooks/useOutbox';
 import { usePalette } from '@/lib/hooks/useTheme';
 import { SideMenu } from './SideMenu';
 
@@ -18,6 +19,17 @@ export function MainTabs(): ReactElement {
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
   });
+
+  const unsent = useOutbox('report').items;
+  const refused = unsent.some(({ refusal }) => refusal);
+  const unsentMark: BottomTabNavigationOptions = {
+    tabBarBadge: unsent.length || undefined,
+    tabBarBadgeStyle: {
+      fontFamily: fonts.bold,
+      color: refused ? palette.onDanger : palette.onPrimary,
+      backgroundColor: refused ? palette.danger : palette.primary,
+    },
+  };
 
   return (
     <>
@@ -42,7 +54,10 @@ export function MainTabs(): ReactElement {
       >
         <Tabs.Screen name="index" options={tab(t('tabs.home'), 'home')} />
         <Tabs.Screen name="document" options={tab(t('tabs.document'), 'qr-code-2')} />
-        <Tabs.Screen name="reports" options={tab(t('tabs.reports'), 'description')} />
+        <Tabs.Screen
+          name="reports"
+          options={{ ...tab(t('tabs.reports'), 'description'), ...unsentMark }}
+        />
         <Tabs.Screen name="pulse" options={tab(t('tabs.pulse'), 'newspaper')} />
         <Tabs.Screen name="training" options={tab(t('tabs.training'), 'school')} />
       </Tabs>

@@ -48,16 +48,23 @@ const TOASTS: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOASTS} topOffset={top + size.header + space.sm} visibilityTime={3000} />;
+  // Over the title: the top of a page is where its status is.
+  return <Toast config={TOASTS} topOffset={top + 2} visibilityTime={3000} />;
 }
 
 const useStyles = makeStyles((palette) => ({
-  bounds: { maxWidth: '90%' },
+  // Clear of the header's outer buttons.
+  bounds: {
+    marginHorizontal: size.target + space.sm,
+    maxWidth: size.column - 2 * (size.target + space.sm),
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.md,
+    minHeight: size.header - 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: palette.onPrimary,

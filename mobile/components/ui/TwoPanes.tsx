@@ -42,6 +42,6 @@ export function TwoPanes({ list }: { list: ReactElement }): ReactElement {
 
 const useStyles = makeStyles((palette) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { flex: 1, borderRightWidth: 1, borderRightColor: palette.border },
+  list: { flex: 1, minWidth: 600, borderRightWidth: 1, borderRightColor: palette.border },
   item: { flex: 1 },
 }));

@@ -1,7 +1,9 @@
 import type { Page } from '@companion/core/api/common';
 import type {
   NewReport,
+  OrderRequest,
   QueueCounts,
+  QueueFilter,
   QueueItem,
   QueueSearch,
   Report,
@@ -12,6 +14,9 @@ import type {
 } from '@companion/core/api/reports';
 import type { ContractTerm } from '@companion/core/reports/terms';
 import { api } from './client';
+
+/** A large unit's export is megabytes, and an office's line may be slow. */
+const EXPORT_TIMEOUT_MS = 300_000;
 
 export const REPORTS_PATH = '/reports';
 export const transitionPath = (id: string): string => `/reports/${id}/transition`;
@@ -57,6 +62,10 @@ export async function moveReport(id: string, request: TransitionRequest): Promis
   return (await api.post<Report>(transitionPath(id), request)).data;
 }
 
+export async function recordOrder(id: string, request: OrderRequest): Promise<Report> {
+  return (await api.post<Report>(`/reports/${id}/order`, request)).data;
+}
+
 export async function fetchQueuePage(
   query: Omit<ReportsQuery, 'scope'>,
   signal: AbortSignal,
@@ -67,4 +76,9 @@ export async function fetchQueuePage(
 
 export async function fetchQueueCounts(params: QueueSearch): Promise<QueueCounts> {
   return (await api.get<QueueCounts>('/reports/counts', { params })).data;
+}
+
+export async function fetchQueueCsv(params: QueueFilter): Promise<ArrayBuffer> {
+  const options = { params, responseType: 'arraybuffer', timeout: EXPORT_TIMEOUT_MS } as const;
+  return (await api.get<ArrayBuffer>('/reports/export', options)).data;
 }

@@ -62,11 +62,11 @@ export function reportFormSchema(
   });
 }
 
-function inWords(code: string, language: Language): string {
+export function inWords(code: string, language: Language): string {
   return isRefusal(code) ? REFUSALS[code][language] : code;
 }
 
-/** The report as it will read, for the confirmation and for its time in the offline queue. */
+/** The report as it will read, for the confirmation and for its time in the outbox. */
 export function contentOf(
   type: ReportType,
   payload: ReportPayload,

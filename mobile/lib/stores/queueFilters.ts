@@ -9,14 +9,18 @@ export interface QueueFilters {
   q: string;
 }
 
-/** Shared by the queue and "Next report", which follows the same order. */
-export const useQueueFilters = create<QueueFilters>(() => ({
-  status: 'waiting',
-  type: undefined,
-  q: '',
-}));
+/** What the reviewer has picked. There is no status until they pick one. */
+const useChoices = create<Partial<QueueFilters>>(() => ({}));
+
+export const chooseFilters = (choice: Partial<QueueFilters>): void => useChoices.setState(choice);
+
+/** Shared by the queue, its export and "Next report". */
+export function useQueueFilters(): QueueFilters {
+  const { type, q = '', status = q ? 'all' : 'waiting' } = useChoices();
+  return { status, type, q };
+}
 
 // The search holds someone's name, which is not for whoever signs in next.
 useSession.subscribe(({ user }) => {
-  if (!user) useQueueFilters.setState(useQueueFilters.getInitialState());
+  if (!user) useChoices.setState({}, true);
 });

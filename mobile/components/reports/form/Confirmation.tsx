@@ -29,6 +29,12 @@ export function Confirmation({ type, form, context }: StepProps): ReactElement {
       {!online && <Banner icon="cloud-off" message={t('form.offline')} />}
       {reviewers?.available === false && <Banner variant="warning" message={t('noReviewer')} />}
       <OverlapWarning overlaps={overlapsFor(content.contract, context)} />
+      {payload.wishedUnitCode && !content.requestedUnit ? (
+        <Banner
+          variant="warning"
+          message={t('form.unitUnchecked', { code: payload.wishedUnitCode })}
+        />
+      ) : null}
       <AuthorCard />
       <ReportFields content={content} />
     </>

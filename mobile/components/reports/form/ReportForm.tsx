@@ -1,4 +1,6 @@
-import type { ReportPayload } from '@companion/core/reports/payloads';
+import { may } from '@companion/core/reports/actions';
+import { isNamedField, tooLongMessage } from '@companion/core/reports/names';
+import { reportPayload, type ReportPayload } from '@companion/core/reports/payloads';
 import { REFUSALS } from '@companion/core/reports/refusals';
 import { isOpen, type ReportType } from '@companion/core/reports/transitions';
 import { useMutation } from '@tanstack/react-query';
@@ -15,9 +17,10 @@ import { useKeptTyping } from '@/lib/hooks/reports/useKeptTyping';
 import { useReportContext } from '@/lib/hooks/reports/useReportContext';
 import { contentOf, reportFormSchema } from '@/lib/schemas/reportForm';
 import { feedback } from '@/lib/services/feedback';
-import type { ReportEntry, Typing } from '@/lib/services/reports/entries';
+import type { ReportEntry } from '@/lib/services/reports/entries';
 import { keepDraft, submitReport } from '@/lib/services/reports/filing';
-import { useWording } from '../wording';
+import type { Typing } from '@/lib/stores/reportTyping';
+import { FormNotices } from './FormNotices';
 import { STEPS } from './steps';
 import { SubmitButton } from './SubmitButton';
 import { useStepBack } from './useStepBack';
@@ -31,12 +34,12 @@ interface ReportFormProps {
 }
 
 export function ReportForm(props: ReportFormProps): ReactElement {
-  const { type, start, continued, onFiling, onFiled } = props;
+  const { type, continued, onFiling, onFiled } = props;
   const { t } = useTranslation(['reports', 'common']);
-  const words = useWording();
-  const { context, choices } = useReportContext(type);
+  const [start] = useState(props.start);
+  const { context, choices } = useReportContext(type, 'form');
   const form = useZodForm(reportFormSchema(type, context), start.values);
-  const typingKept = useKeptTyping(form, type, start.reportId);
+  const typingKept = useKeptTyping(form, type, start);
   const allowLeaving = useLeaveGuard(!typingKept);
   const [stepIndex, setStepIndex] = useState(0);
   const stepBack = useStepBack(stepIndex, setStepIndex);
@@ -45,9 +48,8 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   const step = steps[stepIndex] ?? steps[0];
   const lastStep = stepIndex === steps.length - 1;
   const report = continued?.report;
-  // The draft as this form found it. Once told that it has changed, the member may overwrite it.
-  const [seenVersion, setSeenVersion] = useState<number | undefined>(report?.version ?? 0);
-  const refusal = continued?.queued?.refusal;
+  // Once a save is refused because the draft has changed, the member may overwrite it.
+  const [seenVersion, setSeenVersion] = useState<number | undefined>(start.draftVersion ?? 0);
 
   // "Continue" is no submit, so the form would leave an error in place after it is put right.
   useEffect(
@@ -64,15 +66,16 @@ export function ReportForm(props: ReportFormProps): ReactElement {
 
   const file = useMutation({
     async mutationFn({ payload, submit }: { payload: ReportPayload; submit: boolean }) {
-      const filing = { id: start.reportId, content: contentOf(type, payload, context), continued };
-      if (submit) return { id: filing.id, filed: await submitReport(filing) };
+      const { reportId: id, replaces } = start;
+      const filing = { id, content: contentOf(type, payload, context), continued, replaces };
+      if (submit) return { id, filed: await submitReport(filing) };
       await keepDraft(filing, seenVersion);
-      return { id: filing.id, filed: true };
+      return { id, filed: true };
     },
     gcTime: 0,
     onMutate: () => onFiling(true),
     onSuccess({ id, filed }, { submit }) {
-      if (!filed) feedback.error(REFUSALS.openReportExists[words.language]);
+      if (!filed) feedback.error(REFUSALS.openReportExists[context.language]);
       else if (submit) feedback.vibrate('success');
       else feedback.success(t('draft.saved'));
       allowLeaving();
@@ -102,6 +105,16 @@ export function ReportForm(props: ReportFormProps): ReactElement {
     void form.handleSubmit((payload) => file.mutate({ payload, submit: true }), showFirstError)();
   }
 
+  function saveDraft(): void {
+    const payload = form.getValues();
+    const faults = reportPayload.safeParse(payload).error?.issues ?? [];
+    const tooLong = faults.map(({ path }) => path[0]).find(isNamedField);
+    if (!tooLong || tooLong === 'comment') return file.mutate({ payload, submit: false });
+    form.clearErrors();
+    form.setError(tooLong, { message: tooLongMessage(tooLong)[context.language] });
+    showFirstError();
+  }
+
   async function advance(): Promise<void> {
     if (!(await form.trigger(step.fields, { shouldFocus: true }))) return showFirstError();
     feedback.dismiss();
@@ -109,7 +122,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   }
 
   const progress = t('form.step', { step: stepIndex + 1, total: steps.length });
-  const canBeDraft = !report || report.status === 'draft' || !isOpen(report.status);
+  const canBeDraft = !report || may('author', 'saveDraft', report) || !isOpen(report.status);
   return (
     <Page
       key={step.name}
@@ -128,17 +141,9 @@ export function ReportForm(props: ReportFormProps): ReactElement {
     >
       <ProgressBar label={progress} done={stepIndex + 1} total={steps.length} />
       {!typingKept && <Banner variant="danger" message={t('form.typingNotKept')} />}
-      {!lastStep && refusal && (
-        <Banner variant="warning" title={t('common:notSent')} message={words.refusal(refusal)} />
+      {continued && !lastStep && !file.isPending && (
+        <FormNotices start={start} continued={continued} />
       )}
-      {!lastStep && report?.status === 'returned' && report.comment ? (
-        <Banner
-          variant="warning"
-          icon="undo"
-          title={t('reviewerComment')}
-          message={report.comment}
-        />
-      ) : null}
       <step.Body type={type} form={form} context={context} />
       {canBeDraft && (
         <Button
@@ -146,7 +151,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
           label={t('draft.save')}
           busy={file.isPending && !file.variables.submit}
           disabled={file.isPending}
-          onPress={() => file.mutate({ payload: form.getValues(), submit: false })}
+          onPress={saveDraft}
         />
       )}
     </Page>

@@ -1,5 +1,7 @@
 import { REFUSALS } from '@companion/core/reports/refusals';
 import type { ReportType } from '@companion/core/reports/transitions';
+import type { IsoDate } from '@companion/core/time/kyiv';
+import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -8,9 +10,9 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { Spinner } from '@/components/ui/Spinner';
-import { useStoredTyping } from '@/lib/hooks/reports/useKeptTyping';
 import { useOwnReports } from '@/lib/hooks/reports/useOwnReports';
 import { formStart, openEntryOf } from '@/lib/services/reports/entries';
+import { typingQuery } from '@/lib/services/reports/typing';
 import { useLanguage } from '@/lib/stores/preferences';
 import { ReportForm } from './ReportForm';
 
@@ -20,12 +22,24 @@ function showReport(id: string): void {
   router.push({ pathname: '/reports/[id]', params: { id } });
 }
 
+interface ReportFormScreenProps {
+  type: ReportType;
+  /** The report on whose screen the member tapped "Edit". */
+  editedId?: string;
+  /** From "Renew". A date that the member has already typed stays. */
+  renewsOn?: IsoDate;
+}
+
 /** Opens the form on a new report, or on the draft, returned or refused one of that type. */
-export function ReportFormScreen({ type }: { type: ReportType }): ReactElement {
+export function ReportFormScreen({
+  type,
+  editedId,
+  renewsOn,
+}: ReportFormScreenProps): ReactElement {
   const { t } = useTranslation('reports');
   const language = useLanguage();
   const entries = useOwnReports().data;
-  const typing = useStoredTyping(type);
+  const typing = useQuery(typingQuery(type));
   const [freshId] = useState(randomUUID);
   // From the moment of filing, the open report of this type is the form's own.
   const [filing, setFiling] = useState(false);
@@ -40,7 +54,7 @@ export function ReportFormScreen({ type }: { type: ReportType }): ReactElement {
     );
   }
 
-  const open = openEntryOf(entries, type);
+  const open = openEntryOf(entries, type, editedId);
   if (open?.blocks && !filing) {
     return (
       <Page {...frame}>
@@ -54,13 +68,24 @@ export function ReportFormScreen({ type }: { type: ReportType }): ReactElement {
       </Page>
     );
   }
-  const start = formStart(entries, open?.entry, typing.data, freshId);
+  const start = formStart({
+    entries,
+    continued: open?.entry,
+    editedId,
+    typing: typing.data,
+    freshId,
+  });
+  const { values } = start;
   return (
     <ReportForm
       // A draft can come to light after the form has opened.
       key={start.reportId}
       type={type}
-      start={start}
+      start={
+        renewsOn && !values.startDate
+          ? { ...start, values: { ...values, startDate: renewsOn } }
+          : start
+      }
       continued={open?.entry}
       onFiling={setFiling}
       onFiled={showReport}

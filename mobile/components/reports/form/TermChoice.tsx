@@ -7,6 +7,7 @@ import {
   MAX_DAYS_TO_START,
   type ContractTerm,
 } from '@companion/core/reports/terms';
+import { dottedDate } from '@companion/core/time/kyiv';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,9 +31,10 @@ export function TermChoice({ form, context }: StepProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'termId' });
   const [startDate, termVersion] = useWatch({ control, name: ['startDate', 'termVersion'] });
 
+  const wishedStart = wholeDate(startDate);
   const offers = terms
     .filter((term) => isOnOffer(term, today))
-    .map((term) => ({ term, ...assessTerm(term, author, today, wholeDate(startDate)) }))
+    .map((term) => ({ term, ...assessTerm(term, author, today, wishedStart) }))
     .sort((a, b) => Number(b.eligible) - Number(a.eligible) || a.term.months - b.term.months);
   const isChosen = ({ id, version }: ContractTerm) => id === field.value && version === termVersion;
   const conditionsChanged = offers.some(({ term }) => term.id === field.value && !isChosen(term));
@@ -60,6 +62,9 @@ export function TermChoice({ form, context }: StepProps): ReactElement {
         min={today}
         max={plusDays(today, MAX_DAYS_TO_START)}
       />
+      {wishedStart && wishedStart < today ? (
+        <Banner message={t('term.startPassed', { date: dottedDate(wishedStart) })} />
+      ) : null}
       <OverlapWarning overlaps={overlapsFor(considered, context)} />
       <Section title={t('term.choose')}>
         <DemoTermsNote />

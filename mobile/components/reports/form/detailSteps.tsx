@@ -8,6 +8,7 @@ import { useWording } from '../wording';
 import { AuthorCard } from './AuthorCard';
 import type { StepProps } from './stepProps';
 import { UnitChoice } from './UnitChoice';
+import { WishedUnit } from './WishedUnit';
 
 function PhoneField({ form }: StepProps): ReactElement {
   const { t } = useTranslation('reports');
@@ -63,15 +64,7 @@ export function ReturnDetails(props: StepProps): ReactElement {
       />
       <TextField control={control} name="reason" label={t('field.reason')} multiline />
       <PhoneField {...props} />
-      <TextField
-        control={control}
-        name="wishedUnitCode"
-        label={t('field.wishedUnitCode')}
-        hint={t('form.wishedUnitHint')}
-        optional
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <WishedUnit {...props} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import { useEffect } from 'react';
 import { fetchQueueCounts, fetchQueuePage } from '@/lib/api/reports';
 import { usePollWhileDown } from '@/lib/hooks/reports/usePollWhileDown';
 import { queueKeys } from '@/lib/services/reports/queueCache';
-import { waitingAfter, type QueuePlace } from '@/lib/services/reports/queueOrder';
+import { toDoAfter, workMayFollow, type QueuePlace } from '@/lib/services/reports/queueOrder';
 import { useQueueFilters, type QueueFilters } from '@/lib/stores/queueFilters';
 import { cursorPaging, itemsOf } from '@/lib/utils/paging';
 
@@ -51,9 +51,9 @@ export function useNextReportId(current: QueuePlace): string | undefined {
     refetchOnMount: false,
   });
   const { status } = useQueueFilters();
-  const next = waitingAfter(itemsOf(data), current)[0];
-  const listsWaiting = ['waiting', 'overdue', 'submitted', 'inReview'].includes(status);
-  const needsPage = listsWaiting && !next && hasNextPage && !isFetching && !isError;
+  const rows = itemsOf(data);
+  const next = toDoAfter(rows, current, status)[0];
+  const needsPage = workMayFollow(rows, status) && !next && hasNextPage && !isFetching && !isError;
 
   useEffect(() => {
     if (needsPage) void fetchNextPage();

@@ -1,4 +1,6 @@
-import type { Report, TransitionRequest } from '@companion/core/api/reports';
+import type { OrderRequest, Report } from '@companion/core/api/reports';
+import { may } from '@companion/core/reports/actions';
+import type { Decision } from '@companion/core/reports/transitions';
 import {
   useMutation,
   useQuery,
@@ -6,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { errorStatus } from '@/lib/api/errors';
-import { fetchReport, moveReport } from '@/lib/api/reports';
+import { fetchReport, moveReport, recordOrder } from '@/lib/api/reports';
 import { usePollWhileDown } from '@/lib/hooks/reports/usePollWhileDown';
 import { queryClient, showChange } from '@/lib/services/queryClient';
 import { applyToQueue, queueKeys } from '@/lib/services/reports/queueCache';
@@ -21,11 +23,13 @@ export function useReviewedReport(id: string): UseQueryResult<Report> {
   });
 }
 
+type Step<Request> = UseMutationResult<Report, Error, Request>;
+
 /** A reviewer's step. It is never queued: a decision is made on what the server holds now. */
-export function useReviewStep(id: string): UseMutationResult<Report, Error, TransitionRequest> {
+function useStep<Request>(id: string, send: (request: Request) => Promise<Report>): Step<Request> {
   const queryKey = queueKeys.report(id);
   return useMutation({
-    mutationFn: (request) => moveReport(id, request),
+    mutationFn: send,
     gcTime: 0,
     onSuccess(report) {
       const { status, version, order, userId: authorId, reviewerId: actorId } = report;
@@ -38,4 +42,23 @@ export function useReviewStep(id: string): UseMutationResult<Report, Error, Tran
       if (errorStatus(error) === 409) void queryClient.invalidateQueries({ queryKey });
     },
   });
+}
+
+export function useStartReview(id: string): Step<number> {
+  return useStep(id, (version) => moveReport(id, { to: 'inReview', version }));
+}
+
+/** Decides the report as it was `seen`, first starting its review if nobody had. */
+export function useDecide(id: string): Step<{ seen: Report; to: Decision; comment?: string }> {
+  return useStep(id, async ({ seen, to, comment }) => {
+    const { version } = seen;
+    if (!may('reviewer', 'startReview', seen)) return moveReport(id, { to, version, comment });
+    await moveReport(id, { to: 'inReview', version });
+    // Not the reply's version: to a repeat, the server answers with the report as it is now.
+    return moveReport(id, { to, version: version + 1, comment });
+  });
+}
+
+export function useRecordOrder(id: string): Step<OrderRequest> {
+  return useStep(id, (request) => recordOrder(id, request));
 }

@@ -1,4 +1,4 @@
-import type { Report } from '@companion/core/api/reports';
+import type { Report, Unit } from '@companion/core/api/reports';
 import type { ContractTerm } from '@companion/core/reports/terms';
 import { queryOptions } from '@tanstack/react-query';
 import {
@@ -7,11 +7,11 @@ import {
   fetchTerms,
   fetchTransferUnits,
 } from '@/lib/api/reports';
+import { noteFailure } from '@/lib/device/failures';
 import { requireSession } from '@/lib/services/account/session';
 import { announceChanges } from '@/lib/services/push/announceChanges';
 import { queryClient, showChange } from '@/lib/services/queryClient';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const NEEDED_OFFLINE = { persist: true, essential: true };
 
 /** The start of every key here. */
@@ -24,14 +24,11 @@ export const ownReportsQuery = queryOptions({
     const { vault } = requireSession();
     const reports = await fetchOwnReports();
     // A notice that cannot be shown must not keep the news itself off the screen.
-    void Promise.allSettled([announceChanges(vault, reports)]);
+    announceChanges(vault, reports).catch(noteFailure);
     return reports;
   },
   meta: NEEDED_OFFLINE,
 });
-
-// A delivery can fill this query before anything has asked for it, and must be stored then too.
-queryClient.setQueryDefaults(ownReportsQuery.queryKey, { meta: NEEDED_OFFLINE });
 
 export const termsQuery = queryOptions({
   queryKey: [...REPORTS_KEY, 'terms'],
@@ -40,12 +37,30 @@ export const termsQuery = queryOptions({
   meta: NEEDED_OFFLINE,
 });
 
+// A sync or a delivery can fill these before a screen has asked, and they must be stored then too.
+for (const { queryKey } of [ownReportsQuery, termsQuery]) {
+  queryClient.setQueryDefaults(queryKey, { meta: NEEDED_OFFLINE });
+}
+
+// The list tells whoever takes the phone which units make up two corps, so it is stored only for a
+// member who has opened the transfer form. Every other screen holds it in memory.
+
+export const unitsQuery = queryOptions({
+  queryKey: [...REPORTS_KEY, 'units'],
+  queryFn: fetchTransferUnits,
+  gcTime: 0,
+});
+
 export const transferUnitsQuery = queryOptions({
   queryKey: [...REPORTS_KEY, 'transferUnits'],
   queryFn: fetchTransferUnits,
-  staleTime: DAY_MS,
+  staleTime: 0,
   meta: NEEDED_OFFLINE,
 });
+
+export function keptUnits(): Unit[] {
+  return queryClient.getQueryData(transferUnitsQuery.queryKey) ?? [];
+}
 
 export const reviewerAvailabilityQuery = queryOptions({
   queryKey: [...REPORTS_KEY, 'reviewers'],
@@ -89,6 +104,6 @@ export function forgetOwnReport(id: string): void {
 
 export async function refreshOwnReports(): Promise<void> {
   // A first fetch is never restarted, and it may have been answered before the change.
-  await Promise.allSettled([queryClient.ensureQueryData(ownReportsQuery)]);
+  await queryClient.ensureQueryData(ownReportsQuery).catch(noteFailure);
   await queryClient.invalidateQueries({ queryKey: ownReportsQuery.queryKey, refetchType: 'all' });
 }

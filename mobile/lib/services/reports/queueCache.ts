@@ -32,10 +32,10 @@ export function refreshQueue(queryKey: QueryKey = queueKeys.all): void {
  * Brings the queue up to date with one change. A row that is loaded changes where it stands, so
  * that a decision deep in the queue neither refetches the pages above it nor loses the place.
  */
-export function applyToQueue({ reportId, status, version, actorId }: ReportChanged): void {
+export function applyToQueue({ reportId, status, version, order, actorId }: ReportChanged): void {
   const reorders = status === 'submitted' || actorId === null;
   const changed = (item: QueueItem) =>
-    item.id === reportId && item.version < version ? { ...item, status, version } : item;
+    item.id === reportId && item.version < version ? { ...item, status, version, order } : item;
 
   for (const [key, list] of queryClient.getQueriesData<QueuePages>({ queryKey: queueKeys.lists })) {
     const { isInvalidated, fetchStatus } = queryClient.getQueryState(key) ?? {};

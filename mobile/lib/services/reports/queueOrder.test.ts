@@ -1,5 +1,5 @@
 import type { QueueItem } from '@companion/core/api/reports';
-import { waitingAfter } from './queueOrder';
+import { toDoAfter } from './queueOrder';
 
 const row = (id: string, dueOn: string, submittedAt: string): QueueItem =>
   ({ id, dueOn, submittedAt, status: 'inReview' }) as QueueItem;
@@ -13,5 +13,12 @@ test.each([
   ['still holds', [skipped, current, sameDay, nextDay]],
   ['was refetched without', [skipped, sameDay, nextDay]],
 ])('a skipped report is not offered again when the list %s the decided one', (_, rows) => {
-  expect(waitingAfter(rows, current)).toEqual([sameDay, nextDay]);
+  expect(toDoAfter(rows, current, 'waiting')).toEqual([sameDay, nextDay]);
+});
+
+test('under "Awaiting order", the next report is the next one with no order', () => {
+  const approved = { type: 'contract', status: 'approved', order: null } as const;
+  const ordered = { ...sameDay, ...approved, order: { number: '1' } } as QueueItem;
+  const rows = [{ ...current, ...approved }, ordered, { ...nextDay, ...approved }];
+  expect(toDoAfter(rows, current, 'awaitingOrder')).toMatchObject([{ id: nextDay.id }]);
 });

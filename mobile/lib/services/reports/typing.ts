@@ -1,8 +1,10 @@
 import { REPORT_TYPES, type ReportType } from '@companion/core/reports/transitions';
+import type { UseQueryOptions } from '@tanstack/react-query';
 import { requireSession } from '@/lib/services/account/session';
-import { storedTyping } from '@/lib/stores/reportTyping';
+import { queryClient } from '@/lib/services/queryClient';
+import { storedTyping, type Typing } from '@/lib/stores/reportTyping';
 import { keyed } from '@/lib/stores/storage/declare';
-import type { Typing } from './entries';
+import { holdsText } from './entries';
 
 export interface TypingStore {
   read(): Promise<Typing | null>;
@@ -14,17 +16,32 @@ export interface TypingStore {
 export function typingStore(type: ReportType): TypingStore {
   const { vault } = requireSession();
   const stored = keyed(storedTyping, type);
+  const { queryKey } = typingQuery(type);
+
+  /** Screens follow at once, and go back to what is stored if the change could not be. */
+  async function change(typing: Typing | null): Promise<void> {
+    queryClient.setQueryData(queryKey, typing);
+    try {
+      await (typing ? vault.write(stored, typing) : vault.remove(stored));
+    } catch (error) {
+      void queryClient.invalidateQueries({ queryKey });
+      throw error;
+    }
+  }
+
+  return { read: () => vault.read(stored), write: change, clear: () => change(null) };
+}
+
+export function typingQuery(type: ReportType): UseQueryOptions<Typing | null> {
   return {
-    read: () => vault.read(stored),
-    write: (typing) => vault.write(stored, typing),
-    clear: () => vault.remove(stored),
+    queryKey: ['reportTyping', type],
+    queryFn: () => typingStore(type).read(),
+    staleTime: Infinity,
   };
 }
 
 /** The ids of the reports whose forms hold unsaved text. */
 export async function halfTypedIds(): Promise<string[]> {
   const forms = await Promise.all(REPORT_TYPES.map((type) => typingStore(type).read()));
-  return forms.flatMap((form) =>
-    form && Object.values(form.values).some(Boolean) ? [form.reportId] : [],
-  );
+  return forms.flatMap((form) => (holdsText(form) ? [form.reportId] : []));
 }

@@ -16,7 +16,7 @@ export function copiesOf(reportId: string, count: number): SQL {
         'id', gen_random_uuid(), 'user_id', enlisted.id,
         'register_number', register_number || right(service_number, 5),
         'queue_rank', queue_rank + service_number::int - 70000000,
-        'search_text', lower(last_name) || ' іван ' || service_number,
+        'search_text', replace(last_name, 'З', 'з') || ' іван ' || service_number,
         'signatory', signatory || jsonb_build_object('lastName', last_name,
           'firstName', first_name, 'patronymic', null, 'serviceNumber', service_number)) as changes
       from reports, enlisted where reports.id = ${reportId}),
