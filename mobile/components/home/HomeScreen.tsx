@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PostRow } from '@/components/pulse/PostRow';
+import { ContractReminder } from '@/components/reports/MyContract';
+import { UnsentMark } from '@/components/reports/UnsentMark';
 import { SurveyCard } from '@/components/surveys/SurveyCard';
 import { CourseSummary } from '@/components/training/CourseSummary';
 import { Card } from '@/components/ui/Card';
@@ -57,6 +59,8 @@ export function HomeScreen(): ReactElement {
     <Page title={t('tabs.home')} leading="menu" query={home.data && home}>
       <DocumentShortcut />
       <NewSignIns />
+      <UnsentMark />
+      <ContractReminder />
       {home.data ? <Blocks {...home.data} /> : <MissingData query={home} />}
     </Page>
   );
