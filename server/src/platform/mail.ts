@@ -6,6 +6,8 @@ import { telemetry } from './telemetry';
 
 const MAX_CONNECTIONS = 20;
 const MAX_UNSENT_LETTERS = 1000;
+/** Shorter than firewalls remember a silent connection. */
+const IDLE_MS = 30_000;
 const TRY_LATER = 421;
 const RETRY_PAUSE_MS = 500;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
@@ -45,6 +47,7 @@ export function smtpMailer(url: string, from: string, times = MAIL_TIMES): Requi
     dnsTimeout: times.connectMs,
     connectionTimeout: times.connectMs,
     greetingTimeout: times.connectMs,
+    idleTimeout: IDLE_MS,
     socketTimeout: times.giveUpMs,
   });
   const verify = sharingRuns(() => transport.verify());

@@ -1,5 +1,8 @@
+import type { ChildProcess } from 'node:child_process';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { once } from 'node:events';
 import fastify from 'fastify';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { preparePhoto } from '../records/portraits';
 import { replyToError } from './errorReplies';
 import { redrawImage } from './images';
@@ -28,4 +31,27 @@ test('a job’s error keeps its name and message', async () => {
     name: 'BadPhoto',
     message: expect.stringContaining('JPEG'),
   });
+});
+
+test('workers start when needed, and their deaths fail only the jobs in hand', async () => {
+  const started: ChildProcess[] = [];
+  const note = (message: unknown) => started.push((message as { process: ChildProcess }).process);
+  subscribe('child_process', note);
+  onTestFinished(() => void unsubscribe('child_process', note));
+  const killAll = () =>
+    Promise.all(started.splice(0).map((worker) => worker.kill('SIGKILL') && once(worker, 'exit')));
+  const own = fastify();
+  addWorkers(own);
+  await own.ready();
+  expect(started).toEqual([]);
+
+  const jobs = Array.from({ length: WORKERS + 1 }, () =>
+    own.offload(redrawImage, NO_PICTURE).catch(({ reason }) => reason),
+  );
+  await killAll();
+  expect(await Promise.all(jobs)).toEqual([...Array(WORKERS).fill('workerDied'), null]);
+
+  // As Ctrl-C does: it reaches the workers before the server closes.
+  await killAll();
+  await own.close();
 });

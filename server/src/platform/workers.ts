@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import type { FastifyInstance } from 'fastify';
+import PQueue from 'p-queue';
 import workerpool from 'workerpool';
 import { WORKER_PATH } from '../paths';
 import { Outage } from './errors';
@@ -8,6 +9,7 @@ import { Outage } from './errors';
 export const WORKERS = Math.min(4, Math.ceil(availableParallelism() / 2));
 export const MAX_WAITING_JOBS = 64;
 const JOB_TIMEOUT_MS = 60_000;
+const CLOSING_MS = 1500;
 
 /**
  * Runs a function that `jobs.ts` lists in a worker process. Its arguments and result must be plain
@@ -32,12 +34,17 @@ export function addWorkers(app: FastifyInstance): void {
     maxWorkers: WORKERS,
     forkOpts: { serialization: 'advanced' },
   });
-  app.addHook('onClose', async () => void (await pool.terminate(true)));
+  // The pool waits for ever for a dead worker to exit, and its own queue stands still meanwhile.
+  const queue = new PQueue({ concurrency: WORKERS });
+  app.addHook('onClose', async () => {
+    queue.clear();
+    await pool.terminate(true, CLOSING_MS).catch(() => app.log.debug('A worker had already ended'));
+  });
 
   const offload: Offload = async (job, ...args) => {
-    if (pool.stats().pendingTasks >= MAX_WAITING_JOBS) throw new Outage('workersBusy');
+    if (queue.size >= MAX_WAITING_JOBS) throw new Outage('workersBusy');
     try {
-      return await pool.exec(job.name, args).timeout(JOB_TIMEOUT_MS);
+      return await queue.add(async () => pool.exec(job.name, args).timeout(JOB_TIMEOUT_MS));
     } catch (error) {
       throw error instanceof workerpool.TerminateError ? new Outage('workerDied', error) : error;
     }
