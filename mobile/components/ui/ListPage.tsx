@@ -31,6 +31,8 @@ interface ListPageProps<Item> extends Omit<PageFrameProps, 'children'> {
   /** Filters or a search box. They stay in place while the list loads. */
   above?: ReactNode;
   empty: ReactElement;
+  /** Short rows, close together, for a desk. */
+  dense?: boolean;
 }
 
 /** In a browser a covered screen has no size. Told so, the list would lose its place and go blank. */
@@ -68,6 +70,10 @@ function RowSpace(): ReactElement {
   return <View style={styles.rowSpace} />;
 }
 
+function DenseSpace(): ReactElement {
+  return <View style={styles.denseSpace} />;
+}
+
 /** The frame of a long list: it draws only the rows in view and loads pages as they are reached. */
 export function ListPage<Item>({
   items,
@@ -75,6 +81,7 @@ export function ListPage<Item>({
   renderItem,
   above,
   empty,
+  dense,
   ...frame
 }: ListPageProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -98,9 +105,9 @@ export function ListPage<Item>({
         renderItem={({ item }) => renderItem(item)}
         CellRendererComponent={Cell}
         renderScrollComponent={renderScroller}
-        ItemSeparatorComponent={RowSpace}
-        contentContainerStyle={[pageContent.padded, styles.rows]}
-        ListHeaderComponentStyle={styles.header}
+        ItemSeparatorComponent={dense ? DenseSpace : RowSpace}
+        contentContainerStyle={[pageContent.padded, styles.rows, dense && styles.denseRows]}
+        ListHeaderComponentStyle={dense ? styles.denseHeader : styles.header}
         ListFooterComponentStyle={styles.footer}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -137,5 +144,8 @@ const styles = StyleSheet.create({
   rowSpace: { height: space.md },
   header: { paddingBottom: space.md },
   footer: { paddingTop: space.md },
+  denseRows: { paddingTop: space.xs },
+  denseSpace: { height: 3 },
+  denseHeader: { paddingBottom: space.xs },
   above: { gap: space.sm },
 });
