@@ -192,3 +192,6 @@ export function onRefused(listener: (item: OutboxItem) => void): () => void {
   refusalListeners.add(listener);
   return () => refusalListeners.delete(listener);
 }
+
+// To be deleted with their last callers.
+export { addToOutbox as enqueue, takeFromOutbox as cancelQueued };

@@ -1,0 +1,1 @@
+export { UnsentNotice as QueuedNotice } from './UnsentNotice';
