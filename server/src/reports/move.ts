@@ -13,7 +13,7 @@ import { enforceDailyLimit } from './dailyLimit';
 import type { Actor } from './locks';
 import { queueRankOf } from './queueRank';
 import { takeRegisterNumber } from './register';
-import { searchTextOf } from './search';
+import { searchTextOf } from '../records/search';
 import { pushOutbox, reportEvents, reports, type ReportRow } from './tables';
 
 interface TimelineEntry {

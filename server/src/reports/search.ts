@@ -1,8 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { searchWordsOf } from '../records/search';
 
-export { searchTextOf } from '../records/search';
-
 // The queue finds a report by PostgreSQL's prefix search over its author's words. Each word is
 // indexed behind a mark of its unit, so that a search reads nothing of the rest of the army.
 
