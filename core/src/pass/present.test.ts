@@ -14,8 +14,8 @@ describe('a presented code', () => {
     ['Коваленко Олександр Миколайович', 31, 13],
     ['Нечуйвітер-Великохатченко Олександрина Володимирівна', 52, 14],
   ])('for %s, %i characters, fits QR version %i', async (fullName, length, version) => {
-    // A naval rank's id takes one byte more than an army rank's.
-    const code = await exampleCode({ fullName, rankId: 122 });
+    // The highest rank ids take two bytes more than the lowest.
+    const code = await exampleCode({ fullName, rankId: 609 });
     expect(fullName).toHaveLength(length);
     expect(create(code, { errorCorrectionLevel: 'M' }).version).toBeLessThanOrEqual(version);
   });
