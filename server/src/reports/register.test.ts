@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { serverPath } from '../paths';
+import { hasPostgres } from '../testing/postgres';
 import { openOffice, type Office } from './testing/office';
 import { accepted, decide, filing, move, outcome, submit } from './testing/requests';
 import { reportRegisters, reports } from './tables';
@@ -66,3 +67,21 @@ test('the count starts again at New Year in Kyiv, and the upgrade numbers old re
   expect(await numbers()).toEqual(given);
   expect((await submit(await office.enlist())).registerNumber).toBe('А0001-2028-2');
 });
+
+test.runIf(hasPostgres)(
+  'the reports of a 0.1.0 database are numbered, and the register goes on',
+  async () => {
+    const release = serverPath('src/testing/releases/0.1.0');
+    const { settings } = JSON.parse(readFileSync(`${release}.json`, 'utf8'));
+    const upgraded = await openOffice({ seed: 'none', dump: `${release}.dump`, settings });
+    onTestFinished(() => upgraded.close());
+    const stored = await upgraded.db.select().from(reports);
+    const unnumbered = stored.filter((report) => !report.registerNumber);
+    expect(unnumbered).toEqual(stored.filter(({ status }) => status === 'draft'));
+
+    const thisYear = stored.filter((report) => report.registerNumber?.startsWith('А0001-2027-'));
+    expect((await upgraded.reviewer.get(`/reports/${thisYear[0].id}/pdf`)).status).toBe(200);
+    const next = await submit(await upgraded.enlist());
+    expect(next.registerNumber).toBe(`А0001-2027-${thisYear.length + 1}`);
+  },
+);
