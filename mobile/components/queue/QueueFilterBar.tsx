@@ -1,14 +1,11 @@
 import { REPORT_TYPES } from '@companion/core/reports/transitions';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Input, type InputProps } from '@/components/ui/Input';
+import { SearchInput } from '@/components/ui/SearchInput';
 import { useQueueCounts } from '@/lib/hooks/queue/useQueue';
 import { chooseFilters, useQueueFilters, type QueueFilters } from '@/lib/stores/queueFilters';
-
-const SEARCH_PAUSE_MS = 250;
-const LONGEST_SEARCH = 100;
 
 const STATUSES: readonly QueueFilters['status'][] = [
   'all',
@@ -26,27 +23,11 @@ const STATUSES: readonly QueueFilters['status'][] = [
 const counted = (label: string, count: number | undefined) =>
   count === undefined ? label : `${label} · ${count}`;
 
-export function QueueSearch({ style }: Pick<InputProps, 'style'>): ReactElement {
+const searchFor = (q: string): void => chooseFilters({ q });
+
+export function QueueSearch(): ReactElement {
   const { t } = useTranslation('queue');
-  const [search, setSearch] = useState(useQueueFilters().q);
-
-  useEffect(() => {
-    const pause = setTimeout(() => chooseFilters({ q: search.trim() }), SEARCH_PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [search]);
-
-  return (
-    <Input
-      aria-label={t('search')}
-      placeholder={t('search')}
-      inputMode="search"
-      autoCorrect={false}
-      maxLength={LONGEST_SEARCH}
-      value={search}
-      onChangeText={setSearch}
-      style={style}
-    />
-  );
+  return <SearchInput label={t('search')} initial={useQueueFilters().q} onSearch={searchFor} />;
 }
 
 export function QueueChips(): ReactElement {

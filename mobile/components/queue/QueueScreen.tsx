@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
 import { useIsDesk } from '@/components/ui/TwoPanes';
-import { size, space } from '@/constants/theme';
 import { useQueue } from '@/lib/hooks/queue/useQueue';
 import { stillMatches } from '@/lib/services/reports/queueOrder';
 import { useQueueFilters } from '@/lib/stores/queueFilters';
@@ -24,9 +23,14 @@ export function QueueList(): ReactElement {
     <ListPage
       title={t('title')}
       query={query}
+      dense={isDesk}
       actions={
         <>
-          {isDesk && <QueueSearch style={styles.searchInHeader} />}
+          {isDesk && (
+            <View style={styles.searchInHeader}>
+              <QueueSearch />
+            </View>
+          )}
           <ExportButton />
         </>
       }
@@ -57,6 +61,4 @@ export function QueueScreen(): ReactElement {
   return <EmptyState icon="fact-check" title={t('choose')} message={t('chooseHint')} />;
 }
 
-const styles = StyleSheet.create({
-  searchInHeader: { width: 236, minHeight: size.target, paddingVertical: space.sm },
-});
+const styles = StyleSheet.create({ searchInHeader: { width: 236 } });
