@@ -14,6 +14,8 @@ export function replyToError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
+  // The caller has hung up on a reply that was being streamed, as on any poor signal.
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE' && reply.raw.destroyed) return;
   const { status, code, text, headers } = refusalFor(error);
   if (status >= 500) {
     request.log.error({ route: request.routeOptions.url, error: loggable(error) }, code);
