@@ -68,7 +68,14 @@ async function contentScreens(list: (path: string) => Promise<any[]>): Promise<S
 async function reviewerScreens(server: TestServer, email: string): Promise<Screen[]> {
   const { list } = await listsOf(server, email);
   const [report] = await list('/reports?scope=unit&status=submitted&type=contract');
-  return at('/queue', `/queue/${report.id}`, '/reports/new/corpsTransfer');
+  const person = `/people/${(await server.recordOf('suspended@example.org')).id}`;
+  const colleague = await server.signIn('reviewer2@example.org');
+  const change = { email: 'a.rather.long.new.address@example.org' };
+  await colleague.post(`${person}/changes`, { id: crypto.randomUUID(), reason: 'Рапорт', change });
+  return [
+    ...at('/queue', `/queue/${report.id}`, '/reports/new/corpsTransfer'),
+    ...at('/people', '/people/proposals', person, `${person}/rank`),
+  ];
 }
 
 async function editorScreens(server: TestServer, email: string): Promise<Screen[]> {
