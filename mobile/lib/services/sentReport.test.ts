@@ -36,7 +36,7 @@ test.each([
     return phone.disk;
   });
   const queued = { id: 'r1', kind: 'report', path: '/reports', body: {}, refreshes: ['reports'] };
-  await jest.requireActual('./outbox').enqueue(queued);
+  await jest.requireActual('./outbox').addToOutbox(queued);
   await jest.advanceTimersByTimeAsync(0);
   write.mockRestore();
   afterEachWrite.push(new Map(phone.disk));
