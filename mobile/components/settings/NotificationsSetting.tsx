@@ -22,7 +22,10 @@ export function NotificationsSetting(): ReactElement {
   });
 
   async function turn(notifications: boolean): Promise<void> {
-    await setPreferences({ notifications }).catch(() => feedback.error(t('push.notSaved')));
+    await setPreferences({ notifications }).catch((error: unknown) => {
+      noteFailure(error);
+      feedback.error(t('push.notSaved'));
+    });
     if (notifications) await notices.askPermission();
     await permission.refetch();
     // With no network, the next sync tells the server.

@@ -10,8 +10,6 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Spinner } from './Spinner';
 
-export type { PageQuery };
-
 /** Stands in for content that has not arrived: a spinner, or the reason and a retry. */
 export function MissingData({ query }: { query: PageQuery }): ReactElement {
   const { t } = useTranslation();

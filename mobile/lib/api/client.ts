@@ -106,9 +106,3 @@ export async function accessTokenAfterRenewals(): Promise<string> {
   checkSignedIn(bearer);
   return bearer.tokens.accessToken;
 }
-
-/** A token that the server has just accepted, for a request that axios cannot make, such as a stream. */
-export async function freshAccessToken(): Promise<string> {
-  await api.get('/me');
-  return requireBearer().tokens.accessToken;
-}

@@ -24,7 +24,7 @@ function withoutMessage(error: unknown): Error {
 }
 
 /** Turns on reports of fatal errors and of rejections that nothing handles. Returns the undo. */
-export function startCrashReports(onUnhandled: (error: unknown) => void = reportError): () => void {
+export function startCrashReports(onUnhandled: (error: unknown) => void): () => void {
   const sdk = loadSdk();
   if (!sdk) return () => undefined;
   sdk.getCrashlytics();

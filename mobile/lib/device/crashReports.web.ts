@@ -1,9 +1,5 @@
 // Crashlytics has no browser SDK: the web app reports to its own console only.
 
-export function startCrashReports(): () => void {
-  return () => undefined;
-}
-
 export function markCrashReports(): void {}
 
 export function reportError(error: unknown): void {

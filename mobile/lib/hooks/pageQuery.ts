@@ -3,6 +3,5 @@ export interface PageQuery<Data = unknown> {
   data: Data | undefined;
   dataUpdatedAt: number;
   error: unknown;
-  isPaused?: boolean;
   refetch: () => Promise<unknown>;
 }

@@ -1,8 +1,6 @@
 import { CLOCK_TOLERANCE_SECONDS } from '@companion/core/pass/types';
 import { readClock, setClockOffset } from '@/lib/stores/clock';
 
-export { loadClock, noteServerTime, onClockSet } from '@/lib/stores/clock';
-
 // A code of the last or the next minute is still valid.
 const HARMLESS_OFFSET_MS = 60_000;
 

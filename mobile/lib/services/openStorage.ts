@@ -1,6 +1,6 @@
+import { loadClock } from '@/lib/stores/clock';
 import { loadPreferences } from '@/lib/stores/preferences';
 import { restoreSession } from './account/session';
-import { loadClock } from './clock';
 
 /**
  * Reads what the first screen and the background sync need; called again, it retries what could

@@ -17,10 +17,10 @@ import { queryClient } from './queryClient';
 import { halfTypedIds } from './reports/typing';
 import { queriesRestored, queriesStored } from './storedQueries';
 
-type DeliveryListener = (item: OutboxItem, reply: unknown) => void;
+type Listener = (item: OutboxItem) => void;
 
-const deliveryListeners = new Set<DeliveryListener>();
-const refusalListeners = new Set<(item: OutboxItem) => void>();
+const deliveryListeners = new Set<Listener>();
+const refusalListeners = new Set<Listener>();
 const followedSessions = new WeakSet<Session>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let failedRounds = 0;
@@ -110,7 +110,7 @@ async function send(session: Session, item: OutboxItem): Promise<void> {
   await queriesRestored();
   if (session.signal.aborted) return;
   ON_DELIVERY[item.kind](item, reply);
-  deliveryListeners.forEach((listener) => listener(item, reply));
+  deliveryListeners.forEach((listener) => listener(item));
   // Whenever the app is closed, the item is in the stored outbox or in its stored list.
   await queriesStored();
   await change(session, (items) => items.filter((other) => !isSame(other, item)));
@@ -182,16 +182,13 @@ export async function countUnsent(): Promise<number> {
 }
 
 /** Hears that the server has taken an item. Returns the way to stop. */
-export function onDelivered(listener: DeliveryListener): () => void {
+export function onDelivered(listener: Listener): () => void {
   deliveryListeners.add(listener);
   return () => deliveryListeners.delete(listener);
 }
 
 /** Hears that an item has become "Not sent". Returns the way to stop. */
-export function onRefused(listener: (item: OutboxItem) => void): () => void {
+export function onRefused(listener: Listener): () => void {
   refusalListeners.add(listener);
   return () => refusalListeners.delete(listener);
 }
-
-// To be deleted with their last callers.
-export { addToOutbox as enqueue, takeFromOutbox as cancelQueued };

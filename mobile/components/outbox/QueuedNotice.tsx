@@ -1,1 +1,0 @@
-export { UnsentNotice as QueuedNotice } from './UnsentNotice';
