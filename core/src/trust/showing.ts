@@ -1,14 +1,14 @@
 import { chainOf, findPage, pagesOf, type HeldList } from './heldList';
 import { countUpTo, type ListRecord } from './records';
 
-/** Six pictures of a camera at 30 a second, of which one or two catch the change of frame. */
-export const FRAME_MS = 200;
+/** About five pictures of a camera at 30 a second, of which one catches the change of frame. */
+export const FRAME_MS = 160;
 
 // A day, and the hour to which a page's time is rounded down.
 const NEWEST_SECONDS = 25 * 3600;
 const PAGES_PER_HEAD = 20;
-const OLDER_SHARE = 0.2;
-const MIN_OLDER_PER_ROUND = 6;
+const OLDER_SHARE = 1 / 3;
+const MIN_OLDER_PER_ROUND = 10;
 
 function shuffled(records: ListRecord[], random: () => number): ListRecord[] {
   return records

@@ -9,7 +9,7 @@ export interface Drawing {
   modules: number;
 }
 
-/** Not `QrSquare`: its search for the best modes and mask is too slow for five frames a second. */
+/** Not `QrSquare`: its search for the best modes and mask is too slow for six frames a second. */
 export function drawFrame(text: string): Drawing {
   // Any mask suits random ids, and a frame that scans badly under one comes again under another.
   const maskPattern = Math.floor(Math.random() * MASKS) as QRCodeMaskPattern;

@@ -22,7 +22,6 @@ function Age({ completeAt }: { completeAt: number }): ReactElement {
 }
 
 /** How long a withdrawal could have gone unnoticed by this phone. */
-export function ListAge(ignored: { issuedAt?: unknown; at?: unknown }): ReactElement | null;
 export function ListAge(): ReactElement | null {
   const { t } = useTranslation('handOver');
   const { trust, loaded, list, isFetching, isStored } = useTrust();

@@ -22,7 +22,8 @@ function show(progress: HandOverProgress): void {
   if (shallow(before, progress)) return;
   useHandOver.setState({ progress });
   if (progress.step !== 'receiving') {
-    feedback.vibrate(progress.step === 'done' ? 'success' : 'warning');
+    // The vibration of success is kept for a valid document.
+    feedback.vibrate(progress.step === 'done' ? 'tick' : 'warning');
   }
 }
 

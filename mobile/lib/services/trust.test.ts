@@ -14,6 +14,7 @@ jest.mock('expo-file-system', () => jest.requireActual('@/lib/device/testing/fil
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: async (kind: string) => mockVibrations.push(kind),
+  selectionAsync: async () => mockVibrations.push('tick'),
 }));
 
 const NOON = MORNING + 4 * HOUR;
@@ -109,7 +110,7 @@ test('a hand-over vibrates once however long the camera stays, and then leaves t
   }
   expect([app.useHandOver.getState().progress, mockVibrations]).toEqual([
     { step: 'done' },
-    ['success'],
+    ['tick'],
   ]);
   await jest.advanceTimersByTimeAsync(10_000);
   expect(app.useHandOver.getState().progress).toBeNull();

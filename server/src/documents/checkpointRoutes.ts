@@ -1,1 +1,0 @@
-export { checkpointRoutes } from '../trust/routes';
