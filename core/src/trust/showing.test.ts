@@ -10,9 +10,10 @@ function seededRandom(): () => number {
 it.each([
   [30, 3 * HOUR, 9],
   [3, 20 * HOUR, 2],
+  [90, HOUR / 2, 50],
 ])('shows all of %i pages, and the newest day most often', async (pages, pageSeconds, newest) => {
   const list = await sampleList(pages * 120, { pageSeconds });
-  const shown = await (await new TestPhone().sync(list.whole)).show(200, seededRandom());
+  const shown = await (await new TestPhone().sync(list.whole)).show(pages * 15, seededRandom());
   const times = list.pageFrames.map((frame) => shown.filter((each) => each === frame).length);
   const older = times.slice(0, -newest);
   expect(shown.slice(0, 2)).toEqual([list.headFrame, list.pageFrames[pages - 1]]);

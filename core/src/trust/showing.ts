@@ -7,8 +7,8 @@ export const FRAME_MS = 160;
 // A day, and the hour to which a page's time is rounded down.
 const NEWEST_SECONDS = 25 * 3600;
 const PAGES_PER_HEAD = 20;
-const OLDER_SHARE = 1 / 3;
-const MIN_OLDER_PER_ROUND = 10;
+const PAGES_IN_EVERY_ROUND = 32;
+const OLDER_PER_ROUND = 10;
 
 function shuffled(records: ListRecord[], random: () => number): ListRecord[] {
   return records
@@ -17,10 +17,16 @@ function shuffled(records: ListRecord[], random: () => number): ListRecord[] {
     .map(({ record }) => record);
 }
 
+/** Once in how many rounds a page is shown, by its place from the newest. */
+function periodOf(place: number, newestDay: number, all: number): number {
+  if (place >= newestDay) return Math.max(3, Math.ceil((all - newestDay) / OLDER_PER_ROUND));
+  // Of a day with very many withdrawals, most takers lack only the end.
+  return place < PAGES_IN_EVERY_ROUND ? 1 : 2;
+}
+
 /**
- * The records to show, without end; none if the phone has no whole signed list. Each round has all
- * of the newest day and the next few older pages. Rounds after the first are shuffled, so that a
- * camera that misses frames at a steady beat does not miss the same ones each time.
+ * The records to show, without end; none if the phone has no whole signed list. Rounds after the
+ * first are shuffled, so that a camera that misses frames at a steady beat misses different ones.
  */
 export function* recordsToShow(list: HeldList, random: () => number): Generator<ListRecord, void> {
   const { head } = list;
@@ -32,20 +38,12 @@ export function* recordsToShow(list: HeldList, random: () => number): Generator<
 
   const since = Math.min(head.issuedAt, pages[0]?.writtenAt ?? 0) - NEWEST_SECONDS;
   const firstOlder = pages.findIndex(({ writtenAt }) => writtenAt <= since);
-  const older = firstOlder < 0 ? [] : pages.slice(firstOlder);
-  const newest = pages.slice(0, pages.length - older.length);
-  const olderPerRound = Math.min(
-    older.length / 2,
-    Math.max(newest.length * OLDER_SHARE, MIN_OLDER_PER_ROUND),
-  );
+  const newestDay = firstOlder < 0 ? pages.length : firstOlder;
 
   for (let round = 0; ; round++) {
-    const due = Math.ceil((round + 1) * olderPerRound) - Math.ceil(round * olderPerRound);
-    const olderNow = older.splice(0, due);
-    older.push(...olderNow);
-    const shown = [...newest, ...olderNow].flatMap((page, index) =>
-      index > 0 && index % PAGES_PER_HEAD === 0 ? [head, page] : [page],
-    );
+    const shown = pages
+      .filter((_, place) => (place + round) % periodOf(place, newestDay, pages.length) === 0)
+      .flatMap((page, index) => (index > 0 && index % PAGES_PER_HEAD === 0 ? [head, page] : [page]));
     yield* round === 0 ? [head, ...shown] : shuffled([head, ...shown], random);
   }
 }
