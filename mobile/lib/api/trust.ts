@@ -1,7 +1,14 @@
 import type { PartRequest } from '@companion/core/trust/part';
+import { heldAccessToken } from './bearer';
 import { publicApi } from './client';
 
 export async function fetchPart(params: PartRequest): Promise<Uint8Array> {
-  const options = { params, responseType: 'arraybuffer' } as const;
-  return new Uint8Array((await publicApi.get<ArrayBuffer>('/trust/pages', options)).data);
+  // It only earns a signed-in guard a flood limit of their own.
+  const token = heldAccessToken();
+  const { data } = await publicApi.get<ArrayBuffer>('/trust/pages', {
+    params,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    responseType: 'arraybuffer',
+  });
+  return new Uint8Array(data);
 }
