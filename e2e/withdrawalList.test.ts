@@ -69,7 +69,10 @@ test('a long list outlasts a dropped line and a restart, and has no age until it
   await expectTypedVerdict(page, await code(), 'Invalid');
 });
 
-test('a list that the browser will not store is not called fresh', async ({ server, openPhone }) => {
+test('a list that the browser will not store is not called fresh', async ({
+  server,
+  openPhone,
+}) => {
   const { code } = await codesOf(server, MEMBER);
   const page = await openVerifier(await openPhone());
   server.clock.advance(5.5 * HOUR);

@@ -2,7 +2,7 @@ import { decodeBase45, encodeBase45 } from '../pass/base45';
 import { MAX_RECORD_BYTES, readRecord, type ListRecord } from './records';
 
 const FRAME_PREFIX = 'SL1:';
-export const MAX_FRAME_LENGTH = FRAME_PREFIX.length + Math.ceil(MAX_RECORD_BYTES * 1.5);
+const MAX_FRAME_LENGTH = FRAME_PREFIX.length + Math.ceil(MAX_RECORD_BYTES * 1.5);
 
 /** The text of the QR that hands one record to another phone. */
 export function frameOf({ bytes }: Pick<ListRecord, 'bytes'>): string {

@@ -43,7 +43,9 @@ export function* recordsToShow(list: HeldList, random: () => number): Generator<
   for (let round = 0; ; round++) {
     const shown = pages
       .filter((_, place) => (place + round) % periodOf(place, newestDay, pages.length) === 0)
-      .flatMap((page, index) => (index > 0 && index % PAGES_PER_HEAD === 0 ? [head, page] : [page]));
+      .flatMap((page, index) =>
+        index > 0 && index % PAGES_PER_HEAD === 0 ? [head, page] : [page],
+      );
     yield* round === 0 ? [head, ...shown] : shuffled([head, ...shown], random);
   }
 }

@@ -39,7 +39,11 @@ function SharingScreen(): ReactElement {
           {list.head && <ListAge />}
         </ScrollView>
         <View style={styles.column}>
-          <Button variant="outlineOnBlack" label={t('share.stop')} onPress={() => setTimeout(stopSharing, CLOSING_MS)} />
+          <Button
+            variant="outlineOnBlack"
+            label={t('share.stop')}
+            onPress={() => setTimeout(stopSharing, CLOSING_MS)}
+          />
         </View>
       </View>
     </Modal>
