@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId } from 'react';
 import { raiseBrightness } from '@/lib/device/display';
+import { noteFailure } from '@/lib/device/failures';
 import { usePreferences } from '@/lib/stores/preferences';
 
 /** Keeps the screen awake while a code shows, and bright unless night mode is on. */
@@ -18,8 +19,6 @@ export function useCheckpointDisplay(codeShows: boolean): void {
       () => false,
     );
     return () =>
-      void Promise.allSettled([
-        awake.then((held) => (held ? deactivateKeepAwake(tag) : undefined)),
-      ]);
+      void awake.then((held) => (held ? deactivateKeepAwake(tag) : undefined)).catch(noteFailure);
   }, [codeShows, tag]);
 }
