@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 import { HOUR } from '../server/src/testing/testClock';
 import { expect, test } from './support/fixtures';
-import { openDocument, passCodeOn, refresh, verdictOn } from './support/holder';
+import { openDocument, passCodeOn, refresh, shiftClock, verdictOn } from './support/holder';
 
 const MEMBER = 'member@example.org';
 const UNREACHABLE = 'The server cannot be reached';
@@ -74,6 +74,7 @@ test('a refresh whose reply was lost signs nobody out', async ({ server, openPho
   await page.route('/api/sync', dropReply);
   const dropped = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/sync'));
   server.clock.advance(73 * HOUR);
+  await shiftClock(page, 73 * HOUR);
   await page.reload();
   await expect(page.getByText('Reconnect to refresh')).toBeVisible();
   await dropped;

@@ -10,8 +10,8 @@ const SHORT_SCREEN = 700;
 const BORDER = 1;
 /** The header and the longest name with its rank, at normal text size. */
 const TEXT_HEIGHT = 160;
-/** That text, the tab bar and the gaps between them. */
-const HEIGHT_BESIDE_CODE = 306;
+/** That text, the photo code's button, the tab bar and the gaps between them. */
+const HEIGHT_BESIDE_CODE = 358;
 /** A line of time left or of warning, with its gap. */
 const LINE_HEIGHT = 28;
 const SMALLEST_CODE = 214;

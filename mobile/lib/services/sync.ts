@@ -3,8 +3,7 @@ import { isUnreachable } from '@/lib/api/errors';
 import type { Synced } from '@/lib/api/sync';
 import { noteFailure } from '@/lib/device/failures';
 import { usePreferences } from '@/lib/stores/preferences';
-import { takingTurns } from '@/lib/utils/takingTurns';
-import { currentSession, type Session } from './account/session';
+import { currentSession, requireSession, type Session } from './account/session';
 import { reportSignOuts } from './account/signOut';
 import { fetchMissingPhoto } from './documents/syncDocuments';
 import { drainOutbox } from './outbox';
@@ -13,12 +12,14 @@ import { queryClient } from './queryClient';
 import { renew } from './renewal';
 import { syncTrust } from './trust';
 
-// So that syncs which overlap do not each download the photo.
-const turns = takingTurns();
-
 async function syncLanguage({ signal }: Session, { profile }: Synced): Promise<void> {
   const { language } = usePreferences.getState();
   if (profile.language !== language && !signal.aborted) await changeUser({ language });
+}
+
+/** The member's own documents and reports, and no more. */
+export async function syncAccount(): Promise<void> {
+  await fetchMissingPhoto(requireSession(), await renew());
 }
 
 /**
@@ -39,8 +40,7 @@ export async function syncNow(): Promise<unknown[]> {
 
   const rest = [drainOutbox()];
   if (synced) {
-    const photo = turns.take('photo', () => fetchMissingPhoto(session, synced));
-    rest.push(photo, syncLanguage(session, synced), syncPushToken());
+    rest.push(fetchMissingPhoto(session, synced), syncLanguage(session, synced), syncPushToken());
   }
   if (!failures.some(isUnreachable)) rest.push(reportSignOuts(), syncTrust());
   await Promise.all(rest.map(attempt));

@@ -1,10 +1,10 @@
 import type { DocumentKind } from '@companion/core/pass/types';
 import { useEffect } from 'react';
 import { errorMessage } from '@/lib/api/errors';
+import { noteFailure } from '@/lib/device/failures';
 import { now } from '@/lib/services/clock';
 import { feedback } from '@/lib/services/feedback';
-import { renew } from '@/lib/services/renewal';
-import { syncNow } from '@/lib/services/sync';
+import { syncAccount } from '@/lib/services/sync';
 import { useDocumentSlots } from '@/lib/stores/documents';
 import { useRenewal } from '@/lib/stores/renewal';
 
@@ -16,14 +16,16 @@ function isFresh(kind: DocumentKind): boolean {
 }
 
 async function refresh(): Promise<void> {
-  await renew().catch((error: unknown) => feedback.error(errorMessage(error)));
+  await syncAccount().catch((error: unknown) => feedback.error(errorMessage(error)));
 }
 
 /** Has a document confirmed as it comes into view. Returns a refresh for the member to ask for. */
 export function useDocumentRefresh(kind: DocumentKind, onShow: boolean): () => Promise<void> {
   useEffect(() => {
     // A failure needs no toast here: the card says how old it is.
-    if (onShow && !isFresh(kind) && !useRenewal.getState().underWay) void syncNow();
+    if (onShow && !isFresh(kind) && !useRenewal.getState().underWay) {
+      syncAccount().catch(noteFailure);
+    }
   }, [kind, onShow]);
   return refresh;
 }

@@ -3,6 +3,7 @@ import { fetchPhoto } from '@/lib/api/documents';
 import type { AtHand, Synced } from '@/lib/api/sync';
 import type { Session } from '@/lib/services/account/session';
 import { useDocumentSlots, type Held } from '@/lib/stores/documents';
+import { takingTurns } from '@/lib/utils/takingTurns';
 import { keepDocument } from './storedDocuments';
 
 function heldDocuments(): Held[] {
@@ -39,11 +40,7 @@ export async function takeDocuments(session: Session, synced: Synced): Promise<v
   );
 }
 
-/** Apart from the passes, which on a poor line are what matters. */
-export async function fetchMissingPhoto(
-  session: Session,
-  { face, photoUrl }: Synced,
-): Promise<void> {
+async function addPhoto(session: Session, { face, photoUrl }: Synced): Promise<void> {
   const lacksIt = (held?: Held | null): held is Held =>
     !!held && !held.photo && held.fields.photoCode === face?.photoCode;
   if (!photoUrl || !heldDocuments().some(lacksIt)) return;
@@ -55,4 +52,11 @@ export async function fetchMissingPhoto(
       if (lacksIt(held)) await keepDocument(session, kind, { ...held, photo });
     }),
   );
+}
+
+const turns = takingTurns();
+
+/** Apart from the passes, which on a poor line are what matters. Syncs that overlap fetch it once. */
+export function fetchMissingPhoto(session: Session, synced: Synced): Promise<void> {
+  return turns.take('photo', () => addPhoto(session, synced));
 }

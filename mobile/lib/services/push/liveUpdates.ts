@@ -1,5 +1,6 @@
+import { noteFailure } from '@/lib/device/failures';
 import { applyToQueue, refreshQueue } from '@/lib/services/reports/queueCache';
-import { syncNow } from '@/lib/services/sync';
+import { syncAccount } from '@/lib/services/sync';
 import { pushGateway } from './gateway';
 
 /** Keeps the member's documents and reports, and a reviewer's queue, live. Returns the way to stop. */
@@ -8,7 +9,7 @@ export function followServer(userId: string): () => void {
     if (message.kind === 'report' && message.change.authorId !== userId) {
       return applyToQueue(message.change);
     }
-    void syncNow();
+    syncAccount().catch(noteFailure);
     if (message.kind === 'connected') refreshQueue();
   });
 }
