@@ -15,14 +15,16 @@ test('a reply that breaks off is logged, unless it was the caller who hung up', 
   const caller = new AbortController();
   const abandoned = new PassThrough();
   app.setErrorHandler(replyToError);
-  app.get('/abandoned', (_request, reply) => {
+  app.post('/abandoned', (_request, reply) => {
     void reply.send(abandoned);
     caller.abort();
   });
   app.get('/broken', async () => new PassThrough().destroy());
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
-  await expect(fetch(`${url}/abandoned`, caller)).rejects.toThrow();
+  await expect(
+    fetch(`${url}/abandoned`, { method: 'POST', body: 'text', signal: caller.signal }),
+  ).rejects.toThrow();
   await once(abandoned, 'close');
   await nextTurn();
   expect((await fetch(`${url}/broken`)).status).toBe(500);
