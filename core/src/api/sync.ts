@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { DIGEST_LENGTH } from '../sync/digest';
 import { textField } from '../text/field';
-import { refreshRequest, signInNotice, signInTokens, user } from './account';
+import { refreshRequest, signInNotice, tokenPair, user } from './account';
 import { isoTime } from './common';
 import { defenderId, militaryDocument, qrToken } from './documents';
 import { contractTerm, report } from './reports';
@@ -28,7 +28,7 @@ export const defenderIdPart = defenderId.omit(SENT_APART);
 export const syncReply = z.object({
   /** Null for a document that is not held or not valid. */
   passes: z.object({ document: qrToken.nullable(), defenderId: qrToken.nullable() }),
-  tokens: signInTokens,
+  tokens: tokenPair,
   syncedAt: isoTime,
   profile: orDigest(user),
   document: orDigest(documentPart).nullable(),

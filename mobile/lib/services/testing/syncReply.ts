@@ -5,7 +5,7 @@ import { userOf, type Reply } from './phone';
 export function syncReply(change: Partial<Record<keyof SyncReply, unknown>> = {}): Reply {
   const data: SyncReply = {
     passes: { document: null, defenderId: null },
-    tokens: { accessToken: 'access', refreshToken: 'refresh', signOutToken: 'sign-out' },
+    tokens: { accessToken: 'access', refreshToken: 'refresh' },
     syncedAt: new Date().toISOString(),
     profile: userOf('anna'),
     document: null,
