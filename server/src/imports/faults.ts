@@ -15,7 +15,11 @@ export function rowOf(path: string, row: number): string {
 }
 
 /** A value from a file, made short and safe to print on a terminal. */
-export function quoted(value: string, maxLength = MAX_QUOTED_LENGTH): string {
+export function quoted(value: string): string {
+  return quotedUpTo(MAX_QUOTED_LENGTH, value);
+}
+
+export function quotedUpTo(maxLength: number, value: string): string {
   const short = value.length > maxLength ? `${value.slice(0, maxLength)}…` : value;
   return `"${short.replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '\uFFFD')}"`;
 }

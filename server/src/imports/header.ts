@@ -1,6 +1,6 @@
 import { spellingKey, tidy, type RawCell } from './cells';
 import { keyOf, type Column, type Columns, type TableOptions } from './columns';
-import { quoted } from './faults';
+import { quotedUpTo } from './faults';
 
 /** Title rows may push the header down this far. */
 export const HEADER_SEARCH_ROWS = 50;
@@ -144,5 +144,5 @@ export function likeliest<Item>(items: Item[], headerOf: (item: Item) => Header)
 /** Whole, so that one can be copied into `--column`. */
 export function listTitles(titles: string[]): string {
   const listed = [...new Set(titles)].filter(Boolean).slice(0, MAX_TITLES_LISTED);
-  return listed.map((title) => quoted(title, MAX_TITLE_LENGTH)).join(', ');
+  return listed.map((title) => quotedUpTo(MAX_TITLE_LENGTH, title)).join(', ');
 }

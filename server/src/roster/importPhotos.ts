@@ -43,7 +43,7 @@ export const photosImporter: Importer = {
     const hasNoPhoto = sql`not exists (select from photos where user_id = ${users.id})`;
     const without = await run.tx.$count(users, and(isNull(users.dischargedAt), hasNoPhoto));
     const ignored = names.filter((name) => !PICTURE.test(name));
-    const named = ignored.slice(0, MAX_IGNORED_NAMED).map((name) => quoted(name));
+    const named = ignored.slice(0, MAX_IGNORED_NAMED).map(quoted);
     return {
       counts,
       notes: [
