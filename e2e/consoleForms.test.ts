@@ -28,6 +28,7 @@ test('errors stand beside their fields, and go as they are mended', async ({ edi
   await field(lesson, 'Video link').fill('http://example.org/scale.mp4');
   await field(question, 'Question text').fill('North is');
   await field(question, 'Option 1').fill('Up');
+  await editor.getByRole('checkbox', { name: 'Show to members' }).click();
 
   await button(editor, 'Save').click();
 

@@ -83,6 +83,7 @@ ALTER TABLE "sessions" ADD COLUMN "latest_clock" timestamp (3) with time zone;--
 ALTER TABLE "sign_in_codes" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "issuer_keys" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "passes" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "posts" ADD COLUMN "was_hidden" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "contract_open_ended" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "frozen" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "report_events" ADD COLUMN "actor_rank_id" smallint;--> statement-breakpoint

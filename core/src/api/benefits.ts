@@ -3,9 +3,14 @@ import { cursorQuery, filter, isoDate, isoTime } from './common';
 import { fault, optionalLink, requiredText, title } from './editing';
 import { CODE_MODES, OFFER_CATEGORIES } from '../benefits/offers';
 
-export const offersQuery = cursorQuery.extend({ category: filter(z.enum(OFFER_CATEGORIES)) });
+/** `scope=mine` lists the offers for which the caller has a personal code. */
+export const offersQuery = cursorQuery.extend({
+  category: filter(z.enum(OFFER_CATEGORIES)),
+  scope: filter(z.literal('mine')),
+});
+export type OffersQuery = z.infer<typeof offersQuery>;
 
-/** `GET /offers/{id}`, and `GET /offers?category=&cursor=`: a page of those on offer. */
+/** `GET /offers/{id}`, and `GET /offers?category=&scope=&cursor=`: a page of those on offer. */
 export const offer = z.object({
   id: z.string(),
   category: z.enum(OFFER_CATEGORIES),

@@ -9,11 +9,21 @@ import { textField } from '../text/field';
  *     POST   /editor/RESOURCE           input → 201, the input as saved
  *     PUT    /editor/RESOURCE/{id}      input → the input as saved
  *     DELETE /editor/RESOURCE/{id}      204
+ *
+ * One entry comes with an `ETag`. A `PUT` that sends it back as `If-Match` gets 409 `staleVersion`
+ * if someone has saved something else since.
  */
 export const EDITOR_RESOURCES = ['posts', 'courses', 'surveys', 'offers', 'statistics'] as const;
 export type EditorResource = (typeof EDITOR_RESOURCES)[number];
 
 export type Saved<Input> = Input & { id: string };
+
+/** `GET /editor/surveys/{id}/count` and `/editor/offers/{id}/count`: responses, or codes issued. */
+export const entryCount = z.object({ count: z.int() });
+export type EntryCount = z.infer<typeof entryCount>;
+
+export const MAX_COVER_MEGABYTES = 15;
+export const MAX_COVER_BYTES = MAX_COVER_MEGABYTES * 1024 * 1024;
 
 /** The messages of the inputs' own checks: keys that a form turns into its language. */
 export type InputFault =
@@ -30,12 +40,19 @@ export function fault(key: InputFault, ...path: string[]): { error: string; path
   return { error: key, path };
 }
 
-export function requiredText(maxLength: number): z.ZodString {
-  return textField(maxLength, { tidy: (text) => text.trim() }).min(1);
+/** It may be empty, as in a course that is still being written. */
+export function draftText(maxLength: number): z.ZodString {
+  return textField(maxLength, { tidy: (text) => text.trim() });
 }
 
-export const title = requiredText(200);
-export const markdown = requiredText(20_000);
+export function requiredText(maxLength: number): z.ZodString {
+  return draftText(maxLength).min(1);
+}
+
+export const draftTitle = draftText(200);
+export const draftMarkdown = draftText(20_000);
+export const title = draftTitle.min(1);
+export const markdown = draftMarkdown.min(1);
 
 const HTTPS_LINK = /^https:\/\/[^\s/\\@?#]+([/?#]\S*)?$/i;
 const UPLOADED_FILE = /^\/api\/media\/[\w-]+$/;
@@ -69,9 +86,18 @@ export const optionIndexes = z
   )
   .max(MAX_OPTIONS);
 
-export const questionFields = {
+const questionText = draftText(500);
+const optionText = draftText(200);
+
+export const draftQuestionFields = {
   /** The server gives it, and ignores one that is sent. */
   id: z.uuid().optional(),
-  text: requiredText(500),
-  options: z.array(requiredText(200)).max(MAX_OPTIONS),
+  text: questionText,
+  options: z.array(optionText).max(MAX_OPTIONS),
+};
+
+export const questionFields = {
+  ...draftQuestionFields,
+  text: questionText.min(1),
+  options: z.array(optionText.min(1)).max(MAX_OPTIONS),
 };

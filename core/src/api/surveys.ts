@@ -5,6 +5,8 @@ import { textField } from '../text/field';
 import { cursorQuery, filter, isoTime } from './common';
 import { fault, optionIndexes, questionFields, title } from './editing';
 
+export const MAX_SURVEY_QUESTIONS = 30;
+
 export const surveyQuestion = z.object({
   id: z.string(),
   text: z.string(),
@@ -81,7 +83,7 @@ export const surveyInput = z
     closesAt: modernTime,
     status: z.enum(SURVEY_STATUSES),
     resultsPublic: z.boolean(),
-    questions: z.array(surveyQuestionInput).min(1).max(30),
+    questions: z.array(surveyQuestionInput).min(1).max(MAX_SURVEY_QUESTIONS),
   })
   .refine(
     ({ opensAt, closesAt }) => Date.parse(opensAt) < Date.parse(closesAt),

@@ -1,17 +1,20 @@
 import { z } from 'zod';
 import { cursorQuery, filter, givenId, isoTime } from './common';
 import {
+  draftMarkdown,
+  draftQuestionFields,
+  draftText,
+  draftTitle,
   fault,
-  markdown,
   optionalMediaLink,
   optionIndexes,
-  questionFields,
-  requiredText,
   title,
 } from './editing';
 
 export const TEST_QUESTION_KINDS = ['single', 'multi'] as const;
 export const DEFAULT_PASS_PERCENT = 70;
+export const MAX_LESSONS = 30;
+export const MAX_TEST_QUESTIONS = 50;
 
 /** `POST /courses/{id}/lessons/{lessonId}/complete`, with no body; it can be repeated. */
 export const enrollment = z.object({
@@ -108,14 +111,23 @@ export type TestResult = z.infer<typeof testResult>;
 export const lessonInput = z.object({
   /** Send a saved lesson's id back, so that members keep their progress. A new one has none. */
   id: givenId.optional(),
-  title,
-  body: markdown,
+  title: draftTitle,
+  body: draftMarkdown,
   videoUrl: optionalMediaLink,
 });
 export type LessonInput = z.infer<typeof lessonInput>;
 
-export const testQuestionInput = z
-  .object({ ...questionFields, kind: z.enum(TEST_QUESTION_KINDS), correct: optionIndexes })
+export const testQuestionInput = z.object({
+  ...draftQuestionFields,
+  kind: z.enum(TEST_QUESTION_KINDS),
+  correct: optionIndexes,
+});
+export type TestQuestionInput = z.infer<typeof testQuestionInput>;
+
+const filled = z.string().min(1);
+
+const finishedQuestion = z
+  .object({ text: filled, options: z.array(filled), kind: z.string(), correct: optionIndexes })
   .refine(({ options }) => options.length >= 2, fault('twoOptionsNeeded', 'options'))
   .refine(
     ({ options, correct }) => correct.length > 0 && correct.every((at) => at < options.length),
@@ -125,25 +137,37 @@ export const testQuestionInput = z
     ({ kind, correct }) => kind === 'multi' || correct.length <= 1,
     fault('oneCorrectNeeded', 'correct'),
   );
-export type TestQuestionInput = z.infer<typeof testQuestionInput>;
 
-/** `/editor/courses` */
-export const courseInput = z.object({
-  title,
-  authorName: requiredText(120),
-  description: requiredText(2000),
-  passPercent: z.int().min(1).max(100).default(DEFAULT_PASS_PERCENT),
-  published: z.boolean(),
-  lessons: z
-    .array(lessonInput)
-    .min(1)
-    .max(30)
-    .refine((lessons) => {
-      const ids = lessons.flatMap(({ id }) => id ?? []);
-      return new Set(ids).size === ids.length;
-    }, fault('lessonRepeated')),
-  questions: z.array(testQuestionInput).min(1).max(50),
+const finishedCourse = z.object({
+  authorName: filled,
+  description: filled,
+  lessons: z.array(z.object({ title: filled, body: filled })).min(1),
+  questions: z.array(finishedQuestion).min(1),
 });
+
+/** `/editor/courses`. Until it is published, a course needs only its title filled in. */
+export const courseInput = z
+  .object({
+    title,
+    authorName: draftText(120),
+    description: draftText(2000),
+    passPercent: z.int().min(1).max(100).default(DEFAULT_PASS_PERCENT),
+    published: z.boolean(),
+    lessons: z
+      .array(lessonInput)
+      .max(MAX_LESSONS)
+      .refine((lessons) => {
+        const ids = lessons.flatMap(({ id }) => id ?? []);
+        return new Set(ids).size === ids.length;
+      }, fault('lessonRepeated')),
+    questions: z.array(testQuestionInput).max(MAX_TEST_QUESTIONS),
+  })
+  .superRefine((input, context) => {
+    if (!input.published) return;
+    for (const { path, message } of finishedCourse.safeParse(input).error?.issues ?? []) {
+      context.addIssue({ code: 'custom', path, message });
+    }
+  });
 export type CourseInput = z.infer<typeof courseInput>;
 
 export const courseRow = courseCard.pick({

@@ -17,6 +17,14 @@ export function surveyStatusAt({ status, opensAt, closesAt }: Schedule, now: Dat
   return now < closesAt ? status : 'closed';
 }
 
+/** The same, for a survey as the API gives it. */
+export function statusOfSurvey(
+  { status, opensAt, closesAt }: { status: SurveyStatus; opensAt: string; closesAt: string },
+  now: Date,
+): SurveyStatus {
+  return surveyStatusAt({ status, opensAt: new Date(opensAt), closesAt: new Date(closesAt) }, now);
+}
+
 export type ResultsRefusal = 'resultsPrivate' | 'surveyNotClosed' | 'tooFewResponses';
 
 /** Why this reader may not see the results, or null if they may. */

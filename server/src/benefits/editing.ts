@@ -1,15 +1,17 @@
 import { offerInput, offerRow, type OfferInput } from '@companion/core/api/benefits';
 import type { Saved } from '@companion/core/api/editing';
+import { offerSlips } from '@companion/core/editing/slips';
 import { eq } from 'drizzle-orm';
-import type { Edit, Editable } from '../editing/editorRoutes';
+import type { Edit, Editable } from '../editing/editable';
 import { newestFirst } from '../editing/newestFirst';
 import type { Queryable } from '../platform/database';
-import { offers } from './tables';
+import { offers, offerUses } from './tables';
 
 export const editableOffers: Editable<OfferInput> = {
   name: 'offers',
   table: offers,
   input: offerInput,
+  slips: offerSlips,
   row: offerRow,
   create: createOffer,
 
@@ -27,6 +29,12 @@ export const editableOffers: Editable<OfferInput> = {
   async read(db, id) {
     const [offer] = await db.select().from(offers).where(eq(offers.id, id));
     return offer;
+  },
+
+  async count(db, id) {
+    const codes = db.$count(offerUses, eq(offerUses.offerId, id));
+    const [offer] = await db.select({ codes }).from(offers).where(eq(offers.id, id));
+    return offer?.codes;
   },
 
   async replace(db, id, input) {

@@ -1,8 +1,7 @@
-import type { Offer, OfferUse } from '@companion/core/api/benefits';
+import type { Offer, OffersQuery, OfferUse } from '@companion/core/api/benefits';
 import type { Page } from '@companion/core/api/common';
-import type { OfferCategory } from '@companion/core/benefits/offers';
 import { kyivDate } from '@companion/core/time/kyiv';
-import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, gte, sql } from 'drizzle-orm';
 import { found } from '../editing/found';
 import { newestFirst } from '../editing/newestFirst';
 import { readableCode } from '../editing/readableCode';
@@ -18,25 +17,30 @@ export interface Visit {
 const isOnOffer = (now: Date) =>
   sql<boolean>`(${offers.active} and ${gte(offers.validUntil, kyivDate(now))})`;
 
-function selectWithCode(db: Queryable, userId: string) {
+// Not a join, for which the planner may read every member's code.
+function codeOf(db: Queryable, userId: string) {
   const ownCode = and(
     eq(offerUses.offerId, offers.id),
     eq(offerUses.userId, userId),
     eq(offers.codeMode, 'personal'),
   );
-  // Not a join, for which the planner may read every member's code.
-  const code = db.select({ code: offerUses.code }).from(offerUses).where(ownCode);
+  return db.select({ code: offerUses.code }).from(offerUses).where(ownCode);
+}
+
+function selectWithCode(db: Queryable, userId: string) {
+  const code = codeOf(db, userId);
   return db.select({ ...getTableColumns(offers), code: sql<string | null>`${code}` }).from(offers);
 }
 
 export async function listOffers(
   db: Queryable,
   { userId, now }: Visit,
-  { category, cursor }: { category?: OfferCategory; cursor?: string },
+  { category, scope, cursor }: OffersQuery,
 ): Promise<Page<Offer>> {
   const query = newestFirst(offers.createdAt, offers.id, cursor);
+  const hasCode = scope && exists(codeOf(db, userId));
   const rows = await selectWithCode(db, userId)
-    .where(and(isOnOffer(now), category && eq(offers.category, category), query.where))
+    .where(and(isOnOffer(now), category && eq(offers.category, category), hasCode, query.where))
     .orderBy(...query.orderBy)
     .limit(query.limit);
   return query.page(rows, (row) => row.createdAt);

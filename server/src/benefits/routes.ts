@@ -3,6 +3,7 @@ import { idParams, pageOf } from '@companion/core/api/common';
 import { editorRoutes } from '../editing/editorRoutes';
 import type { Api, Caller } from '../platform/api';
 import type { Services } from '../platform/services';
+import { codesFile } from './codesFile';
 import { editableOffers } from './editing';
 import { claimOffer, listOffers, readOffer } from './offers';
 
@@ -45,6 +46,25 @@ export function benefitsRoutes(api: Api, services: Services): void {
       },
     },
     ({ caller, params }) => claimOffer(db, visitOf(caller), params.id),
+  );
+
+  api.get(
+    '/editor/offers/:id/codes',
+    {
+      config: { access: 'editor' },
+      schema: {
+        summary: 'The codes issued, as CSV, with nothing of their holders',
+        tags: ['Editor'],
+        params: idParams,
+      },
+    },
+    async ({ params }, reply) => {
+      const file = await codesFile(db, params.id);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="codes.csv"')
+        .send(file);
+    },
   );
 
   editorRoutes(api, services, editableOffers);

@@ -1,53 +1,35 @@
-import { cursorQuery, idParams, pageOf, type Page } from '@companion/core/api/common';
-import type { EditorResource, Saved } from '@companion/core/api/editing';
+import { cursorQuery, idParams, pageOf } from '@companion/core/api/common';
+import { entryCount, type Saved } from '@companion/core/api/editing';
 import { eq } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { noContent, type Api } from '../platform/api';
-import type { Queryable } from '../platform/database';
 import type { Services } from '../platform/services';
+import type { Editable } from './editable';
 import { found } from './found';
+import { createEntry, replaceEntry, versionOf } from './saving';
 
 /** A course may hold 30 long lessons, in a script that takes two or three bytes a letter. */
 const MAX_INPUT_BYTES = 2 * 1024 * 1024;
 
-export interface Edit {
-  editorId: string;
-  now: Date;
-  /** For something new, if the editor's app chose one. */
-  id?: string;
-}
-
-/** One kind of content, as its editors see it. `read` and `replace` give nothing for an unknown id. */
-export interface Editable<Input> {
-  name: EditorResource;
-  table: PgTable & { id: PgColumn };
-  input: z.ZodObject & z.ZodType<Input>;
-  row: z.ZodObject;
-  list(
-    db: Queryable,
-    cursor: string | undefined,
-    now: Date,
-  ): Promise<Page<Record<string, unknown>>>;
-  read(db: Queryable, id: string): Promise<Saved<Input> | undefined>;
-  create(db: Queryable, input: Input, edit: Edit): Promise<Saved<Input>>;
-  replace(db: Queryable, id: string, input: Input, edit: Edit): Promise<Saved<Input> | undefined>;
-  /** Removes what only the deleted one used, and no foreign key ties to it. */
-  afterDelete?(tx: Queryable, deleted: Saved<Input>): Promise<void>;
-}
-
 /** List, read, create, replace and delete, under `/editor/NAME`. */
 export function editorRoutes<Input extends Record<string, unknown>>(
   api: Api,
-  { db, clock }: Services,
+  services: Services,
   resource: Editable<Input>,
 ): void {
-  const { name, table } = resource;
+  const { db, clock } = services;
+  const { name, table, count } = resource;
   const path = `/editor/${name}`;
   const config = { access: 'editor' } as const;
   const tags = ['Editor'];
   const body: z.ZodObject = resource.input;
   const saved = body.safeExtend({ id: z.string() });
+
+  function tagged(reply: Pick<FastifyReply, 'header'>, entry: Saved<Input>): Saved<Input> {
+    void reply.header('etag', versionOf(resource, entry));
+    return entry;
+  }
 
   api.get(
     path,
@@ -74,8 +56,24 @@ export function editorRoutes<Input extends Record<string, unknown>>(
         response: { 200: saved },
       },
     },
-    async ({ params }) => found(await resource.read(db, params.id)),
+    async ({ params }, reply) => tagged(reply, found(await resource.read(db, params.id))),
   );
+
+  if (count) {
+    api.get(
+      `${path}/:id/count`,
+      {
+        config,
+        schema: {
+          summary: `How many members have used one of the ${name}`,
+          tags,
+          params: idParams,
+          response: { 200: entryCount },
+        },
+      },
+      async ({ params }) => ({ count: found(await count(db, params.id)) }),
+    );
+  }
 
   api.post(
     path,
@@ -91,10 +89,10 @@ export function editorRoutes<Input extends Record<string, unknown>>(
     },
     async (request, reply) => {
       const { id, ...fields } = request.body as { id?: string };
-      const input = fields as Input;
-      const edit = { editorId: request.caller.userId, now: clock.now(), id };
-      const replaced = id && (await resource.replace(db, id, input, edit));
-      return replaced || reply.code(201).send(await resource.create(db, input, edit));
+      const saving = { editorId: request.caller.userId, input: fields as Input, id };
+      const replaced = id && (await replaceEntry(services, resource, { ...saving, id }));
+      if (replaced) return tagged(reply, replaced);
+      return reply.code(201).send(tagged(reply, await createEntry(services, resource, saving)));
     },
   );
 
@@ -104,16 +102,17 @@ export function editorRoutes<Input extends Record<string, unknown>>(
       config,
       bodyLimit: MAX_INPUT_BYTES,
       schema: {
-        summary: `Replace one of the ${name}`,
+        summary: `Replace one of the ${name}; with \`If-Match\`, only if it still has that \`ETag\``,
         tags,
         params: idParams,
         body,
         response: { 200: saved },
       },
     },
-    async (request) => {
-      const edit = { editorId: request.caller.userId, now: clock.now() };
-      return found(await resource.replace(db, request.params.id, request.body as Input, edit));
+    async ({ caller, params: { id }, headers, body: input }, reply) => {
+      const saving = { editorId: caller.userId, input: input as Input, id };
+      const ifMatch = headers['if-match'];
+      return tagged(reply, found(await replaceEntry(services, resource, { ...saving, ifMatch })));
     },
   );
 

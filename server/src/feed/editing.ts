@@ -1,10 +1,10 @@
 import type { Saved } from '@companion/core/api/editing';
 import { postInput, postRow, type PostInput } from '@companion/core/api/feed';
 import { eq } from 'drizzle-orm';
-import type { Edit, Editable } from '../editing/editorRoutes';
+import type { Edit, Editable } from '../editing/editable';
 import { mapPage, newestFirst } from '../editing/newestFirst';
 import type { Queryable } from '../platform/database';
-import { dropImage } from '../platform/media';
+import { dropUnusedCover, holdCover } from './covers';
 import { posts, postTags } from './tables';
 
 export const editablePosts: Editable<PostInput> = {
@@ -35,21 +35,22 @@ export const editablePosts: Editable<PostInput> = {
     return post;
   },
 
-  replace: (db, id, input, { now }) =>
-    db.transaction(async (tx) => {
-      const [before] = await tx.select().from(posts).where(eq(posts.id, id)).for('update');
-      if (!before) return undefined;
-      // A correction keeps the post's date; publishing a draft puts it at the top.
-      const listedAt = input.published && !before.published ? now : before.listedAt;
-      await tx
-        .update(posts)
-        .set({ ...input, listedAt })
-        .where(eq(posts.id, id));
-      await tx.delete(postTags).where(eq(postTags.postId, id));
-      await listUnderTags(tx, id, input, listedAt);
-      if (before.coverUrl !== input.coverUrl) await dropUnusedCover(tx, before);
-      return { ...input, id };
-    }),
+  async replace(tx, id, input, { now }) {
+    const [before] = await tx.select().from(posts).where(eq(posts.id, id));
+    if (!before) return undefined;
+    await holdCover(tx, input);
+    const isNews = input.published && !before.published && !before.wasHidden;
+    const listedAt = isNews ? now : before.listedAt;
+    const wasHidden = before.wasHidden || (before.published && !input.published);
+    await tx
+      .update(posts)
+      .set({ ...input, listedAt, wasHidden })
+      .where(eq(posts.id, id));
+    await tx.delete(postTags).where(eq(postTags.postId, id));
+    await listUnderTags(tx, id, input, listedAt);
+    if (before.coverUrl !== input.coverUrl) await dropUnusedCover(tx, before);
+    return { ...input, id };
+  },
 };
 
 export async function createPost(
@@ -59,6 +60,7 @@ export async function createPost(
 ): Promise<Saved<PostInput>> {
   const post = { ...input, id };
   await db.transaction(async (tx) => {
+    await holdCover(tx, input);
     await tx.insert(posts).values({ ...post, listedAt: now, authorId: editorId });
     await listUnderTags(tx, post.id, input, now);
   });
@@ -73,14 +75,4 @@ async function listUnderTags(
 ): Promise<void> {
   if (!published || tags.length === 0) return;
   await tx.insert(postTags).values(tags.map((tag) => ({ postId, tag, listedAt })));
-}
-
-/** A cover's link needs no sign-in, so a picture that was taken down must not stay behind it. */
-async function dropUnusedCover(
-  tx: Queryable,
-  { coverUrl }: Pick<PostInput, 'coverUrl'>,
-): Promise<void> {
-  if (!coverUrl) return;
-  const sharing = tx.select({ id: posts.id }).from(posts).where(eq(posts.coverUrl, coverUrl));
-  if ((await sharing.limit(1)).length === 0) await dropImage(tx, coverUrl);
 }

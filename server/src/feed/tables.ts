@@ -14,8 +14,10 @@ export const posts = pgTable(
     coverUrl: text(),
     tags: text().array().notNull(),
     published: boolean().notNull(),
-    /** Its place in the feed: when it was written, then when it was last made public. */
+    /** Its place in the feed: when it was written, then when it was first made public. */
     listedAt: instant().notNull(),
+    /** It has been public and was then hidden, so showing it again is no news. */
+    wasHidden: boolean().notNull().default(false),
     authorId: uuid()
       .notNull()
       .references(() => users.id),

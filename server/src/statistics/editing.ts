@@ -1,6 +1,7 @@
 import { hitStat, hitStatRow, type HitStat } from '@companion/core/api/statistics';
+import { figureSlips } from '@companion/core/editing/slips';
 import { desc, eq, sql } from 'drizzle-orm';
-import type { Editable } from '../editing/editorRoutes';
+import type { Editable } from '../editing/editable';
 import { ApiError, rootCause } from '../platform/errors';
 import { readCursor, toPage } from '../platform/paging';
 import { figureKey, keyOfFigure } from './figures';
@@ -12,6 +13,7 @@ export const editableStatistics: Editable<HitStat> = {
   name: 'statistics',
   table: hitStats,
   input: hitStat,
+  slips: figureSlips,
   row: hitStatRow,
 
   async list(db, cursor) {

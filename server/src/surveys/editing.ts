@@ -5,12 +5,12 @@ import {
   type SurveyInput,
   type SurveyQuestion,
 } from '@companion/core/api/surveys';
+import { surveySlips } from '@companion/core/editing/slips';
 import { surveyStatusAt } from '@companion/core/surveys/lifecycle';
 import { eq } from 'drizzle-orm';
-import type { Edit, Editable } from '../editing/editorRoutes';
+import type { Edit, Editable } from '../editing/editable';
 import { mapPage, newestFirst } from '../editing/newestFirst';
 import { readsTheSame } from '../editing/questions';
-import type { Clock } from '../platform/clock';
 import type { Queryable } from '../platform/database';
 import { describeSurvey } from './reading';
 import { refusal } from './refusals';
@@ -19,10 +19,13 @@ import { surveys, type StoredSurvey } from './tables';
 type Definition = Omit<StoredSurvey, 'id' | 'responseCount' | 'tally'>;
 type SavedSurvey = Saved<Omit<SurveyInput, 'questions'>> & { questions: SurveyQuestion[] };
 
-export const editableSurveys = (clock: Clock): Editable<SurveyInput> => ({
+export const editableSurveys: Editable<SurveyInput> = {
   name: 'surveys',
   table: surveys,
   input: surveyInput,
+  // A program may add a survey that is already over, which ends nothing.
+  slips: (input, now, saved) =>
+    surveySlips(input, now, saved).filter(({ code }) => saved || code !== 'lastDayPast'),
   row: surveyRow,
   create: createSurvey,
 
@@ -49,19 +52,22 @@ export const editableSurveys = (clock: Clock): Editable<SurveyInput> => ({
     return survey && toSaved(id, survey);
   },
 
-  replace: (db, id, input) =>
-    db.transaction(async (tx) => {
-      const [before] = await tx.select().from(surveys).where(eq(surveys.id, id)).for('update');
-      if (!before) return undefined;
-      // Read under the lock, so that a survey whose results were just seen cannot be extended.
-      const now = clock.now();
-      const wanted = toDefinition(input);
-      const hasOpened = before.responseCount > 0 || surveyStatusAt(before, now) !== 'draft';
-      const after = hasOpened ? amendOpened(before, wanted, now) : wanted;
-      await tx.update(surveys).set(after).where(eq(surveys.id, id));
-      return toSaved(id, after);
-    }),
-});
+  async count(db, id) {
+    const { responseCount } = surveys;
+    const [survey] = await db.select({ responseCount }).from(surveys).where(eq(surveys.id, id));
+    return survey?.responseCount;
+  },
+
+  async replace(tx, id, input, { now }) {
+    const [before] = await tx.select().from(surveys).where(eq(surveys.id, id));
+    if (!before) return undefined;
+    const wanted = toDefinition(input);
+    const hasOpened = before.responseCount > 0 || surveyStatusAt(before, now) !== 'draft';
+    const after = hasOpened ? amendOpened(before, wanted, now) : wanted;
+    await tx.update(surveys).set(after).where(eq(surveys.id, id));
+    return toSaved(id, after);
+  },
+};
 
 export async function createSurvey(
   db: Queryable,

@@ -94,5 +94,5 @@ export function surveysRoutes(api: Api, services: Services): void {
     ({ caller, params, query }) => listComments(db, caller, { ...params, ...query }, clock.now()),
   );
 
-  editorRoutes(api, services, editableSurveys(clock));
+  editorRoutes(api, services, editableSurveys);
 }

@@ -5,8 +5,9 @@ import {
   type CourseInput,
   type TestQuestionInput,
 } from '@companion/core/api/training';
+import { courseSlips } from '@companion/core/editing/slips';
 import { eq } from 'drizzle-orm';
-import type { Edit, Editable } from '../editing/editorRoutes';
+import type { Edit, Editable } from '../editing/editable';
 import { newestFirst } from '../editing/newestFirst';
 import { readsTheSame } from '../editing/questions';
 import type { Queryable } from '../platform/database';
@@ -18,6 +19,7 @@ export const editableCourses: Editable<CourseInput> = {
   name: 'courses',
   table: courses,
   input: courseInput,
+  slips: courseSlips,
   row: courseRow,
   create: createCourse,
   read: readCourse,
