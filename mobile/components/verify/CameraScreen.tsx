@@ -60,12 +60,9 @@ export function CameraScreen(): ReactElement {
   );
 
   return (
-    <NightFrame
-      backdrop={isLive && <Scanner torch={torch} onBroken={markBroken} />}
-      action={torchSwitch}
-      panel={<CheckPanel outcome={outcome} />}
-      footer={footer}
-    >
+    <NightFrame action={torchSwitch} panel={<CheckPanel outcome={outcome} />} footer={footer}>
+      {/* Below the verdict, not behind it: a camera focuses on the middle of its picture. */}
+      {isLive && <Scanner torch={torch} onBroken={markBroken} />}
       {state === 'ready' || state === 'starting'
         ? needsCamera(outcome) && <Viewfinder help={outcome ? null : t(`help.${help}`)} />
         : !outcome && <CameraTrouble state={state} onAsk={ask} />}

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,31 +13,27 @@ import { useSession } from '@/lib/stores/session';
 import { NightText } from './NightText';
 
 interface NightFrameProps {
-  /** Fills the screen behind everything else. */
-  backdrop?: ReactNode;
   /** After the title. */
   action?: ReactNode;
   footer: ReactNode;
-  /** On black, above the children, which are drawn over the backdrop. */
+  /** At the top. The children fill what it leaves. */
   panel: ReactNode;
   children: ReactNode;
 }
 
-export function NightFrame({
-  backdrop,
-  action,
-  footer,
-  panel,
-  children,
-}: NightFrameProps): ReactElement {
+export function NightFrame({ action, footer, panel, children }: NightFrameProps): ReactElement {
   const { t } = useTranslation(['verify', 'common']);
   const signedIn = useSession(({ user }) => user !== null);
   const checkId = useCheckpoint(({ check }) => check?.id);
   const { top, bottom } = useSafeAreaInsets();
+  const body = useRef<ScrollView>(null);
+
+  // With large text the body can scroll, and each check must start from its top.
+  useEffect(() => void body.current?.scrollTo({ y: 0, animated: false }), [checkId]);
+
   return (
     <KeyboardAvoider behavior="padding" style={styles.screen}>
       <StatusBar style="light" />
-      {backdrop}
       <View style={[styles.header, { paddingTop: top }]}>
         <IconButton
           icon="close"
@@ -58,8 +54,7 @@ export function NightFrame({
         {action}
       </View>
       <ScrollView
-        // With large text the body can scroll, and each check must start from its top.
-        key={checkId}
+        ref={body}
         tabIndex={0}
         contentContainerStyle={styles.body}
         keyboardShouldPersistTaps="handled"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { fixedColors } from '@/constants/theme';
 import { useOutcome, useTap } from '@/lib/hooks/verify/useCheck';
@@ -21,7 +20,9 @@ function Waiting(): ReactElement {
     <>
       <View style={styles.centre}>
         {notice ? (
-          <Banner variant="warning" title={t(`help.${notice}`)} />
+          <NightText role="alert" variant="strong" centered>
+            {t(`help.${notice}`)}
+          </NightText>
         ) : (
           <NightText centered>{t(isJudging ? 'help.checking' : 'typed.help')}</NightText>
         )}
