@@ -81,7 +81,7 @@ async function shootCheckpoint(member: Page) {
   await camera.aimAt(code);
   const front = await shoot(member, 'Works offline');
   await guard.getByTestId('holder-photo').waitFor();
-  const valid = await shoot(guard, 'Confirmed by the server');
+  const valid = await shoot(guard, 'Checked by the server');
 
   await server.run('status', '00100001', '--document', 'revoked', '--reason', 'Screenshots');
   camera.lookAway();
