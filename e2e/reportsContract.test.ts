@@ -89,7 +89,7 @@ test('an order with unusual dates is confirmed first, can be mended, and counts 
 }) => {
   const { id, contract, registerNumber } = await decide(reviewer, await submit(member), 'approved');
   const start = plusDays(contract!.expectedStart, 10);
-  await startReport(phone, /New contract Compare/);
+  await startReport(phone, /New contract/);
   await expect(text(phone, new RegExp(`${registerNumber}, awaiting its order`))).toBeVisible();
 
   await desk.goto(`/queue/${id}`);

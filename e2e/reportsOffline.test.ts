@@ -71,8 +71,9 @@ test('a refused report blocks nothing behind it', async ({ phone, member }) => {
   await goOffline(phone);
   await fileContract(phone);
   await button(phone, 'Back').click();
-  await startReport(phone, /Corps transfer/);
-  await phone.getByRole('radio', { name: /А0002/ }).click();
+  await startReport(phone, /Return to service/);
+  await field(phone, 'Date you left the unit').fill('2025-11-02');
+  await field(phone, 'Reason').fill('Хворіла мати');
   await field(phone, 'Phone number').fill('0671234567');
   await confirmAndSubmit(phone);
   await expect(text(phone, 'Pending sending')).toBeVisible();

@@ -58,7 +58,8 @@ export async function startReport(page: Page, type: RegExp) {
   await page.getByRole('tab', { name: 'Reports' }).click();
   await button(page, 'New report').click();
   await text(page, 'What do you want to ask for?').waitFor();
-  await button(page, type).click();
+  // A toast about an earlier report names its type too, but not first.
+  await button(page, new RegExp(`^${type.source}`)).click();
 }
 
 export async function fillContract(page: Page) {

@@ -42,3 +42,22 @@ test.each([
     expect(app.queryClient.getQueryData(ownReportsQuery.queryKey)).toEqual(after);
   }
 });
+
+test('a sync that was answered before a draft was saved does not hide it', async () => {
+  const app = await startApp();
+  await signInAs(app, 'anna');
+  const own = jest.requireActual<typeof import('./ownReports')>('./ownReports');
+  const shown = (): unknown => app.queryClient.getQueryData(own.ownReportsQuery.queryKey);
+  phone.answer = ({ params }) => ({
+    status: 200,
+    data: params ? { items: [draft], nextCursor: null } : draft,
+  });
+
+  const mark = own.ownReportsMark();
+  await save(jest.requireActual<FilingService>('./filing'));
+  own.takeOwnReports([], mark);
+  expect(shown()).toEqual([draft]);
+  await jest.advanceTimersByTimeAsync(0);
+  own.takeOwnReports([], own.ownReportsMark());
+  expect(shown()).toEqual([]);
+});

@@ -74,13 +74,11 @@ export function ownReportsMark(): number {
 
 /**
  * Shows a whole list that the server gave. If the shown one has changed since the mark, the reply
- * may be older than that change: it is then passed over, and the result is false.
+ * may be older than that change: it is then passed over, and the list is fetched again.
  */
-export function takeOwnReports(reports: Report[], mark: number): boolean {
-  const current = mark === ownReportsMark();
-  if (current) showChange<Report[]>(ownReportsQuery.queryKey, () => reports);
+export function takeOwnReports(reports: Report[], mark: number): void {
+  if (mark === ownReportsMark()) showChange<Report[]>(ownReportsQuery.queryKey, () => reports);
   else void refreshOwnReports();
-  return current;
 }
 
 export function takeTerms(terms: ContractTerm[]): void {
