@@ -7,6 +7,10 @@ import { isoDate, isoTime } from './common';
 export const ROLES = ['member', 'reviewer', 'editor'] as const;
 export type Role = (typeof ROLES)[number];
 
+/** Who issued a push token: Apple or Google. */
+export const PUSH_SERVICES = ['apns', 'fcm'] as const;
+export type PushService = (typeof PUSH_SERVICES)[number];
+
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_MINUTES = 10;
 export const MAX_TOKEN_LENGTH = 200;
@@ -55,6 +59,8 @@ export const user = z.object({
   unitId: z.string(),
   /** Of the sign-in that asks. */
   pushToken: z.string().nullable(),
+  /** Absent unless the token came with it. */
+  pushService: z.enum(PUSH_SERVICES).optional(),
   language: z.enum(LANGUAGES),
   fullName: z.string(),
   rankId: z.int(),
@@ -68,10 +74,15 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
-export const userChange = z.object({
-  language: z.enum(LANGUAGES).optional(),
-  pushToken: textField(1000).min(1).nullable().optional(),
-});
+export const userChange = z
+  .object({
+    language: z.enum(LANGUAGES).optional(),
+    pushToken: textField(1000).min(1).nullable().optional(),
+    pushService: z.enum(PUSH_SERVICES).optional(),
+  })
+  .refine(({ pushToken, pushService }) => !pushService || Boolean(pushToken), {
+    path: ['pushToken'],
+  });
 export type UserChange = z.infer<typeof userChange>;
 
 export const device = z.object({

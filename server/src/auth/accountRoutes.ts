@@ -1,4 +1,4 @@
-import { device, user, userChange } from '@companion/core/api/account';
+import { device, user, userChange, type PushService } from '@companion/core/api/account';
 import { idParams, pageOf } from '@companion/core/api/common';
 import { desc, eq, sql } from 'drizzle-orm';
 import { sessions } from '../documents/tables';
@@ -32,10 +32,12 @@ export function accountRoutes(api: Api, { db, clock }: Services): void {
         response: { 200: user },
       },
     },
-    async ({ caller, body: { language, pushToken } }) => {
+    async ({ caller, body: { language, pushToken, pushService = null } }) => {
       await db.transaction(async (tx) => {
         if (language) await tx.update(users).set({ language }).where(eq(users.id, caller.userId));
-        if (pushToken !== undefined) await claimPushToken(tx, caller.sessionId, pushToken);
+        if (pushToken !== undefined) {
+          await claimPushToken(tx, caller.sessionId, pushToken, pushService);
+        }
       });
       return readProfile(db, caller);
     },
@@ -89,10 +91,14 @@ async function claimPushToken(
   tx: Queryable,
   sessionId: string,
   pushToken: string | null,
+  pushService: PushService | null,
 ): Promise<void> {
   if (pushToken) {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${pushToken}))`);
-    await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
+    await tx
+      .update(sessions)
+      .set({ pushToken: null, pushService: null })
+      .where(eq(sessions.pushToken, pushToken));
   }
-  await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
+  await tx.update(sessions).set({ pushToken, pushService }).where(eq(sessions.id, sessionId));
 }

@@ -10,13 +10,19 @@ import { ROLE_IN_FORCE } from './caller';
 
 export async function readProfile(db: Queryable, caller: Caller): Promise<User> {
   const [row] = await db
-    .select({ record: users, unit: units, role: ROLE_IN_FORCE, pushToken: sessions.pushToken })
+    .select({
+      record: users,
+      unit: units,
+      role: ROLE_IN_FORCE,
+      pushToken: sessions.pushToken,
+      pushService: sessions.pushService,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .innerJoin(units, eq(units.id, users.unitId))
     .where(eq(sessions.id, caller.sessionId));
   if (!row) throw signInRequired();
-  const { record, unit, role, pushToken } = row;
+  const { record, unit, role, pushToken, pushService } = row;
   return {
     id: record.id,
     serviceNumber: record.serviceNumber,
@@ -25,6 +31,7 @@ export async function readProfile(db: Queryable, caller: Caller): Promise<User> 
     ...(role !== record.role && { withheldRole: record.role }),
     unitId: unit.id,
     pushToken,
+    ...(pushService && { pushService }),
     language: record.language,
     fullName: fullNameOf(record),
     rankId: record.rankId,

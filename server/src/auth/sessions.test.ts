@@ -201,6 +201,24 @@ describe('devices', () => {
     expect(changed.body).toMatchObject({ pushToken: 'one phone', language: 'en' });
     expect((await earlier.get('/me')).body.pushToken).toBeNull();
   });
+
+  test('a push service comes and goes with its token', async () => {
+    const phone = await server.signIn('member@example.org');
+    const other = await server.signIn('reviewer@example.org');
+    const iPhone = { pushToken: 'a1b2', pushService: 'apns' };
+    expect((await phone.patch('/me', { pushService: 'fcm' })).status).toBe(400);
+
+    for (const [caller, change, service] of [
+      [phone, { language: 'uk' }, 'apns'],
+      [phone, { pushToken: 'of an unnamed service' }, undefined],
+      [phone, { pushToken: null }, undefined],
+      [other, iPhone, undefined],
+    ] as const) {
+      expect((await phone.patch('/me', iPhone)).body).toMatchObject(iPhone);
+      await caller.patch('/me', change);
+      expect((await phone.get('/me')).body.pushService).toBe(service);
+    }
+  });
 });
 
 test.each([

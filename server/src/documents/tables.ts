@@ -1,3 +1,4 @@
+import { PUSH_SERVICES } from '@companion/core/api/account';
 import { DOCUMENT_KINDS } from '@companion/core/pass/types';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
@@ -23,6 +24,7 @@ export const sessions = pgTable(
     devicePublicKey: bytes().notNull(),
     deviceName: text(),
     pushToken: text().unique('sessions_push_token_unique'),
+    pushService: text({ enum: PUSH_SERVICES }),
     /** Counts refreshes. A refresh token is a signed session id and generation. */
     generation: integer().notNull().default(0),
     /** A keyed digest of the request that opened it, by which a repeat of that request is known. */

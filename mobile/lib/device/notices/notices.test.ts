@@ -4,6 +4,7 @@ import { syncReply } from '@/lib/services/testing/syncReply';
 const mockSystem = {
   granted: true,
   token: 'device-token' as string | null,
+  announceToken: (_: { devicePushToken: string }) => {},
   shown: [] as unknown[],
   tray: [] as unknown[],
   lastTap: null as unknown,
@@ -12,6 +13,13 @@ const mockSystem = {
 };
 
 jest.mock('expo/fetch', () => ({}));
+// Tokens go through the library's own code, which remembers a failure, over this native half.
+jest.mock('expo-notifications/build/PushTokenManager', () => ({
+  getDevicePushTokenAsync: async () =>
+    mockSystem.token ?? Promise.reject(new Error('No push service')),
+  addListener: (_event: string, listener: () => void) => (mockSystem.announceToken = listener),
+}));
+jest.mock('expo-notifications/build/warnOfExpoGoPushUsage');
 jest.mock('expo-notifications', () => {
   const permission = async () => ({ granted: mockSystem.granted, canAskAgain: true });
   return {
@@ -21,8 +29,8 @@ jest.mock('expo-notifications', () => {
       (mockSystem.channels[id] = channel),
     getPermissionsAsync: permission,
     requestPermissionsAsync: () => ((mockSystem.granted = true), permission()),
-    getDevicePushTokenAsync: async () =>
-      mockSystem.token ? { data: mockSystem.token } : Promise.reject(new Error('No push service')),
+    ...jest.requireActual('expo-notifications/build/getDevicePushTokenAsync'),
+    ...jest.requireActual('expo-notifications/build/TokenEmitter'),
     scheduleNotificationAsync: async ({ content }: { content: unknown }) =>
       mockSystem.shown.push(content),
     getPresentedNotificationsAsync: async () => mockSystem.tray,
@@ -55,8 +63,8 @@ async function launch() {
 }
 
 let app: Awaited<ReturnType<typeof launch>>;
-const tokensSent = () =>
-  phone.sent.filter(({ path }) => path === '/me').map(({ body }) => body.pushToken);
+const changesSent = () => phone.sent.filter(({ path }) => path === '/me').map(({ body }) => body);
+const tokensSent = () => changesSent().map(({ pushToken }) => pushToken);
 
 beforeEach(async () => {
   Object.assign(mockSystem, {
@@ -75,7 +83,7 @@ beforeEach(async () => {
       at: timeOfMove(index),
     }));
     const report = { id: 'r1', userId: 'anna', events };
-    const profile = { ...userOf('anna'), pushToken: tokensSent().at(-1) ?? null };
+    const profile = { ...userOf('anna'), ...changesSent().at(-1) };
     return path === '/sync' ? syncReply({ profile, reports: [report] }) : { status: 200 };
   };
   app = await launch();
@@ -167,6 +175,23 @@ test('with no push service the sync succeeds and keeps the last token', async ()
   mockSystem.token = null;
   await app.syncNow();
   expect(tokensSent()).toEqual(['device-token']);
+});
+
+test('after a failure, a later sync sends the token that the system has got since', async () => {
+  mockSystem.token = null;
+  await app.syncNow();
+  expect(tokensSent()).toEqual([]);
+
+  mockSystem.token = 'late-token';
+  mockSystem.announceToken({ devicePushToken: 'late-token' });
+  await app.syncNow();
+  expect(tokensSent()).toEqual(['late-token']);
+});
+
+test('a token that the server holds with no service is sent again with one', async () => {
+  phone.answer = () => syncReply({ profile: { ...userOf('anna'), pushToken: 'device-token' } });
+  await app.syncNow();
+  expect(changesSent()).toEqual([{ pushToken: 'device-token', pushService: 'apns' }]);
 });
 
 test('a push service that never answers does not hold the sync up', async () => {

@@ -2,7 +2,7 @@ import { STATUS_CHANGED } from '@companion/core/reports/notices';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { currentLanguage, i18n } from '@/lib/utils/i18n';
-import type { NoticePermission, Notices } from './types';
+import type { DeviceToken, NoticePermission, Notices } from './types';
 
 // The app's config names it too, as the channel of the relay's pushes.
 const CHANNEL = 'reports';
@@ -37,6 +37,16 @@ function permissionOf(answer: Notifications.NotificationPermissionsStatus): Noti
   return answer.canAskAgain ? 'askable' : 'blocked';
 }
 
+let latestToken: DeviceToken | null = null;
+
+function keepToken({ type, data }: Notifications.DevicePushToken): void {
+  latestToken = { pushToken: String(data), pushService: type === 'ios' ? 'apns' : 'fcm' };
+}
+
+// After one failure, `getDevicePushTokenAsync` repeats it until the app restarts. The token that
+// the system gets by itself, once it has a signal, arrives only here.
+Notifications.addPushTokenListener(keepToken);
+
 let lastOpened: Notifications.Notification | undefined;
 
 /** A push that was swiped away leaves no trace, like one that never came. */
@@ -63,13 +73,11 @@ export const notices: Notices = {
   async deviceToken() {
     // A push that arrives before its channel exists gets Android's default one, with sound.
     await createChannel();
-    return new Promise((resolve) => {
-      setTimeout(() => resolve(null), TOKEN_WAIT_MS);
-      Notifications.getDevicePushTokenAsync().then(
-        ({ data }) => resolve(String(data)),
-        () => resolve(null),
-      );
+    await new Promise((goOn) => {
+      setTimeout(goOn, TOKEN_WAIT_MS);
+      Notifications.getDevicePushTokenAsync().then(keepToken).then(goOn, goOn);
     });
+    return latestToken;
   },
 
   async show(reportId, changedAt) {

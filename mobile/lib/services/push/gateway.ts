@@ -1,5 +1,6 @@
 import type { ReportChanged } from '@companion/core/api/reports';
 import { changeUser } from '@/lib/api/account';
+import type { DeviceToken } from '@/lib/device/notices/types';
 import { useLiveStatus } from '@/lib/stores/liveStatus';
 import { openEventStream } from './eventStream';
 
@@ -12,14 +13,14 @@ export type PushMessage =
 
 export interface PushGateway {
   /** Gives the server this device's push token, or takes it back with null. */
-  register(token: string | null): Promise<void>;
+  register(token: DeviceToken | null): Promise<void>;
   /** Returns the way to stop. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }
 
 /** The gateway with no vendor: messages come from our own server's event stream. */
 export const pushGateway: PushGateway = {
-  register: (pushToken) => changeUser({ pushToken }),
+  register: (token) => changeUser(token ?? { pushToken: null }),
   onMessage: (handler) =>
     openEventStream({
       onEvent({ event, data }) {

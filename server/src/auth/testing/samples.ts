@@ -45,6 +45,8 @@ export const authSamples: FeatureSamples = (server, staff) => {
         return { body: { code: await server.lastCode('member@example.org') } };
       },
     ],
-    'PATCH /me': [async () => ({ body: { language: 'en', pushToken: 'token' } })],
+    'PATCH /me': [
+      async () => ({ body: { language: 'en', pushToken: 'token', pushService: 'fcm' } }),
+    ],
   };
 };
