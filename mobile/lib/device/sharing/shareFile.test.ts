@@ -5,7 +5,8 @@ import { shareFile, sweepSharedFiles } from './shareFile';
 
 const mockFiles = new Map<string, Uint8Array>();
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.useFakeTimers();
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw==' }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -45,4 +46,17 @@ test('a picture of a view is shared from the same folder', async () => {
     UTI: 'public.png',
   });
   expect(lastShared()).toEqual(Uint8Array.of(0x89, 0x50, 0x4e, 0x47));
+});
+
+test('a sheet that never answers keeps nobody waiting', async () => {
+  jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => undefined));
+  const done = jest.fn();
+  void shareImageOf({} as View, 'certificate-7').then(done);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(done).toHaveBeenCalled();
+});
+
+test('a sheet that cannot open is an error for the screen to show', async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No sheet'));
+  await expect(shareFile(pdf)).rejects.toThrow('No sheet');
 });
