@@ -76,6 +76,7 @@ CREATE TABLE "withdrawal_pages" (
 ALTER TABLE "passes" ALTER COLUMN "user_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ALTER COLUMN "email" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "number" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "push_service" text;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "request_digest" "bytea";--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "repeatable_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "aged_from" integer DEFAULT 0 NOT NULL;--> statement-breakpoint

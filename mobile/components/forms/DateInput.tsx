@@ -3,6 +3,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
   type DateTimePickerEvent,
 } from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -14,8 +15,24 @@ import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/lib/hooks/useTheme';
 import type { DateInputProps } from './dateInputProps';
 
-// The picker works in instants. Pinned to UTC both ways, it never sees the phone's time zone.
-const instantOf = (date: IsoDate) => new Date(`${date}T12:00:00Z`);
+// The picker works in instants. Pinned to UTC both ways, iOS's never sees the phone's time zone.
+const UTC = {
+  timeZoneName: 'UTC',
+  instantOf: (date: IsoDate) => new Date(`${date}T12:00:00Z`),
+  dateOf: (instant: Date) => instant.toISOString().slice(0, 10),
+};
+// Android's reads its limits in the phone's zone whatever it is told, and would be a day out.
+const PHONE_ZONE = {
+  timeZoneName: undefined,
+  instantOf: (date: IsoDate) => new Date(`${date}T12:00:00`),
+  dateOf: (instant: Date) => lightFormat(instant, 'yyyy-MM-dd'),
+};
+
+function nearestToToday(min?: IsoDate, max?: IsoDate): IsoDate {
+  const today = kyivDate(new Date());
+  if (min && today < min) return min;
+  return max && today > max ? max : today;
+}
 
 export function DateInput({
   label,
@@ -31,16 +48,17 @@ export function DateInput({
   const palette = usePalette();
   const [open, setOpen] = useState(false);
   const shown = value ? dottedDate(value) : t('form.chooseDate');
-  const start = value || (min ?? max ?? kyivDate(new Date()));
+  const start = value || nearestToToday(min, max);
+  const { timeZoneName, instantOf, dateOf } = Platform.OS === 'android' ? PHONE_ZONE : UTC;
 
   const picker = {
     mode: 'date',
-    timeZoneName: 'UTC',
+    timeZoneName,
     value: instantOf(start),
     minimumDate: min ? instantOf(min) : undefined,
     maximumDate: max ? instantOf(max) : undefined,
     onChange(event: DateTimePickerEvent, picked?: Date) {
-      if (event.type === 'set' && picked) onChange(picked.toISOString().slice(0, 10));
+      if (event.type === 'set' && picked) onChange(dateOf(picked));
     },
   } as const;
 
