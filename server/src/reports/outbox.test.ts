@@ -41,11 +41,21 @@ test('each change is posted once, and says only that a status changed', async ()
   const message = {
     id: expect.any(String),
     tokens: ['phone-1'],
+    devices: [{ token: 'phone-1', service: null }],
     title: 'The status of your report has changed',
     data: { reportId: submitted.id, at: submitted.events[0]!.at },
   };
   expect(relay.received).toEqual([message, message, message]);
   expect(new Set(relay.received.map(({ id }) => id)).size).toBe(3);
+});
+
+test('the relay is told which service each token is for', async () => {
+  await office.member.patch('/me', { pushToken: 'phone-1', pushService: 'apns' });
+  await submit(office.member);
+  await untilEmpty();
+  expect(relay.received).toMatchObject([
+    { tokens: ['phone-1'], devices: [{ token: 'phone-1', service: 'apns' }] },
+  ]);
 });
 
 test('a push that fails is tried again, ever later, under the same id', async () => {

@@ -77,7 +77,7 @@ export async function deliverDuePushes(services: RelayServices, url: string): Pr
 async function deliver({ db, clock, log }: RelayServices, url: string, push: Push): Promise<void> {
   // Read at each attempt, so that nothing goes to a phone that has since signed out or opted out.
   const devices = await db
-    .select({ token: sessions.pushToken, language: users.language })
+    .select({ token: sessions.pushToken, service: sessions.pushService, language: users.language })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.userId))
     .innerJoin(sessions, eq(sessions.userId, users.id))
@@ -85,6 +85,7 @@ async function deliver({ db, clock, log }: RelayServices, url: string, push: Pus
   const message = devices[0] && {
     id: push.id,
     tokens: devices.map((device) => device.token),
+    devices: devices.map(({ token, service }) => ({ token, service })),
     title: STATUS_CHANGED[devices[0].language],
     // The time is that of the timeline entry, by which the app knows not to announce it again.
     data: { reportId: push.reportId, at: push.createdAt.toISOString() },
