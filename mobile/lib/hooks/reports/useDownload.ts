@@ -14,8 +14,7 @@ export function useDownload(
   return useMutation({
     async mutationFn() {
       const bytes = new Uint8Array(await fetchContent());
-      // Not awaited: iOS never answers if an app is picked in the sheet and then cancelled.
-      shareFile({ ...file, bytes }).catch(onError);
+      await shareFile({ ...file, bytes });
     },
     onError,
   });
