@@ -9,15 +9,13 @@ export function usePalette(): Palette {
   return palettes[useScheme()];
 }
 
-/** Builds a style sheet once for each palette, and gives a hook that picks the current one. */
+/** Gives a hook for the current palette's style sheet, which is built when it is first needed. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  };
+  const sheets: Partial<Record<keyof typeof palettes, Styles>> = {};
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    return (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   };
 }
