@@ -1,6 +1,6 @@
 import { clear, createStore, delMany, get, getMany, keys, setMany } from 'idb-keyval';
 import { whileRunning } from '../instance.web';
-import { NewerFormatError, VAULT_FORMAT, type SealedStore } from './types';
+import { NewerFormatError, StorageError, VAULT_FORMAT, type SealedStore } from './types';
 
 // IndexedDB, since it can hold a key that scripts cannot export.
 const database = createStore('vault', 'entries');
@@ -26,6 +26,8 @@ async function createHeader(): Promise<Header> {
 
 export const sealedStore: SealedStore = {
   async get(name) {
+    // Said at the start, or the member would learn it only after spending a sign-in code.
+    if (!isSecureContext) throw new StorageError('A page served over plain HTTP cannot encrypt');
     const found = await getMany([HEADER_NAME, name], database);
     const [header, sealed] = found as [Header | undefined, Sealed | undefined];
     if (!header) return null;
