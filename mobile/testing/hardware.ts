@@ -10,6 +10,10 @@ const blank = () => ({
   requests: [] as string[],
   brightness: 0.4,
   captureBlocks: new Set<string>(),
+  blursInSwitcher: false,
+  /** What the fingerprint sensor will say of the next finger, and how often it was asked. */
+  sensor: { accepts: true, asked: 0 },
+  lastNoticeTap: null as object | null,
   notices: [] as { title: string; data?: object }[],
   appState: 'active' as AppStateStatus,
   appStateListeners: new Set<(state: AppStateStatus) => void>(),
@@ -62,8 +66,17 @@ jest.mock('expo-brightness', () => ({
 jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: async (key = 'default') => void mockPhone.captureBlocks.add(key),
   allowScreenCaptureAsync: async (key = 'default') => void mockPhone.captureBlocks.delete(key),
-  enableAppSwitcherProtectionAsync: async () => undefined,
-  disableAppSwitcherProtectionAsync: async () => undefined,
+  enableAppSwitcherProtectionAsync: async () => void (mockPhone.blursInSwitcher = true),
+  disableAppSwitcherProtectionAsync: async () => void (mockPhone.blursInSwitcher = false),
+}));
+
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { BIOMETRIC_STRONG: 3 },
+  getEnrolledLevelAsync: async () => 3,
+  async authenticateAsync() {
+    mockPhone.sensor.asked++;
+    return { success: mockPhone.sensor.accepts };
+  },
 }));
 
 jest.mock('expo-notifications', () => ({
@@ -74,9 +87,16 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: async () => ({ type: process.env.EXPO_OS, data: 'push-token' }),
   addPushTokenListener: () => ({ remove: () => undefined }),
   getPresentedNotificationsAsync: async () => [],
-  getLastNotificationResponse: () => null,
+  getLastNotificationResponse: () => mockPhone.lastNoticeTap,
+  clearLastNotificationResponse: () => void (mockPhone.lastNoticeTap = null),
   addNotificationResponseReceivedListener: () => ({ remove: () => undefined }),
   scheduleNotificationAsync: async ({ content }: any) => void mockPhone.notices.push(content),
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: () => undefined },
 }));
 
 jest.mock('expo-video', () => ({ VideoView: 'VideoView' }));

@@ -27,7 +27,11 @@ function connectRadio(running: AbortSignal) {
   axios.defaults.adapter = (config: any) =>
     overTheAir(
       `${config.method.toUpperCase()} ${config.url}`,
-      () => http({ ...config, timeout: 0 }),
+      () => {
+        // As a phone's XMLHttpRequest adapter does.
+        if (config.data === undefined) config.headers.setContentType(null);
+        return http({ ...config, timeout: 0 });
+      },
       new axios.AxiosError('Network Error', 'ERR_NETWORK', config),
     );
   jest.doMock('axios', () => axios);
@@ -40,8 +44,11 @@ function connectRadio(running: AbortSignal) {
 let closeRunningApp: (() => void) | undefined;
 
 export function closeApp() {
+  // Clearing the timers also resets their clock.
+  const phoneTime = Date.now();
   closeRunningApp?.();
   closeRunningApp = undefined;
+  jest.setSystemTime(phoneTime);
 }
 
 beforeEach(() => {
@@ -53,6 +60,7 @@ afterEach(closeApp);
 /** Starts the app afresh, with nothing but what the phone has stored. */
 export async function launchApp(serverUrl: string, initialUrl = '/') {
   closeApp();
+  const phoneTime = Date.now();
   jest.resetModules();
   Object.assign(process.env, { EXPO_PUBLIC_API_URL: serverUrl, RNTL_SKIP_AUTO_CLEANUP: 'true' });
   const running = new AbortController();
@@ -61,7 +69,6 @@ export async function launchApp(serverUrl: string, initialUrl = '/') {
   const { act, fireEvent, renderRouter } = library;
   // Real replies arrive when they will, also outside `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  const phoneTime = Date.now();
   const screen = renderRouter('./app', { initialUrl });
   jest.setSystemTime(phoneTime);
   closeRunningApp = () => {
@@ -109,6 +116,8 @@ export async function launchApp(serverUrl: string, initialUrl = '/') {
     see: (text: string | RegExp) => until(() => screen.getAllByText(text).at(-1)!),
     tap: async (text: string | RegExp) => fireEvent.press(await app.see(text)),
     tapOn: async (testId: string) => fireEvent.press(await find(testId)),
+    tapLabel: async (label: string) =>
+      fireEvent.press(await until(() => screen.getByLabelText(label))),
     type: async (testId: string, text: string) => fireEvent.changeText(await find(testId), text),
     fill: async (label: string, text: string) =>
       fireEvent.changeText(await until(() => screen.getByLabelText(label)), text),
