@@ -1,4 +1,4 @@
-import type { SignInTokens } from '@companion/core/api/account';
+import type { TokenPair } from '@companion/core/api/account';
 import { and, eq, inArray, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { LATEST_CLOCK, releasePasses, withdrawPasses, type Withdrawer } from '../documents/passes';
@@ -42,7 +42,7 @@ export async function renewSignIn(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   tokens: Tokens,
   refreshToken: string,
-): Promise<{ tokens: SignInTokens; caller: Caller }> {
+): Promise<{ tokens: TokenPair; caller: Caller }> {
   const presented = tokens.readRefresh(refreshToken);
   if (!presented) throw signInEnded();
   const now = clock.now();

@@ -3,7 +3,7 @@ import {
   refreshRequest,
   signOutRequest,
   signInRequest,
-  signInTokens,
+  tokenPair,
 } from '@companion/core/api/account';
 import { eq } from 'drizzle-orm';
 import { sessions } from '../documents/tables';
@@ -46,7 +46,7 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
         tags,
         summary: 'Sign a device in with the mailed code',
         body: signInRequest,
-        response: { 200: signInTokens },
+        response: { 200: tokenPair },
       },
     },
     async ({ body }) => tokens.issue(await signIn(services, body)),
@@ -60,7 +60,7 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
         tags,
         summary: 'Trade a refresh token for a new pair; may be repeated if the reply is lost',
         body: refreshRequest,
-        response: { 200: signInTokens },
+        response: { 200: tokenPair },
       },
     },
     async ({ body }) => (await renewSignIn(services, tokens, body.refreshToken)).tokens,
@@ -72,7 +72,7 @@ export function signInRoutes(api: Api, services: Services, tokens: Tokens): void
       ...withRefreshToken,
       schema: {
         tags,
-        summary: 'End this device’s sign-in, named by any one of its three tokens',
+        summary: 'End this device’s sign-in, named by its access, refresh or sign-out token',
         body: signOutRequest.nullish(),
         response: noContent,
       },

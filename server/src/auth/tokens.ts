@@ -1,6 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
-import { MAX_TOKEN_LENGTH, type SignInTokens } from '@companion/core/api/account';
+import { signOutTokenOf } from '@companion/core/account/signOutToken';
+import { MAX_TOKEN_LENGTH, type TokenPair } from '@companion/core/api/account';
 import { createSigner, createVerifier } from 'fast-jwt';
 import type { Services } from '../platform/services';
 
@@ -19,7 +20,7 @@ export interface SessionGeneration {
 
 /** Tokens name a sign-in and nothing else. The database says whether it still stands. */
 export interface Tokens {
-  issue(session: SessionGeneration): SignInTokens;
+  issue(session: SessionGeneration): TokenPair;
   /** The session id in a request's `Authorization` header; null if it is absent, forged or expired. */
   readBearer(headers: IncomingHttpHeaders): string | null;
   /**
@@ -35,6 +36,11 @@ export interface Tokens {
 /** The flood limit reads a token before its request is validated. */
 function isTokenLike(token: unknown): token is string {
   return typeof token === 'string' && token.length <= MAX_TOKEN_LENGTH;
+}
+
+function namedBy(token: string): SessionGeneration {
+  const [sessionId = '', generation] = token.split('.', 2);
+  return { sessionId, generation: Number(generation) };
 }
 
 function isSame(token: string, genuine: string): boolean {
@@ -54,10 +60,6 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
   function refreshTokenOf({ sessionId, generation }: SessionGeneration): string {
     const body = `${sessionId}.${generation}`;
     return `${body}.${secrets.digest('refresh token', body).toString('base64url')}`;
-  }
-
-  function signOutTokenOf(sessionId: string): string {
-    return `${sessionId}.${secrets.digest('sign-out token', sessionId).toString('base64url')}`;
   }
 
   function claimsIn(authorization: string): AccessClaims | null {
@@ -90,7 +92,6 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
         exp: nowSeconds() + ACCESS_LIFE_SECONDS,
       }),
       refreshToken: refreshTokenOf(session),
-      signOutToken: signOutTokenOf(session.sessionId),
     }),
 
     readBearer: (headers) => sessionIdIn(headers, 0),
@@ -98,15 +99,14 @@ export function createTokens({ secrets, clock }: Pick<Services, 'secrets' | 'clo
 
     readRefresh(token) {
       if (!isTokenLike(token)) return null;
-      const [sessionId = '', generation] = token.split('.', 2);
-      const session = { sessionId, generation: Number(generation) };
+      const session = namedBy(token);
       return isSame(token, refreshTokenOf(session)) ? session : null;
     },
 
     readSignOut(token) {
       if (!isTokenLike(token)) return null;
-      const [sessionId = ''] = token.split('.', 1);
-      return isSame(token, signOutTokenOf(sessionId)) ? sessionId : null;
+      const session = namedBy(token);
+      return isSame(token, signOutTokenOf(refreshTokenOf(session))) ? session.sessionId : null;
     },
   };
 }
