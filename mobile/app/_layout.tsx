@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { Upkeep } from '@/components/shell/Upkeep';
+import { watchAbsences } from '@/lib/services/lock/absence';
 import { queryClient } from '@/lib/services/queryClient';
 import { startSyncTriggers } from '@/lib/services/syncTriggers';
 import { useSession } from '@/lib/stores/session';
@@ -12,6 +13,8 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
 // Storage is read while React is still starting, and the sync leaves before any screen's request.
 startSyncTriggers();
+// Not in an effect: Android may unmount every screen and keep the app's memory.
+watchAbsences();
 
 function Routes(): ReactElement {
   const signedIn = useSession(({ user }) => user !== null);

@@ -5,6 +5,7 @@ import enConsole from './en/console';
 import enDocument from './en/document';
 import enHandOver from './en/handOver';
 import enHome from './en/home';
+import enLock from './en/lock';
 import enPeople from './en/people';
 import enPulse from './en/pulse';
 import enQueue from './en/queue';
@@ -20,6 +21,7 @@ import ukConsole from './uk/console';
 import ukDocument from './uk/document';
 import ukHandOver from './uk/handOver';
 import ukHome from './uk/home';
+import ukLock from './uk/lock';
 import ukPeople from './uk/people';
 import ukPulse from './uk/pulse';
 import ukQueue from './uk/queue';
@@ -38,6 +40,7 @@ export const resources = {
     document: ukDocument,
     handOver: ukHandOver,
     home: ukHome,
+    lock: ukLock,
     people: ukPeople,
     pulse: ukPulse,
     queue: ukQueue,
@@ -55,6 +58,7 @@ export const resources = {
     document: enDocument,
     handOver: enHandOver,
     home: enHome,
+    lock: enLock,
     people: enPeople,
     pulse: enPulse,
     queue: enQueue,

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
+import { LockGate } from '@/components/lock/LockGate';
 import { LiveReports } from '@/components/reports/LiveReports';
 import { useSession } from '@/lib/stores/session';
 import { useStartedUp } from '@/lib/stores/startUp';
@@ -13,7 +14,9 @@ export default function SignedInLayout(): ReactElement | null {
   // The key keeps one member's screens from ever being reused for the next.
   return (
     <Fragment key={userId}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <LockGate>
+        <Stack screenOptions={{ headerShown: false }} />
+      </LockGate>
       {startedUp && <LiveReports />}
     </Fragment>
   );

@@ -2,6 +2,7 @@ import { LANGUAGES } from '@companion/core/people/language';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LockSettings } from '@/components/lock/LockSettings';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
@@ -62,6 +63,8 @@ export function SettingsScreen(): ReactElement {
           <NotificationsSetting />
         </Card>
       </Section>
+
+      <LockSettings />
 
       <DeviceList />
 

@@ -2,10 +2,11 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { size, space } from '@/constants/theme';
 import { useSignOut } from '@/lib/hooks/account/useSignOut';
@@ -91,11 +92,8 @@ export function SideMenu(): ReactElement {
   };
 
   return (
-    <Modal
+    <Overlay
       visible={open}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={t('menu')}
       onRequestClose={closeSideMenu}
@@ -105,7 +103,7 @@ export function SideMenu(): ReactElement {
         <MenuPanel choose={choose} />
       </View>
       <Pressable aria-hidden tabIndex={-1} onPress={closeSideMenu} style={styles.scrim} />
-    </Modal>
+    </Overlay>
   );
 }
 

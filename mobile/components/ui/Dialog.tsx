@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import { KeyboardAvoider } from './keyboard';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -15,13 +16,7 @@ interface DialogProps {
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <Overlay aria-label={title} onRequestClose={onDismiss}>
       <KeyboardAvoider behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
@@ -32,7 +27,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
           </View>
         </ScrollView>
       </KeyboardAvoider>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -29,8 +29,16 @@ export async function fetchUserOf({ accessToken }: TokenPair): Promise<User> {
   return (await publicApi.get<User>('/me', { headers })).data;
 }
 
-export async function revokeSignIn({ refreshToken }: TokenPair): Promise<void> {
-  await publicApi.post('/auth/sign-out', { refreshToken });
+export async function revokeSignIn(signOutToken: string): Promise<void> {
+  await publicApi.post('/auth/sign-out', { signOutToken });
+}
+
+export async function requestOwnCode(): Promise<void> {
+  await api.post('/me/code');
+}
+
+export async function confirmOwnCode(code: string): Promise<void> {
+  await api.post('/me/code/confirm', { code });
 }
 
 export async function fetchUser(): Promise<User> {

@@ -36,16 +36,23 @@ export const raiseBrightness = shared(async () => {
     : () => Brightness.setBrightnessAsync(before);
 });
 
-/** Blocks screenshots and screen recording. Returns the way back. */
-export const blockCapture = shared(async () => {
+const preventCapture = shared(async () => {
   await ScreenCapture.preventScreenCaptureAsync();
-  // Android hides a blocked screen in its app switcher too; iOS has to be asked.
-  const blursSwitcher = Platform.OS === 'ios';
-  if (blursSwitcher) await ScreenCapture.enableAppSwitcherProtectionAsync(1);
-  return async () => {
-    await ScreenCapture.allowScreenCaptureAsync();
-    if (blursSwitcher) await ScreenCapture.disableAppSwitcherProtectionAsync();
-  };
+  return () => ScreenCapture.allowScreenCaptureAsync();
 });
+
+const blurInSwitcher = shared(async () => {
+  await ScreenCapture.enableAppSwitcherProtectionAsync(1);
+  return ScreenCapture.disableAppSwitcherProtectionAsync;
+});
+
+/** Android has one flag for this and for screenshots. Returns the way back. */
+export const hideFromSwitcher = Platform.OS === 'ios' ? blurInSwitcher : preventCapture;
+
+/** Blocks screenshots, recording and the app switcher's picture. Returns the way back. */
+export function blockCapture(): () => void {
+  const waysBack = [preventCapture(), hideFromSwitcher()];
+  return () => waysBack.forEach((goBack) => goBack());
+}
 
 export const canSetBrightness: boolean = true;

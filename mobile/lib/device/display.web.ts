@@ -3,4 +3,5 @@ const unavailable = (): (() => void) => () => undefined;
 
 export const raiseBrightness = unavailable;
 export const blockCapture = unavailable;
+export const hideFromSwitcher = unavailable;
 export const canSetBrightness = false;

@@ -6,6 +6,7 @@ import { noteFailure } from '@/lib/device/failures';
 import { NewerFormatError, SignedOutError } from '@/lib/device/storage/types';
 import { openDocuments } from '@/lib/services/documents/storedDocuments';
 import { keepQueries } from '@/lib/services/storedQueries';
+import { armLock, forgetLock, storedPin } from '@/lib/stores/lock';
 import { useSession } from '@/lib/stores/session';
 import { storedDeviceSeed, storedTokens, storedUser } from '@/lib/stores/signIn';
 import {
@@ -50,6 +51,7 @@ function leave(endedByServer = false): void {
   const { controller } = active;
   active = null;
   useSession.setState({ user: null, endedByServer });
+  forgetLock();
   controller.abort();
 }
 
@@ -80,10 +82,11 @@ async function enter(id: string): Promise<void> {
   const controller = new AbortController();
   const { signal } = controller;
   try {
-    const [user, tokens, seed] = await Promise.all([
+    const [user, tokens, seed, pin] = await Promise.all([
       shelf.read(storedUser),
       shelf.read(storedTokens),
       shelf.read(storedDeviceSeed),
+      shelf.read(storedPin),
       openDocuments({ vault: shelf, signal }),
     ]);
     if (!user || !tokens || !seed) {
@@ -94,6 +97,7 @@ async function enter(id: string): Promise<void> {
     const session = sessionOf(id, { user, tokens, deviceSeed }, signal);
     active = { session, controller };
     sendRequestsAs(session);
+    armLock(pin);
     useSession.setState({ user, endedByServer: false });
     keepQueries(session);
   } catch (error) {
@@ -126,7 +130,7 @@ export async function startSession({ user, tokens, deviceSeed }: Credentials): P
   await restoreSession();
 }
 
-/** The server refused this sign-in for good. The member's own values wait for their next one. */
+/** The server or the lock refused this sign-in for good. Its member's values wait for their next. */
 export async function endRefusedSession(session: Session): Promise<void> {
   if (currentSession() === session) leave(true);
   await endLease(session.id);
@@ -136,8 +140,8 @@ export async function endRefusedSession(session: Session): Promise<void> {
  * Erases the sign-in and its member's values, or the whole vault if it could not be opened.
  * It erases first: if that fails the member is told, and not left believing that the phone is clean.
  */
-export async function eraseSession(): Promise<void> {
-  await eraseVault(currentSession()?.userId);
+export async function eraseSession(session = currentSession()): Promise<void> {
+  await eraseVault(session?.userId);
   leave();
   await restoreSession();
 }

@@ -9,6 +9,7 @@ import { getRandomValues } from 'expo-crypto';
 import { fetchUserOf, redeemCode, requestCode } from '@/lib/api/account';
 import { describeDevice } from '@/lib/device/deviceName';
 import { noteFailure } from '@/lib/device/failures';
+import { noteAcceptedCode } from '@/lib/stores/lock';
 import { storedSignInAttempt } from '@/lib/stores/signInAttempt';
 import { asVisitor } from '@/lib/stores/storage/vault';
 import { startSession } from './session';
@@ -35,7 +36,9 @@ function attemptOf(pair: CodeRequest, startedAt: number, deviceSeed: Uint8Array)
         tokensByRequest.get(key) ??
         (await redeemCode({ ...pair, code, devicePublicKey, deviceName: describeDevice() }));
       tokensByRequest.set(key, tokens);
-      await startSession({ user: await fetchUserOf(tokens), tokens, deviceSeed });
+      const user = await fetchUserOf(tokens);
+      noteAcceptedCode();
+      await startSession({ user, tokens, deviceSeed });
       tokensByRequest.clear();
       nextSeed = undefined;
     },
