@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PinInvitation } from '@/components/lock/PinInvitation';
 import { PostRow } from '@/components/pulse/PostRow';
 import { ContractReminder } from '@/components/reports/MyContract';
 import { UnsentMark } from '@/components/reports/UnsentMark';
@@ -58,6 +59,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Page title={t('tabs.home')} leading="menu" query={home.data && home}>
       <DocumentShortcut />
+      <PinInvitation />
       <NewSignIns />
       <UnsentMark />
       <ContractReminder />
