@@ -6,6 +6,7 @@ import { followServer } from '@/lib/services/push/liveUpdates';
 import { notices } from '@/lib/device/notices/notices';
 import type { ReportContent } from '@/lib/services/reports/entries';
 import { refreshOwnReports } from '@/lib/services/reports/ownReports';
+import { useLock } from '@/lib/stores/lock';
 import type { OutboxItem } from '@/lib/stores/outbox';
 import { useUser } from '@/lib/stores/session';
 import { showOwnReport } from './navigation';
@@ -33,7 +34,9 @@ function tellOfRefusal(item: OutboxItem): void {
 export function LiveReports(): null {
   const userId = useUser().id;
   useEffect(() => followServer(userId), [userId]);
-  useEffect(() => notices.onTap(openReport), []);
+  // The system keeps the last tap, so its report opens after the PIN.
+  const locked = useLock((lock) => lock.locked);
+  useEffect(() => (locked ? undefined : notices.onTap(openReport)), [locked]);
 
   // A pending report may go hours later, whichever screen is open then.
   useEffect(() => onDelivered(tellOfDelivery), []);

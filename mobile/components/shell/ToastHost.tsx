@@ -7,21 +7,27 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
+import { useLock } from '@/lib/stores/lock';
 
-interface ToastCardProps extends ToastConfigParams<{ onPress?: () => void }> {
+interface ToastCardProps extends ToastConfigParams<{
+  onPress?: () => void;
+  whileLocked?: boolean;
+}> {
   icon: IconName;
 }
 
 function ToastCard({ icon, type, text1, isVisible, hide, props }: ToastCardProps) {
   const styles = useStyles();
   const tone = type === 'error' ? 'onDanger' : 'onPrimary';
+  const hidden = useLock(({ locked, leftAt }) => leftAt !== null || (locked && !props.whileLocked));
+  const shown = isVisible && !hidden;
 
   useEffect(() => {
-    if (isVisible && text1) AccessibilityInfo.announceForAccessibility(text1);
-  }, [isVisible, text1]);
+    if (shown && text1) AccessibilityInfo.announceForAccessibility(text1);
+  }, [shown, text1]);
 
   // The library only slides a toast out of sight, where a screen reader would still find it.
-  if (!isVisible) return null;
+  if (!shown) return null;
 
   const press = () => {
     hide();
