@@ -40,12 +40,6 @@ export const refreshRequest = z.object({ refreshToken: token });
 export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type TokenPair = z.infer<typeof tokenPair>;
 
-export const signInTokens = tokenPair.extend({
-  /** Can do nothing but end this sign-in, so a phone may keep it after erasing the others. */
-  signOutToken: z.string(),
-});
-export type SignInTokens = z.infer<typeof signInTokens>;
-
 export const signOutRequest = refreshRequest.extend({ signOutToken: token }).partial();
 
 export const user = z.object({

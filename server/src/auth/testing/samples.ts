@@ -1,3 +1,4 @@
+import { signOutTokenOf } from '@companion/core/account/signOutToken';
 import type { FeatureSamples } from '../../platform/testing/sample';
 import { users } from '../../records/tables';
 import { newDeviceKey } from '../../testing/client';
@@ -35,8 +36,8 @@ export const authSamples: FeatureSamples = (server, staff) => {
     'POST /auth/sign-out': [
       newRefreshToken,
       async () => {
-        const { body } = await server.guest.post('/auth/refresh', (await newRefreshToken()).body);
-        return { body: { signOutToken: body.signOutToken } };
+        const { body } = await newRefreshToken();
+        return { body: { signOutToken: signOutTokenOf(body.refreshToken) } };
       },
     ],
     'POST /me/code/confirm': [
