@@ -20,10 +20,15 @@ const { application, 'uses-permission': permissions } = android.manifest.manifes
 const removedFrom = (elements: Element[] = []) =>
   elements.filter(({ $ }) => $['tools:node'] === 'remove').map(({ $ }) => $['android:name']);
 
-test('the camera is explained, and the microphone is never asked for', () => {
+test('the camera and Face ID are explained, and the microphone is never asked for', () => {
   const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  expect(reasons.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(reasons.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSFaceIDUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
   expect(ios.infoPlist.NSCameraUsageDescription).toContain('QR');
+  expect(ios.infoPlist.NSFaceIDUsageDescription).toContain('PIN');
   expect(removedFrom(permissions)).toContain('android.permission.RECORD_AUDIO');
   expect(removedFrom(permissions)).not.toContain('android.permission.CAMERA');
 });

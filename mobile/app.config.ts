@@ -33,6 +33,8 @@ const cameraWithoutMicrophone = {
   microphonePermission: false,
 };
 
+const faceId = { faceIDPermission: english.ios.NSFaceIDUsageDescription };
+
 /** Xiaomi's dark mode repaints any app that does not opt out, and so inverts the QR. */
 const withoutForcedDark: ConfigPlugin = (config) =>
   withAndroidStyles(config, (styles) => {
@@ -101,7 +103,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       { ...cameraWithoutMicrophone, photosPermission: english.ios.NSPhotoLibraryUsageDescription },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', faceId],
+    ['expo-local-authentication', faceId],
     ['expo-localization', { supportedLocales: ['uk', 'en'] }],
     [
       'expo-notifications',
