@@ -1,6 +1,7 @@
 import { createContext, use, type ReactElement } from 'react';
 import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { useLock } from '@/lib/stores/lock';
+import { TapShield } from './TapShield';
 
 /** True for the screens that the lock hides just now. */
 export const BehindLock = createContext(false);
@@ -14,6 +15,7 @@ export function Overlay({ children, ...props }: ModalProps): ReactElement | null
       <View collapsable={false} style={[styles.fill, away && styles.unseen]}>
         {children}
       </View>
+      <TapShield />
     </Modal>
   );
 }
