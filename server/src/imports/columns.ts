@@ -2,11 +2,13 @@ import type { Cell, CellReader, RawCell } from './cells';
 import type { Fault } from './faults';
 
 export interface Spellings {
-  /** This header and the English one win over any other. */
+  /** This header and the English one win over any other, unless written as one of the synonyms. */
   uk: string;
   synonyms?: readonly string[];
   /** A note in brackets that makes the header mean something else. */
   unlessNoted?: RegExp;
+  /** A group title, in the row above, that does the same. */
+  unlessUnder?: RegExp;
 }
 
 export interface Column<Value = unknown> extends Spellings {

@@ -69,6 +69,7 @@ describe('of two columns for one field', () => {
     ['Звання (2022);Звання', 'солдат;майор', { rank: 16 }],
     ["ПІБ;Прізвище;Ім'я", 'Сова О.;Ґава;Іван', { last_name: 'Ґава', first_name: 'Іван' }],
     ['ПІБ;Прізвище', 'Сова Іван Ілліч;Ґава', NAME],
+    ['E-mail;Електронна пошта', 'a@example.org;b@example.org', { email: 'b@example.org' }],
   ])('the field’s own header wins: %s', async (headers, cells, person) => {
     expect(await personUnder(headers, cells)).toEqual(person);
   });
@@ -79,6 +80,13 @@ describe('of two columns for one field', () => {
       /row 1: .*"Військове звання" and "Фактичне звання".*--column rank=/,
     );
     expect(await personUnder(...table, { rank: 'фактичне звання' })).toEqual({ rank: 16 });
+  });
+
+  test.each([
+    ['П.І.Б.', "Прізвище, ім'я, по батькові"],
+    ['E-mail', 'Ел. пошта'],
+  ])('%s does not win over %s', async (one, other) => {
+    await expect(personUnder(`${one};${other}`, ';')).rejects.toThrow(`"${one}" and "${other}"`);
   });
 
   test.each(['ШПК', 'Звання (ШПК)', 'Військове звання (за штатом)'])(
@@ -99,6 +107,36 @@ describe('of two columns for one field', () => {
     ]);
     const { good } = await read(lines.join('\n'), { column: { rank: 'фактичне' } });
     expect(good).toMatchObject([{ rank: 2 }]);
+  });
+});
+
+describe('a column on a relative, the post or another unit is ignored', () => {
+  test.each([
+    'E-mail (дружини)',
+    'Дата народження (дитини)',
+    'ПІБ (матері)',
+    'в/ч (звідки прибув)',
+  ])('by its note: %s', async (header) => {
+    expect(await personUnder(`Посада;${header}`, 'Водій;А0002')).toEqual({ position: 'Водій' });
+  });
+
+  const lines = [
+    ';За штатом;;За списком;;Звідки прибув;;Відомості про близьких родичів;',
+    'Особистий номер;Посада;Звання;Військове звання;ПІБ;в/ч;Посада;ПІБ;E-mail',
+    '7;Водій;майор;солдат;Ґава Іван Ілліч;А0002;Кухар;Ґава Ольга;wife@example.org',
+  ].join('\n');
+
+  test('by its group title, unless --column names it', async () => {
+    const person = { row: 3, service_number: '7', position: 'Водій', rank: 2, ...NAME };
+    expect((await read(lines)).good).toEqual([person]);
+    const { good } = await read(lines, { column: { unit_code: 'в/ч' } });
+    expect(good).toEqual([{ ...person, unit_code: 'А0002' }]);
+  });
+
+  test('but not by the title of the table', async () => {
+    const title = 'Список за штатом, з відомостями про родичів';
+    const { good } = await read(`${title}\nОсобистий номер;Звання;ПІБ\n7;майор;Ґава Іван Ілліч`);
+    expect(good).toMatchObject([{ rank: 16, ...NAME }]);
   });
 });
 

@@ -37,10 +37,23 @@ function looseKey(title: string): string {
   return spellingKey(title.replace(NOTE, '')).replace(/[,/\\]/g, '');
 }
 
+/** Tells «E-mail» from `email`. */
+function dashedKey(title: string): string {
+  return title.split('-').map(spellingKey).join('-');
+}
+
+/** A group title stands over every column up to the next one. */
+function groupTitles(above: RawCell[], length: number): string[] {
+  let group = '';
+  return Array.from({ length }, (_, at) => (group = titleOf(above[at]) || group));
+}
+
 interface Title {
   exact: string;
+  dashed: string;
   loose: string;
   notes: string;
+  group: string;
 }
 
 type Recogniser = (title: Title) => number;
@@ -55,11 +68,14 @@ function byOption(header: string): Recogniser {
   };
 }
 
-function bySpelling(field: string, { uk, synonyms = [], unlessNoted }: Column): Recogniser {
+function bySpelling(field: string, column: Column): Recogniser {
+  const { uk, synonyms = [], unlessNoted, unlessUnder } = column;
   const exact = [field, uk].map(spellingKey);
+  const lesser = synonyms.map(dashedKey);
   const loose = [field, uk, ...synonyms].map(looseKey);
   return (title) => {
-    if (exact.includes(title.exact)) return SURENESS.exact;
+    if (unlessUnder?.test(title.group)) return SURENESS.none;
+    if (exact.includes(title.exact) && !lesser.includes(title.dashed)) return SURENESS.exact;
     const named = loose.includes(title.loose) && !unlessNoted?.test(title.notes);
     return named ? SURENESS.loose : SURENESS.none;
   };
@@ -80,15 +96,17 @@ export function headerFinder(
   ];
 
   /** Of two rows, the lower gives the title where it has one. */
-  function readHeader(rows: RawCell[][], end: number): Header {
+  function readHeader(rows: RawCell[][], end: number, aboveLast: RawCell[] = []): Header {
     const length = Math.max(0, ...rows.map((cells) => cells.length));
     const titles = Array.from(
       { length },
       (_, at) => rows.map((cells) => titleOf(cells[at])).findLast(Boolean) ?? '',
     );
-    const free = titles.map((title): Title | null => {
-      const notes = title.match(NOTE)?.join() ?? '';
-      return title ? { exact: spellingKey(title), loose: looseKey(title), notes } : null;
+    const groups = groupTitles(aboveLast, length);
+    const free = titles.map((title, at): Title | null => {
+      if (!title) return null;
+      const keys = { exact: spellingKey(title), dashed: dashedKey(title), loose: looseKey(title) };
+      return { ...keys, notes: title.match(NOTE)?.join() ?? '', group: groups[at] ?? '' };
     });
     const claims = new Map<string, number[]>();
     for (const [field, recognise] of recognisers) {
@@ -121,11 +139,13 @@ export function headerFinder(
   }
 
   return (rows) => {
-    const single = rows.slice(0, HEADER_SEARCH_ROWS).map((row, at) => readHeader([row], at + 1));
+    const single = rows
+      .slice(0, HEADER_SEARCH_ROWS)
+      .map((row, at) => readHeader([row], at + 1, rows[at - 1]));
     const candidates = single.map((upper, at) => {
       const lower = single[at + 1];
       if (!lower || !belongTogether(upper, lower)) return upper;
-      return readHeader([...upper.rows, ...lower.rows], lower.end);
+      return readHeader([...upper.rows, ...lower.rows], lower.end, rows[at]);
     });
     return likeliest(candidates, (header) => header) ?? readHeader([], 0);
   };

@@ -1,6 +1,6 @@
 import { BadCell, textOf, type Cell } from '../imports/cells';
 import { readNamePart } from './cells';
-import { PATRONYMIC_ENDINGS, saysVacant } from './spellings';
+import { LIKE_A_PATRONYMIC, PATRONYMIC_ENDINGS, saysVacant } from './spellings';
 
 const MAX_FULL_NAME_LENGTH = 200;
 
@@ -14,7 +14,6 @@ export interface FullName {
 
 const WORD = /^\p{L}[\p{L}\p{M}'’‘`´-]*[\p{L}\p{M}]$/u;
 const TURKIC_ENDING = new RegExp(`[ -](?:${PATRONYMIC_ENDINGS.join('|')})$`, 'i');
-const LIKE_A_PATRONYMIC = /(?:ович|івна|ївна)$/;
 const ORDER = 'write the surname, the first name and the patronymic, in that order';
 
 /** Splits «ДЕ ЗРАЗОК Марко Іванович». Leading words in capitals are the surname, or else the first. */
@@ -31,11 +30,11 @@ export function readFullName(cell: Cell): FullName {
   const leadingCapitals = words.findIndex((word) => !inCapitals(word));
   const surnameWords = Math.max(leadingCapitals, 1);
   const [firstName = '', patronymic, ...extra] = words.slice(surnameWords).map(ordinaryCase);
-  // «Іван ПЕТРЕНКО» is how a signature is written, and «ПЕТРЕНКО ІВАН Іванович» is a slip.
-  const misplacedCapitals =
+  // As in «Іван ПЕТРЕНКО», «Іван Іванович Петренко» and «ПЕТРЕНКО ІВАН Іванович».
+  const outOfOrder =
     (leadingCapitals >= 0 && words.slice(leadingCapitals).some(inCapitals)) ||
-    (surnameWords > 1 && LIKE_A_PATRONYMIC.test(firstName));
-  if (misplacedCapitals || (ending && !patronymic)) {
+    LIKE_A_PATRONYMIC.test(firstName);
+  if (outOfOrder || (ending && !patronymic)) {
     throw new BadCell(`could be split in two ways: ${ORDER}, with only the surname in capitals`);
   }
   if (extra.length > 0) {

@@ -4,9 +4,32 @@ import type { DocumentStatus } from '@companion/core/api/documents';
 import { spellingKey } from '../imports/cells';
 import type { Spellings } from '../imports/columns';
 
-const FORMER = /попередн|колишн|дівоч|previous|former/i;
-const NOT_THE_NAME = new RegExp(`${FORMER.source}|відмін|давальн|родов|латин|родич|дружин`, 'i');
-const NOT_THE_RANK = new RegExp(`${FORMER.source}|штат|шпк|посад`, 'i');
+const anyOf = (...words: RegExp[]): RegExp =>
+  new RegExp(words.map(({ source }) => source).join('|'), 'i');
+
+// A journal also has columns on relatives, on the post itself and on service elsewhere. A group
+// title counts only from its start, since the row above a header may as well be the table's title.
+const FORMER = /попередн|колишн|дівоч|previous|former/;
+const RELATIVE = /родич|рідних|сім.[яї]|дружин|батьк[аиі]|матері(?!а)|дитин|діт|контактн\S+ особ/;
+const OF_THE_PERSON = {
+  unlessNoted: anyOf(FORMER, RELATIVE, /чоловік/),
+  unlessUnder: new RegExp(
+    `^(?:(?:відомості|дані|про|близьк\\S+|найближч\\S+|член\\S*|склад) )*(?:${RELATIVE.source})`,
+    'i',
+  ),
+};
+const OWN_NAME = {
+  ...OF_THE_PERSON,
+  unlessNoted: anyOf(OF_THE_PERSON.unlessNoted, /відмін|давальн|родов|латин/),
+};
+const OWN_RANK = {
+  unlessNoted: anyOf(FORMER, /штат|шпк|посад/),
+  unlessUnder: /^(?:за штатом|по штату|штатна посада$)/i,
+};
+const OF_THIS_POSTING = {
+  unlessNoted: anyOf(FORMER, /звідки|куди/),
+  unlessUnder: /^(?:попереднє місце|звідки|куди)/i,
+};
 
 export const HEADERS = {
   code: { uk: 'Код', synonyms: ['в/ч', 'Військова частина', 'Код частини', 'Умовне найменування'] },
@@ -17,12 +40,19 @@ export const HEADERS = {
   service_number: { uk: 'Особистий номер', synonyms: ['Особистий №', 'Особовий номер'] },
   email: {
     uk: 'Електронна пошта',
-    synonyms: ['Ел. пошта', 'Електронна адреса', 'Адреса електронної пошти', 'Email address'],
-    unlessNoted: FORMER,
+    synonyms: [
+      'E-mail',
+      'Ел. пошта',
+      'Електронна адреса',
+      'Адреса електронної пошти',
+      'Email address',
+    ],
+    ...OF_THE_PERSON,
   },
   full_name: {
     uk: 'ПІБ',
     synonyms: [
+      'ПІБ',
       'ПІП',
       "Прізвище, ім'я, по батькові",
       "Прізвище, ім'я та по батькові",
@@ -30,30 +60,31 @@ export const HEADERS = {
       "Прізвище, власне ім'я та по батькові",
       "Прізвище та ім'я",
     ],
-    unlessNoted: NOT_THE_NAME,
+    ...OWN_NAME,
   },
-  last_name: { uk: 'Прізвище', synonyms: ['Surname'], unlessNoted: NOT_THE_NAME },
-  first_name: { uk: "Ім'я", synonyms: ["Власне ім'я", 'Given name'], unlessNoted: NOT_THE_NAME },
-  patronymic: { uk: 'По батькові', unlessNoted: NOT_THE_NAME },
+  last_name: { uk: 'Прізвище', synonyms: ['Surname'], ...OWN_NAME },
+  first_name: { uk: "Ім'я", synonyms: ["Власне ім'я", 'Given name'], ...OWN_NAME },
+  patronymic: { uk: 'По батькові', ...OWN_NAME },
   birth_date: {
     uk: 'Дата народження',
     synonyms: ['Дата народж.', 'Дата нар.', 'Число, місяць, рік народження', 'Date of birth'],
+    ...OF_THE_PERSON,
   },
   // «ШПК» is the rank that the post calls for.
   rank: {
     uk: 'Звання',
     synonyms: ['Військове звання', 'в/звання', 'Фактичне звання', 'Звання фактичне'],
-    unlessNoted: NOT_THE_RANK,
+    ...OWN_RANK,
   },
   position: {
     uk: 'Посада',
     synonyms: ['Найменування посади', 'Назва посади', 'Займана посада', 'Військова посада'],
-    unlessNoted: FORMER,
+    ...OF_THIS_POSTING,
   },
   unit_code: {
     uk: 'Військова частина',
     synonyms: ['в/ч', '№ в/ч', 'Номер в/ч', 'Номер військової частини', 'Код частини'],
-    unlessNoted: FORMER,
+    ...OF_THIS_POSTING,
   },
   role: { uk: 'Роль' },
   issuer: { uk: 'Орган видачі' },
@@ -68,7 +99,7 @@ export const HEADERS = {
       'Закінчення контракту',
       'Контракт до',
     ],
-    unlessNoted: FORMER,
+    ...OF_THIS_POSTING,
   },
 } satisfies Record<string, Spellings>;
 
@@ -122,6 +153,9 @@ export const RANK_CONTRACTIONS: Record<string, string> = {
   'ст-на': 'старшина',
   'м/с': 'медичної служби',
 };
+
+/** No first name ends so. */
+export const LIKE_A_PATRONYMIC = /(?:[аоеє]вич|[іїое]вна|ілліч|лукич|кузьмич|хомич)$/i;
 
 /** Words that belong to the patronymic before them. */
 export const PATRONYMIC_ENDINGS = ['огли', 'оглу', 'кизи', 'гизи', 'кізі'];
