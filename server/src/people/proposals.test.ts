@@ -72,6 +72,17 @@ test('a new address shuts the old mailbox out, and going back to it is pointed o
   expect((await desk.page(id)).email).toBe(email);
 });
 
+test('a discharged person does not get back in through a second record with no address', async () => {
+  const [former, second, relative] = await desk.addPeople([
+    { dischargedAt: new Date() },
+    { email: null },
+    { email: null, birthDate: '1975-04-03' },
+  ]);
+  const change = { email: former!.email! };
+  expect(await outcome(desk.send(second!.id, change))).toBe('409 secondRecord');
+  expect(await outcome(desk.send(relative!.id, change))).toBe('200');
+});
+
 test('unfreezing someone ahead of their new address is pointed out', async () => {
   const { id } = await desk.addPerson({ frozen: true });
   const unfreeze = await desk.propose(id, { frozen: false });

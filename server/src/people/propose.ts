@@ -10,6 +10,7 @@ import { and, between, eq, isNull, sql } from 'drizzle-orm';
 import type { Caller } from '../platform/api';
 import type { Queryable } from '../platform/database';
 import type { Services } from '../platform/services';
+import { wouldBeSecondRecord } from '../records/addresses';
 import { lockPerson, readReviewer } from './access';
 import { auditAct } from './act';
 import { applyChange } from './applyChange';
@@ -52,6 +53,13 @@ export function proposeChange(
     if (missing) throw refuse(missing);
     if (!stops && differences.length === 0) throw refuse('nothingToChange');
     if ('photo' in change) await readUpload(tx, change.photo, asked);
+    if (
+      'email' in change &&
+      !person.email &&
+      (await wouldBeSecondRecord(tx, person, change.email))
+    ) {
+      throw refuse('secondRecord');
+    }
 
     const at = clock.now();
     const pastHourlyLimit = stops && (await isPastHourlyLimit(tx, asked, at));

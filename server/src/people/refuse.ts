@@ -37,6 +37,11 @@ const REFUSALS = {
     uk: 'Ця людина не має ID захисника',
     en: 'This person has no defender’s ID',
   },
+  secondRecord: {
+    status: 409,
+    uk: 'Людина з такою адресою й датою народження вже має інший запис. Зверніться до оператора',
+    en: 'Someone with this address and birth date already has another record. Ask the operator',
+  },
   photoGone: {
     status: 409,
     uk: 'Цього фото вже немає на сервері. Виберіть його ще раз',

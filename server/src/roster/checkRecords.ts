@@ -4,6 +4,7 @@ import { rowOf, type Fault } from '../imports/faults';
 import { listTitles } from '../imports/header';
 import type { ImportRun } from '../imports/run';
 import { inBatches } from '../platform/cursor';
+import { KNOWN_ADDRESSES } from '../records/addresses';
 import type { RecordColumn } from './columns';
 import type { StagedHeader } from './stageRecords';
 
@@ -37,11 +38,17 @@ const CHECKS: Check[] = [
   },
   {
     column: 'service_number',
-    // With a second record, a revoked member would sign in to a valid document. A record that gets
-    // its first address is checked as a new one is.
+    // A record that gets its first address is checked as a new one is.
     when: sql`u.email is null and padded.id is null and same.service_number <> i.service_number`,
     cause: sql`format('"%s" has the address and birth date of "%s": keep to the stored number',
       i.service_number, same.service_number)`,
+  },
+  {
+    column: 'service_number',
+    when: sql`u.email is null and shared.email is not null
+      and same.email is null and twice.service_number is null`,
+    cause: sql`format('"%s" has the address and birth date of row %s: keep to one number',
+      i.service_number, case i.line when shared.first then shared.last else shared.first end)`,
   },
   {
     column: 'service_number',
@@ -90,12 +97,12 @@ export async function dropBadRecords(
     left join users padded
       on ltrim(padded.service_number, '0') = i.service_number
       and (i.email is null or padded.email = i.email or padded.birth_date = i.birth_date)
+    left join ${KNOWN_ADDRESSES} as same
+      on same.email = i.email and same.birth_date = coalesce(i.birth_date, u.birth_date)
     left join (
-      select service_number, email, birth_date from users
-      union all
-      select service_number, value, birth_date
-      from replaced_values join users on id = user_id where field = 'email'
-    ) as same on same.email = i.email and same.birth_date = coalesce(i.birth_date, u.birth_date)
+      select email, birth_date, min(line) as first, max(line) as last
+      from incoming group by birth_date, email having count(*) > 1
+    ) as shared on shared.email = i.email and shared.birth_date = i.birth_date
     where not i.rejected and (${sql.join(failing, sql` or `)})`);
 
   const lacking = new Set<string>();

@@ -127,6 +127,13 @@ describe('a stored person under a new number', () => {
     expect(later.stderr).toContain('has the address and birth date of "52"');
   });
 
+  test('is a bad row also when both numbers are new', async () => {
+    const lines = [NEW_RECORD_HEADER, newRecord('55'), newRecord('55').replace('55', '550')];
+    const { stderr } = await importLines('records', lines);
+    expect(stderr).toContain('"55" has the address and birth date of row 3');
+    expect(stderr).toContain('"550" has the address and birth date of row 2');
+  });
+
   test('is not a relative who shares their mailbox', async () => {
     await change(NEW_RECORD_HEADER, newRecord('53'));
     const father = '54,n53@example.org,Новак,Петро,03.04.1975,солдат,А0001';
