@@ -25,7 +25,9 @@ export function renewalFiled(userId: SQLWrapper): SQL<boolean> {
     and (${statusIn(filed.status, UNDECIDED_STATUSES)} or ${awaitingOrder(filed)}))`;
 }
 
-/** A subquery: the start of the order that the member's record follows, or null with no order. */
-export function latestOrderStart(userId: SQLWrapper): SQL {
-  return sql`(select max(${filed.order} ->> 'start')::date ${contractReportsOf(userId)})`;
+/** A subquery: the end of the order that the member's record follows, or null with no order. */
+export function orderedEnd(userId: SQLWrapper): SQL {
+  return sql`(select (${filed.order} ->> 'end')::date
+    ${contractReportsOf(userId)} and ${filed.order} is not null
+    order by ${filed.order} ->> 'start' desc, ${filed.updatedAt} desc limit 1)`;
 }

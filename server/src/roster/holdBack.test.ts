@@ -1,5 +1,6 @@
 import { DOCUMENT_KINDS } from '@companion/core/pass/types';
 import { stoppedPasses } from '@companion/core/people/status';
+import { plusDays } from '@companion/core/reports/calendar';
 import { expect, test } from 'vitest';
 import { amendRecord } from '../records/amendRecord';
 import { accepted, decide, ORDER, recordOrder, submit } from '../reports/testing/requests';
@@ -61,11 +62,11 @@ test('nothing that an officer replaced comes back, but a new value is taken', as
 test('no older roster undoes the end that an order set, and a later end is taken', async () => {
   const { number, email, member } = await registry.enlist();
   const importEnd = (end: string) => change('service_number,contract_end', `${number},${end}`);
-  await importEnd('до демобілізації');
+  await importEnd('01.03.2035');
   const reviewer = await registry.server.signIn('reviewer@example.org');
   await accepted(recordOrder(reviewer, await decide(reviewer, await submit(member), 'approved')));
 
-  for (const older of ['open', '01.03.2025', ORDER.start]) {
+  for (const older of ['01.03.2035', 'open', '01.03.2025', plusDays(ORDER.end, -1)]) {
     expect(await importEnd(older)).toContain('column contract_end');
     expect((await registry.server.recordOf(email)).contractEnd).toBe(ORDER.end);
   }

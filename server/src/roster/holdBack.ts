@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { quoted, rowOf } from '../imports/faults';
 import { queryRows, type Queryable } from '../platform/database';
 import type { ReplaceableField } from '../records/tables';
-import { latestOrderStart } from '../reports/contracts';
+import { orderedEnd } from '../reports/contracts';
 import type { RecordColumn } from './columns';
 import {
   GIVEN_END_DATE,
@@ -34,7 +34,7 @@ const CELL_OF_FIELD = list(
 
 /**
  * The cells of `differing` that would bring back a replaced value. An order replaces every contract
- * that ends by its start, even one that the record never had.
+ * that ends sooner or has no end, even one that the record never had.
  */
 const REPLACED_CELLS = sql`
   select line, service_number, user_id, field, value
@@ -44,7 +44,7 @@ const REPLACED_CELLS = sql`
   select line, i.service_number, i.user_id, 'contract_end', i.contract_end
   from differing i join users u on u.id = i.user_id
   where case when i.contract_end <> coalesce(${STORED_CONTRACT_END}, '')
-    then ${GIVEN_END_DATE} <= ${latestOrderStart(sql`i.user_id`)} end`;
+    then coalesce(${GIVEN_END_DATE}, '-infinity') < ${orderedEnd(sql`i.user_id`)} end`;
 
 interface Listed {
   line: number;
