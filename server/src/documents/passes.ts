@@ -88,20 +88,21 @@ export async function withdrawPasses(
   return withdrawn?.count ?? 0;
 }
 
-/** Withdraws a pass that a saved audit log names, whether or not this database knows it. */
-export async function restoreWithdrawal(
+/** Withdraws the passes that a saved audit log names, whether or not this database knows them. */
+export async function restoreWithdrawals(
   tx: Queryable,
-  pass: { id: Buffer; kind: DocumentKind; userId: string | null },
-  keepUntil: Date,
+  logged: { id: Buffer; kind: DocumentKind; holder: string; keepUntil: Date }[],
 ): Promise<void> {
-  const withdrawn = { withdrawn: true, sessionId: null, agedFrom: RUNNING_TIME };
-  await tx
-    .insert(passes)
-    .values({ ...pass, ...withdrawn, keepUntil })
-    .onConflictDoUpdate({
-      target: passes.id,
-      set: { ...withdrawn, keepUntil: sql`greatest(${passes.keepUntil}, excluded.keep_until)` },
-    });
+  const rows = JSON.stringify(logged.map((pass) => ({ ...pass, id: pass.id.toString('hex') })));
+  await tx.execute(sql`
+    insert into ${passes} (id, kind, user_id, withdrawn, keep_until, aged_from)
+    select distinct on (l.id) decode(l.id, 'hex'), kind, u.id, true, "keepUntil", ${RUNNING_TIME}
+    from json_to_recordset(${rows}::text::json)
+      as l (id text, kind text, holder text, "keepUntil" timestamptz)
+    left join ${users} u on u.service_number = holder
+    order by l.id, "keepUntil" desc
+    on conflict (id) do update set withdrawn = true, session_id = null,
+      keep_until = greatest(${passes.keepUntil}, excluded.keep_until), aged_from = excluded.aged_from`);
 }
 
 /** Parts passes from their sign-ins. Each stays good until its last credential expires. */

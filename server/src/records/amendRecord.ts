@@ -52,7 +52,8 @@ export async function amendRecord(
   return replacements;
 }
 
-async function valuesOf(
+/** In the form that the audit log and `replacedValues` have. */
+export async function valuesOf(
   tx: Queryable,
   userId: string,
 ): Promise<Record<ReplaceableField, string | null>> {
@@ -75,14 +76,19 @@ async function valuesOf(
   };
 }
 
+export async function markReplaced(
+  tx: Queryable,
+  replaced: typeof replacedValues.$inferInsert,
+): Promise<void> {
+  await tx.insert(replacedValues).values(replaced).onConflictDoNothing();
+}
+
 async function remember(
   tx: Queryable,
   userId: string,
   { field, from, to }: Replacement,
 ): Promise<void> {
-  if (from !== null) {
-    await tx.insert(replacedValues).values({ userId, field, value: from }).onConflictDoNothing();
-  }
+  if (from !== null) await markReplaced(tx, { userId, field, value: from });
   if (to !== null) {
     const ofField = and(eq(replacedValues.userId, userId), eq(replacedValues.field, field));
     await tx.delete(replacedValues).where(and(ofField, eq(replacedValues.value, to)));

@@ -10,6 +10,7 @@ import { auditLog } from '../platform/tables';
 import { needsNoReplay, reapply } from './reapply';
 import { fingerprintOf, lostEntries, type SavedEntry } from './savedLog';
 import { reappliedEntries } from './tables';
+import { reapplyWithdrawals } from './withdrawals';
 
 const ACTION = 'after-restore';
 
@@ -51,18 +52,32 @@ async function afterRestore(operator: Operator, savedLog: string | undefined): P
 
 async function replayLog(tx: Queryable, services: Services, path: string): Promise<Replayed> {
   const [last] = await tx.select({ id: max(auditLog.id) }).from(auditLog);
-  const { reapplied, left }: Replayed = { reapplied: {}, left: [] };
-  for await (const entry of lostEntries(tx, path)) {
-    if (needsNoReplay(entry)) continue;
-    const obstacle = await reapply({ tx, services, lastEntryId: last?.id ?? 0 }, entry);
-    if (obstacle) {
-      left.push(describe(entry, obstacle));
-    } else {
-      await tx.insert(reappliedEntries).values({ fingerprint: fingerprintOf(entry) });
-      reapplied[entry.action] = (reapplied[entry.action] ?? 0) + 1;
+  const replay = { tx, services, lastEntryId: last?.id ?? 0 };
+  const reapplied: Replayed['reapplied'] = {};
+  const left = new Map<SavedEntry, string>();
+  const proposals = new Map<unknown, SavedEntry>();
+
+  for await (const entries of lostEntries(tx, path)) {
+    const withdrawals = new Set(await reapplyWithdrawals(tx, entries));
+    const settled: SavedEntry[] = [];
+    for (const entry of entries.filter((each) => !needsNoReplay(each))) {
+      // A lost proposal that was decided is not to be made again: the decision stands for it.
+      const proposal = proposals.get(entry.details.changeId);
+      if (proposal && left.delete(proposal)) settled.push(proposal);
+      if (entry.action === 'change-proposed') proposals.set(entry.details.changeId, entry);
+
+      const obstacle = withdrawals.has(entry) ? null : await reapply(replay, entry);
+      if (obstacle) {
+        left.set(entry, describe(entry, obstacle));
+      } else {
+        settled.push(entry);
+        reapplied[entry.action] = (reapplied[entry.action] ?? 0) + 1;
+      }
     }
+    const rows = settled.map((entry) => ({ fingerprint: fingerprintOf(entry) }));
+    if (rows.length > 0) await tx.insert(reappliedEntries).values(rows).onConflictDoNothing();
   }
-  return { reapplied, left };
+  return { reapplied, left: [...left.values()] };
 }
 
 function describe({ at, action, subject, details }: SavedEntry, obstacle: string): string {

@@ -1,17 +1,19 @@
-import { DOCUMENT_KINDS } from '@companion/core/pass/types';
 import { and, eq, gt, lte } from 'drizzle-orm';
+import { toCamelCase } from 'drizzle-orm/casing';
 import { z } from 'zod';
 import { activateKey, changeKeysIn, dropKey } from '../documents/issuerKeys';
 import { tellsOfDroppedKey } from '../documents/keyCommands';
-import { restoreWithdrawal, WITHDRAWAL_ACTION } from '../documents/passes';
+import { WITHDRAWAL_ACTION } from '../documents/passes';
 import type { Act } from '../people/act';
 import { setFields, setStatus, signOutEverywhere } from '../people/stops';
+import { AWAITING, personChanges } from '../people/tables';
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import type { Services } from '../platform/services';
 import { auditLog } from '../platform/tables';
+import { markReplaced, valuesOf } from '../records/amendRecord';
 import type { ServiceRecord } from '../records/lockRecord';
-import { users } from '../records/tables';
+import { REPLACEABLE_FIELDS, users } from '../records/tables';
 import { flagsIn } from './loggedStatus';
 import type { SavedEntry } from './savedLog';
 
@@ -27,25 +29,26 @@ type Obstacle = string | null;
 type Reapplier = (replay: Replay, entry: SavedEntry) => Promise<Obstacle>;
 
 const UNREADABLE = 'its details cannot be read';
+const BY_HAND = 'it must be done again by hand';
+const CHANGE_NOTHING = ['after-restore', 'person-opened', 'reports exported'];
 
-const grounds = z.object({ reason: z.string(), confirmedBy: z.string() }).partial().catch({});
-const addressChange = z.object({ from: z.string().nullable(), to: z.string().nullable() });
-const withdrawal = z.object({
-  keepUntil: z.coerce.date(),
-  passes: z.array(z.object({ id: z.base64url().length(8), kind: z.enum(DOCUMENT_KINDS) })).min(1),
+const grounds = z
+  .object({ reason: z.string(), confirmedBy: z.string(), changeId: z.uuid() })
+  .partial()
+  .catch({});
+const fieldChange = z.object({
+  field: z.enum(REPLACEABLE_FIELDS),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
 });
-
-async function lockSubject(tx: Queryable, entry: SavedEntry): Promise<ServiceRecord | undefined> {
-  const ofSubject = eq(users.serviceNumber, entry.subject);
-  return (await tx.select().from(users).where(ofSubject).for('no key update'))[0];
-}
 
 /** The change is logged again under its own time, author and reason, as the person's history. */
 function ofPerson(
   apply: (replay: Replay, entry: SavedEntry, record: ServiceRecord, act: Act) => Promise<Obstacle>,
 ): Reapplier {
   return async (replay, entry) => {
-    const record = await lockSubject(replay.tx, entry);
+    const ofSubject = eq(users.serviceNumber, entry.subject);
+    const [record] = await replay.tx.select().from(users).where(ofSubject).for('no key update');
     if (!record) return 'the dump lacks this record: import it, then run this command again';
     const act = { at: entry.at, actor: entry.actor, ...grounds.parse(entry.details) };
     return apply(replay, entry, record, act);
@@ -81,25 +84,36 @@ const reapplySignOut = ofPerson(async ({ tx }, _entry, record, act) => {
   return null;
 });
 
-/** Otherwise the dump would hand the account back to whoever holds the old mailbox. */
-const reapplyAddress = ofPerson(async ({ tx }, { details }, record, act) => {
-  const change = addressChange.safeParse(details).data;
+/** Otherwise the dump would give a rank back, or the account to whoever holds the old mailbox. */
+const reapplyField = ofPerson(async ({ tx }, { action, details }, record, act) => {
+  const change = fieldChange.safeParse({ field: action, ...details }).data;
   if (!change) return UNREADABLE;
-  if (record.email === change.from) await setFields(tx, record, { email: change.to }, act);
-  else if (record.email !== change.to) return 'the record has yet another address, which stands';
-  return null;
+  const { field, from, to } = change;
+  if (field === 'photo') return BY_HAND;
+  const present = (await valuesOf(tx, record.id))[field];
+  if (present === from) {
+    const value = field === 'rank_id' ? Number(to) : to;
+    await setFields(tx, record, { [toCamelCase(field)]: value }, act);
+    return null;
+  }
+  // Imports log only addresses, so any other `from` may be in a file that is yet to be imported.
+  const replaced = field === 'email' || present === to ? [from, to] : [];
+  for (const value of replaced) {
+    if (value && value !== present) await markReplaced(tx, { userId: record.id, field, value });
+  }
+  return present === to ? null : 'the record has yet another value, which stands';
 });
 
-const reapplyWithdrawal: Reapplier = async ({ tx }, entry) => {
-  const details = withdrawal.safeParse(entry.details).data;
-  if (!details) return UNREADABLE;
-  const userId = (await lockSubject(tx, entry))?.id ?? null;
-  for (const { id, kind } of details.passes) {
-    const pass = { id: Buffer.from(id, 'base64url'), kind, userId };
-    await restoreWithdrawal(tx, pass, details.keepUntil);
-  }
-  return null;
-};
+/** Otherwise a proposal that waits in the dump could be confirmed after all. */
+function closeProposal(state: 'declined' | 'withdrawn'): Reapplier {
+  return async ({ tx }, { details }) => {
+    const { changeId, reason: comment } = grounds.parse(details);
+    if (!changeId) return UNREADABLE;
+    const waiting = and(eq(personChanges.id, changeId), AWAITING);
+    await tx.update(personChanges).set({ state, comment }).where(waiting);
+    return null;
+  };
+}
 
 const reapplyActivation: Reapplier = ({ tx, services }, { subject: id }) =>
   changeKeysIn(tx, services, async (keys) => {
@@ -126,8 +140,12 @@ function logged(reapplier: Reapplier): Reapplier {
 const REAPPLIERS = new Map<string, Reapplier>([
   ['status', reapplyStatus],
   ['sign-out', reapplySignOut],
-  ['email', reapplyAddress],
-  [WITHDRAWAL_ACTION, logged(reapplyWithdrawal)],
+  ['email', reapplyField],
+  ['record', reapplyField],
+  ['change-declined', logged(closeProposal('declined'))],
+  ['change-withdrawn', logged(closeProposal('withdrawn'))],
+  // `reapplyWithdrawals` has taken the others.
+  [WITHDRAWAL_ACTION, async () => UNREADABLE],
   ['keys.activate', logged(reapplyActivation)],
   ['keys.retire', logged(reapplyRetirement)],
 ]);
@@ -135,11 +153,11 @@ const REAPPLIERS = new Map<string, Reapplier>([
 export async function reapply(replay: Replay, entry: SavedEntry): Promise<Obstacle> {
   const reapplier = REAPPLIERS.get(entry.action);
   if (reapplier) return reapplier(replay, entry);
-  return entry.action === 'import' ? 'import its files again' : 'it must be done again by hand';
+  return entry.action === 'import' ? 'import its files again' : BY_HAND;
 }
 
 /** What changed nothing, and the rows of an import that its own entry stands for. */
 export function needsNoReplay({ action, details }: SavedEntry): boolean {
   if (REAPPLIERS.has(action)) return false;
-  return action === 'after-restore' || action === 'person-opened' || 'row' in details;
+  return CHANGE_NOTHING.includes(action) || 'row' in details;
 }

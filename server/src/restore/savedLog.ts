@@ -29,15 +29,15 @@ export function fingerprintOf({ id, at, actor, action, subject }: SavedEntry): B
     .digest();
 }
 
-/** The file's entries that the database neither has nor has reapplied, in the file's order. */
-export async function* lostEntries(db: Queryable, path: string): AsyncGenerator<SavedEntry> {
+/** The file's entries that the database neither has nor has reapplied, in order and in batches. */
+export async function* lostEntries(db: Queryable, path: string): AsyncGenerator<SavedEntry[]> {
   let batch: SavedEntry[] = [];
   for await (const entry of entriesOf(path)) {
     if (batch.push(entry) < BATCH_SIZE) continue;
-    yield* await lostAmong(db, batch);
+    yield await lostAmong(db, batch);
     batch = [];
   }
-  yield* await lostAmong(db, batch);
+  yield await lostAmong(db, batch);
 }
 
 async function lostAmong(db: Queryable, entries: SavedEntry[]): Promise<SavedEntry[]> {
