@@ -30,6 +30,7 @@ CREATE TABLE "person_changes" (
 CREATE TABLE "roll_revisions" (
 	"unit_id" uuid NOT NULL,
 	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"person_id" uuid,
 	CONSTRAINT "roll_revisions_unit_id_revision_pk" PRIMARY KEY("unit_id","revision")
 );
 --> statement-breakpoint

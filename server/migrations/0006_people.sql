@@ -63,23 +63,31 @@ CREATE TRIGGER premised_photo_changed AFTER UPDATE ON photos
 CREATE FUNCTION renew_roll_revisions() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   EXECUTE format($query$
-    WITH changed AS (SELECT DISTINCT unit_id FROM (%s) AS people), outdated AS (
+    WITH people AS (%s), renewed AS (
+      SELECT unit_id FROM people p GROUP BY unit_id
+      HAVING (SELECT count(*) FROM people)
+        + (SELECT count(*) FROM public.roll_revisions r WHERE r.unit_id = p.unit_id) > 100
+    ), outdated AS (
       DELETE FROM public.roll_revisions WHERE (unit_id, revision) IN (
         SELECT unit_id, revision FROM public.roll_revisions
-        WHERE unit_id IN (SELECT unit_id FROM changed) FOR UPDATE SKIP LOCKED))
-    INSERT INTO public.roll_revisions (unit_id) SELECT unit_id FROM changed
+        WHERE unit_id IN (SELECT unit_id FROM renewed) FOR UPDATE SKIP LOCKED))
+    INSERT INTO public.roll_revisions (unit_id, person_id)
+    SELECT unit_id, NULL FROM renewed
+    UNION ALL
+    SELECT unit_id, id FROM people p
+    WHERE NOT EXISTS (SELECT FROM renewed r WHERE r.unit_id = p.unit_id)
   $query$, TG_ARGV[0]);
   RETURN NULL;
 END $$;
 --> statement-breakpoint
 CREATE TRIGGER roll_grew AFTER INSERT ON users
   REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT
-  EXECUTE FUNCTION renew_roll_revisions('SELECT unit_id FROM new_rows');
+  EXECUTE FUNCTION renew_roll_revisions('SELECT unit_id, id FROM new_rows');
 --> statement-breakpoint
 CREATE TRIGGER roll_changed AFTER UPDATE ON users
   REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT
   EXECUTE FUNCTION renew_roll_revisions($$
-    SELECT n.unit_id FROM new_rows n JOIN old_rows o USING (id)
+    SELECT n.unit_id, id FROM new_rows n JOIN old_rows o USING (id)
     WHERE (n.unit_id, n.service_number, n.last_name, n.first_name, n.patronymic, n.discharged_at)
       IS DISTINCT FROM
       (o.unit_id, o.service_number, o.last_name, o.first_name, o.patronymic, o.discharged_at)

@@ -1,7 +1,9 @@
 import { plusDays } from '@companion/core/reports/calendar';
 import { kyivDate } from '@companion/core/time/kyiv';
+import { isNull } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { accepted, filing } from '../reports/testing/requests';
+import { rollRevisions } from './tables';
 import { openDesk } from './testing/desk';
 
 const { registry, reviewers, ...desk } = openDesk();
@@ -69,6 +71,29 @@ test('pages of namesakes miss and repeat nobody, with a search and a filter too'
   expect(await listed({ q: 'ткач' })).toEqual(ids);
   expect(await listed({ filter: 'noAddress' })).toEqual(unaddressed);
   expect(await listed({ q: 'ткач', filter: 'noAddress' })).toEqual(unaddressed);
+});
+
+test('renamed and new people take their places in a search’s pages, with no new reading', async () => {
+  const { db } = registry.server;
+  const revisions = () => db.select().from(rollRevisions).where(isNull(rollRevisions.personId));
+  const named = (at: number) => ({ lastName: 'Швець', firstName: `Іван${1000 + at}` });
+  const people = await desk.addPeople(Array.from({ length: 120 }, (_, at) => named(2 * at)));
+  await desk.list({ q: 'швець' });
+  const before = await revisions();
+
+  // The last one becomes the last of the first page, from which the second is found.
+  await desk.grant(people[119]!.id, { ...named(57), patronymic: null });
+  await desk.grant(people[40]!.id, { ...named(999), patronymic: null });
+  await desk.grant(people[41]!.id, { ...named(0), lastName: 'Сова', patronymic: null });
+  await desk.addPerson(named(131));
+  const expected = (await desk.list()).filter(({ fullName }) => fullName.startsWith('Швець'));
+  expect(expected[29]!.id).toBe(people[119]!.id);
+  expect(await desk.list({ q: 'швець' })).toEqual(expected);
+  expect(await revisions()).toEqual(before);
+
+  await desk.addPeople(Array.from({ length: 99 }, (_, at) => named(at)));
+  expect(await revisions()).not.toEqual(before);
+  expect(await desk.list({ q: 'швець' })).toHaveLength(219);
 });
 
 test('each filter keeps its own people, and says whether a renewal is filed', async () => {

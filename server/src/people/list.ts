@@ -73,11 +73,16 @@ export function createPeopleList({
 
     const words = searchWordsOf(q);
     if (words.length === 0) return pageOf(await select());
+    const { settled, changed, changedIds } = await rollOf(unitId);
+    // Someone who was renamed marks no place in the roll, so the database must skip to the page.
+    const resumeAt = afterId && changedIds.has(afterId) ? undefined : afterId;
+    const batchSize = filter || resumeAt !== afterId ? FILTERED_AT_ONCE : PAGE_SIZE + 1;
     const found: PersonItem[] = [];
-    const roll = await rollOf(unitId);
-    for (const matches of roll.find(words, filter ? FILTERED_AT_ONCE : PAGE_SIZE + 1, afterId)) {
-      if (found.push(...(await select(matches))) > PAGE_SIZE) break;
+    for (const matches of settled.find(words, batchSize, resumeAt)) {
+      const inPlace = matches.filter((id) => !changedIds.has(id));
+      if (found.push(...(await select(inPlace))) > PAGE_SIZE) break;
     }
-    return pageOf(found);
+    const [unplaced] = changed.find(words, Infinity);
+    return pageOf(unplaced ? await select([...unplaced, ...found.map(({ id }) => id)]) : found);
   };
 }

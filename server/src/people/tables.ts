@@ -65,11 +65,12 @@ export const uploadedPhotos = pgTable(
 );
 
 /**
- * Triggers replace a unit's row when someone joins the unit or changes their name. Writers never
- * wait for one another, so a unit may have several rows: its revision is all of them.
+ * Triggers add a row for each person who joins a unit or changes their name. Past 100 of them, one
+ * row with no person replaces the unit's rows. Writers never wait for one another, so a unit may
+ * have several of those too: its revision is all of them.
  */
 export const rollRevisions = pgTable(
   'roll_revisions',
-  { unitId: uuid().notNull(), revision: uuid().notNull().defaultRandom() },
+  { unitId: uuid().notNull(), revision: uuid().notNull().defaultRandom(), personId: uuid() },
   (roll) => [primaryKey({ columns: [roll.unitId, roll.revision] })],
 );
