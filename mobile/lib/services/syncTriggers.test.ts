@@ -182,3 +182,13 @@ test('once an unreadable storage opens, the clock and night mode come back with 
     night: jest.requireActual('@/lib/stores/preferences').usePreferences.getState().nightBrightness,
   }).toEqual({ userId: 'anna', offset: 10 * MINUTE, night: true });
 });
+
+test.each([
+  ['background', false],
+  ['active', true],
+])('the queries of an app that starts as %s count as in view: %s', async (state, inView) => {
+  await startApp();
+  jest.requireActual('react-native').AppState.currentState = state;
+  jest.requireActual('./syncTriggers').startSyncTriggers();
+  expect(jest.requireActual('@tanstack/react-query').focusManager.isFocused()).toBe(inView);
+});
