@@ -68,7 +68,7 @@ test('the feed pages as it is scrolled, and filters by tag', async ({
     .toBe(1);
 });
 
-test('a post opened from Home leads back to the feed, and says so once it is deleted', async ({
+test('a post opened from Home leads back to Home, and says so once it is deleted', async ({
   server,
   openPhone,
   signIn,
@@ -90,7 +90,8 @@ test('a post opened from Home leads back to the feed, and says so once it is del
   await expect(shown(page, 'Thirty days a year.')).toHaveCount(0);
 
   await press(page, 'Back');
-  await expect(page).toHaveURL('/pulse');
+  await expect(page).toHaveURL('/');
+  await expect(link(page, 'Leave rules')).toHaveCount(0);
 });
 
 test.describe('with the demo content', () => {

@@ -136,8 +136,9 @@ export async function createSurvey(
 
 export async function closeSurvey(page: Page, title: string): Promise<void> {
   await openEntry(page, 'surveys', title);
-  await page.getByRole('radio', { name: /^Closed/ }).click();
-  await saveEntry(page);
+  await button(page, 'Close the survey').click();
+  await button(page.getByRole('dialog'), 'Close the survey').click();
+  await expectList(page);
 }
 
 /** With a personal code, unless it has a link. `category` is its English label. */

@@ -58,6 +58,8 @@ export const fonts = {
   medium: 'Montserrat_500Medium',
   semibold: 'Montserrat_600SemiBold',
   bold: 'Montserrat_700Bold',
+  italic: 'Montserrat_400Regular_Italic',
+  boldItalic: 'Montserrat_700Bold_Italic',
 } as const;
 
 export const typography = {

@@ -1,8 +1,8 @@
 import { findingOf, namesHolder, rulingOf } from './outcome';
 import type { Check, Checkpoint, Correction, Finding } from './state';
 
-/** Longer than a double tap, and than a finger that is already on its way. */
-export const DEAF_MS = 600;
+/** Longer than a finger that is already on its way when the verdict changes. */
+const DEAF_MS = 600;
 
 function correctionOf(id: number, finding: Finding, knownName?: string | null): Correction[] {
   const fullName = finding.claims?.fullName ?? knownName;

@@ -224,14 +224,3 @@ describe('a verdict left on screen', () => {
     expect(post.outcome).toMatchObject({ heading: 'expired' });
   });
 });
-
-it('a double tap is one step', () => {
-  scanOffline(anna, 'withdrawn');
-  post.tap('scanNext');
-  post.wait(300);
-  post.tap('enterCode');
-  expect(post.state).toMatchObject({ input: 'camera', check: null });
-  post.wait(300);
-  post.tap('enterCode');
-  expect(post.state.input).toBe('typed');
-});

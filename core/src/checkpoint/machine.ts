@@ -1,7 +1,7 @@
 import { readPhotoCode } from '../pass/photo';
 import { kindOfScan } from '../pass/scannedText';
 import { isSameCode, sight, takeForeign, withoutDeparted } from './cameraView';
-import { DEAF_MS, endCheck, takePhoneFinding, takeServerFinding } from './findings';
+import { endCheck, takePhoneFinding, takeServerFinding } from './findings';
 import { correctionsToShow, namesHolder, needsCamera, outcomeOf } from './outcome';
 import { NEW_CHECKPOINT, type Checkpoint, type CheckpointEvent, type Tap } from './state';
 
@@ -58,9 +58,8 @@ function takeScanned(before: Checkpoint, text: string, now: number): Checkpoint 
   return begins ? beginCheck(state, text, now) : state;
 }
 
-function takeTap(before: Checkpoint, button: Tap, now: number): Checkpoint {
-  if (before.deafUntil !== null) return before;
-  const state = { ...before, deafUntil: now + DEAF_MS };
+function takeTap(state: Checkpoint, button: Tap): Checkpoint {
+  if (state.deafUntil !== null) return state;
   switch (button) {
     case 'scanNext':
       return { ...endCheck(state), corrections: correctionsToShow(state) };
@@ -112,7 +111,7 @@ export function advance(before: Checkpoint, event: CheckpointEvent, now: number)
     case 'typed':
       return take(state, event.text, now);
     case 'tapped':
-      return takeTap(state, event.button, now);
+      return takeTap(state, event.button);
     case 'judged':
       return takePhoneFinding(state, event.id, event.finding, now);
     case 'answered':

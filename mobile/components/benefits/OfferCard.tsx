@@ -6,8 +6,9 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
-import { useCodedOffer } from '@/lib/hooks/content/useBenefits';
-import type { OfferTerms } from '@/lib/services/offerCodes';
+import { Text } from '@/components/ui/Text';
+import { useOfferCode } from '@/lib/hooks/content/useBenefits';
+import type { OfferTerms } from '@/lib/services/content/offers';
 
 export const CATEGORY_ICONS: Record<OfferCategory, IconName> = {
   travel: 'train',
@@ -20,9 +21,14 @@ export const CATEGORY_ICONS: Record<OfferCategory, IconName> = {
   other: 'local-offer',
 };
 
-export function OfferCard({ offer }: { offer: OfferTerms }): ReactElement {
+interface OfferCardProps {
+  offer: OfferTerms;
+  showsCode: boolean;
+}
+
+export function OfferCard({ offer, showsCode }: OfferCardProps): ReactElement {
   const { t } = useTranslation('benefits');
-  const coded = useCodedOffer(offer.id);
+  const code = useOfferCode(offer.id);
   return (
     <Card role="link" onPress={() => router.push(`/benefits/${offer.id}`)}>
       <ListRow
@@ -30,7 +36,12 @@ export function OfferCard({ offer }: { offer: OfferTerms }): ReactElement {
         title={offer.title}
         subtitle={`${t(`categories.${offer.category}`)} · ${offer.partner}`}
       />
-      {coded && <Pill icon="check" label={t('hasCode')} />}
+      {code &&
+        (showsCode ? (
+          <Text variant="title">{code}</Text>
+        ) : (
+          <Pill icon="check" label={t('hasCode')} />
+        ))}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import type { OfferUse } from '@companion/core/api/benefits';
 import { dottedDate } from '@companion/core/time/kyiv';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -10,32 +11,35 @@ import { Page } from '@/components/ui/Page';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { errorMessage } from '@/lib/api/errors';
-import { useClaimOffer, useCodedOffer, useOffer } from '@/lib/hooks/content/useBenefits';
+import { useClaimOffer, useOffer, useOfferCode } from '@/lib/hooks/content/useBenefits';
+import { useWhenInView } from '@/lib/hooks/useWhenInView';
 import { feedback } from '@/lib/services/feedback';
 import { openLink } from '@/lib/device/links';
-import { isRunning, type OfferTerms } from '@/lib/services/offerCodes';
+import { isRunning, type OfferTerms } from '@/lib/services/content/offers';
 import { CodeDialog } from './CodeDialog';
 import { CATEGORY_ICONS } from './OfferCard';
+
+const tellOfFailure = (error: unknown) => feedback.error(errorMessage(error));
 
 function UseButton({ offer }: { offer: OfferTerms }) {
   const { t } = useTranslation('benefits');
   const claim = useClaimOffer();
-  const coded = useCodedOffer(offer.id);
+  const whenInView = useWhenInView();
+  const ownCode = useOfferCode(offer.id);
   const [shownCode, setShownCode] = useState<string | null>(null);
   const isLink = offer.codeMode === 'link';
 
-  const redeem = async () => {
-    try {
-      // What is already known needs no network, and opens within the tap, as a popup blocker wants.
-      const known = isLink ? claim.data : coded;
-      const { code, link } = known || (await claim.mutateAsync(offer));
-      if (isLink && link) await openLink(link);
-      else setShownCode(code);
-      feedback.vibrate('success');
-    } catch (error) {
-      feedback.error(errorMessage(error));
-    }
-  };
+  function present({ code, link }: Pick<OfferUse, 'code' | 'link'>): void {
+    feedback.vibrate('success');
+    if (code) setShownCode(code);
+    else if (link) openLink(link).catch(tellOfFailure);
+  }
+
+  function redeem(): void {
+    if (ownCode) return present({ code: ownCode, link: null });
+    // A link is asked for each time, since it may have been corrected.
+    claim.mutateAsync(offer).then((use) => whenInView(() => present(use)), tellOfFailure);
+  }
 
   if (!isRunning(offer)) return <Banner message={t('ended')} />;
   return (

@@ -5,8 +5,6 @@ import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
 import { useMyCodes, useOffers } from '@/lib/hooks/content/useBenefits';
-import { isRunning } from '@/lib/services/offerCodes';
-import { itemsOf } from '@/lib/utils/paging';
 import { OfferCard } from './OfferCard';
 
 type Filter = OfferCategory | 'saved' | undefined;
@@ -16,7 +14,8 @@ export function OffersScreen(): ReactElement {
   const [filter, setFilter] = useState<Filter>();
   const showsSaved = filter === 'saved';
   const offers = useOffers(showsSaved ? undefined : filter);
-  const saved = useMyCodes(showsSaved);
+  const saved = useMyCodes();
+  const shown = showsSaved ? saved : offers;
 
   const filters: Option<Filter>[] = [
     { value: undefined, label: t('common:all') },
@@ -27,10 +26,10 @@ export function OffersScreen(): ReactElement {
   return (
     <ListPage
       title={t('title')}
-      query={showsSaved ? saved : offers}
-      items={(showsSaved ? (saved.data ?? []) : itemsOf(offers.data)).filter(isRunning)}
+      query={shown}
+      items={shown.data ?? []}
       keyOf={(offer) => offer.id}
-      renderItem={(offer) => <OfferCard offer={offer} />}
+      renderItem={(offer) => <OfferCard offer={offer} showsCode={showsSaved} />}
       above={
         <ChipGroup
           scrolls

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { usePalette } from '@/lib/hooks/useTheme';
 import { MeasuredWidth } from './MeasuredWidth';
@@ -13,9 +13,10 @@ interface ColumnChartProps {
   /** Each takes an equal share of the width. Null leaves a gap. */
   values: (number | null)[];
   isMarked: (index: number) => boolean;
+  onPick?: (index: number) => void;
 }
 
-export function ColumnChart({ label, values, isMarked }: ColumnChartProps): ReactElement {
+export function ColumnChart({ label, values, isMarked, onPick }: ColumnChartProps): ReactElement {
   const palette = usePalette();
   const highest = Math.max(1, ...values.map(Number));
   const bars = values.map((value, index) => ({
@@ -55,9 +56,22 @@ export function ColumnChart({ label, values, isMarked }: ColumnChartProps): Reac
               disablePress
               disableScroll
             />
+            {/* A bar is too thin for a thumb, so the whole chart takes the tap. */}
+            {onPick && (
+              <View
+                style={styles.touchArea}
+                onStartShouldSetResponder={() => true}
+                onResponderRelease={({ nativeEvent }) => {
+                  const index = Math.floor(nativeEvent.locationX / share);
+                  if (index in values) onPick(index);
+                }}
+              />
+            )}
           </View>
         );
       }}
     </MeasuredWidth>
   );
 }
+
+const styles = StyleSheet.create({ touchArea: { position: 'absolute', inset: 0, zIndex: 1 } });

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { fixedColors, radius } from '@/constants/theme';
 import { serverUrl } from '@/lib/api/client';
+import { useConnection } from '@/lib/stores/connection';
 
 /** It never starts by itself, and it stops when its screen is left: sound can be a danger. */
 export function VideoPlayer({ url, title }: { url: string; title: string }): ReactElement {
@@ -16,6 +17,7 @@ export function VideoPlayer({ url, title }: { url: string; title: string }): Rea
   const player = useVideoPlayer(source);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const navigation = useNavigation();
+  const online = useConnection((connection) => connection.online);
 
   useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
 
@@ -25,7 +27,10 @@ export function VideoPlayer({ url, title }: { url: string; title: string }): Rea
         <VideoView player={player} playsInline style={styles.video} />
       </View>
       {status === 'error' && (
-        <Banner icon="cloud-off" message={t('videoFailed')}>
+        <Banner
+          icon={online ? 'videocam-off' : 'cloud-off'}
+          message={t(online ? 'videoUnplayable' : 'videoFailed')}
+        >
           <Button
             variant="outline"
             label={t('common:retry')}

@@ -6,13 +6,12 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 type TextFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Omit<TextInputProps, 'value' | 'onChangeText' | 'onBlur'> & {
-    /** Keeps a whole number in the form, or null while the box is empty. */
+    /** Keeps a whole number in the form, or null for none. Other text stays, for the schema to refuse. */
     numeric?: boolean;
   };
 
-function wholeNumber(text: string): number | null {
-  const digits = text.replace(/\D/g, '').slice(0, 15);
-  return digits ? Number(digits) : null;
+function wholeNumber(text: string): number | string | null {
+  return /^\s*\d{1,15}\s*$/.test(text) ? Number(text) : text || null;
 }
 
 export function TextField<Values extends FieldValues, Output>({

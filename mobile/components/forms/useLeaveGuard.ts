@@ -8,7 +8,7 @@ import { askToConfirm } from '@/lib/services/confirm';
  * Asks before a screen with unsaved input is left. Call the function that it returns just before
  * navigating away after a save.
  */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, onLeave?: () => void): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
@@ -23,7 +23,9 @@ export function useLeaveGuard(unsaved: boolean): () => void {
         cancelLabel: t('leave.cancel'),
         destructive: true,
       }));
-    if (leave) navigation.dispatch(data.action);
+    if (!leave) return;
+    onLeave?.();
+    navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { TapShield } from '@/components/ui/TapShield';
 import { ListAge } from '@/components/verify/ListAge';
 import { NightText } from '@/components/verify/NightText';
 import { fixedColors, space } from '@/constants/theme';
@@ -46,6 +47,7 @@ function SharingScreen(): ReactElement {
           />
         </View>
       </View>
+      <TapShield />
     </Modal>
   );
 }

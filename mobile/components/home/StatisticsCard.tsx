@@ -1,3 +1,4 @@
+import { plusDays } from '@companion/core/reports/calendar';
 import { categoryName } from '@companion/core/statistics/categories';
 import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
 import { useState, type ReactElement } from 'react';
@@ -13,9 +14,9 @@ import { useIsDemo } from '@/lib/hooks/account/useDemo';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import { now } from '@/lib/services/clock';
 import { useLanguage } from '@/lib/stores/preferences';
-import { CHART_DAYS, type DailySeries } from '@/lib/utils/dailySeries';
+import { latestDayOf, type DailySeries } from '@/lib/utils/dailySeries';
 
-/** The latest day's counts. The chart follows the category that is chosen among them. */
+/** Each category's latest figure. The chart follows the category that is chosen among them. */
 export function StatisticsCard({
   series,
   limit,
@@ -28,6 +29,7 @@ export function StatisticsCard({
   const language = useLanguage();
   const isDemo = useIsDemo();
   const [chosen, setChosen] = useState<string>();
+  const [pickedDay, setPickedDay] = useState<number>();
 
   const categories = series.categories.slice(0, limit);
   const charted = categories.find(({ category }) => category === chosen) ?? categories[0];
@@ -39,6 +41,9 @@ export function StatisticsCard({
     total: total.toLocaleString(language),
   });
   const date = dottedDate(series.to);
+  const dateOf = (day: number) => dottedDate(plusDays(series.from, day));
+  const markedDay = pickedDay ?? latestDayOf(charted.counts);
+  const markedCount = charted.counts[markedDay]?.toLocaleString(language) ?? t('noFigure');
 
   return (
     <Card>
@@ -47,6 +52,7 @@ export function StatisticsCard({
       <View role="radiogroup" aria-label={t('category')} style={styles.tiles}>
         {categories.map(({ category, counts }) => {
           const selected = category === charted.category;
+          const day = latestDayOf(counts);
           return (
             <Touchable
               key={category}
@@ -55,10 +61,13 @@ export function StatisticsCard({
               onPress={() => setChosen(category)}
               style={[styles.tile, selected && styles.selected]}
             >
-              <Text variant="title">{counts.at(-1)?.toLocaleString(language) ?? '—'}</Text>
+              <Text variant="title">{counts[day]?.toLocaleString(language)}</Text>
               <Text variant="caption" tone="muted">
                 {categoryName(category, language)}
               </Text>
+              {dateOf(day) !== date && (
+                <Text variant="label">{t('asOf', { date: dateOf(day) })}</Text>
+              )}
             </Touchable>
           );
         })}
@@ -68,7 +77,8 @@ export function StatisticsCard({
         <Columns
           label={t('chart', { summary })}
           values={charted.counts}
-          isMarked={(day) => day === CHART_DAYS - 1}
+          isMarked={(day) => day === markedDay}
+          onPick={setPickedDay}
         />
         <View style={styles.axis}>
           <Text variant="caption" tone="muted">
@@ -78,6 +88,13 @@ export function StatisticsCard({
             {date}
           </Text>
         </View>
+        {pickedDay !== undefined && (
+          <Text
+            role="status"
+            variant="label"
+            centered
+          >{`${dateOf(markedDay)}: ${markedCount}`}</Text>
+        )}
       </View>
     </Card>
   );

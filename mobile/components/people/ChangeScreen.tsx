@@ -13,6 +13,7 @@ import { Page } from '@/components/ui/Page';
 import { goBack } from '@/components/ui/PageHeader';
 import { errorMessage, isUnreachable } from '@/lib/api/errors';
 import { useChange, usePerson } from '@/lib/hooks/people/usePeople';
+import { useWhenInView } from '@/lib/hooks/useWhenInView';
 import {
   isStatusForm,
   schemaOf,
@@ -28,6 +29,7 @@ function ChangePage({ person, form }: { person: Person; form: ChangeForm }): Rea
   const { t } = useTranslation('people');
   const { control, handleSubmit, formState } = useZodForm(schemaOf(form), startingValues(person));
   const releaseGuard = useLeaveGuard(formState.isDirty);
+  const whenInView = useWhenInView();
   const { mutate, error, isPending, isSuccess } = useChange(person.id);
   const stops = isStatusForm(form) && takesAway(STATUS_CHANGES[form]);
   const title = t(`forms.${form}.title`);
@@ -41,7 +43,7 @@ function ChangePage({ person, form }: { person: Person; form: ChangeForm }): Rea
         else if (stops) feedback.error(t('pastHourlyLimit', { limit: PEOPLE_STOPPED_PER_HOUR }));
         else feedback.success(t('proposed', { name }));
         releaseGuard();
-        goBack(personHref(person.id));
+        whenInView(() => goBack(personHref(person.id)));
       },
       onError: () => feedback.vibrate('error'),
     }),

@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
 import { Text } from '@/components/ui/Text';
 import { usePosts, usePostTags } from '@/lib/hooks/content/useFeed';
-import { itemsOf } from '@/lib/utils/paging';
 import { Cover } from './Cover';
 import { PostMeta } from './PostMeta';
 
@@ -35,7 +34,7 @@ export function FeedScreen(): ReactElement {
       title={t('shell:tabs.pulse')}
       leading="menu"
       query={{ ...posts, refetch: () => Promise.all([posts.refetch(), tags.refetch()]) }}
-      items={itemsOf(posts.data)}
+      items={posts.data ?? []}
       keyOf={(post) => post.id}
       renderItem={(post) => <FeedCard post={post} />}
       above={

@@ -10,11 +10,7 @@ import { PostMeta } from './PostMeta';
 
 export function PostRow({ post }: { post: PostCard }): ReactElement {
   return (
-    <Touchable
-      role="link"
-      onPress={() => router.push(`/pulse/${post.id}`, { withAnchor: true })}
-      style={styles.row}
-    >
+    <Touchable role="link" onPress={() => router.push(`/post/${post.id}`)} style={styles.row}>
       <Cover post={post} style={styles.thumbnail} />
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={3}>

@@ -1,4 +1,7 @@
+import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { refusalTitle } from '@/components/surveys/answersName';
+import type { UnsentAnswers } from '@/lib/services/content/surveys';
 import { feedback } from '@/lib/services/feedback';
 import { i18n } from '@/lib/utils/i18n';
 import { onDelivered, onRefused } from '@/lib/services/outbox';
@@ -25,8 +28,10 @@ function tellOfDelivery(item: OutboxItem): void {
 }
 
 function tellOfRefusal(item: OutboxItem): void {
-  if (item.kind !== 'report') return;
   feedback.vibrate('error');
+  if (item.kind === 'survey') {
+    return feedback.info(refusalTitle(item as UnsentAnswers), () => router.navigate('/surveys'));
+  }
   feedback.info(i18n.t('reports:outbox.refused', named(item)), () => openReport(item.id));
 }
 
@@ -38,7 +43,7 @@ export function LiveReports(): null {
   const locked = useLock((lock) => lock.locked);
   useEffect(() => (locked ? undefined : notices.onTap(openReport)), [locked]);
 
-  // A pending report may go hours later, whichever screen is open then.
+  // A pending report or survey may go hours later, whichever screen is open then.
   useEffect(() => onDelivered(tellOfDelivery), []);
   useEffect(() => onRefused(tellOfRefusal), []);
 

@@ -4,9 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useDiscardDraft, useDiscardTyping, useWithdraw } from '@/lib/hooks/reports/useOwnReports';
+import { useWhenInView } from '@/lib/hooks/useWhenInView';
 import { askToConfirm } from '@/lib/services/confirm';
 import { feedback } from '@/lib/services/feedback';
 import type { ReportEntry } from '@/lib/services/reports/entries';
+
+const showList = () => router.dismissTo('/reports');
 
 interface EndingButtonProps {
   label: string;
@@ -40,9 +43,10 @@ export function WithdrawButton({ report }: { report: Report }): ReactElement {
 
 export function DeleteDraftButton({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation('reports');
+  const whenInView = useWhenInView();
   const discard = useDiscardDraft(() => {
     feedback.success(t('draft.deleted'));
-    router.dismissTo('/reports');
+    whenInView(showList);
   });
   return (
     <EndingButton
@@ -57,7 +61,7 @@ export function DeleteDraftButton({ report }: { report: Report }): ReactElement 
 export function DiscardTypingButton({ entry }: { entry: ReportEntry }): ReactElement {
   const { t } = useTranslation('reports');
   const discard = useDiscardTyping(() => {
-    if (entry.stage === 'kept') router.dismissTo('/reports');
+    if (entry.stage === 'kept') showList();
   });
   return (
     <EndingButton

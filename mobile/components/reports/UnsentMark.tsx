@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { answersName } from '@/components/surveys/answersName';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useUnsentAnswers } from '@/lib/hooks/content/useSurveys';
 import { useOutbox } from '@/lib/hooks/useOutbox';
 import type { ReportContent } from '@/lib/services/reports/entries';
 import { showOwnReport } from './navigation';
@@ -16,9 +18,9 @@ export function UnsentMark(): ReactElement | null {
       name: item.shown ? t(`type.${item.shown.type}`) : t('one'),
       open: () => showOwnReport(item.id),
     })),
-    ...useOutbox('survey').items.map((item) => ({
+    ...useUnsentAnswers().items.map((item) => ({
       ...item,
-      name: t('outbox.surveyAnswers'),
+      name: answersName(item),
       open: () => router.push('/surveys'),
     })),
   ];

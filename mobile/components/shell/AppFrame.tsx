@@ -4,6 +4,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from '@/components/ui/TapShield';
 import { useShowsTwoPanes, WIDEST_DESK } from '@/components/ui/TwoPanes';
 import { palettes, size } from '@/constants/theme';
 import { makeStyles, useScheme } from '@/lib/hooks/useTheme';
@@ -44,6 +45,7 @@ export function AppFrame({ children }: PropsWithChildren): ReactElement {
             <Column>{ready && children}</Column>
             <ConfirmHost />
             <ToastHost />
+            <TapShield />
           </ThemeProvider>
         </SafeAreaProvider>
       </PlatformRoot>

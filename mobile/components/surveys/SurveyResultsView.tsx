@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Columns } from '@/components/content/onDemand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { MissingData } from '@/components/ui/QueryStates';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -66,11 +67,15 @@ export function SurveyResultsView({ surveyId }: { surveyId: string }): ReactElem
   return (
     <>
       <Text tone="muted">{t('responses', { count: responseCount })}</Text>
-      {questions
-        .filter(({ kind }) => kind !== 'text')
-        .map((question) => (
+      {questions.map((question) =>
+        question.kind === 'text' ? (
+          <Card key={question.id}>
+            <ListRow title={question.text} subtitle={t('textPrivate')} />
+          </Card>
+        ) : (
           <QuestionResult key={question.id} question={question} responseCount={responseCount} />
-        ))}
+        ),
+      )}
       {role === 'editor' && questions.some(({ kind }) => kind === 'text') && (
         <Button
           variant="outline"

@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListPage } from '@/components/ui/ListPage';
 import type { SurveyFilter } from '@/lib/api/surveys';
 import { useSurveys, useUnsentAnswers } from '@/lib/hooks/content/useSurveys';
-import { itemsOf } from '@/lib/utils/paging';
 import { RefusedAnswers } from './RefusedAnswers';
 import { SurveyCard } from './SurveyCard';
 
@@ -15,7 +14,7 @@ export function SurveysScreen(): ReactElement {
   const { t } = useTranslation('surveys');
   const [filter, setFilter] = useState<SurveyFilter>('open');
   const query = useSurveys(filter);
-  const surveys = itemsOf(query.data);
+  const surveys = query.data ?? [];
   // A survey that closed or was deleted before its answers arrived has no card to say so.
   const refused = useUnsentAnswers().items.filter(
     ({ id, refusal }) => refusal && !surveys.some((survey) => survey.id === id),

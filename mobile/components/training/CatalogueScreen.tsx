@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListPage } from '@/components/ui/ListPage';
 import { useCourses } from '@/lib/hooks/content/useTraining';
-import { itemsOf } from '@/lib/utils/paging';
 import { CourseSummary } from './CourseSummary';
 
 export function CatalogueScreen(): ReactElement {
@@ -23,7 +22,7 @@ export function CatalogueScreen(): ReactElement {
         />
       }
       query={courses}
-      items={itemsOf(courses.data)}
+      items={courses.data ?? []}
       keyOf={(course) => course.id}
       renderItem={(course) => <CourseSummary course={course} />}
       empty={<EmptyState icon="school" title={t('empty')} message={t('emptyHint')} />}

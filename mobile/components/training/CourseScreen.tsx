@@ -6,9 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
+import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useCourse } from '@/lib/hooks/content/useTraining';
+import { useCourse, useKeptCourse } from '@/lib/hooks/content/useTraining';
 import { CertificateCard } from './CertificateCard';
 import { CourseProgress, isLessonDone } from './CourseProgress';
 
@@ -63,6 +64,7 @@ export function CourseScreen(): ReactElement {
   const { t } = useTranslation('training');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCourse(id);
+  const kept = useKeptCourse(id);
   return (
     <Page
       title={t('course')}
@@ -79,6 +81,7 @@ export function CourseScreen(): ReactElement {
             {course.authorName}
           </Text>
           <Text>{course.description}</Text>
+          {kept && <Pill icon="offline-pin" label={t('kept')} />}
           <CourseProgress course={course} />
           {course.certificate && <CertificateCard certificate={course.certificate} />}
           <Section title={t('syllabus')}>

@@ -8,28 +8,23 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { errorMessage } from '@/lib/api/errors';
-import { useCompleteLesson, useCourse } from '@/lib/hooks/content/useTraining';
+import { markLessonDone, useCourse } from '@/lib/hooks/content/useTraining';
 import { feedback } from '@/lib/services/feedback';
 import { isLessonDone } from './CourseProgress';
 
 function FinishLesson({ course, lesson }: { course: Course; lesson: Lesson }) {
   const { t } = useTranslation('training', { keyPrefix: 'lesson' });
-  const completion = useCompleteLesson(course.id);
   const next = course.lessons.find(({ order }) => order > lesson.order);
-  const goOn = () => router.replace(`/training/${course.id}/${next?.id ?? 'test'}`);
 
   const finish = () => {
-    if (isLessonDone(course, lesson.id)) return goOn();
-    completion.mutate(lesson.id, {
-      onSuccess: () => feedback.vibrate('success'),
-      onError: (error) => feedback.error(`${t('notMarked')} ${errorMessage(error)}`),
-      // A course that is on the phone can be read to its end with no network.
-      onSettled: goOn,
-    });
+    router.replace(`/training/${course.id}/${next?.id ?? 'test'}`);
+    if (isLessonDone(course, lesson.id)) return;
+    markLessonDone({ courseId: course.id, lessonId: lesson.id }).then(
+      () => feedback.vibrate('success'),
+      (error) => feedback.error(`${t('notMarked')} ${errorMessage(error)}`),
+    );
   };
-  return (
-    <Button label={t(next ? 'next' : 'toTest')} busy={completion.isPending} onPress={finish} />
-  );
+  return <Button label={t(next ? 'next' : 'toTest')} onPress={finish} />;
 }
 
 export function LessonScreen(): ReactElement {

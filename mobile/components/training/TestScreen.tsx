@@ -52,6 +52,7 @@ export function TestScreen(): ReactElement {
   return (
     <Questionnaire
       {...header}
+      id={id}
       questions={course.questions}
       submitLabel={t('submit')}
       onSubmit={async (answers) => {

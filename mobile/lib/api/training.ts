@@ -3,7 +3,6 @@ import type {
   Certificate,
   Course,
   CourseCard,
-  Enrollment,
   TestResult,
   TestSubmission,
 } from '@companion/core/api/training';
@@ -20,9 +19,9 @@ export async function fetchCourse(id: string): Promise<Course> {
   return (await api.get(`/courses/${encodeURIComponent(id)}`)).data;
 }
 
-export async function completeLesson(courseId: string, lessonId: string): Promise<Enrollment> {
-  return (await api.post(`/courses/${courseId}/lessons/${lessonId}/complete`)).data;
-}
+/** A lesson's mark is posted by the outbox. */
+export const markPath = (courseId: string, lessonId: string): string =>
+  `/courses/${courseId}/lessons/${lessonId}/complete`;
 
 export async function submitTest(courseId: string, body: TestSubmission): Promise<TestResult> {
   return (await api.post(`/tests/${courseId}/submit`, body)).data;

@@ -2,6 +2,7 @@ import { fetchHealth } from '@/lib/api/account';
 import { api } from '@/lib/api/client';
 import { errorCode, errorMessage, isRetryable, isUnreachable } from '@/lib/api/errors';
 import { noteFailure } from '@/lib/device/failures';
+import { CONTENT_TYPING } from '@/lib/stores/contentTyping';
 import {
   storedOutbox,
   useOutboxView,
@@ -12,7 +13,7 @@ import { backoffMs } from '@/lib/utils/backoff';
 import { oneAtATime } from '@/lib/utils/oneAtATime';
 import { currentSession, requireSession, type Session } from './account/session';
 import { now } from './clock';
-import { ON_DELIVERY } from './deliveries';
+import { ON_DELIVERY, ON_REFUSAL } from './deliveries';
 import { queryClient } from './queryClient';
 import { halfTypedIds } from './reports/typing';
 import { queriesRestored, queriesStored } from './storedQueries';
@@ -26,6 +27,8 @@ let retryTimer: ReturnType<typeof setTimeout> | undefined;
 let failedRounds = 0;
 
 const isPending = (item: OutboxItem) => item.refusal === null;
+/** Nobody cancels a lesson's mark, and one that is refused leaves nothing to put right. */
+const isMark = (item: OutboxItem) => item.kind === 'lesson';
 const without = (items: OutboxItem[], id: string) => items.filter((item) => item.id !== id);
 // While a write is on its way, it can be cancelled and another added under its id.
 const isSame = (a: OutboxItem, b: OutboxItem) => a.id === b.id && a.queuedAt === b.queuedAt;
@@ -78,6 +81,10 @@ async function amend(
   return items.some((other) => isSame(other, item));
 }
 
+async function remove(session: Session, item: OutboxItem): Promise<void> {
+  await change(session, (items) => items.filter((other) => !isSame(other, item)));
+}
+
 function retryIfPending(items: OutboxItem[]): void {
   clearTimeout(retryTimer);
   if (items.some(isPending)) retryTimer = setTimeout(drainOutbox, backoffMs(failedRounds));
@@ -86,7 +93,7 @@ function retryIfPending(items: OutboxItem[]): void {
 async function send(session: Session, item: OutboxItem): Promise<void> {
   // A failed send cannot be told from a lost reply. Asking first keeps an item that was filed
   // with no signal certainly unsent, so that cancelling it is certain too.
-  if (!item.mayHaveArrived) await fetchHealth();
+  if (!item.mayHaveArrived && !isMark(item)) await fetchHealth();
   const stillThere = item.mayHaveArrived
     ? (await read(session)).some((other) => isSame(other, item))
     : await amend(session, item, { mayHaveArrived: true });
@@ -99,6 +106,10 @@ async function send(session: Session, item: OutboxItem): Promise<void> {
     const code = errorCode(error);
     if (isRetryable(error) || code === null) throw error;
     const refusal = { code, message: errorMessage(error) };
+    await queriesRestored();
+    if (session.signal.aborted) return;
+    ON_REFUSAL[item.kind]?.(item, code);
+    if (isMark(item)) return remove(session, item);
     if (await amend(session, item, { mayHaveArrived: false, refusal })) {
       refusalListeners.forEach((listener) => listener(item));
     }
@@ -113,13 +124,15 @@ async function send(session: Session, item: OutboxItem): Promise<void> {
   deliveryListeners.forEach((listener) => listener(item));
   // Whenever the app is closed, the item is in the stored outbox or in its stored list.
   await queriesStored();
-  await change(session, (items) => items.filter((other) => !isSame(other, item)));
+  await remove(session, item);
 }
 
 /** Tries each pending item in turn, and rejects with the last failure. */
 async function sendPending(session: Session): Promise<void> {
   let failure: unknown;
-  for (const item of (await read(session)).filter(isPending)) {
+  const pending = (await read(session)).filter(isPending);
+  // A signal may last for seconds, so marks wait for the rest.
+  for (const item of [...pending.filter((each) => !isMark(each)), ...pending.filter(isMark)]) {
     try {
       await send(session, item);
     } catch (error) {
@@ -177,8 +190,10 @@ export async function takeFromOutbox(id: string): Promise<OutboxItem | undefined
 
 /** How many items a sign-out would destroy: pending, refused or still in a form. */
 export async function countUnsent(): Promise<number> {
-  const [queued, halfTyped] = await Promise.all([read(requireSession()), halfTypedIds()]);
-  return new Set([...queued.map(({ id }) => id), ...halfTyped]).size;
+  const session = requireSession();
+  const [queued, halfTyped] = await Promise.all([read(session), halfTypedIds()]);
+  const forms = await Promise.all(CONTENT_TYPING.map((family) => session.vault.keysOf(family)));
+  return new Set([...queued.map(({ id }) => id), ...halfTyped]).size + forms.flat().length;
 }
 
 /** Hears that the server has taken an item. Returns the way to stop. */

@@ -1,16 +1,13 @@
-import type { Page } from '@companion/core/api/common';
 import {
   MutationCache,
   onlineManager,
   QueryCache,
   QueryClient,
-  type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
 import { errorStatus, isRetryable, isUnreachable } from '@/lib/api/errors';
 import { noteFailure } from '@/lib/device/failures';
 import { useConnection } from '@/lib/stores/connection';
-import { itemsOf } from '@/lib/utils/paging';
 
 onlineManager.setEventListener((setOnline) => {
   setOnline(useConnection.getState().online);
@@ -48,15 +45,4 @@ export function showChange<Data>(
   queryClient.setQueryData<Data>(queryKey, change);
   // A fetch under way may have been answered before the change, and would undo it.
   void queryClient.refetchQueries({ queryKey, exact: true, fetchStatus: 'fetching' });
-}
-
-/** An item as some cached list has it, so that it opens offline without having been opened before. */
-export function listedItem<Item extends { id: string }>(
-  lists: QueryKey,
-  id: string,
-): Item | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey: lists })
-    .flatMap(([, list]) => itemsOf(list))
-    .find((item) => item.id === id);
 }

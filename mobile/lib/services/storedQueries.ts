@@ -136,10 +136,13 @@ export function keepQueries({ id, vault, signal }: SignIn): void {
     const { query } = event;
     if (!query.meta?.persist || event.type !== 'updated') return;
     const { action } = event;
-    if (action.type === 'success') store(query);
-    if (action.type === 'error' && errorStatus(action.error) === 404) {
+    // Restoring sets a whole state. What one reply tells of another query sets only its data.
+    const amended = action.type === 'setState' && !('status' in action.state);
+    const notFound = action.type === 'error' && errorStatus(action.error) === 404;
+    if (notFound || (amended && query.state.data === undefined)) {
+      unwritten.delete(query);
       inTurn(() => drop(keyOf(query)));
-    }
+    } else if (amended || action.type === 'success') store(query);
   }
 
   inTurn(restore);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { declareStored } from './storage/declare';
 
-const OUTBOX_KINDS = ['report', 'survey'] as const;
+const OUTBOX_KINDS = ['report', 'survey', 'lesson'] as const;
 export type OutboxKind = (typeof OUTBOX_KINDS)[number];
 
 /** A POST that the server applies once, however often it arrives. */

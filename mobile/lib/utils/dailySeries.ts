@@ -13,6 +13,11 @@ export interface DailySeries {
   categories: { category: string; counts: (number | null)[] }[];
 }
 
+/** The place of the last day that has a figure. */
+export function latestDayOf(counts: (number | null)[]): number {
+  return counts.map((count) => count !== null).lastIndexOf(true);
+}
+
 /** Lays figures, oldest first, out by category over the 30 days that end with the last of them. */
 export function seriesOf(figures: HitStat[]): DailySeries | null {
   const to = figures.at(-1)?.date;

@@ -28,6 +28,9 @@ export default {
   form: {
     optional: 'optional',
     chooseDate: 'Choose a date',
+    typingNotKept:
+      'This device’s storage is full, so your text is only on this screen. Free some space before you leave it.',
+    earlierTyping: 'What you entered earlier has been restored.',
     required: 'Fill in this field',
     choose: 'Choose an option',
     invalid: 'Check this value',

@@ -7,6 +7,12 @@ export default {
   deleted: 'Deleted',
   notSaved: 'Not saved',
   checkFields: 'Correct the marked fields',
+  newer: {
+    title: 'A newer version has been saved meanwhile',
+    message: 'Go on from it. The fields that you changed can stay as you have them.',
+    combine: 'Add my changes to it',
+    take: 'Discard my changes',
+  },
   empty: {
     title: 'Nothing here yet',
     message: 'Add the first entry with the button below.',
@@ -34,16 +40,19 @@ export default {
     choose: 'Choose an image',
     replace: 'Replace',
     remove: 'Remove the cover',
+    tooLarge: 'The image is too large. Choose a file of up to {{limit}} MB.',
     unreadable: 'Could not open this file. Choose another image.',
   },
   parts: {
     lessons: {
       numbered: 'Lesson {{number}}',
       add: 'Add a lesson',
+      limit: 'No more lessons can be added: the limit is {{max}}',
     },
     questions: {
       numbered: 'Question {{number}}',
       add: 'Add a question',
+      limit: 'No more questions can be added: the limit is {{max}}',
     },
     moveUp: 'Move {{part}} up',
     remove: 'Remove {{part}}',
@@ -67,6 +76,7 @@ export default {
     markCorrect: 'Option {{number}} is right',
   },
   faults: {
+    wholeNumber: 'Enter a whole number, in digits only',
     httpsLink: 'Enter a link that starts with https://',
     videoNeeded: 'Add a link to the video',
     linkNeeded: 'Add a link to the partner’s page',
@@ -103,6 +113,7 @@ export default {
     description: 'Description',
     passPercent: 'Pass mark, %',
     lessons: 'Lessons',
+    publishedHint: 'While the course is hidden, it can be saved unfinished.',
     lessonTitle: 'Lesson title',
     test: 'Test',
   },
@@ -120,8 +131,11 @@ export default {
     statusEffect: {
       draft: 'Only editors see it.',
       open: 'Takes answers from the first day to the last. Once it opens, the questions cannot change.',
-      closed: 'Stops taking answers. It cannot be reopened.',
     },
+    close: 'Close the survey',
+    closeQuestion: 'Close this survey now?',
+    closeEffect: 'It stops taking answers, and cannot be reopened.',
+    results: 'Results',
     resultsPublic: 'Show the results to everyone',
     resultsPublicHint: 'After it closes. Only editors see free text.',
     questions: 'Questions',
@@ -143,6 +157,11 @@ export default {
       link: 'Partner’s page',
     },
     link: 'Link',
+    codes: {
+      issued: 'Codes issued: {{number}}',
+      hint: 'The file has the codes alone, with no names.',
+      download: 'File for the partner',
+    },
     validUntil: 'Last valid day',
   },
   statistics: {

@@ -18,6 +18,8 @@ export default {
     title: 'Enemy losses',
     today: 'Today, {{date}}',
     latest: 'No figures for today yet. The latest are for {{date}}',
+    asOf: 'for {{date}}',
+    noFigure: 'no figure',
     invented: 'Demo: invented figures',
     category: 'Category in the chart',
     total: '{{category}} in 30 days: {{total}}',

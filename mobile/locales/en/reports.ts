@@ -102,8 +102,6 @@ export default {
     submit: 'Submit report',
     blockedHint: 'You can file another once it is decided or withdrawn.',
     showOpen: 'Show that report',
-    typingNotKept:
-      'This device’s storage is full, so your text is only on this screen. Free some space before you leave it.',
   },
   draft: {
     save: 'Save as draft',
@@ -164,7 +162,6 @@ export default {
     refused: 'A report was not sent: {{report}}. See why.',
     markPending: 'Pending sending: {{name}}',
     markRefused: 'Not sent: {{name}}',
-    surveyAnswers: 'Survey answers',
   },
   push: {
     channel: 'Report status',

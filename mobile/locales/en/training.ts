@@ -6,6 +6,8 @@ export default {
   syllabus: 'Syllabus',
   start: 'Start the course',
   completed: 'Course completed',
+  kept: 'Saved on this phone',
+  notKept: 'The course could not be saved on this phone, so it will not open with no connection.',
   progress: 'Lessons done: {{done}} of {{total}}',
   lessonCount_one: '{{count}} lesson',
   lessonCount_other: '{{count}} lessons',

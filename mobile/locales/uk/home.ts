@@ -15,6 +15,8 @@ export default {
     title: 'Втрати ворога',
     today: 'Сьогодні, {{date}}',
     latest: 'За сьогодні даних ще немає. Останні — за {{date}}',
+    asOf: 'за {{date}}',
+    noFigure: 'даних немає',
     invented: 'Демо: цифри вигадано',
     category: 'Категорія на графіку',
     total: '{{category}} за 30 днів: {{total}}',

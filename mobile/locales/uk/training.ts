@@ -3,6 +3,8 @@ export default {
   syllabus: 'Програма',
   start: 'Почати курс',
   completed: 'Курс пройдено',
+  kept: 'Збережено на телефоні',
+  notKept: 'Курс не вдалося зберегти на телефоні, тож без зв’язку він не відкриється.',
   progress: 'Пройдено уроків: {{done}} з {{total}}',
   lessonCount_one: '{{count}} урок',
   lessonCount_few: '{{count}} уроки',

@@ -1,5 +1,6 @@
+import { MAX_COVER_BYTES, MAX_COVER_MEGABYTES } from '@companion/core/api/editing';
 import type { PostInput } from '@companion/core/api/feed';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { errorMessage } from '@/lib/api/errors';
 import { useImageUpload } from '@/lib/hooks/console/useImageUpload';
 import { feedback } from '@/lib/services/feedback';
 import { pickImage } from '@/lib/device/images/pickImage';
+import type { PickedImage } from '@/lib/device/images/types';
 
 export function CoverField(): ReactElement {
   const { t } = useTranslation('console');
@@ -20,19 +22,28 @@ export function CoverField(): ReactElement {
     fieldState,
   } = useController<PostInput, 'coverUrl'>({ name: 'coverUrl' });
   const upload = useImageUpload();
+  const [failure, setFailure] = useState<string>();
 
-  const choose = () =>
-    pickImage().then(
-      (image) => image && upload.mutate(image, { onSuccess: (url) => onChange(url) }),
-      () => feedback.error(t('cover.unreadable')),
-    );
+  function send(image: PickedImage | null): void {
+    if (!image) return;
+    // Judged here, so that a slow line does not carry megabytes only to have them refused.
+    const fits = image.bytes.byteLength <= MAX_COVER_BYTES;
+    setFailure(fits ? undefined : t('cover.tooLarge', { limit: MAX_COVER_MEGABYTES }));
+    if (!fits) return;
+    upload.mutate(image, {
+      onSuccess: (url) => onChange(url),
+      onError: (error) => setFailure(errorMessage(error)),
+    });
+  }
+
+  const choose = () => pickImage().then(send, () => feedback.error(t('cover.unreadable')));
 
   return (
     <FieldFrame
       label={t('cover.label')}
       hint={t('cover.hint')}
       optional
-      error={upload.error ? { message: errorMessage(upload.error) } : fieldState.error}
+      error={failure ? { message: failure } : fieldState.error}
     >
       {coverUrl ? (
         <Image

@@ -15,16 +15,18 @@ interface PartListProps {
   name: 'lessons' | 'questions';
   title: string;
   blank: object;
+  max: number;
   children: (index: number) => ReactNode;
 }
 
 /** The lessons or questions inside an entry: a card for each, which can be moved or removed. */
-export function PartList({ name, title, blank, children }: PartListProps): ReactElement {
+export function PartList({ name, title, blank, max, children }: PartListProps): ReactElement {
   const { t } = useTranslation(['console', 'common']);
   const { getFieldState, formState } = useFormContext();
   const { fields, append, remove, move } = useFieldArray({ name });
   const { error } = getFieldState(name, formState);
   const listError = error?.root ?? error;
+  const isFull = fields.length >= max;
 
   const confirmRemoving = async (index: number, part: string) => {
     const confirmed = await askToConfirm({
@@ -65,11 +67,15 @@ export function PartList({ name, title, blank, children }: PartListProps): React
           </Card>
         );
       })}
-      <FieldFrame error={listError?.message ? listError : undefined}>
+      <FieldFrame
+        error={listError?.message ? listError : undefined}
+        hint={isFull ? t(`parts.${name}.limit`, { max }) : undefined}
+      >
         <Button
           variant="outline"
           icon="add"
           label={t(`parts.${name}.add`)}
+          disabled={isFull}
           onPress={() => append(blank)}
         />
       </FieldFrame>

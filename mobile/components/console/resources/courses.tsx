@@ -1,11 +1,14 @@
 import {
   courseInput,
   DEFAULT_PASS_PERCENT,
+  MAX_LESSONS,
+  MAX_TEST_QUESTIONS,
   TEST_QUESTION_KINDS,
   type CourseInput,
   type LessonInput,
   type TestQuestionInput,
 } from '@companion/core/api/training';
+import { courseSlips } from '@companion/core/editing/slips';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +42,7 @@ function CourseFields(): ReactElement {
       <TextField control={control} name="authorName" label={t('courses.author')} />
       <TextField control={control} name="description" label={t('courses.description')} multiline />
       <TextField control={control} name="passPercent" label={t('courses.passPercent')} numeric />
-      <PartList name="lessons" title={t('courses.lessons')} blank={BLANK_LESSON}>
+      <PartList name="lessons" title={t('courses.lessons')} blank={BLANK_LESSON} max={MAX_LESSONS}>
         {(at) => (
           <>
             <TextField
@@ -57,7 +60,12 @@ function CourseFields(): ReactElement {
           </>
         )}
       </PartList>
-      <PartList name="questions" title={t('courses.test')} blank={BLANK_QUESTION}>
+      <PartList
+        name="questions"
+        title={t('courses.test')}
+        blank={BLANK_QUESTION}
+        max={MAX_TEST_QUESTIONS}
+      >
         {(at) => (
           <>
             <QuestionFields question={at} kinds={TEST_QUESTION_KINDS} />
@@ -65,7 +73,12 @@ function CourseFields(): ReactElement {
           </>
         )}
       </PartList>
-      <CheckboxField control={control} name="published" label={t('field.published')} />
+      <CheckboxField
+        control={control}
+        name="published"
+        label={t('field.published')}
+        hint={t('courses.publishedHint')}
+      />
     </>
   );
 }
@@ -77,7 +90,7 @@ export const courses: Resource<'courses'> = {
     detail: authorName,
     status: statusPill(published ? 'published' : 'draft'),
   }),
-  schema: consoleForm(courseInput),
+  schemaFor: consoleForm(courseInput, { slips: courseSlips }),
   blank: () => ({
     title: '',
     authorName: '',

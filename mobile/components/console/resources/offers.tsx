@@ -1,5 +1,6 @@
 import { offerInput, type OfferInput, type OfferRow } from '@companion/core/api/benefits';
 import { CODE_MODES, OFFER_CATEGORIES } from '@companion/core/benefits/offers';
+import { offerSlips } from '@companion/core/editing/slips';
 import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -13,15 +14,17 @@ import { now } from '@/lib/services/clock';
 import { i18n } from '@/lib/utils/i18n';
 import { LinkField } from '../fields/LinkField';
 import { TitleField } from '../fields/TitleField';
-import type { Resource } from '../resource';
+import { IssuedCodes } from '../IssuedCodes';
+import type { FieldsProps, Resource } from '../resource';
 import { statusPill } from '../statusPill';
 
-function OfferFields(): ReactElement {
+function OfferFields({ saved }: FieldsProps<'offers'>): ReactElement {
   const { t } = useTranslation(['console', 'benefits']);
   const { control } = useFormContext<OfferInput>();
   const codeMode = useWatch({ control, name: 'codeMode' });
   return (
     <>
+      {saved && <IssuedCodes offer={saved} />}
       <TitleField />
       <TextField control={control} name="partner" label={t('offers.partner')} />
       <ChipField
@@ -62,9 +65,10 @@ export const offers: Resource<'offers'> = {
     }),
     status: statusPill(statusOf(offer)),
   }),
-  schema: consoleForm(offerInput, (offer) =>
-    offer.codeMode === 'link' ? offer : { ...offer, link: null },
-  ),
+  schemaFor: consoleForm(offerInput, {
+    dropHidden: (offer) => (offer.codeMode === 'link' ? offer : { ...offer, link: null }),
+    slips: offerSlips,
+  }),
   blank: () => ({
     title: '',
     partner: '',

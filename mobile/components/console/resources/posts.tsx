@@ -53,9 +53,9 @@ export const posts: Resource<'posts'> = {
       .join(' · '),
     status: statusPill(published ? 'published' : 'draft'),
   }),
-  schema: consoleForm(postInput, (post) =>
-    post.kind === 'video' ? post : { ...post, videoUrl: null },
-  ),
+  schemaFor: consoleForm(postInput, {
+    dropHidden: (post) => (post.kind === 'video' ? post : { ...post, videoUrl: null }),
+  }),
   blank: () => ({
     title: '',
     kind: 'article',

@@ -1,4 +1,5 @@
 import { hitStat, type HitStat } from '@companion/core/api/statistics';
+import { EARLIEST_DATE, figureSlips } from '@companion/core/editing/slips';
 import { categoryName, STAT_CATEGORIES } from '@companion/core/statistics/categories';
 import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
 import type { ReactElement } from 'react';
@@ -23,7 +24,13 @@ function StatisticFields({ saved }: FieldsProps<'statistics'>): ReactElement {
   const categories = new Set(saved ? [...STAT_CATEGORIES, saved.category] : STAT_CATEGORIES);
   return (
     <>
-      <DateField control={control} name="date" label={t('statistics.date')} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('statistics.date')}
+        min={EARLIEST_DATE}
+        max={kyivDate(now())}
+      />
       <TextField
         control={control}
         name="count"
@@ -47,7 +54,7 @@ export const statistics: Resource<'statistics'> = {
     title: i18n.t('console:statistics.summary', { category: nameOf(category), figure: count }),
     detail: dottedDate(date),
   }),
-  schema: consoleForm(hitStat),
+  schemaFor: consoleForm(hitStat, { slips: figureSlips }),
   blank: () => ({ date: kyivDate(now()), category: 'personnel' }),
   Fields: StatisticFields,
 };

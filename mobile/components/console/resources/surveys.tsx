@@ -1,11 +1,13 @@
 import {
+  MAX_SURVEY_QUESTIONS,
   surveyInput,
   type SurveyInput,
   type SurveyQuestionInput,
 } from '@companion/core/api/surveys';
+import { surveySlips } from '@companion/core/editing/slips';
 import { hasOptions, QUESTION_KINDS } from '@companion/core/surveys/answers';
-import { surveyStatusAt, type SurveyStatus } from '@companion/core/surveys/lifecycle';
-import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
+import { statusOfSurvey } from '@companion/core/surveys/lifecycle';
+import { kyivDate } from '@companion/core/time/kyiv';
 import { addWeeks } from 'date-fns/addWeeks';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -18,7 +20,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { consoleForm } from '@/lib/schemas/consoleForm';
 import { now } from '@/lib/services/clock';
-import { i18n } from '@/lib/utils/i18n';
 import { SURVEY_DAYS } from '@/lib/utils/surveyDays';
 import { BLANK_OPTIONS, OptionsField } from '../fields/OptionsField';
 import { PartList } from '../fields/PartList';
@@ -27,15 +28,12 @@ import { SurveyDayField } from '../fields/SurveyDayField';
 import { TitleField } from '../fields/TitleField';
 import type { FieldsProps, Resource } from '../resource';
 import { statusPill } from '../statusPill';
+import { datesAndResponses, SurveyStanding } from '../SurveyStanding';
 
 const BLANK_QUESTION: SurveyQuestionInput = { text: '', kind: 'single', options: BLANK_OPTIONS };
 
-const NEXT_STATUSES = { draft: ['draft', 'open'], open: ['open', 'closed'] } as const;
-
-function stageOf({ status, opensAt, closesAt }: SurveyInput): SurveyStatus {
-  const schedule = { status, opensAt: new Date(opensAt), closesAt: new Date(closesAt) };
-  return surveyStatusAt(schedule, now());
-}
+// A survey is closed by an action of its own.
+const STATUS_CHOICES = ['draft', 'open'] as const;
 
 function EditableQuestion({ question }: { question: number }): ReactElement {
   const { t } = useTranslation('console');
@@ -63,28 +61,33 @@ function FrozenQuestions({ questions }: Pick<SurveyInput, 'questions'>): ReactEl
   );
 }
 
-function SurveyFields({ saved }: FieldsProps<'surveys'>): ReactElement {
+function SurveyFields({ saved, save }: FieldsProps<'surveys'>): ReactElement {
   const { t } = useTranslation('console');
   const { control } = useFormContext<SurveyInput>();
-  const stage = saved ? stageOf(saved) : 'draft';
+  const stage = saved ? statusOfSurvey(saved, now()) : 'draft';
   return (
     <>
+      {saved && stage !== 'draft' && (
+        <SurveyStanding
+          survey={saved}
+          stage={stage}
+          onClose={() => void save({ status: 'closed' })}
+        />
+      )}
       <TitleField />
       {stage === 'draft' && <SurveyDayField name="opensAt" />}
-      {stage !== 'closed' && (
-        <>
-          <SurveyDayField name="closesAt" />
-          <ChoiceField
-            control={control}
-            name="status"
-            label={t('surveys.status')}
-            options={NEXT_STATUSES[stage].map((value) => ({
-              value,
-              label: t(`status.${value}`),
-              description: t(`surveys.statusEffect.${value}`),
-            }))}
-          />
-        </>
+      {stage !== 'closed' && <SurveyDayField name="closesAt" />}
+      {stage === 'draft' && (
+        <ChoiceField
+          control={control}
+          name="status"
+          label={t('surveys.status')}
+          options={STATUS_CHOICES.map((value) => ({
+            value,
+            label: t(`status.${value}`),
+            description: t(`surveys.statusEffect.${value}`),
+          }))}
+        />
       )}
       <CheckboxField
         control={control}
@@ -95,7 +98,12 @@ function SurveyFields({ saved }: FieldsProps<'surveys'>): ReactElement {
       {saved && stage !== 'draft' ? (
         <FrozenQuestions questions={saved.questions} />
       ) : (
-        <PartList name="questions" title={t('surveys.questions')} blank={BLANK_QUESTION}>
+        <PartList
+          name="questions"
+          title={t('surveys.questions')}
+          blank={BLANK_QUESTION}
+          max={MAX_SURVEY_QUESTIONS}
+        >
           {(at) => <EditableQuestion question={at} />}
         </PartList>
       )}
@@ -105,21 +113,20 @@ function SurveyFields({ saved }: FieldsProps<'surveys'>): ReactElement {
 
 export const surveys: Resource<'surveys'> = {
   icon: 'poll',
-  summarise: ({ title, opensAt, closesAt, status, scheduled, responseCount }) => ({
-    title,
-    detail: i18n.t('console:surveys.summary', {
-      first: dottedDate(SURVEY_DAYS.opensAt.dayOf(opensAt)),
-      last: dottedDate(SURVEY_DAYS.closesAt.dayOf(closesAt)),
-      responses: responseCount,
-    }),
-    status: statusPill(scheduled ? 'scheduled' : status),
+  summarise: (survey) => ({
+    title: survey.title,
+    detail: datesAndResponses(survey, survey.responseCount),
+    status: statusPill(survey.scheduled ? 'scheduled' : survey.status),
   }),
-  schema: consoleForm(surveyInput, (survey) => ({
-    ...survey,
-    questions: survey.questions.map((question) =>
-      hasOptions(question.kind) ? question : { ...question, options: [] },
-    ),
-  })),
+  schemaFor: consoleForm(surveyInput, {
+    dropHidden: (survey) => ({
+      ...survey,
+      questions: survey.questions.map((question) =>
+        hasOptions(question.kind) ? question : { ...question, options: [] },
+      ),
+    }),
+    slips: surveySlips,
+  }),
   blank: () => ({
     title: '',
     opensAt: SURVEY_DAYS.opensAt.instantOf(kyivDate(now())),

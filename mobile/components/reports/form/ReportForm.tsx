@@ -6,23 +6,24 @@ import { isOpen, type ReportType } from '@companion/core/reports/transitions';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TypingNotice } from '@/components/forms/TypingNotice';
 import { useLeaveGuard } from '@/components/forms/useLeaveGuard';
 import { useZodForm } from '@/components/forms/useZodForm';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { errorCode, errorMessage, isUnreachable } from '@/lib/api/errors';
-import { useKeptTyping } from '@/lib/hooks/reports/useKeptTyping';
 import { useReportContext } from '@/lib/hooks/reports/useReportContext';
+import { useKeptTyping } from '@/lib/hooks/useKeptTyping';
+import { useWhenInView } from '@/lib/hooks/useWhenInView';
 import { contentOf, reportFormSchema } from '@/lib/schemas/reportForm';
 import { feedback } from '@/lib/services/feedback';
 import type { ReportEntry } from '@/lib/services/reports/entries';
 import { keepDraft, submitReport } from '@/lib/services/reports/filing';
+import { typingOf } from '@/lib/services/reports/typing';
 import type { Typing } from '@/lib/stores/reportTyping';
 import { FormNotices } from './FormNotices';
 import { STEPS } from './steps';
-import { SubmitButton } from './SubmitButton';
 import { useStepBack } from './useStepBack';
 
 interface ReportFormProps {
@@ -39,7 +40,8 @@ export function ReportForm(props: ReportFormProps): ReactElement {
   const [start] = useState(props.start);
   const { context, choices } = useReportContext(type, 'form');
   const form = useZodForm(reportFormSchema(type, context), start.values);
-  const typingKept = useKeptTyping(form, type, start);
+  const typingKept = useKeptTyping(form, typingOf(type), (values) => ({ ...start, values })).isKept;
+  const whenInView = useWhenInView();
   const allowLeaving = useLeaveGuard(!typingKept);
   const [stepIndex, setStepIndex] = useState(0);
   const stepBack = useStepBack(stepIndex, setStepIndex);
@@ -79,7 +81,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
       else if (submit) feedback.vibrate('success');
       else feedback.success(t('draft.saved'));
       allowLeaving();
-      onFiled(id);
+      whenInView(() => onFiled(id));
     },
     onError(error) {
       onFiling(false);
@@ -133,14 +135,14 @@ export function ReportForm(props: ReportFormProps): ReactElement {
       query={stepIndex === 0 ? choices : undefined}
       footer={
         lastStep ? (
-          <SubmitButton disabled={file.isPending} onPress={submit} />
+          <Button icon="send" label={t('form.submit')} disabled={file.isPending} onPress={submit} />
         ) : (
           <Button label={t('common:continue')} disabled={file.isPending} onPress={advance} />
         )
       }
     >
       <ProgressBar label={progress} done={stepIndex + 1} total={steps.length} />
-      {!typingKept && <Banner variant="danger" message={t('form.typingNotKept')} />}
+      <TypingNotice isKept={typingKept} />
       {continued && !lastStep && !file.isPending && (
         <FormNotices start={start} continued={continued} />
       )}

@@ -4,6 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { base64 } from '@scure/base';
 import { getRandomValues } from 'expo-crypto';
 import * as SecureStore from 'expo-secure-store';
+import {
+  readEntryFile,
+  removeAllEntryFiles,
+  removeEntryFiles,
+  writeEntryFile,
+} from './largeEntries';
 import { KEYCHAIN_OPTIONS } from './secureStore';
 import { NewerFormatError, VAULT_FORMAT, type SealedStore } from './types';
 
@@ -12,6 +18,9 @@ const KEY_NAME = 'vault.key';
 const FORMAT_NAME = 'vault.format';
 const ENTRY_PREFIX = 'vault.entry.';
 const NONCE_BYTES = 24;
+const LARGEST_ROW_BYTES = 64 * 1024;
+// Base64 has no colon.
+const FILE_MARK = 'file:';
 
 let knownKey: Uint8Array | null = null;
 
@@ -33,9 +42,9 @@ async function createKey(): Promise<Uint8Array> {
   return key;
 }
 
-function unseal(key: Uint8Array, name: string, stored: string): string | null {
+function unseal(key: Uint8Array, name: string, stored: string | Uint8Array): string | null {
   try {
-    const sealed = base64.decode(stored);
+    const sealed = typeof stored === 'string' ? base64.decode(stored) : stored;
     const cipher = xchacha20poly1305(key, sealed.subarray(0, NONCE_BYTES), utf8ToBytes(name));
     return new TextDecoder().decode(cipher.decrypt(sealed.subarray(NONCE_BYTES)));
   } catch {
@@ -45,7 +54,10 @@ function unseal(key: Uint8Array, name: string, stored: string): string | null {
 
 export const sealedStore: SealedStore = {
   async get(name) {
-    const [key, stored] = await Promise.all([findKey(), AsyncStorage.getItem(ENTRY_PREFIX + name)]);
+    const [key, row] = await Promise.all([findKey(), AsyncStorage.getItem(ENTRY_PREFIX + name)]);
+    const stored = row?.startsWith(FILE_MARK)
+      ? await readEntryFile(row.slice(FILE_MARK.length))
+      : row;
     return key && stored ? unseal(key, name, stored) : null;
   },
 
@@ -53,11 +65,15 @@ export const sealedStore: SealedStore = {
     const key = (await findKey()) ?? (await createKey());
     const nonce = getRandomValues(new Uint8Array(NONCE_BYTES));
     const sealed = xchacha20poly1305(key, nonce, utf8ToBytes(name)).encrypt(utf8ToBytes(text));
-    await AsyncStorage.setItem(ENTRY_PREFIX + name, base64.encode(concatBytes(nonce, sealed)));
+    const bytes = concatBytes(nonce, sealed);
+    const file = bytes.length > LARGEST_ROW_BYTES ? writeEntryFile(name, bytes) : undefined;
+    await AsyncStorage.setItem(ENTRY_PREFIX + name, file ? FILE_MARK + file : base64.encode(bytes));
+    removeEntryFiles([name], file);
   },
 
   async remove(names) {
     if (names.length > 0) await AsyncStorage.multiRemove(names.map((name) => ENTRY_PREFIX + name));
+    removeEntryFiles(names);
   },
 
   async names() {
@@ -71,5 +87,6 @@ export const sealedStore: SealedStore = {
     knownKey = null;
     await SecureStore.deleteItemAsync(KEY_NAME, KEYCHAIN_OPTIONS);
     await sealedStore.remove(await sealedStore.names());
+    removeAllEntryFiles();
   },
 };

@@ -1,6 +1,7 @@
 import type { Page } from '@companion/core/api/common';
 import type { EditorResource } from '@companion/core/api/editing';
 import {
+  skipToken,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -10,22 +11,30 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import {
   createEntry,
   deleteEntry,
   fetchEntry,
+  fetchEntryCount,
   fetchRows,
   replaceEntry,
   type Entry,
   type Row,
+  type Versioned,
 } from '@/lib/api/console';
+import { noteGone } from '@/lib/services/content/copies';
+import { COURSES } from '@/lib/services/content/courses';
+import { OFFERS } from '@/lib/services/content/offers';
+import { POSTS } from '@/lib/services/content/posts';
+import type { Identified, Section } from '@/lib/services/content/section';
+import { SURVEYS } from '@/lib/services/content/surveys';
+import type { EntryDraft } from '@/lib/stores/contentTyping';
 import { cursorPaging } from '@/lib/utils/paging';
 
 const consoleKeys = {
   rows: (name: EditorResource) => ['console', name, 'rows'],
-  entry: (name: EditorResource, id: string) => ['console', name, 'entry', id],
+  entry: (name: EditorResource, id?: string) => ['console', name, 'entry', id],
+  count: (name: EditorResource, id: string) => ['console', name, 'count', id],
 };
 
 export function useRows<Name extends EditorResource>(
@@ -38,41 +47,57 @@ export function useRows<Name extends EditorResource>(
   });
 }
 
-/** Read afresh each time that its form opens, and never again under the editor's hands. */
+/** Read afresh each time that its form opens, and after that only when asked. A new one has no id. */
 export function useEntry<Name extends EditorResource>(
   name: Name,
-  id: string,
-): UseQueryResult<Entry<Name>> {
+  id: string | undefined,
+): UseQueryResult<Versioned<Name>> {
   return useQuery({
     queryKey: consoleKeys.entry(name, id),
-    queryFn: () => fetchEntry(name, id),
+    queryFn: id ? () => fetchEntry(name, id) : skipToken,
     staleTime: 'static',
     gcTime: 0,
   });
 }
 
+/** A survey's responses, or an offer's codes. */
+export function useEntryCount(name: 'surveys' | 'offers', id: string): number | undefined {
+  const queryKey = consoleKeys.count(name, id);
+  return useQuery({ queryKey, queryFn: () => fetchEntryCount(name, id), gcTime: 0 }).data;
+}
+
 /** Online only: a write that fails stays in its form, and is never queued. */
 function useContentWrite<Input>(
+  name: EditorResource,
   write: (input: Input) => Promise<void>,
 ): UseMutationResult<void, Error, Input> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: write,
-    // One entry shows in several places: the console, its section and the home screen.
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess() {
+      // The members' queries of a resource start with its name.
+      for (const queryKey of [consoleKeys.rows(name), [name]]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
   });
 }
 
 export function useSaveEntry<Name extends EditorResource>(
   name: Name,
-  id: string | undefined,
+  { id, base }: EntryDraft<Entry<Name>>,
 ): UseMutationResult<void, Error, Entry<Name>> {
-  const [newId] = useState(randomUUID);
-  return useContentWrite((entry: Entry<Name>) =>
-    id ? replaceEntry(name, id, entry) : createEntry(name, newId, entry),
+  return useContentWrite(name, (entry: Entry<Name>) =>
+    base ? replaceEntry(name, id, { entry, version: base.version }) : createEntry(name, id, entry),
   );
 }
 
+const SECTIONS: Section<Identified, unknown>[] = [POSTS, COURSES, SURVEYS, OFFERS];
+
 export function useDeleteEntry(name: EditorResource): UseMutationResult<void, Error, string> {
-  return useContentWrite((id: string) => deleteEntry(name, id));
+  return useContentWrite(name, async (id: string) => {
+    await deleteEntry(name, id);
+    const section = SECTIONS.find((each) => each.name === name);
+    if (section) noteGone(section, [id]);
+  });
 }

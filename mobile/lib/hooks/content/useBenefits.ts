@@ -1,72 +1,68 @@
-import type { Offer, OfferUse } from '@companion/core/api/benefits';
+import type { Offer, OffersQuery, OfferUse } from '@companion/core/api/benefits';
+import type { Page } from '@companion/core/api/common';
 import type { OfferCategory } from '@companion/core/benefits/offers';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { claimOffer, fetchOffer, fetchOffers } from '@/lib/api/benefits';
-import { errorStatus } from '@/lib/api/errors';
+import { errorCode, errorStatus } from '@/lib/api/errors';
 import type { PageQuery } from '@/lib/hooks/pageQuery';
-import { codedOffersQuery, dropCode, takeCodes, type OfferTerms } from '@/lib/services/offerCodes';
-import { listedItem, queryClient } from '@/lib/services/queryClient';
-import { useContent, useContentList, type ContentList } from './contentQuery';
+import { noteChange, noteUnlisted } from '@/lib/services/content/copies';
+import {
+  codedOffers,
+  isRunning,
+  OFFERS,
+  renewCodes,
+  takeCodes,
+  type OfferTerms,
+} from '@/lib/services/content/offers';
+import { useContent, useItems, useListedItem, type ItemList } from './contentQuery';
 
-const offerKeys = {
-  lists: ['offers', 'list'],
-  list: (category?: OfferCategory) => ['offers', 'list', { category }],
-  one: (id: string) => ['offers', 'one', id],
-  codesCheck: ['offers', 'codesCheck'],
-};
+async function fetchPageOfTerms(params: OffersQuery): Promise<Page<OfferTerms>> {
+  const page = await fetchOffers(params);
+  return { ...page, items: await takeCodes(page.items) };
+}
 
 async function fetchTerms(id: string): Promise<OfferTerms> {
-  try {
-    const offer = await fetchOffer(id);
-    const [terms] = await takeCodes([offer]);
-    if (offer.codeMode === 'link') await dropCode(id);
-    return terms!;
-  } catch (error) {
-    if (errorStatus(error) === 404) await dropCode(id);
-    throw error;
-  }
+  const [terms] = await takeCodes([await fetchOffer(id)]);
+  return terms!;
 }
 
-export function useOffers(category?: OfferCategory): ContentList<OfferTerms> {
-  return useContentList(offerKeys.list(category), async (cursor) => {
-    const page = await fetchOffers({ category, cursor });
-    return { ...page, items: await takeCodes(page.items) };
-  });
-}
-
-/** The offer with the member's personal code, if they have one. */
-export function useCodedOffer(id: string): Offer | undefined {
-  return useQuery(codedOffersQuery).data?.find((offer) => offer.id === id);
-}
-
-/** The offers with a code, at once. While they are shown, the server is asked which are withdrawn. */
-export function useMyCodes(shown: boolean): PageQuery<Offer[]> {
-  const { dataUpdatedAt, error, refetch } = useQuery({
-    queryKey: offerKeys.codesCheck,
-    enabled: shown,
-    queryFn: async () =>
-      Promise.all(
-        (await queryClient.ensureQueryData(codedOffersQuery)).map(({ id }) =>
-          fetchTerms(id).catch((failure: unknown) => {
-            if (errorStatus(failure) !== 404) throw failure;
-          }),
-        ),
-      ),
-  });
-  return { data: useQuery(codedOffersQuery).data, dataUpdatedAt, error, refetch };
+export function useOffers(category?: OfferCategory): ItemList<OfferTerms> {
+  return useItems(OFFERS, { category }, fetchPageOfTerms);
 }
 
 export function useOffer(id: string): PageQuery<OfferTerms> {
-  const standIn = useCodedOffer(id) ?? listedItem<OfferTerms>(offerKeys.lists, id);
-  return useContent(offerKeys.one(id), () => fetchTerms(id), standIn);
+  return useListedItem(OFFERS, id, fetchTerms);
+}
+
+function useCodedOffers(): Offer[] | undefined {
+  return useQuery(codedOffers.query).data?.filter(({ codeMode }) => codeMode === 'personal');
+}
+
+/** The member's personal code, if they have one. */
+export function useOfferCode(id: string): string | null {
+  return useCodedOffers()?.find((offer) => offer.id === id)?.code ?? null;
+}
+
+/** The offers with a code, at once. Meanwhile the server is asked for all of them. */
+export function useMyCodes(): PageQuery<Offer[]> {
+  const renew = () => renewCodes().then(() => true);
+  const renewal = useContent(['offers', 'codes'], renew, { persist: false });
+  return { ...renewal, data: useCodedOffers()?.filter(isRunning) };
 }
 
 /** Needs a network. */
 export function useClaimOffer(): UseMutationResult<OfferUse, Error, OfferTerms> {
   return useMutation({
     mutationFn: (offer) => claimOffer(offer.id),
-    onSuccess: ({ code }, offer) => takeCodes([{ ...offer, code }]),
-    // The offer may have ended.
-    onError: () => void queryClient.invalidateQueries({ queryKey: offerKeys.lists }),
+    onSuccess({ code, link }, offer) {
+      const news = { id: offer.id, link, codeMode: code ? 'personal' : 'link' } as const;
+      noteChange(OFFERS, news);
+      return takeCodes([{ ...offer, ...news, code }]);
+    },
+    onError(error, { id }) {
+      if (errorCode(error) === 'offerEnded' || errorStatus(error) === 404) {
+        noteUnlisted(OFFERS, [id]);
+      }
+    },
   });
 }

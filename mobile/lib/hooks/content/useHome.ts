@@ -3,7 +3,6 @@ import type { Survey } from '@companion/core/api/surveys';
 import type { CourseCard } from '@companion/core/api/training';
 import type { PageQuery } from '@/lib/hooks/pageQuery';
 import type { DailySeries } from '@/lib/utils/dailySeries';
-import { itemsOf } from '@/lib/utils/paging';
 import { usePosts } from './useFeed';
 import { useStatistics } from './useStatistics';
 import { useSurveys, useUnsentAnswers } from './useSurveys';
@@ -31,13 +30,13 @@ export function useHome(): PageQuery<HomeBlocks> {
   const loaded = parts.filter(({ data }) => data !== undefined);
   const blocks: HomeBlocks = {
     statistics: statistics.data ?? null,
-    surveys: itemsOf(surveys.data)
+    surveys: (surveys.data ?? [])
       .filter(
         ({ id, answered }) => !answered && !unsent.some((item) => item.id === id && !item.refusal),
       )
       .slice(0, SURVEYS_SHOWN),
-    course: itemsOf(courses.data)[0] ?? null,
-    posts: itemsOf(posts.data).slice(0, POSTS_SHOWN),
+    course: courses.data?.[0] ?? null,
+    posts: posts.data?.slice(0, POSTS_SHOWN) ?? [],
   };
 
   return {

@@ -15,7 +15,7 @@ interface Deafness {
   style?: ViewStyle;
 }
 
-/** Props that keep a stray second tap from a button. It is too brief for the button to be dimmed. */
+/** Props that keep a tap meant for the last verdict from a button. It is too brief for dimming. */
 export function useDeafness(): Deafness {
   const disabled = useCheckpoint(({ deafUntil }) => deafUntil !== null);
   return { disabled, style: disabled ? { opacity: 1 } : undefined };

@@ -23,6 +23,7 @@ const unreachable = (): Reply => {
 const mockPhone = {
   keychain: new Map<string, string>(),
   disk: new Map<string, string>(),
+  files: new Map<string, Uint8Array>(),
   locked: false,
   full: false,
   sent: [] as Sent[],
@@ -58,7 +59,12 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   getAllKeys: async () => [...mockPhone.disk.keys()],
 }));
 
+jest.mock('expo-file-system', () =>
+  jest.requireActual('@/testing/fileSystem').fileSystemOn(() => mockPhone.files),
+);
+
 jest.mock('expo-crypto', () => ({
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
   getRandomValues: (bytes: Uint8Array) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
 
@@ -150,6 +156,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   phone.keychain.clear();
   phone.disk.clear();
+  phone.files.clear();
   Object.assign(phone, { locked: false, full: false, sent: [], reported: [], answer: unreachable });
 });
 

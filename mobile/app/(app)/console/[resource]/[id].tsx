@@ -6,7 +6,7 @@ import { isResourceName } from '@/components/console/registry';
 export default function EntryRoute(): ReactElement {
   const { resource, id } = useLocalSearchParams<{ resource: string; id: string }>();
   return isResourceName(resource) ? (
-    <EntryEditor name={resource} id={id} />
+    <EntryEditor key={id} name={resource} id={id} />
   ) : (
     <Redirect href="/console" />
   );

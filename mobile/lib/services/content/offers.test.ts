@@ -1,4 +1,4 @@
-import { phone, signInAs, startApp } from './testing/phone';
+import { phone, signInAs, startApp } from '../testing/phone';
 import type { Offer } from '@companion/core/api/benefits';
 
 const offer = (id: string, code: string | null): Offer => ({
@@ -16,9 +16,9 @@ const offer = (id: string, code: string | null): Offer => ({
 
 async function launch() {
   const app = await startApp();
-  const codes = jest.requireActual<typeof import('./offerCodes')>('./offerCodes');
+  const codes = jest.requireActual<typeof import('./offers')>('./offers');
   const shown = async () =>
-    (await app.queryClient.ensureQueryData(codes.codedOffersQuery)).map(({ code }) => code);
+    (await app.queryClient.ensureQueryData(codes.codedOffers.query)).map(({ code }) => code);
   return { ...codes, shown };
 }
 
