@@ -2,7 +2,7 @@ import { EDITOR_RESOURCES } from '../core/src/api/editing';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline, press, shown } from './support/navigation';
 
-const CONTENT = /\/api\/(reports|posts|courses|certificates|surveys|offers|statistics|editor)/;
+const CONTENT = /\/api\/(sync|reports|posts|courses|certificates|surveys|offers|statistics|editor)/;
 
 const STATES = {
   uk: {
