@@ -56,8 +56,9 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation('shell');
   const home = useHome();
   // The way to the document never waits for the rest, so the page gets its query only with data.
+  // Pull to refresh is there from the start: adding it later remounts a half-typed PIN.
   return (
-    <Page title={t('tabs.home')} leading="menu" query={home.data && home}>
+    <Page title={t('tabs.home')} leading="menu" query={home.data && home} onRefresh={home.refetch}>
       <DocumentShortcut />
       <PinInvitation />
       <NewSignIns />
