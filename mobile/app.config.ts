@@ -3,9 +3,12 @@ import {
   AndroidConfig,
   withAndroidManifest,
   withAndroidStyles,
+  withAppBuildGradle,
+  withEntitlementsPlist,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 import english from './locales/en/native.json';
+import { buildNumber, wantsIosPush } from './native/settings';
 import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'org.example.servicecompanion';
@@ -51,12 +54,31 @@ const withoutForcedDark: ConfigPlugin = (config) =>
 const withoutUsageReports: ConfigPlugin = (config) =>
   withAndroidManifest(config, (manifest) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
-    const removal = {
-      'android:name': 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
-      'tools:node': 'remove',
-    };
-    (application.service ??= []).push({ $: removal });
+    const name = 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery';
+    const removal = { 'android:name': name, 'tools:node': 'remove' };
+    const others = application.service?.filter(({ $ }) => $['android:name'] !== name) ?? [];
+    application.service = [...others, { $: removal }];
     return manifest;
+  });
+
+const APPLY_RELEASE_SETTINGS = 'apply from: "../../native/release.gradle"';
+const RELEASE_WITH_DEBUG_KEY = /(\brelease \{)[^{}]*?signingConfig[ =]+signingConfigs\.debug/;
+
+/** Expo's template signs a release with a public key, so anyone could publish an "update" of it. */
+const withOwnReleaseKey: ConfigPlugin = (config) =>
+  withAppBuildGradle(config, (gradle) => {
+    const script = gradle.modResults.contents.replace(RELEASE_WITH_DEBUG_KEY, '$1');
+    gradle.modResults.contents = script.includes(APPLY_RELEASE_SETTINGS)
+      ? script
+      : `${script}\n${APPLY_RELEASE_SETTINGS}\n`;
+    return gradle;
+  });
+
+/** expo-notifications always adds this entitlement, and a free Apple ID cannot sign for it. */
+const withoutIosPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
   });
 
 const config: ExpoConfig = {
@@ -70,6 +92,7 @@ const config: ExpoConfig = {
   locales: { uk: './locales/uk/native.json', en: './locales/en/native.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: buildNumber()?.toString(),
     googleServicesFile: iosFirebaseFile,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
@@ -79,6 +102,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber(),
     googleServicesFile: androidFirebaseFile,
     allowBackup: false,
     adaptiveIcon: {
@@ -122,5 +146,13 @@ const config: ExpoConfig = {
   extra: { crashReports },
 };
 
-// Crashlytics sends through the same service as ML Kit.
-export default withoutForcedDark(crashReports ? config : withoutUsageReports(config));
+const ownPlugins = [
+  withOwnReleaseKey,
+  withoutForcedDark,
+  // Crashlytics sends through the same service as ML Kit.
+  ...(crashReports ? [] : [withoutUsageReports]),
+  ...(wantsIosPush() ? [] : [withoutIosPush]),
+];
+
+// Expo makes the last plugin's changes first, so ours come after those of `config.plugins`.
+export default ownPlugins.reduce((changed, plugin) => plugin(changed), config);

@@ -1,15 +1,19 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { requireServerAddress } = require('./native/settings');
 
 const config = getDefaultConfig(__dirname);
+const address = process.env.EXPO_PUBLIC_API_URL ?? '';
 
 // The browser's QR decoder ships with the app, so that scanning works offline.
 config.resolver.assetExts.push('wasm');
 
-// A module runs when it is first used, so opening the document does not start the rest of the app.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = async (_entryFiles, { platform, dev }) => {
+  // Every bundle starts here, whether Gradle, Xcode or Expo's command line asks for it.
+  if (['android', 'ios'].includes(platform)) requireServerAddress(address, { release: !dev });
+  // A module runs when it is first used, so opening the document does not start the rest of the app.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 
 // Zod re-exports its messages in some fifty languages, 290 KB that Metro cannot shake out. The app
 // words its own (components/forms/issueMessage.ts).
@@ -22,5 +26,8 @@ config.resolver.resolveRequest = (context, name, platform) =>
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '../node_modules/.cache/metro') }),
 ];
+
+// Babel writes the server's address into the code that Metro caches.
+config.cacheVersion += address;
 
 module.exports = config;

@@ -4,6 +4,9 @@ import { appRoot, expo } from './expo.mjs';
 
 const dist = path.join(appRoot, 'dist');
 
+// The server serves the web app, whatever address is set for the phone build.
+process.env.EXPO_PUBLIC_API_URL = '';
+
 expo('export', '--platform', 'web', '--output-dir', dist, ...process.argv.slice(2));
 
 const { count, size, warnings } = await generateSW({
