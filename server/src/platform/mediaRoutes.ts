@@ -1,4 +1,5 @@
 import { idParams } from '@companion/core/api/common';
+import { MAX_COVER_BYTES, MAX_COVER_MEGABYTES } from '@companion/core/api/editing';
 import { eq, sql } from 'drizzle-orm';
 import parseRange from 'range-parser';
 import { z } from 'zod';
@@ -9,7 +10,6 @@ import { mediaUrl, storeImage } from './media';
 import type { Services } from './services';
 import { media } from './tables';
 
-const MAX_UPLOAD_BYTES = 15 * 1024 * 1024;
 const tags = ['Media'];
 
 export function mediaRoutes(api: Api, { db }: Services): void {
@@ -23,10 +23,10 @@ export function mediaRoutes(api: Api, { db }: Services): void {
     '/media',
     {
       config: { access: 'editor' },
-      bodyLimit: MAX_UPLOAD_BYTES,
+      bodyLimit: MAX_COVER_BYTES,
       schema: {
         tags,
-        summary: 'Upload a cover: the body is the image itself, of up to 15 MB',
+        summary: `Upload a cover: the body is the image itself, of up to ${MAX_COVER_MEGABYTES} MB`,
         body: z.instanceof(Buffer),
         response: { 201: z.object({ url: z.string() }) },
       },
