@@ -3,8 +3,7 @@ import type { ListKeeper } from './keeper';
 import { MAX_PAGES_PER_PART, readPart, type Part, type PartRequest } from './part';
 import { countUpTo, isFull, signerOf, type Head, type Page } from './records';
 
-// 26 KB. Parts grow on a good line and shrink on a poor one, so a drop never costs many seconds.
-const FIRST_LIMIT = 32;
+// 3 KB. Every fetch starts so small, since a part that the line cannot carry measures nothing.
 const MIN_LIMIT = 4;
 const PART_MS = 4000;
 const MAX_FRESH_STARTS = 3;
@@ -73,7 +72,7 @@ function nextLimit(limit: number, tookMs: number): number {
 export async function fetchList(keeper: ListKeeper, source: ListSource): Promise<void> {
   let list = await keeper.load();
   let goal: { head: Head; gap: NonNullable<Chain['gap']> } | undefined;
-  let limit = FIRST_LIMIT;
+  let limit = MIN_LIMIT;
   for (let freshStarts = 0; freshStarts <= MAX_FRESH_STARTS;) {
     const startedAt = source.elapsedMs();
     const part = readPart(await source.fetchPart(requestFor(list, goal?.gap ?? null, limit)));

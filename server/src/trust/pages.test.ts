@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { openTrustList } from '@companion/core/pass/trust';
 import { readPart } from '@companion/core/trust/part';
+import { MAX_RECORD_BYTES } from '@companion/core/trust/records';
 import { TestPhone } from '@companion/core/trust/testing/testPhone';
 import { inArray, sql } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -41,7 +42,7 @@ describe('a phone', () => {
     const phone = new TestPhone();
     expect(await sync(phone)).toEqual([0]);
     const ids = await withdraw(4000);
-    expect(await sync(phone)).toEqual([32, 2]);
+    expect(await sync(phone)).toEqual([4, 30]);
     ids.push(...(await withdraw(1)));
     expect(await sync(phone)).toEqual([1]);
     ids.push(...(await withdraw(79)));
@@ -66,24 +67,28 @@ describe('a phone', () => {
 
     const phone = first.restarted();
     expect((await phone.trust())?.completeAt).toBe(syncedAt);
-    expect(await phone.countWithdrawn(ids)).toBe(250 + 32 * 120);
+    expect(await phone.countWithdrawn(ids)).toBe(250 + 4 * 120);
     ids.push(...(await withdraw(1)));
-    expect(await sync(phone)).toEqual([1, 8]);
+    expect(await sync(phone)).toEqual([1, 4, 32]);
     expect((await phone.trust())?.completeAt).toBe(seconds());
     expect(await phone.countWithdrawn(ids)).toBe(ids.length);
   });
 
-  test('asks for smaller parts on a slow line', async () => {
-    await withdraw(50 * 120);
+  test.each([
+    [9.6, [4, 5, 5, 5, 5, 5, 1]],
+    [32, [4, 19, 7]],
+  ])('on %d kbit/s asks for no part of over four seconds', async (kilobits, parts) => {
+    await withdraw(30 * 120);
     const line = new PartLine(server.guest);
-    const halfSecondPerPage = () => line.pageCounts.reduce((sum, pages) => sum + pages * 500, 0);
-    await new TestPhone().sync(line.fetchPart, halfSecondPerPage);
-    expect(line.pageCounts).toEqual([32, 8, 8, 2]);
+    const pageMs = (MAX_RECORD_BYTES * 8) / kilobits;
+    const elapsedMs = () => line.pageCounts.reduce((sum, pages) => sum + pages * pageMs, 0);
+    await new TestPhone().sync(line.fetchPart, elapsedMs);
+    expect(line.pageCounts).toEqual(parts);
   });
 
   test('finishes while the list grows at one end, or shrinks at the other', async () => {
-    const [oldest, rest] = [await withdraw(240), await withdraw(32 * 120)];
-    expect(await sync(new TestPhone(), (replies) => replies && withdraw(120))).toEqual([32, 2]);
+    const [oldest, rest] = [await withdraw(240), await withdraw(4 * 120)];
+    expect(await sync(new TestPhone(), (replies) => replies && withdraw(120))).toEqual([4, 2]);
 
     const phone = new TestPhone();
     await expect(sync(phone, dropAfter(1))).rejects.toThrow('dropped');
