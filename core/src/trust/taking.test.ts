@@ -82,6 +82,13 @@ describe('a hand-over', () => {
     expect(await guard.scan(frames, evening)).toEqual({ step: 'notNewer' });
   });
 
+  it('goes on to its end for a taker whose own list is dated ahead', async () => {
+    const ahead = await sampleList(130, { issuedAt: NOON + HOUR });
+    const guard = await new TestPhone().sync(ahead.whole);
+    expect(await guard.take(noon.headFrame, evening)).toMatchObject({ lacking: 3 });
+    expect(await guard.take(morning.headFrame, evening)).toEqual({ step: 'notNewer' });
+  });
+
   it('takes no page from before a restore for one of the same number after it', async () => {
     const guard = await guardSinceMorning();
     const { headFrame, pageFrames } = await sampleList(200, { issuedAt: NOON, history: 1 });

@@ -42,10 +42,13 @@ function countLacking(list: HeldList, head: Head): number {
 /** Null while pages are lacking. */
 function endingOf(list: HeldList, head: Head, now: Date): Ending | null {
   if (head === list.head) return 'done';
-  if (head.issuedAt < (completeAtOf(list) ?? 0)) return 'notNewer';
+  const isEarlier = head.issuedAt < (completeAtOf(list) ?? 0);
+  const growth = head.count - (list.head?.count ?? 0);
+  if (isEarlier && growth <= 0) return 'notNewer';
+  // Time and length disagree only after a wrong clock or a restore. Either list may then be the
+  // fresher, so all its pages are taken, and the age stays.
   if (!holdsAllOf(list, head)) return null;
-  // A later time on a shorter list was signed while the server's clock ran ahead.
-  if (head.count < (list.head?.count ?? 0)) return 'notNewer';
+  if (isEarlier || growth < 0) return 'notNewer';
   // A key may have been dropped as stolen, and a fresh age would hide that this phone still takes it.
   const hasOurKeys = signerOf(head, list.keys) && equalBytes(head.keySet, keySetOf(list.keys));
   if (!hasOurKeys) return 'otherKeys';
