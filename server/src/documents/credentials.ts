@@ -1,6 +1,6 @@
 import type { QrToken } from '@companion/core/api/documents';
 import { issueCredential } from '@companion/core/pass/issue';
-import type { DocumentKind, Sign } from '@companion/core/pass/types';
+import type { DocumentKind } from '@companion/core/pass/types';
 import { fullNameOf } from '@companion/core/people/names';
 import { credentialExpiry } from '@companion/core/people/status';
 import { and, eq, sql } from 'drizzle-orm';
@@ -11,8 +11,7 @@ import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { signInRequired } from '../platform/signInRequired';
 import { photos, users } from '../records/tables';
-import { unsealSeed } from './issuerKeys';
-import { nodeSigner } from './nodeSignatures';
+import { createActiveSigner } from './issuerKeys';
 import { afterLastCredential, createPass, LATEST_CLOCK } from './passes';
 import { issuerKeys, passes, sessions } from './tables';
 
@@ -60,7 +59,7 @@ export function createCredentialSigner(services: Services): CredentialSigner {
     document: holdingLookup(db, 'document'),
     defenderId: holdingLookup(db, 'defenderId'),
   };
-  let issuer: { id: string; keyId: Uint8Array; sign: Sign } | undefined;
+  const signerFor = createActiveSigner(services);
 
   /** Stores what a later withdrawal needs: the pass, and how late its credentials were signed. */
   async function prepare({ userId, sessionId }: Caller, kind: DocumentKind): Promise<void> {
@@ -88,16 +87,11 @@ export function createCredentialSigner(services: Services): CredentialSigner {
       return signFor(caller, kind);
     }
 
-    if (!key) throw new Error('There is no active issuer key');
-    if (issuer?.id !== key.id) {
-      const sign = nodeSigner(unsealSeed(services, key));
-      issuer = { id: key.id, keyId: Buffer.from(key.id, 'base64url'), sign };
-    }
     const issuedAt = Math.floor(now.getTime() / 1000);
     const fullName = fullNameOf(holding);
     const credential = await issueCredential(
       { issuedAt, expiresAt, passId, devicePublicKey, kind, fullName, rankId, photoHash },
-      issuer,
+      signerFor(key),
     );
     return {
       docKind: kind,

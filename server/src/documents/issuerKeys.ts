@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { keyIdOf } from '@companion/core/pass/trust';
+import type { Signer } from '@companion/core/trust/records';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../platform/database';
 import { OperatorError } from '../platform/errors';
 import type { Services } from '../platform/services';
-import { nodePublicKey } from './nodeSignatures';
+import { nodePublicKey, nodeSigner } from './nodeSignatures';
 import { afterLastCredential, KEEP_SECONDS } from './passes';
 import { hasRunFor, RUNNING_TIME } from './runningTime';
 import { issuerKeys } from './tables';
@@ -22,6 +23,23 @@ export function unsealSeed(
     throw new OperatorError('SECRET_KEY is not the one that protects this database’s keys.');
   return seed;
 }
+
+/** Gives the way to sign with the active key, which is unsealed once for as long as it is active. */
+export function createActiveSigner(
+  services: Pick<Services, 'secrets'>,
+): (active?: Pick<IssuerKey, 'id' | 'sealedSeed'> | null) => Signer & { id: string } {
+  let signer: (Signer & { id: string }) | undefined;
+  return (active) => {
+    if (!active) throw new Error('There is no active issuer key');
+    if (signer?.id !== active.id) {
+      const sign = nodeSigner(unsealSeed(services, active));
+      signer = { id: active.id, keyId: Buffer.from(active.id, 'base64url'), sign };
+    }
+    return signer;
+  };
+}
+
+export const isActive = ({ state }: IssuerKey): boolean => state === 'active';
 
 /** Oldest first. */
 export function listKeys(db: Queryable): Promise<IssuerKey[]> {
@@ -52,7 +70,7 @@ async function replenish(tx: Queryable, services: Services): Promise<void> {
   const keys = await listKeys(tx);
   for (const key of keys) unsealSeed(services, key);
   const spares = keys.filter((key) => key.state === 'spare');
-  if (!keys.some((key) => key.state === 'active')) {
+  if (!keys.some(isActive)) {
     const next = spares.shift()?.id ?? (await publishKey(tx, services));
     await activateKey(tx, services.clock.now(), next);
   }

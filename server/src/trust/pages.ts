@@ -8,8 +8,7 @@ import {
 } from '@companion/core/trust/records';
 import { desc, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { listKeys, unsealSeed, type IssuerKey } from '../documents/issuerKeys';
-import { nodeSigner } from '../documents/nodeSignatures';
+import { createActiveSigner, isActive, listKeys } from '../documents/issuerKeys';
 import { passes } from '../documents/tables';
 import type { Database, Queryable } from '../platform/database';
 import type { Services } from '../platform/services';
@@ -46,13 +45,7 @@ function readPages(db: Database, { upTo, after, afterFull, limit }: PartRequest)
 /** Signs as it sends, so nothing signed by a stolen key or under a wrong clock is ever stored. */
 export function createPartWriter(services: Services): (request: PartRequest) => Promise<Buffer> {
   const { db, clock } = services;
-  const signers = new LRUCache<string, Signer, IssuerKey>({
-    max: 1,
-    memoMethod: (id, _stale, { context: key }) => ({
-      keyId: Buffer.from(id, 'base64url'),
-      sign: nodeSigner(unsealSeed(services, key)),
-    }),
-  });
+  const signerFor = createActiveSigner(services);
   const signedPages = new LRUCache<string, Promise<Uint8Array>, [PageRow, Signer]>({
     max: SIGNED_PAGES_KEPT,
     memoMethod: (_name, _stale, { context: [page, signer] }) =>
@@ -64,9 +57,7 @@ export function createPartWriter(services: Services): (request: PartRequest) => 
     const issuedAt = secondsOf(clock.now());
     const keys = await listKeys(db);
     const rows = await readPages(db, request);
-    const active = keys.find(({ state }) => state === 'active');
-    if (!active) throw new Error('There is no active issuer key');
-    const signer = signers.memo(active.id, { context: active });
+    const signer = signerFor(keys.find(isActive));
 
     const { firstPage = 0, last } = rows[0] ?? {};
     const ends = { firstPage, count: last ? countUpTo(last) : 0, mark: last?.mark ?? 0 };
@@ -75,7 +66,7 @@ export function createPartWriter(services: Services): (request: PartRequest) => 
     // One at a time: verdicts need the same threads.
     for (const { page } of rows) {
       if (!page) continue;
-      signed.push(await signedPages.memo(`${active.id} ${page.mark}`, { context: [page, signer] }));
+      signed.push(await signedPages.memo(`${signer.id} ${page.mark}`, { context: [page, signer] }));
     }
     return Buffer.from(writePart(keys, head, signed));
   };
