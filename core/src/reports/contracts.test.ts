@@ -78,7 +78,21 @@ describe('an order', () => {
     [{ end: '2029-04-01' }, '2003-01-01', ['length', 'ageAtEnd']],
   ])('with %j, for someone born on %s, raises %j', (change, birthDate, doubts) => {
     const term = sampleTerm({ minAge: 18, maxAge: 24, ageLimit: 26 });
-    expect(doubtsAbout({ ...order, ...change }, term, birthDate, TODAY)).toEqual(doubts);
+    const known = { term, member: { birthDate, contractEnd: null }, earlier: null, today: TODAY };
+    expect(doubtsAbout({ ...order, ...change }, known)).toEqual(doubts);
+  });
+
+  test.each([
+    ['2027-03-31', null, false],
+    ['2030-01-01', null, true],
+    ['2030-01-01', '2029-01-01', true],
+    ['2030-01-01', '2030-01-01', false],
+    ['2030-01-01', order.end, false],
+  ])('over a record that ends on %s and an entry to %s, is doubted: %s', (contractEnd, end, is) => {
+    const member = { birthDate: '2003-01-01', contractEnd };
+    const earlier = end ? { ...order, end } : null;
+    const doubts = doubtsAbout(order, { term: sampleTerm(), member, earlier, today: TODAY });
+    expect(doubts).toEqual(is ? ['recordEndsLater'] : []);
   });
 
   test('has its number stored on one line, without the sign', () => {

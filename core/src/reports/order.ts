@@ -26,19 +26,28 @@ export const contractOrder = z
   });
 export type ContractOrder = z.output<typeof contractOrder>;
 
-export type OrderDoubt = 'length' | AgeRule | 'datedAhead';
+export type OrderDoubt = 'length' | AgeRule | 'datedAhead' | 'recordEndsLater';
+
+export interface OrderCircumstances {
+  term: ContractTerm;
+  member: { birthDate: IsoDate; contractEnd: IsoDate | null };
+  /** The entry that this one mends. */
+  earlier: ContractOrder | null;
+  today: IsoDate;
+}
 
 /** What a reviewer confirms before recording an order. The order prevails, so none is a refusal. */
 export function doubtsAbout(
   order: Omit<ContractOrder, 'number'>,
-  term: ContractTerm,
-  birthDate: IsoDate,
-  today: IsoDate,
+  { term, member: { birthDate, contractEnd }, earlier, today }: OrderCircumstances,
 ): OrderDoubt[] {
   const ages = judgeAge(term, birthDate, order);
+  const alreadyEntered = earlier !== null && [order.end, contractEnd].includes(earlier.end);
+  const recordEndsLater = contractEnd !== null && contractEnd > order.end && !alreadyEntered;
   return [
     ...(order.end === plusMonths(order.start, term.months) ? [] : ['length' as const]),
     ...AGE_RULES.filter((rule) => ages[rule] === false),
     ...(order.date > today ? ['datedAhead' as const] : []),
+    ...(recordEndsLater ? ['recordEndsLater' as const] : []),
   ];
 }

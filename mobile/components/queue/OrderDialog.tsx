@@ -1,10 +1,10 @@
-import type { Report } from '@companion/core/api/reports';
+import type { Report, Review } from '@companion/core/api/reports';
 import { plusMonths } from '@companion/core/reports/calendar';
 import { doubtsAbout, type ContractOrder, type OrderDoubt } from '@companion/core/reports/order';
 import { expectedPeriod } from '@companion/core/reports/overlaps';
 import { wholeDate } from '@companion/core/reports/payloads';
 import type { AgreedContract } from '@companion/core/reports/terms';
-import { dottedDate, kyivDate, type IsoDate } from '@companion/core/time/kyiv';
+import { dottedDate, kyivDate } from '@companion/core/time/kyiv';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,7 @@ import { useReportNames } from './useReportNames';
 interface OrderDialogProps {
   report: Report;
   contract: AgreedContract;
-  birthDate: IsoDate;
+  member: Review['member'];
   onClose: () => void;
 }
 
@@ -51,12 +51,7 @@ function useEndAfterStart(
   }, [subscribe, getValues, setValue, months]);
 }
 
-export function OrderDialog({
-  report,
-  contract,
-  birthDate,
-  onClose,
-}: OrderDialogProps): ReactElement {
+export function OrderDialog({ report, contract, member, onClose }: OrderDialogProps): ReactElement {
   const { t } = useTranslation(['queue', 'reports', 'common']);
   const names = useReportNames(report);
   const recording = useRecordOrder(report.id);
@@ -74,7 +69,7 @@ export function OrderDialog({
   const dates = useWatch({ control, name: ['date', 'start', 'end'] });
   const [date, start, end] = dates;
   const doubts = dates.every(wholeDate)
-    ? doubtsAbout({ date, start, end }, term, birthDate, today)
+    ? doubtsAbout({ date, start, end }, { term, member, earlier, today })
     : [];
   const [confirmedDates, setConfirmedDates] = useState('');
   const confirmed = confirmedDates === dates.join();
@@ -83,6 +78,7 @@ export function OrderDialog({
     return t(`order.doubts.${doubt}`, {
       months: t('reports:months', { count: term.months }),
       end: dottedDate(plusMonths(start, term.months)),
+      recordEnd: member.contractEnd && dottedDate(member.contractEnd),
       minAge: term.minAge,
       maxAge: term.maxAge,
       ageLimit: term.ageLimit,

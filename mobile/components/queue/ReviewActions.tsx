@@ -63,7 +63,7 @@ export function ReviewActions({ report, passing, nextId }: ReviewActionsProps): 
         <OrderDialog
           report={report}
           contract={contract}
-          birthDate={review.member.birthDate}
+          member={review.member}
           onClose={() => setRecording(false)}
         />
       )}

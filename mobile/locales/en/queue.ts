@@ -99,7 +99,8 @@ export default {
   order: {
     record: 'Record the order',
     mend: 'Correct the order',
-    effect: 'The end date goes into the member’s service record.',
+    effect:
+      'The end date goes into the member’s service record, unless another order starts later.',
     mendEffect: 'The earlier entry stays in the history.',
     number: 'Order number',
     date: 'Order date',
@@ -111,6 +112,7 @@ export default {
       tooOld: 'On the start date the member is over the maximum age of {{maxAge}}.',
       ageAtEnd: 'The contract ends after the age limit of {{ageLimit}}.',
       datedAhead: 'The order’s date is in the future.',
+      recordEndsLater: 'The service record now has a later end: {{recordEnd}}.',
     },
     confirm: 'The order gives these very dates',
     save: 'Save the order',

@@ -104,6 +104,14 @@ test('among each report’s last entry, the record follows the latest start', as
   expect(ends).toEqual(['2030-02-16', '2030-02-16', '2039-02-16', '2030-02-16', '2029-02-16']);
 });
 
+test('mending only an order’s number leaves an end that the record has learnt since', async () => {
+  const ordered = await accepted(recordOrder(reviewer, await approve()));
+  const extended = { contractEnd: '2031-05-01' };
+  await office.db.update(users).set(extended).where(eq(users.id, ordered.userId));
+  await accepted(recordOrder(reviewer, ordered, { number: '54-РС' }));
+  expect(await profile()).toMatchObject(extended);
+});
+
 test('an order ends a contract that had no end date', async () => {
   const mobilised = await office.enlist({ contractOpenEnded: true });
   const approved = await approve(mobilised);

@@ -1,18 +1,18 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { OrderRequest } from '@companion/core/api/reports';
 import { may } from '@companion/core/reports/actions';
-import type { ContractOrder } from '@companion/core/reports/order';
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import type { IsoDate } from '@companion/core/time/kyiv';
+import { sql } from 'drizzle-orm';
 import { recordAudit } from '../platform/audit';
-import type { Queryable } from '../platform/database';
+import { queryRows, type Queryable } from '../platform/database';
 import { amendRecord } from '../records/amendRecord';
 import { partyTo } from './access';
+import { orderedEnd } from './contracts';
 import type { WriteServices } from './filing';
 import { lockAuthorOf, lockReport, readActor } from './locks';
 import { enterInTimeline } from './move';
 import { refuse } from './refuse';
 import { fingerprintOf, wasApplied } from './retries';
-import { reports } from './tables';
 
 /** Records or mends the order of an approved contract, and brings the author's record in line. */
 export async function recordOrder(
@@ -36,14 +36,12 @@ export async function recordOrder(
     if (isDeepStrictEqual(order, report.order)) return;
 
     const at = clock.now();
-    const governedBy = await governingOrder(tx, author.id);
+    const endBefore = await readOrderedEnd(tx, author.id);
     await enterInTimeline(tx, settings, report, { order }, { actor, at, fingerprint, order });
-    const governing = await governingOrder(tx, author.id);
-    // Mending an earlier contract's order must not undo what the record has learnt since.
-    const concernsRecord = governing && [governing.id, governedBy?.id].includes(report.id);
-    const changes = concernsRecord
-      ? await amendRecord(tx, author.id, { contractEnd: governing.order.end })
-      : [];
+    const contractEnd = await readOrderedEnd(tx, author.id);
+    // An entry that says nothing new of the end must not undo what the record has learnt since.
+    const isNews = contractEnd !== endBefore || (!report.order && contractEnd === order.end);
+    const changes = isNews ? await amendRecord(tx, author.id, { contractEnd }) : [];
     await recordAudit(tx, {
       at,
       actor: actor.serviceNumber,
@@ -54,16 +52,7 @@ export async function recordOrder(
   });
 }
 
-/** Of each report's last entry, the one with the latest start; of equals, the last recorded. */
-async function governingOrder(
-  tx: Queryable,
-  authorId: string,
-): Promise<{ id: string; order: ContractOrder } | undefined> {
-  const [latest] = await tx
-    .select({ id: reports.id, order: sql<ContractOrder>`${reports.order}` })
-    .from(reports)
-    .where(and(eq(reports.userId, authorId), isNotNull(reports.order)))
-    .orderBy(sql`${reports.order} ->> 'start' desc`, desc(reports.updatedAt))
-    .limit(1);
-  return latest;
+async function readOrderedEnd(tx: Queryable, authorId: string): Promise<IsoDate | null> {
+  const query = sql`select ${orderedEnd(sql.param(authorId))}::text as "end"`;
+  return (await queryRows<{ end: IsoDate | null }>(tx, query))[0]?.end ?? null;
 }
