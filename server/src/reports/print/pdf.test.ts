@@ -104,10 +104,13 @@ test('a resubmission says so, and a withdrawn report is stamped', async () => {
   expect(text).not.toContain('Резолюція');
 });
 
-test('wherever the page ends, the signature stays whole and with the closing lines', async () => {
+test.each([
+  ['short lines', 'рядок\n'],
+  ['one long paragraph', 'рядок '.repeat(12)],
+])('wherever the page ends in %s, the signature stays whole and with them', async (_, line) => {
   const signedOn = new Set<number>();
-  for (let lines = 17; lines < 27; lines++) {
-    const report = await submit(office.member, 'corpsTransfer', { note: 'рядок\n'.repeat(lines) });
+  for (let lines = 18; lines < 28; lines++) {
+    const report = await submit(office.member, 'corpsTransfer', { note: line.repeat(lines) });
     const { sheets } = await print(office.member, report);
     const signed = sheets.findIndex((sheet) => sheet.includes('Олександр КОВАЛЕНКО'));
     expect(sheets[signed]).toMatch(/рядок Особистий номер.*Стрілець.*в електронній формі/);

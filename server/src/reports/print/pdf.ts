@@ -15,8 +15,7 @@ const RESOLUTION = { width: 75 * MM, height: 32 * MM, padding: 3 * MM, lines: 3 
 const PARAGRAPH = { indent: 10 * MM, align: 'justify', paragraphGap: 4 } as const;
 /** Besides the post: the space above it, the rank, the name, the date and the remark. */
 const SIGNATURE_LINES = 5;
-/** At most this much of the text goes to a new page with the signature. */
-const LINES_KEPT_WITH_SIGNATURE = 6;
+const LINES_KEPT_WITH_SIGNATURE = 3;
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -73,6 +72,10 @@ function keepRoom(pdf: Pdf, height: number): void {
   if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
 }
 
+function endPageBy({ page }: Pdf, y: number): void {
+  page.margins = { ...MARGINS, bottom: Math.max(MARGINS.bottom, page.height - y) };
+}
+
 /** A commander writes the resolution by hand, at the top left of the first page. */
 function drawResolutionBox(pdf: Pdf, stamp: string | null): void {
   const { left, top } = MARGINS;
@@ -112,14 +115,15 @@ function drawHead(pdf: Pdf, { addressee, stamp, registration, subtitle }: Printo
 function drawRequest(pdf: Pdf, { request, signature }: Printout): void {
   const paragraphs = request.flatMap((text) => text.split('\n')).filter(Boolean);
   const lineHeight = pdf.currentLineHeight(true);
-  const heightFrom = (first: number): number =>
-    pdf.heightOfString(paragraphs.slice(first).join('\n'), PARAGRAPH);
-  const last = paragraphs.length - 1;
-  const closing = heightFrom(last - 1) <= LINES_KEPT_WITH_SIGNATURE * lineHeight ? last - 1 : last;
   const signatureHeight = pdf.heightOfString(signature.position) + SIGNATURE_LINES * lineHeight;
 
   for (const [index, paragraph] of paragraphs.entries()) {
-    if (index === closing) keepRoom(pdf, heightFrom(closing) + signatureHeight);
+    if (index >= paragraphs.length - LINES_KEPT_WITH_SIGNATURE) {
+      const end = pdf.y + pdf.heightOfString(paragraphs.slice(index).join('\n'), PARAGRAPH);
+      if (end + signatureHeight > pdf.page.maxY()) {
+        endPageBy(pdf, end - LINES_KEPT_WITH_SIGNATURE * lineHeight);
+      }
+    }
     pdf.text(paragraph, PARAGRAPH);
   }
 }
@@ -148,6 +152,7 @@ function drawFooters(pdf: Pdf, footer: string): void {
   for (let page = 0; page < count; page++) {
     pdf.switchToPage(page);
     const line = `${footer} · сторінка ${page + 1} з ${count}`;
-    pdf.fontSize(8).text(line, MARGINS.left, pdf.page.maxY() + 5 * MM, { lineBreak: false });
+    const y = pdf.page.height - MARGINS.bottom + 5 * MM;
+    pdf.fontSize(8).text(line, MARGINS.left, y, { lineBreak: false });
   }
 }
