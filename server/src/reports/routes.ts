@@ -112,8 +112,10 @@ export function reportsRoutes(api: Api, services: Services): void {
       config: { access: 'reviewer', rateLimit: costing(EXPORT_COST) },
       schema: { summary: 'The filtered queue, whole, as CSV', tags, querystring: queueFilter },
     },
-    async ({ caller, query, language }, reply) => {
-      const csv = await exportQueue(services, caller.userId, query, language);
+    async ({ caller, query, language, headers }, reply) => {
+      // Excel splits at semicolons on a Ukrainian computer. A script names no language, and expects commas.
+      const delimiter = /^uk\b/i.test(headers['accept-language'] ?? '') ? ';' : ',';
+      const csv = await exportQueue(services, caller.userId, query, { language, delimiter });
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="raporty-${today()}.csv"`)

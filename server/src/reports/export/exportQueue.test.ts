@@ -49,6 +49,13 @@ test('the export opens in a Ukrainian Excel, with numbers and users’ text kept
   expect(audited).toMatchObject([{ actor: '00100003', subject: 'А0001', details: { reports: 1 } }]);
 });
 
+test('a caller who names no language gets standard CSV', async () => {
+  const note = 'перше; друге, "третє"';
+  await submit(office.member, 'contract', { note });
+  const { body } = await office.reviewer.get('/reports/export', { 'accept-language': '*' });
+  expect(rowsOf(body)).toMatchObject([{ 'Причина або примітка': note }]);
+});
+
 test('it holds what the queue holds under the same filter, and nothing else', async () => {
   const { member, reviewer, outsideReviewer } = office;
   await decide(reviewer, await submit(member), 'approved');
@@ -79,8 +86,9 @@ test('rows are read as the reader takes them, and a decision meanwhile drops or 
   const last = await submit(office.member, 'corpsTransfer');
   const { id } = await office.recordOf('reviewer@example.org');
 
+  const form = { language: 'en', delimiter: ',' } as const;
   let csv = '';
-  for await (const chunk of await exportQueue(office.services, id, { status: 'all' }, 'en')) {
+  for await (const chunk of await exportQueue(office.services, id, { status: 'all' }, form)) {
     if (!csv.includes('Заявник') && chunk.includes('Заявник')) {
       for (const report of [first, last]) await decide(office.reviewer, report, 'approved');
     }

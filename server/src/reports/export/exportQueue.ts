@@ -15,8 +15,11 @@ import { COLUMNS, type ExportedRow } from './columns';
 
 /** Few enough that writing them keeps no other request waiting. */
 const BATCH_SIZE = 100;
-/** What Excel splits at where that language is the computer's. */
-const SEPARATORS: Record<Language, string> = { uk: ';', en: ',' };
+
+export interface CsvForm {
+  language: Language;
+  delimiter: ',' | ';';
+}
 
 /**
  * That part of the reviewer's queue as CSV. Which reports, and their order, are fixed at the start,
@@ -26,7 +29,7 @@ export async function exportQueue(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   userId: string,
   filter: QueueFilter,
-  language: Language,
+  form: CsvForm,
 ): Promise<Readable> {
   const at = clock.now();
   const reviewer = await readActor(db, userId);
@@ -42,15 +45,15 @@ export async function exportQueue(
     subject: reviewer.unitCode,
     details: { ...filter, reports: ids.length },
   });
-  return Readable.from(csvOf(db, ids, language), { objectMode: false });
+  return Readable.from(csvOf(db, ids, form), { objectMode: false });
 }
 
-async function* csvOf(db: Queryable, ids: string[], language: Language): AsyncGenerator<string> {
-  const dialect: Options = {
-    delimiter: SEPARATORS[language],
-    record_delimiter: 'windows',
-    quoted_match: '\n',
-  };
+async function* csvOf(
+  db: Queryable,
+  ids: string[],
+  { language, delimiter }: CsvForm,
+): AsyncGenerator<string> {
+  const dialect: Options = { delimiter, record_delimiter: 'windows', quoted_match: '\n' };
   yield stringify([COLUMNS.map(({ title }) => title[language])], { ...dialect, bom: true });
   for (let first = 0; first < ids.length; first += BATCH_SIZE) {
     const rows = await readRows(db, ids.slice(first, first + BATCH_SIZE));
