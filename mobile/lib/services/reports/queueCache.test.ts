@@ -34,3 +34,13 @@ test.each<[string, readonly string[], object, object]>([
   expect(screen.getCurrentResult().data).toEqual(after);
   leave();
 });
+
+test('a decided row changes where it stands, and is overdue no longer', () => {
+  const row = { id: 'r1', status: 'inReview', version: 2, order: null, overdue: true };
+  queryClient.setQueryData(queueKeys.lists, { pages: [{ items: [row] }] });
+  const decided = { status: 'rejected', version: 3, order: null } as const;
+  applyToQueue({ ...decided, reportId: 'r1', authorId: 'a', actorId: 'b' });
+  expect(queryClient.getQueryData(queueKeys.lists)).toEqual({
+    pages: [{ items: [{ ...row, ...decided, overdue: false }] }],
+  });
+});

@@ -1,5 +1,6 @@
 import type { Page } from '@companion/core/api/common';
 import type { QueueItem, Report, ReportChanged } from '@companion/core/api/reports';
+import { isWaiting } from '@companion/core/reports/transitions';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { queryClient } from '@/lib/services/queryClient';
 
@@ -35,7 +36,9 @@ export function refreshQueue(queryKey: QueryKey = queueKeys.all): void {
 export function applyToQueue({ reportId, status, version, order, actorId }: ReportChanged): void {
   const reorders = status === 'submitted' || actorId === null;
   const changed = (item: QueueItem) =>
-    item.id === reportId && item.version < version ? { ...item, status, version, order } : item;
+    item.id === reportId && item.version < version
+      ? { ...item, status, version, order, overdue: item.overdue && isWaiting(status) }
+      : item;
 
   for (const [key, list] of queryClient.getQueriesData<QueuePages>({ queryKey: queueKeys.lists })) {
     const { isInvalidated, fetchStatus } = queryClient.getQueryState(key) ?? {};
