@@ -1,6 +1,7 @@
 import type { Report, Unit } from '@companion/core/api/reports';
 import type { ContractTerm } from '@companion/core/reports/terms';
 import { queryOptions } from '@tanstack/react-query';
+import { fetchUser } from '@/lib/api/account';
 import {
   fetchOwnReports,
   fetchReviewerAvailability,
@@ -8,7 +9,7 @@ import {
   fetchTransferUnits,
 } from '@/lib/api/reports';
 import { noteFailure } from '@/lib/device/failures';
-import { requireSession } from '@/lib/services/account/session';
+import { requireSession, updateUser } from '@/lib/services/account/session';
 import { announceChanges } from '@/lib/services/push/announceChanges';
 import { queryClient, showChange } from '@/lib/services/queryClient';
 
@@ -17,14 +18,24 @@ const NEEDED_OFFLINE = { persist: true, essential: true };
 /** The start of every key here. */
 export const REPORTS_KEY = ['reports'] as const;
 
+const OWN_REPORTS_KEY = [...REPORTS_KEY, 'own'] as const;
+
+const ordersIn = (reports: Report[]): string =>
+  reports.flatMap(({ order }) => (order ? [order.start, order.end] : [])).join();
+
 /** The member's reports in full. The list and the detail screen both draw from it. */
 export const ownReportsQuery = queryOptions({
-  queryKey: [...REPORTS_KEY, 'own'],
+  queryKey: OWN_REPORTS_KEY,
   async queryFn() {
-    const { vault } = requireSession();
+    const session = requireSession();
     const reports = await fetchOwnReports();
+    const shown = queryClient.getQueryData<Report[]>(OWN_REPORTS_KEY) ?? reports;
+    // Beside a new order, the contract's old end would invite a second renewal.
+    if (ordersIn(reports) !== ordersIn(shown)) {
+      await updateUser(session, await fetchUser()).catch(noteFailure);
+    }
     // A notice that cannot be shown must not keep the news itself off the screen.
-    announceChanges(vault, reports).catch(noteFailure);
+    announceChanges(session.vault, reports).catch(noteFailure);
     return reports;
   },
   meta: NEEDED_OFFLINE,
