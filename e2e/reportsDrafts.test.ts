@@ -68,6 +68,28 @@ test('a report refused over another device’s draft is marked, and "Edit" sends
   expect(await reportsOf(member)).toMatchObject([{ status: 'submitted', payload: { note: NOTE } }]);
 });
 
+test('text kept on this phone gives way to another device’s draft only after a question', async ({
+  phone,
+  member,
+}) => {
+  await startReport(phone, /Return to service/);
+  await field(phone, 'Reason').fill('From this phone');
+  await expect.poll(() => readVault(phone)).toContain('From this phone');
+  const request = filing('returnAfterLeave', { reason: 'From another' }, false);
+  await accepted(member.post('/reports', request));
+
+  await phone.goto(`/reports/${request.id}`);
+  await button(phone, 'Continue editing').click();
+  await button(phone, 'Discard unsaved text').click();
+  await phone.getByRole('dialog').getByRole('button', { name: 'Discard unsaved text' }).click();
+  await expect(field(phone, 'Reason')).toHaveValue('From another');
+
+  await button(phone, 'Continue').click();
+  await accepted(member.post('/reports', { ...request, payload: { reason: 'Newer still' } }));
+  await expect(text(phone, /Another device has saved a newer draft/)).toBeVisible();
+  await expect(button(phone, 'Submit report')).toBeVisible();
+});
+
 test('units are stored only once the transfer form was opened, and then help to wish for one', async ({
   phone,
 }) => {

@@ -58,11 +58,14 @@ export function DeleteDraftButton({ report }: { report: Report }): ReactElement 
   );
 }
 
-export function DiscardTypingButton({ entry }: { entry: ReportEntry }): ReactElement {
+interface DiscardTypingButtonProps {
+  entry: ReportEntry;
+  onDone?: () => void;
+}
+
+export function DiscardTypingButton({ entry, onDone }: DiscardTypingButtonProps): ReactElement {
   const { t } = useTranslation('reports');
-  const discard = useDiscardTyping(() => {
-    if (entry.stage === 'kept') showList();
-  });
+  const discard = useDiscardTyping(onDone);
   return (
     <EndingButton
       label={t('kept.discard')}

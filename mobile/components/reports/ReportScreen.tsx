@@ -65,7 +65,9 @@ function ReportBody({ entry }: { entry: ReportEntry }): ReactElement {
       {report && stage !== 'pending' && may('author', 'withdraw', report) && (
         <WithdrawButton report={report} />
       )}
-      {entry.typed && <DiscardTypingButton entry={entry} />}
+      {entry.typed && (
+        <DiscardTypingButton entry={entry} onDone={stage === 'kept' ? showList : undefined} />
+      )}
       {report && !outgoing && may('author', 'delete', report) && (
         <DeleteDraftButton report={report} />
       )}

@@ -119,6 +119,12 @@ export default {
     hint: 'This text is not submitted, and is not on the server.',
     changes: 'Has unsaved changes',
     changesHint: 'This device has unsaved changes. The form opens with them.',
+    inTheWay: 'This device holds other unsaved text',
+    inTheWayHint:
+      'It is for the same type of report. Go on with it, or discard it to edit this one.',
+    show: 'Show that text',
+    notAsReturned:
+      'This text did not begin from the report that was returned. Submitting replaces that report’s text with it.',
     discard: 'Discard unsaved text',
     discardTitle: 'Discard the unsaved text?',
     discardMessage: 'It is only on this device, so it will be lost.',

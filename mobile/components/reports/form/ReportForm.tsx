@@ -143,8 +143,8 @@ export function ReportForm(props: ReportFormProps): ReactElement {
     >
       <ProgressBar label={progress} done={stepIndex + 1} total={steps.length} />
       <TypingNotice isKept={typingKept} />
-      {continued && !lastStep && !file.isPending && (
-        <FormNotices start={start} continued={continued} />
+      {continued && (file.isIdle || file.isError) && (
+        <FormNotices start={start} continued={continued} confirming={lastStep} />
       )}
       <step.Body type={type} form={form} context={context} />
       {canBeDraft && (

@@ -11,9 +11,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { Spinner } from '@/components/ui/Spinner';
 import { useOwnReports } from '@/lib/hooks/reports/useOwnReports';
-import { formStart, openEntryOf } from '@/lib/services/reports/entries';
+import { displacedBy, formStart, openEntryOf } from '@/lib/services/reports/entries';
 import { typingQuery } from '@/lib/services/reports/typing';
 import { useLanguage } from '@/lib/stores/preferences';
+import { DiscardTypingButton } from '../ReportActions';
 import { ReportForm } from './ReportForm';
 
 /** Puts the report's own screen on the list, with no form left behind it to go back to. */
@@ -75,6 +76,18 @@ export function ReportFormScreen({
     typing: typing.data,
     freshId,
   });
+  const displaced = displacedBy(start, type, { entries, typing: typing.data });
+  if (displaced && !filing) {
+    return (
+      <Page {...frame}>
+        <EmptyState icon="smartphone" title={t('kept.inTheWay')} message={t('kept.inTheWayHint')}>
+          <Button label={t('kept.show')} onPress={() => showReport(displaced.id)} />
+          <DiscardTypingButton entry={displaced} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
   const { values } = start;
   return (
     <ReportForm

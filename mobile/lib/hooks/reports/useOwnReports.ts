@@ -71,7 +71,7 @@ export function useDiscardDraft(onDone: () => void): UseMutationResult<void, Err
   return useMutation({ mutationFn: discardDraft, onSuccess: onDone, onError: explainFailure });
 }
 
-export function useDiscardTyping(onDone: () => void): UseMutationResult<void, Error, ReportType> {
+export function useDiscardTyping(onDone?: () => void): UseMutationResult<void, Error, ReportType> {
   return useMutation({
     mutationFn: (type) => typingStore(type).clear(),
     onSuccess: onDone,

@@ -1,7 +1,14 @@
 import type { Report } from '@companion/core/api/reports';
 import type { ReportStatus } from '@companion/core/reports/transitions';
 import type { Typing } from '@/lib/stores/reportTyping';
-import { entriesOf, formStart, openEntryOf, type OutgoingReport } from './entries';
+import {
+  displacedBy,
+  entriesOf,
+  formStart,
+  openEntryOf,
+  replacesUnseen,
+  type OutgoingReport,
+} from './entries';
 
 const report = (id: string, status: ReportStatus, updatedAt = '2027-01-01') =>
   ({
@@ -49,6 +56,13 @@ test.each<Case>([
   ['typing', [], [], typed('t'), ['t', 'typed', undefined]],
   ['a draft', [report('a', 'draft')], [], null, ['a', 'saved', true]],
   ['a draft and typing', [report('a', 'draft')], [], typed('t'), ['a', 'typed', undefined]],
+  [
+    'a draft and an emptied form',
+    [report('a', 'draft')],
+    [],
+    { reportId: 't', values: { note: '' } },
+    ['a', 'saved', true],
+  ],
   ['a returned report', [report('a', 'returned')], [], null, ['a', 'saved', false]],
   ['its own typing', [report('a', 'returned')], [], typed('a'), ['a', 'typed', undefined]],
   ['another’s typing', [report('a', 'returned')], [], typed('t'), ['a', 'saved', false]],
@@ -105,6 +119,33 @@ test('typing remembers the draft that it began from, not the one saved elsewhere
   const draft = [report('a', 'draft')];
   expect(edit('a', draft, [], null).draftVersion).toBe(2);
   expect(edit('a', draft, [], { ...typed('a'), draftVersion: 1 }).draftVersion).toBe(1);
+});
+
+test.each<[ReportStatus, Typing | null, boolean]>([
+  ['draft', null, false],
+  ['draft', { ...typed('a'), draftVersion: 2 }, false],
+  ['draft', { ...typed('deleted'), draftVersion: 2 }, true],
+  ['returned', null, false],
+  ['returned', { ...typed('a'), draftVersion: 1 }, true],
+])('a %s report opened with %j warns of replacing it: %s', (status, typing, warns) => {
+  const open = report('a', status);
+  const editedId = typing?.reportId === 'deleted' ? 'kept-contract' : 'a';
+  expect(replacesUnseen(edit(editedId, [open], [], typing), open)).toBe(warns);
+});
+
+test.each<[string, Typing | null, string | undefined]>([
+  ['draft', null, undefined],
+  ['draft', typed('draft'), undefined],
+  ['draft', typed('t'), 'kept-contract'],
+  ['kept-contract', typed('t'), undefined],
+  ['refused', typed('draft'), 'draft'],
+  ['refused', { ...typed('draft'), replaces: 'refused' }, undefined],
+  ['refused', typed('refused'), undefined],
+])('editing “%s” beside %j would erase the text of %s', (editedId, typing, erased) => {
+  const [reports, outbox] = [[report('draft', 'draft')], [refused('refused')]];
+  const entries = entriesOf(reports, outbox, { contract: typing });
+  const start = edit(editedId, reports, outbox, typing);
+  expect(displacedBy(start, 'contract', { entries, typing })?.id).toBe(erased);
 });
 
 test.each<ReportStatus>(['draft', 'returned'])(

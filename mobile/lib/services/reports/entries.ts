@@ -152,11 +152,29 @@ export function formStart({ entries, continued, editedId, typing, freshId }: Ope
   const edited = entries.find(({ id }) => id === editedId);
   // A refused report takes over the open one that stood in its way, with its own text.
   if (edited?.stage === 'notSent' && edited !== continued && current?.replaces !== edited.id) {
-    return { reportId, values: valuesOf(edited), replaces: edited.id };
+    const values = current && typedFor === edited ? current.values : valuesOf(edited);
+    return { reportId, values, replaces: edited.id };
   }
   const wantsKeptText = edited
     ? edited.stage === 'kept' || edited.stage === 'notSent'
     : continued.stage !== 'returned';
-  if (current && (typedFor === continued || wantsKeptText)) return { ...current, reportId };
+  if (current && typedFor === continued) return { ...current, reportId };
+  // Its version, if it has one, is another report's.
+  if (holdsText(current) && wantsKeptText) return { ...current, reportId, draftVersion: undefined };
   return { reportId, values: valuesOf(continued), draftVersion: report?.version };
+}
+
+/** A phone keeps one unsaved text of each type. This is the one that such a form would erase. */
+export function displacedBy(
+  start: Typing,
+  type: ReportType,
+  { entries, typing }: Pick<Opening, 'entries' | 'typing'>,
+): ReportEntry | undefined {
+  if (start.values === typing?.values) return undefined;
+  return entries.find(({ typed, content }) => typed && content.type === type);
+}
+
+/** Whether the server holds words that a form's text did not begin from, and would replace. */
+export function replacesUnseen({ draftVersion }: Typing, report: Report): boolean {
+  return may('author', 'edit', report) && report.version !== draftVersion;
 }

@@ -1,4 +1,4 @@
-import { phone, signInAs, startApp } from '../testing/phone';
+import { phone, signInAs, startApp, userOf } from '../testing/phone';
 import type { Report } from '@companion/core/api/reports';
 import type { Filing } from './filing';
 
@@ -60,4 +60,36 @@ test('a sync that was answered before a draft was saved does not hide it', async
   await jest.advanceTimersByTimeAsync(0);
   own.takeOwnReports([], own.ownReportsMark());
   expect(shown()).toEqual([]);
+});
+
+test.each([
+  [draft.id, false],
+  ['another', true],
+])('deleting a draft keeps the text typed for %s: %s', async (reportId, isKept) => {
+  await signInAs(await startApp(), 'anna');
+  const { typingStore } = jest.requireActual<typeof import('./typing')>('./typing');
+  const typing = { reportId, values: { note: 'Набрано без зв’язку' } };
+  await typingStore('corpsTransfer').write(typing);
+  phone.answer = () => ({ status: 204 });
+  await discard(jest.requireActual<FilingService>('./filing'));
+  expect(await typingStore('corpsTransfer').read()).toEqual(isKept ? typing : null);
+});
+
+test('a list that brings an order with no event brings the contract’s new end too', async () => {
+  const app = await startApp();
+  await signInAs(app, 'anna');
+  const { ownReportsQuery } = jest.requireActual<typeof import('./ownReports')>('./ownReports');
+  async function poll(end: string | null): Promise<unknown> {
+    const items = [{ ...draft, order: end && { start: '2027-02-16', end } }];
+    phone.answer = ({ path }) => ({
+      status: 200,
+      data: path === '/me' ? { ...userOf('anna'), contractEnd: end } : { items, nextCursor: null },
+    });
+    await app.queryClient.fetchQuery({ ...ownReportsQuery, staleTime: 0 });
+    return app.useSession.getState().user?.contractEnd;
+  }
+  for (const end of [null, '2029-02-16', '2029-02-16', '2029-03-16']) {
+    expect(await poll(end)).toBe(end);
+  }
+  expect(phone.sent.filter(({ path }) => path === '/me')).toHaveLength(2);
 });

@@ -58,9 +58,10 @@ export async function keepDraft(
 
 export async function discardDraft({ id, type }: Report): Promise<void> {
   const typing = typingStore(type);
+  const typedFor = (await typing.read())?.reportId;
   await deleteDraft(id);
   forgetOwnReport(id);
-  await tidyUp(typing, []);
+  if (typedFor === id) await tidyUp(typing, []);
 }
 
 /**
