@@ -90,7 +90,7 @@ test('the menu offers each person only what is theirs', async ({ openPhone, sign
   const everyone = ['Verify a code', 'Surveys', 'Benefits'];
   const menus = {
     'member@example.org': ['Defender’s ID', ...everyone, 'Settings'],
-    'reviewer@example.org': [...everyone, 'Review queue', 'Settings'],
+    'reviewer@example.org': [...everyone, 'Review queue', 'People', 'Settings'],
     'editor@example.org': [...everyone, 'Editor console', 'Settings'],
   };
   for (const [email, links] of Object.entries(menus)) {

@@ -4,6 +4,11 @@ import { realServer } from '@/testing/server';
 import { launchSignedIn } from '@/testing/signIn';
 import { launchApp } from '@/testing/wholeApp';
 
+// Jest cannot run `import()`.
+jest.mock('@/components/content/onDemand', () => ({
+  Markdown: jest.requireActual('@/components/content/MarkdownView').MarkdownView,
+}));
+
 const MEMBER = 'member@example.org';
 
 const server = realServer();

@@ -52,7 +52,10 @@ describe('under React Native’s Babel preset', () => {
   test('any mix of marks comes out as it does from marked as published', () => {
     const marks = ['*', '**', '***', '_', '__', '~', '~~', '`', '``', '\\', '[', '](x)', '<', '>'];
     const text = [' ', '\n', 'a', 'ї', '1', '!', '«', '“', '(', '$', '^', '🇺🇦', '💙', '𝐀', '𠀀'];
-    const mixes = fc.array(fc.constantFrom(...marks, ...text), { maxLength: 14, size: 'max' });
+    const mixes = fc.array(fc.constantFrom(...marks, ...text, '\ude00'), {
+      maxLength: 14,
+      size: 'max',
+    });
     const texts = fc.sample(mixes, { seed: 15, numRuns: 20_000 }).map((parts) => parts.join(''));
     const inPlainNode = `
       import { readFileSync } from 'node:fs';
