@@ -23,9 +23,10 @@ export const feedback = {
     Toast.show({ type: 'success', text1: message });
   },
   info: showInfoToast,
-  error(message: string): void {
+  /** The lock hides every toast but one marked `whileLocked`, which must say nothing of the member. */
+  error(message: string, { whileLocked = false } = {}): void {
     vibrate('error');
-    Toast.show({ type: 'error', text1: message, visibilityTime: 7000 });
+    Toast.show({ type: 'error', text1: message, props: { whileLocked }, visibilityTime: 7000 });
   },
   dismiss(): void {
     Toast.hide();
