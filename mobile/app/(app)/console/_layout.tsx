@@ -1,8 +1,14 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
+import { PinRequired } from '@/components/lock/PinRequired';
 import { SectionStack } from '@/components/shell/SectionStack';
 import { useUser } from '@/lib/stores/session';
 
 export default function ConsoleLayout(): ReactElement {
-  return useUser().role === 'editor' ? <SectionStack /> : <Redirect href="/" />;
+  if (useUser().role !== 'editor') return <Redirect href="/" />;
+  return (
+    <PinRequired>
+      <SectionStack />
+    </PinRequired>
+  );
 }
