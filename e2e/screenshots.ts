@@ -7,7 +7,8 @@ import { startTestServer } from '../server/src/testing/testServer';
 import { launchBrowser } from './support/browser';
 import { FakeCamera, screenshotOf } from './support/camera';
 import { openFromMenu, openTab, press, shown } from './support/navigation';
-import { signInOn } from './support/signInOn';
+import { keepUnlocking } from './support/pin';
+import { enterCodeOn } from './support/signInOn';
 
 const IMAGES = fileURLToPath(new URL('../docs/images/', import.meta.url));
 const PHONE = { width: 390, height: 845 };
@@ -29,7 +30,11 @@ async function openPhone(email?: string): Promise<Page> {
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(90_000);
-  if (email) await signInOn(page, server, email);
+  if (email) {
+    await enterCodeOn(page, server, email);
+    await keepUnlocking(page);
+    await page.reload();
+  }
   return page;
 }
 
