@@ -63,6 +63,14 @@ describe('a header is found', () => {
   });
 });
 
+test.each(['4;3;2;1', '1;2;5;6', '1;2;3;нова'])(
+  'the column numbers %s are skipped',
+  async (row) => {
+    const { good, faults } = await read(`Особистий номер;ПІБ;Звання;Примітка\n${row}\n7;;16;3`);
+    expect([good, faults]).toEqual([[{ row: 3, service_number: '7', rank: 16 }], []]);
+  },
+);
+
 describe('of two columns for one field', () => {
   test.each([
     ['Військове звання;Звання', 'солдат;майор', { rank: 16 }],

@@ -64,6 +64,7 @@ export function rowReader<Table extends Columns>(
       }
     }
 
+    if (faults.length > 0 && isBrokenNumbering(cells, layout)) return null;
     // When the cells are out of place, what is wrong with each is beside the point.
     const misshapen = shapeFault(cells, width);
     if (misshapen) return { ...result, faults: [misshapen] };
@@ -114,6 +115,12 @@ function isEmpty(cell: RawCell): boolean {
 function isColumnNumbering(cells: RawCell[]): boolean {
   let count = 0;
   return cells.every((cell) => !cell || String(cell).trim() === String(++count)) && count > 2;
+}
+
+/** The same row once columns have been added, moved or deleted. */
+function isBrokenNumbering(cells: RawCell[], layout: Layout): boolean {
+  const read = [...layout.values()].flatMap((index) => tidy(cells[index] ?? null) ?? []);
+  return new Set(read).size > 2 && read.every((cell) => /^[1-9]\d?$/.test(String(cell)));
 }
 
 function shapeFault(cells: RawCell[], width: number): Fault | null {
