@@ -59,6 +59,15 @@ test('nothing that an officer replaced comes back, but a new value is taken', as
   expect(await recordOf('n2@example.org')).toEqual(imported);
 });
 
+test('a replaced name stays out in other capitals or with another apostrophe', async () => {
+  const { db, recordOf } = registry.server;
+  await change(NEW_RECORD_HEADER, newRecord('4').replace('Новак,Іван', "Лук'янець,іван"));
+  const { id } = await recordOf('n4@example.org');
+  await db.transaction((tx) => amendRecord(tx, id, { lastName: 'Сова', firstName: 'Іван' }));
+  const summary = await change('service_number,last_name,first_name', '4,ЛУК’ЯНЕЦЬ,Іван');
+  expect(summary).toMatch(/0 changed.*Held back as replaced.*: 1\./s);
+});
+
 test('no older roster undoes the end that an order set, and a later end is taken', async () => {
   const { number, email, member } = await registry.enlist();
   const importEnd = (end: string) => change('service_number,contract_end', `${number},${end}`);

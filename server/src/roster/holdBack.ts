@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { quoted, rowOf } from '../imports/faults';
 import { queryRows, type Queryable } from '../platform/database';
 import type { ReplaceableField } from '../records/tables';
@@ -32,14 +32,19 @@ const CELL_OF_FIELD = list(
   ' ',
 );
 
+/** Another saving of a roster may have other capitals and apostrophes. */
+const folded = (text: SQL): SQL =>
+  sql`translate(lower((${text}) collate "und-x-icu"), ${"'’ʼ‘`´"}, '')`;
+const GIVEN = sql`case field ${CELL_OF_FIELD} end`;
+
 /**
  * The cells of `differing` that would bring back a replaced value. An order replaces every contract
  * that ends sooner or has no end, even one that the record never had.
  */
 const REPLACED_CELLS = sql`
-  select line, service_number, user_id, field, value
-  from differing i join replaced_values using (user_id)
-  where value = case field ${CELL_OF_FIELD} end
+  select line, i.service_number, user_id, field, value
+  from differing i join replaced_values using (user_id) join users u on u.id = user_id
+  where ${folded(sql`value`)} = ${folded(GIVEN)} and ${GIVEN} is distinct from to_jsonb(u) ->> field
   union
   select line, i.service_number, i.user_id, 'contract_end', i.contract_end
   from differing i join users u on u.id = i.user_id
@@ -58,9 +63,6 @@ export async function listStatusesKept(tx: Queryable, path: string): Promise<str
     sql`select * from (
           select line, service_number, case
             when u.discharged_at is not null then 'stays discharged'
-            when i.document_status = 'suspended' and u.document_revoked and not u.suspended
-              and u.defender_id_number is not null and not u.defender_id_revoked
-              then 'stays revoked but not suspended, so the defender''s ID is not stopped'
             when i.document_status is not null and ${GIVEN_SEVERITY} < ${STORED_SEVERITY}
               then 'stays ' || case when u.frozen then 'frozen and ' else '' end || ${STORED_STATUS}
             when u.defender_id_revoked and i.defender_id_number <> u.defender_id_number

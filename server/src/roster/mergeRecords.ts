@@ -34,7 +34,9 @@ const COPIED = Object.entries({
   defender_id_valid_until: 'defender_id_valid_until',
 }).map(([stored, given]) => ({ stored: sql.identifier(stored), given: sql.identifier(given) }));
 
-const WORSENS = sql`${GIVEN_SEVERITY} > ${STORED_SEVERITY}`;
+// A suspension stops what a revocation leaves: the defender's ID and a role's powers.
+const WORSENS = sql`(${GIVEN_SEVERITY} > ${STORED_SEVERITY}
+  or ${is(sql`i.document_status`, 'suspended')} and not u.suspended)`;
 const ALTERS_RECORD = sql`u.discharged_at is null and (
   ${list(
     COPIED.map(
