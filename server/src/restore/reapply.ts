@@ -14,6 +14,7 @@ import { auditLog } from '../platform/tables';
 import { markReplaced, valuesOf } from '../records/amendRecord';
 import type { ServiceRecord } from '../records/lockRecord';
 import { REPLACEABLE_FIELDS, users } from '../records/tables';
+import { REGISTER_ACTION, retireRegisterNumber } from '../reports/register';
 import { flagsIn } from './loggedStatus';
 import type { SavedEntry } from './savedLog';
 
@@ -127,6 +128,9 @@ const reapplyRetirement: Reapplier = async ({ tx, services }, { subject: id, det
   return null;
 };
 
+const reapplyRegisterNumber: Reapplier = ({ tx }, { details }) =>
+  retireRegisterNumber(tx, String(details.registerNumber));
+
 /** Keeps the entry in the log, from which a later restore may need it. */
 function logged(reapplier: Reapplier): Reapplier {
   return async (replay, entry) => {
@@ -148,6 +152,7 @@ const REAPPLIERS = new Map<string, Reapplier>([
   [WITHDRAWAL_ACTION, async () => UNREADABLE],
   ['keys.activate', logged(reapplyActivation)],
   ['keys.retire', logged(reapplyRetirement)],
+  [REGISTER_ACTION, logged(reapplyRegisterNumber)],
 ]);
 
 export async function reapply(replay: Replay, entry: SavedEntry): Promise<Obstacle> {
