@@ -22,6 +22,7 @@ import { healthRoutes } from './platform/healthRoutes';
 import { parseJsonBodies } from './platform/jsonBodies';
 import { mediaRoutes } from './platform/mediaRoutes';
 import { onLane, type Services } from './platform/services';
+import { takeTurn } from './platform/turns';
 import { serveWebApp } from './platform/webApp';
 import { addWorkers } from './platform/workers';
 import { reportsRoutes } from './reports/routes';
@@ -123,14 +124,22 @@ async function serveApi(api: Api, services: Services, demo: boolean): Promise<vo
   });
 
   healthRoutes(api, main, demo);
-  signInRoutes(api, main, tokens);
+  checkpointRoutes(api, onLane(services, 'checkpoint'));
   syncRoutes(api, main, tokens);
+
+  // Every route from here on starts only in its turn.
+  let lane: 'main' | 'content' = 'main';
+  api.addHook('onRoute', (route) => {
+    const rank = lane;
+    route.preValidation = [route.preValidation ?? [], () => takeTurn(rank)].flat();
+  });
+  signInRoutes(api, main, tokens);
   eventRoutes(api, main, ACCESS_LIFE_SECONDS);
   accountRoutes(api, main);
   holderRoutes(api, main);
-  checkpointRoutes(api, onLane(services, 'checkpoint'));
   reportsRoutes(api, main);
   peopleRoutes(api, main);
-  for (const addRoutes of SECTIONS) addRoutes(api, onLane(services, 'content'));
   if (demo) demoRoutes(api, main);
+  lane = 'content';
+  for (const addRoutes of SECTIONS) addRoutes(api, onLane(services, lane));
 }

@@ -15,8 +15,9 @@ import type { Tokens } from './tokens';
  * Enforces each route's `config.access`, and refuses to start with a route that declares none.
  * The sign-in and the role are read at every request, so a change holds at once.
  */
-export function enforceAccess(api: Api, { db, clock }: Services, tokens: Tokens): void {
-  const findCallers = db
+export function enforceAccess(api: Api, { db, lanes, clock }: Services, tokens: Tokens): void {
+  // A read by key, once a turn. Behind a crowd signing in it would hold up every pass and section.
+  const findCallers = lanes.checkpoint
     .select({ ...callerColumns, repeatableUntil: sessions.repeatableUntil })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { Outage } from './errors';
+import { takeTurn } from './turns';
 
 const MAX_BATCH = 256;
 const MAX_WAITING_WRITES = 2000;
@@ -54,13 +55,13 @@ export function batchWrites<Item>(
   }
 
   return (key, item) =>
-    new Promise((resolve, reject) => {
+    new Promise<void>((resolve, reject) => {
       const write = { item, settle: (failure: unknown) => (failure ? reject(failure) : resolve()) };
       const queue = queues.get(key);
       if (!queue) void drain(key, [write]);
       else if (queue.length < MAX_WAITING_WRITES) queue.push(write);
       else reject(new Outage('writesBacklogged'));
-    });
+    }).finally(takeTurn);
 }
 
 /** Calls made while the work is running share that run. */

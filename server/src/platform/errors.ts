@@ -30,6 +30,7 @@ export function tooManyRequests(waitMs: number): ApiError {
 }
 
 export type OutageReason =
+  | 'processBusy'
   | 'poolStarved'
   | 'rowsLocked'
   | 'queryTooSlow'

@@ -5,7 +5,7 @@ import { Outage, rootCause, type OutageReason } from './errors';
 import { Pool, type Lend } from './pool';
 import { telemetry } from './telemetry';
 
-export const LANE_SIZES: Record<LaneName, number> = { checkpoint: 2, main: 6, content: 3 };
+export const LANE_SIZES: Record<LaneName, number> = { checkpoint: 3, main: 5, content: 3 };
 
 /** Times are from when a statement or a transaction is asked for. */
 export const LANE_LIMITS = {

@@ -2,8 +2,6 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Database } from './database';
 
-const DRIZZLE = { casing: 'snake_case' } as const;
-
 /** Gives the work a connection of its own for as long as it runs. */
 export type Lend = <Result>(work: (client: pg.PoolClient) => Promise<Result>) => Promise<Result>;
 
@@ -29,12 +27,18 @@ export class Pool extends pg.Pool {
   }
 }
 
-/** A database each of whose statements and transactions borrows its connection through `lend`. */
-export function databaseOver(lend: Lend): Database {
-  const query = (config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> =>
-    lend((client) => client.query(config, values));
-  const db: Database = drizzle({ client: { query } as pg.Client, ...DRIZZLE });
+/**
+ * A database each of whose statements and transactions borrows its connection through `lend`.
+ * Each result is held until `pace` resolves.
+ */
+export function databaseOver(lend: Lend, pace?: () => Promise<void>): Database {
+  function over(lendClient: Lend): Database {
+    const query = (config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> =>
+      lendClient((client) => client.query(config, values)).finally(pace);
+    return drizzle({ client: { query } as pg.Client, casing: 'snake_case' });
+  }
+  const db = over(lend);
   db.transaction = (work, options) =>
-    lend((client) => (drizzle(client, DRIZZLE) as Database).transaction(work, options));
+    lend((client) => over((use) => use(client)).transaction(work, options));
   return db;
 }

@@ -8,6 +8,7 @@ import type { Connection, Database, LaneName, Listener } from './database';
 import { OperatorError, rootCause } from './errors';
 import { Lane, LANE_LIMITS } from './lanes';
 import { databaseOver, ignoreError, Pool } from './pool';
+import { takeTurn } from './turns';
 
 const POOL_SIZE = 5;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -35,7 +36,7 @@ export async function openPostgres(
   function openLane(name: LaneName): Database {
     const lane = new Lane(name, config, limits, answers);
     stops.push(() => lane.pool.close());
-    return databaseOver(lane.lend);
+    return databaseOver(lane.lend, name === 'checkpoint' ? undefined : takeTurn);
   }
 
   return {
