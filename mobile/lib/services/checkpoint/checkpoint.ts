@@ -30,7 +30,7 @@ function dispatch(event: CheckpointEvent): void {
   vibrateOnChange(before, after);
   if (after.check && after.check.id !== before.check?.id) runCheck(after.check).catch(noteFailure);
   if (!isOpen && after.corrections.length > 0) {
-    feedback.error(after.corrections.map(describeCorrection).join('\n'));
+    feedback.error(after.corrections.map(describeCorrection).join('\n'), { whileLocked: true });
     dispatch({ type: 'closed' });
   }
 }
