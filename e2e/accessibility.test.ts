@@ -15,7 +15,8 @@ const LOOKS = [
 test.use({ serverOptions: { seed: 'demo', demo: true } });
 
 async function settle(page: Page) {
-  await expect(page.getByRole('heading').first()).toBeVisible();
+  const pastTheLock = page.locator(':not([data-testid="lock"] *)');
+  await expect(page.getByRole('heading').and(pastTheLock).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /^(Loading|Завантаження)$/ })).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
 }
