@@ -51,6 +51,7 @@ test('check 11: "Use" gives the same personal code every time, offline too', asy
 });
 
 test("offers filter by category, hide once expired, and can open the partner's page", async ({
+  server,
   openPhone,
   signIn,
 }) => {
@@ -76,6 +77,12 @@ test("offers filter by category, hide once expired, and can open the partner's p
   await link(page, 'Train tickets').click();
   await press(page, 'Use');
   await expect.poll(() => opened).toEqual(['https://example.org/tickets']);
+
+  const editor = await server.signIn('editor@example.org');
+  const [offer] = (await editor.get('/offers?category=travel')).body.items;
+  await editor.put(`/editor/offers/${offer.id}`, { ...offer, link: 'https://example.org/mended' });
+  await press(page, 'Use');
+  await expect.poll(() => opened.at(-1)).toBe('https://example.org/mended');
 });
 
 test('"My codes" gains a code taken on another phone, and loses a withdrawn offer', async ({
