@@ -34,6 +34,9 @@ function stayAway(app: WholeApp, ms: number) {
   app.turn('active');
 }
 
+const raisePersonalToast = () =>
+  jest.requireActual('@/lib/services/feedback').feedback.success('Коваленко’s report was sent');
+
 /** What an eye or a screen reader can find. */
 const shown = ({ screen }: WholeApp, text: string | RegExp) => [
   ...screen.queryAllByText(text),
@@ -97,7 +100,7 @@ test('five minutes away, or a clock turned back, hide all and lose nothing typed
 
   stayAway(app, 5 * MINUTE);
   await app.see('Enter your PIN');
-  jest.requireActual('@/lib/services/feedback').feedback.success('Коваленко’s report was sent');
+  raisePersonalToast();
   await app.letTimePass();
   expect([...shown(app, PERSONAL), ...shown(app, 'Phone number')]).toHaveLength(0);
   await typePins(app, PIN);
@@ -131,8 +134,10 @@ test('every place shares ten tries, and the erasure withdraws the pass at the ne
   await app.tap('Cancel');
   await typePins(app, OTHER, OTHER, OTHER, OTHER);
   await app.see('1 try left');
+  raisePersonalToast();
   await typePins(app, OTHER);
   await app.see('You were signed out on this device');
+  expect(shown(app, PERSONAL)).toHaveLength(0);
   expect(phone.keychain.size).toBe(0);
   expect(await server.verdictOf(code)).toBe('valid');
 

@@ -1,7 +1,14 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BehindLock } from '@/components/ui/Overlay';
 import { hideFromSwitcher } from '@/lib/device/display';
+import { feedback } from '@/lib/services/feedback';
 import { useLock } from '@/lib/stores/lock';
 import { LockScreen } from './LockScreen';
 
@@ -18,6 +25,8 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   if (!locked && !wasOpened) setWasOpened(true);
 
   useEffect(() => (hasPin ? hideFromSwitcher() : undefined), [hasPin]);
+  // A toast that the lock hid must not appear over the sign-in screen after an erasure.
+  useLayoutEffect(() => feedback.dismiss, []);
 
   return (
     <>

@@ -41,7 +41,7 @@ export function MailedCode(): ReactElement {
 
   return (
     <>
-      <Text tone="muted">{awaited ? t('signIn.codeSent', { email }) : t('lock:codeFirst')}</Text>
+      <Text tone="muted">{awaited ? t('lock:codeSent', { email }) : t('lock:codeFirst')}</Text>
       {awaited && (
         <TextField
           control={control}

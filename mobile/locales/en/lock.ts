@@ -10,6 +10,7 @@ export default {
   },
   required: 'This section opens only on a device with a PIN.',
   codeFirst: 'A PIN will open your duties, so first confirm who you are with a mailed code.',
+  codeSent: 'Enter the confirmation code sent to {{email}}.',
   confirmCode: 'Confirm the code',
   choose: 'Choose six digits',
   repeat: 'Repeat the PIN',
