@@ -1,12 +1,17 @@
-import { findingOf, namesHolder, rulingOf } from './outcome';
+import { correctionsToShow, findingOf, rulingOf } from './outcome';
 import type { Check, Checkpoint, Correction, Finding } from './state';
 
 /** Longer than a finger that is already on its way when the verdict changes. */
 const DEAF_MS = 600;
 
-function correctionOf(id: number, finding: Finding, knownName?: string | null): Correction[] {
+function correctionOf(
+  id: number,
+  finding: Finding,
+  knownName?: string | null,
+  isAwaited = false,
+): Correction[] {
   const fullName = finding.claims?.fullName ?? knownName;
-  return fullName ? [{ id, fullName, ruling: rulingOf(finding), reason: finding.reason }] : [];
+  return fullName ? [{ id, fullName, ruling: rulingOf(finding), isAwaited }] : [];
 }
 
 /** Replaces the check on screen, and sees to it that a change of ruling is not missed. */
@@ -14,12 +19,19 @@ function revise(state: Checkpoint, before: Check, check: Check, now: number): Ch
   const [told, found] = [findingOf(before), findingOf(check)];
   if (!told || !found || rulingOf(told) === rulingOf(found)) return { ...state, check };
 
-  const isWatched = before.reply === 'awaited' && namesHolder(check);
   const corrections = state.corrections.filter(({ id }) => id !== check.id);
-  if (!isWatched && found.verdict !== 'valid') {
-    corrections.push(...correctionOf(check.id, found, told.claims?.fullName));
+  if (found.verdict !== 'valid') {
+    const isAwaited = before.reply === 'awaited';
+    corrections.push(...correctionOf(check.id, found, told.claims?.fullName, isAwaited));
   }
   return { ...state, check, corrections, deafUntil: now + DEAF_MS };
+}
+
+/** The screen has stood long enough to be seen, so what the guard does next is an answer to it. */
+export function endDeafness(state: Checkpoint): Checkpoint {
+  const unseen = correctionsToShow(state);
+  const corrections = state.corrections.filter((each) => !each.isAwaited || unseen.includes(each));
+  return { ...state, corrections, deafUntil: null };
 }
 
 /** The phone's own finding: the first, or another by a newer list. */

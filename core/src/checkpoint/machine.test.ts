@@ -193,6 +193,19 @@ describe('the server', () => {
     expect(post.alerts).toEqual(['Anna: invalid']);
   });
 
+  it.each([
+    [100, ['Anna: invalid']],
+    [700, []],
+  ])('refuses a provisional verdict %i ms before the next scan: %j', (ms, alerts) => {
+    scan(anna);
+    post.wait(2000);
+    serverSays(anna, 'withdrawn');
+    post.wait(ms);
+    post.send({ type: 'typed', text: borys.code });
+    post.wait(1000);
+    expect(post.alerts).toEqual(alerts);
+  });
+
   it("is reported under the phone's name for the holder, when it gives none", () => {
     scan(anna);
     serverSays(anna, 'unknownKey');

@@ -1,7 +1,7 @@
 import { readPhotoCode } from '../pass/photo';
 import { kindOfScan } from '../pass/scannedText';
 import { isSameCode, sight, takeForeign, withoutDeparted } from './cameraView';
-import { endCheck, takePhoneFinding, takeServerFinding } from './findings';
+import { endCheck, endDeafness, takePhoneFinding, takeServerFinding } from './findings';
 import { correctionsToShow, namesHolder, needsCamera, outcomeOf } from './outcome';
 import { NEW_CHECKPOINT, type Checkpoint, type CheckpointEvent, type Tap } from './state';
 
@@ -77,7 +77,7 @@ function takeTap(state: Checkpoint, button: Tap): Checkpoint {
 /** All that happens by itself. Gives the same object if nothing does. */
 function passTime(before: Checkpoint, now: number): Checkpoint {
   let state = before;
-  if (state.deafUntil !== null && now >= state.deafUntil) state = { ...state, deafUntil: null };
+  if (state.deafUntil !== null && now >= state.deafUntil) state = endDeafness(state);
 
   const { check } = state;
   if (check && now - check.startedAt >= CHECK_LIFE_MS) {

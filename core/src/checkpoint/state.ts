@@ -1,5 +1,5 @@
 import type { Judgement } from '../pass/judge';
-import type { Reason, Verdict } from '../pass/types';
+import type { Verdict } from '../pass/types';
 import { EMPTY_VIEW, type CameraView } from './cameraView';
 
 /** What the guard is told of a code. A fault of this phone must never read as a forgery. */
@@ -36,7 +36,8 @@ export interface Correction {
   id: number;
   fullName: string;
   ruling: Ruling;
-  reason: Reason | null;
+  /** It came while the guard was waiting for it, so it is dropped once they can have seen it. */
+  isAwaited: boolean;
 }
 
 /** A guard's screen. It lives in memory only. Times are milliseconds on a clock that never goes back. */
