@@ -32,8 +32,10 @@ async function openApp() {
   const { AppState } = jest.requireActual('react-native');
   jest.requireActual('./syncTriggers').startSyncTriggers();
   await jest.advanceTimersByTimeAsync(0);
-  const turn = (state: string) =>
+  function turn(state: string) {
+    AppState.currentState = state;
     AppState.addEventListener.mock.calls.forEach(([, listener]: any) => listener(state));
+  }
   return { app, comeToFront: () => turn('active'), putAway: () => turn('background') };
 }
 
@@ -101,6 +103,21 @@ test.each(['/sync', '/trust'])('a line that drops %s does not make the sync spin
   await jest.advanceTimersByTimeAsync(10 * MINUTE);
   expect(timesAsked('/sync')).toBeGreaterThan(5);
   expect(timesAsked('/sync')).toBeLessThanOrEqual(MOST_TRIES);
+});
+
+test('a renewal that a busy server turns away is repeated, whatever else succeeds', async () => {
+  await signInAs(await startApp(), 'anna');
+  let sendList = (_: Reply) => {};
+  phone.answer = (sent) =>
+    sent.path === '/trust' ? new Promise((resolve) => (sendList = resolve)) : emptyAccount(sent);
+  await openApp();
+
+  phone.answer = () => ({ status: 503 });
+  await expect(jest.requireActual('./sync').syncAccount()).rejects.toThrow();
+  phone.answer = emptyAccount;
+  sendList({ status: 204 });
+  await jest.advanceTimersByTimeAsync(10 * MINUTE);
+  expect(timesAsked('/sync')).toBe(3);
 });
 
 test('terms are still renewed after a fast clock is put right, also by a cold background task', async () => {

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { useConnection } from '@/lib/stores/connection';
+import { useRenewal } from '@/lib/stores/renewal';
 import { useSession } from '@/lib/stores/session';
 import { backoffMs } from '@/lib/utils/backoff';
 import { serverUrl } from '@/lib/utils/serverUrl';
@@ -32,9 +33,8 @@ export function startSyncTriggers(): void {
     syncsUnderWay++;
     const failures = await syncNow();
     syncsUnderWay--;
-    if (failures.length > 0 || !useConnection.getState().online) return retryLater();
-    cancelRetry();
-    failedRounds = 0;
+    if (failures.length > 0 || !useConnection.getState().online) retryLater();
+    else if (retryTimer === undefined) failedRounds = 0;
   }
 
   function syncUnlessUnderWay(): void {
@@ -65,6 +65,10 @@ export function startSyncTriggers(): void {
   });
   // On a line that drops some requests, each sync reconnects; the retry timer then sets the pace.
   useConnection.subscribe(({ online }) => (online ? syncUnlessUnderWay() : retryLater()));
+  // Also one that an event asked for: it may have been bringing a revocation.
+  useRenewal.subscribe(({ underWay, error }) => {
+    if (error && !underWay) retryLater();
+  });
 
   void openStorage().then(syncUnlessUnderWay);
 }

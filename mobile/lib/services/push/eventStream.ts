@@ -9,6 +9,8 @@ import { serverUrl } from '@/lib/utils/serverUrl';
 
 // The server's heartbeat comes every 20 s. A mobile network drops a line without a word.
 const SILENCE_MS = 45_000;
+// Each reopening costs two renewals, so a stream that keeps ending early is a failure too.
+const STEADY_MS = 10_000;
 const ENDED = { done: true } as const;
 
 interface StreamHandlers {
@@ -61,13 +63,12 @@ export function openEventStream({ onEvent, onDown }: StreamHandlers): () => void
     clearTimeout(retryTimer);
     if (stopped || line || !isOnline()) return;
     line = new AbortController();
-    await listen(line, (event) => {
-      failures = 0;
-      onEvent(event);
-    }).catch(noteFailure);
+    const openedAt = performance.now();
+    await listen(line, onEvent).catch(noteFailure);
     line = null;
     if (stopped) return;
     onDown();
+    if (performance.now() - openedAt >= STEADY_MS) failures = 0;
     retryTimer = setTimeout(reconnect, backoffMs(failures++));
   }
 

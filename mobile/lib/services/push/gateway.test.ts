@@ -70,6 +70,22 @@ test('heartbeats keep a line, and silence replaces it', async () => {
   expect(mockLines.map(({ signal }) => signal.aborted)).toEqual([true, false]);
 });
 
+test('a stream that keeps ending early is reopened ever more slowly, until one lasts', async () => {
+  for (let second = 0; second < 60; second++) {
+    await receive(null);
+    await jest.advanceTimersByTimeAsync(1_000);
+    await receive(READY);
+  }
+  expect(mockLines.length).toBeLessThan(10);
+
+  await receive(null);
+  await jest.advanceTimersByTimeAsync(40_000);
+  const opened = mockLines.length;
+  await receive(null);
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(mockLines).toHaveLength(opened + 1);
+});
+
 test('once stopped it stays closed', async () => {
   stop();
   await jest.advanceTimersByTimeAsync(120_000);
