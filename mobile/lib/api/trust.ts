@@ -1,10 +1,10 @@
 import type { PartRequest } from '@companion/core/trust/part';
 import { heldAccessToken } from './bearer';
-import { publicApi } from './client';
+import { accessTokenAfterRenewals, publicApi } from './client';
 
 export async function fetchPart(params: PartRequest): Promise<Uint8Array> {
-  // It only earns a signed-in guard a flood limit of their own.
-  const token = heldAccessToken();
+  // A member's own pass has the line first. Their token only earns a flood limit of its own.
+  const token = heldAccessToken() && (await accessTokenAfterRenewals());
   const { data } = await publicApi.get<ArrayBuffer>('/trust/pages', {
     params,
     headers: token ? { Authorization: `Bearer ${token}` } : {},

@@ -1,4 +1,4 @@
-import { phone, startApp } from './testing/phone';
+import { phone, signInAs, startApp, type Reply } from './testing/phone';
 import { exampleTrust, vectors } from '@companion/core/pass/testing/example';
 import {
   HOUR,
@@ -6,7 +6,9 @@ import {
   sampleList,
   type SampleList,
 } from '@companion/core/trust/testing/sampleList';
+import { syncReply } from './testing/syncReply';
 
+jest.mock('@/lib/device/notices/notices', () => ({}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: async (kind: string) => mockVibrations.push(kind),
@@ -51,6 +53,23 @@ test('the list is in files after a restart, with no request', async () => {
   expect([trust?.completeAt, trust?.findPass(list.ids[129]!)]).toEqual([MORNING, 'withdrawn']);
   expect(phone.sent.map(({ path }) => path)).toEqual(['/trust/pages']);
   expect(phone.disk.has('device.trust')).toBe(false);
+});
+
+test('the scanner’s request for the list waits for a renewal of the pass', async () => {
+  await signInAs(await startApp(), 'anna');
+  const app = await restart();
+  const list = await sampleList(1);
+  let sendPasses = (_: Reply) => {};
+  phone.answer = async ({ path }) =>
+    path === '/sync'
+      ? new Promise((resolve) => (sendPasses = resolve))
+      : { status: 200, data: await list.whole() };
+  const both = Promise.all([jest.requireActual('./renewal').renew(), app.syncTrust()]);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(phone.sent.map(({ path }) => path)).toEqual(['/sync']);
+  sendPasses(syncReply());
+  await both;
+  expect(phone.sent[1]).toMatchObject({ path: '/trust/pages', token: 'access' });
 });
 
 test('a reply that is no list leaves the old one in place', async () => {
