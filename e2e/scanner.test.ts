@@ -69,6 +69,10 @@ test('a hand scanner reads one person after another with no camera and no touch'
   await scan(await member.code(), { layout: 'ukrainian', capsLock: true, prefix: 'QR-Code:' });
   await expect(page.getByText('Коваленко')).toBeVisible();
   await expect(page.getByText('Ґалаґан')).toBeHidden();
+
+  await page.getByTestId('verdict').click();
+  await page.keyboard.type(`${await reviewer.code()}\n`);
+  await expect(page.getByText('Ґалаґан Ірина Петрівна')).toBeVisible();
 });
 
 test('a scanned link is neither opened nor sent anywhere, and the scanner outlives going back', async ({

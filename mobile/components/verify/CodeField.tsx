@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { fixedColors, space } from '@/constants/theme';
+import { watchTyping } from '@/lib/device/typing';
 import { useTap } from '@/lib/hooks/verify/useCheck';
 import { takeTyped } from '@/lib/services/checkpoint/checkpoint';
 import { useCheckpoint } from '@/lib/stores/checkpoint';
@@ -25,6 +26,8 @@ export function CodeField(): ReactElement {
   useEffect(() => {
     if (!isCovered) field.current?.focus();
   }, [hasCheck, corrections, isCovered]);
+  // A scan that went elsewhere would leave the last person's verdict standing against the next.
+  useEffect(() => watchTyping(() => field.current?.focus()), []);
 
   function submit(code: string) {
     setText('');
