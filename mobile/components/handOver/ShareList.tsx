@@ -12,8 +12,6 @@ import { useHandOver, useTrust } from '@/lib/stores/trust';
 import { FrameLoop } from './FrameLoop';
 
 const MAX_FRAME_SIZE = 480;
-// The second tap of a double one must not land on the scanner's button underneath.
-const CLOSING_MS = 300;
 
 const stopSharing = (): void => useHandOver.setState({ sharing: false });
 
@@ -40,11 +38,7 @@ function SharingScreen(): ReactElement {
           {list.head && <ListAge />}
         </ScrollView>
         <View style={styles.column}>
-          <Button
-            variant="outlineOnBlack"
-            label={t('share.stop')}
-            onPress={() => setTimeout(stopSharing, CLOSING_MS)}
-          />
+          <Button variant="outlineOnBlack" label={t('share.stop')} onPress={stopSharing} />
         </View>
       </View>
       <TapShield />

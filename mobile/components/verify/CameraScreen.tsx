@@ -21,12 +21,15 @@ export function CameraScreen(): ReactElement {
   const outcome = useOutcome();
   const help = useCheckpoint(({ check, notice }) => (check ? 'checking' : (notice ?? 'aim')));
   const isCovered = useHandOver(({ sharing }) => sharing);
+  const isReceiving = useHandOver(({ progress }) => progress?.step === 'receiving');
   const { state, ask, markBroken } = useCamera();
   const [torch, setTorch] = useState(false);
   const scanNext = useTap('scanNext');
   const enterCode = useTap('enterCode');
 
-  const isLive = state === 'ready' && needsCamera(outcome) && !isCovered;
+  // A frame that settles the verdict on screen must not cut off the frames after it.
+  const isAiming = needsCamera(outcome) || isReceiving;
+  const isLive = state === 'ready' && isAiming && !isCovered;
   const torchSwitch = isLive && (
     <IconButton
       role="switch"
@@ -64,7 +67,7 @@ export function CameraScreen(): ReactElement {
       {/* Below the verdict, not behind it: a camera focuses on the middle of its picture. */}
       {isLive && <Scanner torch={torch} onBroken={markBroken} />}
       {state === 'ready' || state === 'starting'
-        ? needsCamera(outcome) && <Viewfinder help={outcome ? null : t(`help.${help}`)} />
+        ? isAiming && <Viewfinder help={outcome ? null : t(`help.${help}`)} />
         : !outcome && <CameraTrouble state={state} onAsk={ask} />}
     </NightFrame>
   );

@@ -11,7 +11,8 @@ const OLD_MINUTES = 24 * 60;
 
 function Age({ completeAt }: { completeAt: number }): ReactElement {
   const { t } = useTranslation('handOver');
-  const minutes = Math.trunc((useClock().time.getTime() / 1000 - completeAt) / 60);
+  // By the latest time seen, so that a clock turned back makes no list look fresh.
+  const minutes = Math.trunc((useClock().latestSeen.getTime() / 1000 - completeAt) / 60);
   const isOld = minutes >= OLD_MINUTES;
   const words = () => {
     if (minutes < 0) return t('list.dated', { time: formatDateTime(completeAt * 1000) });

@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { errorMessage } from '@/lib/api/errors';
 import { useIsDemo } from '@/lib/hooks/account/useDemo';
-import { useDeafness } from '@/lib/hooks/verify/useCheck';
 import { useSampleCheck } from '@/lib/hooks/verify/useSampleCheck';
 
 const SAMPLES: SampleName[] = ['live', 'screenshot', 'withdrawn', 'changed'];
@@ -40,14 +39,12 @@ export function WithSamples({ children }: { children?: ReactNode }): ReactElemen
   const { t } = useTranslation('verify');
   const [isOpen, setIsOpen] = useState(false);
   const isDemo = useIsDemo();
-  const deafness = useDeafness();
   return (
     <View style={styles.row}>
       {children ? <View style={styles.share}>{children}</View> : null}
       {isDemo && (
         <View style={styles.share}>
           <Button
-            {...deafness}
             variant="outlineOnBlack"
             icon="science"
             label={t('samples.open')}

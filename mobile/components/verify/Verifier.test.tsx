@@ -22,7 +22,7 @@ import { Line } from '@/lib/services/checkpoint/testing/line';
 import { resetClock } from '@/lib/services/clock';
 import { queryClient } from '@/lib/services/queryClient';
 import { loadTrust } from '@/lib/services/trust';
-import { useTrust } from '@/lib/stores/trust';
+import { useHandOver, useTrust } from '@/lib/stores/trust';
 import { Verifier } from './Verifier';
 
 jest.mock('expo-camera', () => ({
@@ -134,12 +134,15 @@ describe('with no network', () => {
     expect(isGreen()).toBe(true);
   });
 
-  test('a list over a day old is called out', async () => {
+  test('a list over a day old is called out, though the clock is turned back', async () => {
     await open();
     const later = new Date(+shownAt + 30 * 3_600_000);
     jest.setSystemTime(later);
     await scan(await exampleCode({}, later));
     expect(await screen.findByText(/updated 31 h ago/)).toBeTruthy();
+    jest.setSystemTime(exampleTrust.issuedAt * 1000);
+    await press('Scan next');
+    expect(screen.getByText(/updated 31 h ago/)).toBeTruthy();
   });
 
   test('"My clock is right now" needs a confirmation, and cannot go behind the list', async () => {
@@ -325,6 +328,23 @@ describe('the camera', () => {
     expect(findCamera()).toBeNull();
     await press('Scan next');
     expect(findCamera()!.props.enableTorch).toBe(true);
+  });
+
+  test('is on for as long as the guard is told to keep aiming at a list', async () => {
+    const progress = { step: 'receiving', gained: 1, lacking: 2 } as const;
+    const receive = () => act(async () => useHandOver.setState({ progress }));
+    await open();
+    await scan(code);
+    await receive();
+    const trust = listOf({ ...exampleTrust, withdrawn: exampleClaims.passId });
+    await act(async () => useTrust.setState({ trust }));
+    await expectVerdict('Invalid');
+    expect(findCamera()).not.toBeNull();
+
+    await wait(700);
+    await press('Scan next');
+    await scan(codeNamed('cut short'));
+    expect([screen.queryByTestId('hand-over'), findCamera()]).toEqual([null, null]);
   });
 });
 

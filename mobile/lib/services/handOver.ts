@@ -15,9 +15,14 @@ const take = createTaker(listKeeper, nobleVerify);
 const waiting = new Set<string>();
 let hiding: ReturnType<typeof setTimeout> | undefined;
 
+/** What has arrived is kept, and the next frame shows the progress again. */
+export function hideHandOver(): void {
+  useHandOver.setState({ progress: null });
+}
+
 function show(progress: HandOverProgress): void {
   clearTimeout(hiding);
-  hiding = setTimeout(() => useHandOver.setState({ progress: null }), SHOWN_MS);
+  hiding = setTimeout(hideHandOver, SHOWN_MS);
   const before = useHandOver.getState().progress;
   if (shallow(before, progress)) return;
   useHandOver.setState({ progress });

@@ -10,17 +10,14 @@ export function useOutcome(): Outcome | null {
   return useMemo(() => outcomeOf(check), [check]);
 }
 
-interface Deafness {
+interface TapProps {
   disabled: boolean;
   style?: ViewStyle;
+  onPress: () => void;
 }
 
-/** Props that keep a tap meant for the last verdict from a button. It is too brief for dimming. */
-export function useDeafness(): Deafness {
+/** A button takes no tap that was meant for the last verdict. That is too brief for dimming it. */
+export function useTap(button: Tap): TapProps {
   const disabled = useCheckpoint(({ deafUntil }) => deafUntil !== null);
-  return { disabled, style: disabled ? { opacity: 1 } : undefined };
-}
-
-export function useTap(button: Tap): Deafness & { onPress: () => void } {
-  return { ...useDeafness(), onPress: () => tap(button) };
+  return { disabled, style: disabled ? { opacity: 1 } : undefined, onPress: () => tap(button) };
 }

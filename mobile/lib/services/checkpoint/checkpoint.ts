@@ -4,10 +4,11 @@ import { cleanScan, kindOfScan } from '@companion/core/pass/scannedText';
 import { fetchPhoto } from '@/lib/api/documents';
 import { noteFailure } from '@/lib/device/failures';
 import { feedback } from '@/lib/services/feedback';
-import { takeFrame } from '@/lib/services/handOver';
+import { hideHandOver, takeFrame } from '@/lib/services/handOver';
 import { syncTrust } from '@/lib/services/trust';
 import { useCheckpoint } from '@/lib/stores/checkpoint';
 import { useTrust } from '@/lib/stores/trust';
+import { takingTurns } from '@/lib/utils/takingTurns';
 import { describeCorrection, vibrateOnChange } from './alerts';
 import { judgeOnPhone, judgeOnServer } from './judging';
 import { steadyTime } from './steadyTime';
@@ -16,8 +17,8 @@ import { steadyTime } from './steadyTime';
 
 const LIST_REFRESH_MS = 5 * 60_000;
 
+const turns = takingTurns();
 let isOpen = false;
-let lastJudging = Promise.resolve();
 let nextTick: ReturnType<typeof setTimeout> | undefined;
 
 function dispatch(event: CheckpointEvent): void {
@@ -47,9 +48,9 @@ function checkOnScreen(id: number): Check | null {
 
 /** In turn, so that a finding by an older list never lands after one by a newer. */
 function judge({ id, code, startedAt }: Check): Promise<void> {
-  const work = async () =>
-    dispatch({ type: 'judged', id, finding: await judgeOnPhone(code, steadyTime() - startedAt) });
-  return (lastJudging = lastJudging.then(work, work));
+  return turns.take('judging', async () =>
+    dispatch({ type: 'judged', id, finding: await judgeOnPhone(code, steadyTime() - startedAt) }),
+  );
 }
 
 /** Not cancelled when the guard moves on: the answer may be that the person must be called back. */
@@ -77,7 +78,10 @@ async function runCheck(check: Check): Promise<void> {
 function take(type: 'scanned' | 'typed', received: string): void {
   const text = cleanScan(received);
   if (kindOfScan(text) === 'listFrame') takeFrame(text);
+  const { check } = useCheckpoint.getState();
   dispatch({ type, text });
+  // The guard has turned from the list to a person.
+  if (useCheckpoint.getState().check !== check) hideHandOver();
 }
 
 export const takeScanned = (text: string): void => take('scanned', text);
