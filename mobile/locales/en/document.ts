@@ -57,7 +57,7 @@ export default {
   warning: {
     sync: {
       title: 'Connect within {{left}}',
-      message: 'Or the QR code will stop. A few seconds of signal give it another 72 hours.',
+      message: 'The QR code will stop soon. A few seconds of signal give it another 72 hours.',
     },
     lastDay: {
       title: 'Last day: {{left}} left',
