@@ -63,6 +63,27 @@ test('a revocation reaches Home, and holds offline and after a restart', async (
   await expect(passCodeOn(page)).toBeVisible();
 });
 
+test('a revocation reaches an app that was opened at the scanner', async ({
+  server,
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone();
+  await signIn(page, MEMBER);
+  await openDocument(page);
+  await page.goto('/verify');
+  await expect(page.getByTestId('list-age')).toContainText('just now');
+  const told = page.waitForResponse(
+    async (reply) => reply.url().endsWith('/sync') && !(await reply.json()).passes.document,
+  );
+  await setStatus(server, '--document', 'revoked');
+  await told;
+
+  await goOffline(page);
+  await page.goto('/document');
+  await expect(page.getByRole('alert')).toContainText('Document revoked');
+});
+
 test('a revoked defender’s ID is not recommended', async ({ server, openPhone, signIn }) => {
   const page = await openPhone();
   await signIn(page, MEMBER);

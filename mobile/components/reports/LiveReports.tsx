@@ -5,13 +5,11 @@ import type { UnsentAnswers } from '@/lib/services/content/surveys';
 import { feedback } from '@/lib/services/feedback';
 import { i18n } from '@/lib/utils/i18n';
 import { onDelivered, onRefused } from '@/lib/services/outbox';
-import { followServer } from '@/lib/services/push/liveUpdates';
 import { notices } from '@/lib/device/notices/notices';
 import type { ReportContent } from '@/lib/services/reports/entries';
 import { refreshOwnReports } from '@/lib/services/reports/ownReports';
 import { useLock } from '@/lib/stores/lock';
 import type { OutboxItem } from '@/lib/stores/outbox';
-import { useUser } from '@/lib/stores/session';
 import { showOwnReport } from './navigation';
 
 function openReport(id: string): void {
@@ -35,10 +33,8 @@ function tellOfRefusal(item: OutboxItem): void {
   feedback.info(i18n.t('reports:outbox.refused', named(item)), () => openReport(item.id));
 }
 
-/** Keeps the app live for as long as someone is signed in, and opens the report whose notice is tapped. */
+/** Tells what became of a pending report, and opens the report whose notice is tapped. */
 export function LiveReports(): null {
-  const userId = useUser().id;
-  useEffect(() => followServer(userId), [userId]);
   // The system keeps the last tap, so its report opens after the PIN.
   const locked = useLock((lock) => lock.locked);
   useEffect(() => (locked ? undefined : notices.onTap(openReport)), [locked]);

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { markCrashReports } from '@/lib/device/crashReports';
 import { sweepSharedFiles } from '@/lib/device/sharing/shareFile';
+import { followServer } from '@/lib/services/push/liveUpdates';
 import { useSession } from '@/lib/stores/session';
 import { useStartedUp } from '@/lib/stores/startUp';
 
@@ -10,5 +11,7 @@ export function Upkeep(): null {
   const userId = useSession(({ user }) => user?.id);
   useEffect(() => markCrashReports(userId), [userId]);
   useEffect(() => (startedUp ? sweepSharedFiles() : undefined), [startedUp, userId]);
+  // Here, since the scanner can be open with none of a member's screens beneath it.
+  useEffect(() => (startedUp && userId ? followServer(userId) : undefined), [startedUp, userId]);
   return null;
 }
