@@ -51,7 +51,7 @@ export function isEditable({ stage, report }: ReportEntry): boolean {
   return stage !== 'pending' && report !== undefined && may('author', 'edit', report);
 }
 
-export const holdsText = (typing: Typing | null | undefined): typing is Typing =>
+const holdsText = (typing: Typing | null | undefined): typing is Typing =>
   Object.values(typing?.values ?? {}).some(Boolean);
 
 /** Grouped by stage, and newest first within each. */

@@ -93,3 +93,13 @@ test('a list that brings an order with no event brings the contract’s new end 
   }
   expect(phone.sent.filter(({ path }) => path === '/me')).toHaveLength(2);
 });
+
+test('text whose draft was submitted from another device no longer counts as unsent', async () => {
+  await signInAs(await startApp(), 'anna');
+  const { halfTypedIds, typingStore } = jest.requireActual<typeof import('./typing')>('./typing');
+  const { storeOwnReport } = jest.requireActual<typeof import('./ownReports')>('./ownReports');
+  await typingStore('corpsTransfer').write({ reportId: draft.id, values: content.payload });
+  expect(await halfTypedIds()).toEqual([draft.id]);
+  storeOwnReport({ ...draft, status: 'submitted' } as unknown as Report);
+  expect(await halfTypedIds()).toEqual([]);
+});

@@ -5,9 +5,11 @@ import {
   typingStoreOf,
   type TypingStore as StoreOf,
 } from '@/lib/services/keptTyping';
+import { queryClient } from '@/lib/services/queryClient';
 import { storedTyping, type Typing } from '@/lib/stores/reportTyping';
 import { keyed, type Stored } from '@/lib/stores/storage/declare';
-import { holdsText } from './entries';
+import { entriesOf } from './entries';
+import { ownReportsQuery } from './ownReports';
 
 export type TypingStore = StoreOf<Typing>;
 
@@ -18,8 +20,13 @@ export const typingStore = (type: ReportType): TypingStore => typingStoreOf(typi
 export const typingQuery = (type: ReportType): UseQueryOptions<Typing | null> =>
   typingQueryOf(typingOf(type));
 
-/** The ids of the reports whose forms hold unsaved text. */
+/** The ids of the reports whose forms hold unsaved text that the member's list shows. */
 export async function halfTypedIds(): Promise<string[]> {
-  const forms = await Promise.all(REPORT_TYPES.map((type) => typingStore(type).read()));
-  return forms.flatMap((form) => (holdsText(form) ? [form.reportId] : []));
+  const reports = queryClient.getQueryData(ownReportsQuery.queryKey) ?? [];
+  const forms = REPORT_TYPES.map(async (type) => {
+    const form = await typingStore(type).read();
+    const listed = entriesOf(reports, [], { [type]: form }).some(({ typed }) => typed);
+    return form && listed ? [form.reportId] : [];
+  });
+  return (await Promise.all(forms)).flat();
 }
