@@ -34,9 +34,9 @@ test('text left in a draft replaces one saved elsewhere only after a warning', a
   await accepted(member.post('/reports', { ...request, payload: { reason: 'From another' } }));
 
   await phone.reload();
-  await expect(text(phone, /Another device has saved a newer draft/)).toBeVisible();
+  await expect(text(phone, /newer draft. Saving or submitting/)).toBeVisible();
   await button(phone, 'Save as draft').click();
-  await expect(text(phone, /The server has a newer draft/)).toBeVisible();
+  await expect(text(phone, /newer draft. Save again/)).toBeVisible();
   expect(await reportsOf(member)).toMatchObject([{ payload: { reason: 'From another' } }]);
 
   await button(phone, 'Save as draft').click();
@@ -86,7 +86,7 @@ test('text kept on this phone gives way to another device’s draft only after a
 
   await button(phone, 'Continue').click();
   await accepted(member.post('/reports', { ...request, payload: { reason: 'Newer still' } }));
-  await expect(text(phone, /Another device has saved a newer draft/)).toBeVisible();
+  await expect(text(phone, /newer draft. Saving or submitting/)).toBeVisible();
   await expect(button(phone, 'Submit report')).toBeVisible();
 });
 

@@ -107,7 +107,7 @@ export default {
     save: 'Save as draft',
     saved: 'Draft saved',
     changed: 'The server has a newer draft. Save again to replace it with this text.',
-    replaced: 'Another device has saved a newer draft. Saving or submitting this text replaces it.',
+    replaced: 'The server has a newer draft. Saving or submitting this text replaces it.',
     keptOnPhone: 'No connection, so your text is kept only on this device.',
     continue: 'Continue editing',
     delete: 'Delete draft',

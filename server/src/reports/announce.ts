@@ -1,6 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../platform/database';
 import { notification } from '../platform/events';
 import { reviewersOf } from './access';
+import { reports } from './tables';
 
 /**
  * A statement that tells the author and the unit's reviewers of each report in `changed`, once the
@@ -18,4 +20,8 @@ export function announcement(changed: SQL, actorId: string | null): SQL {
       select id from ${reviewersOf(sql`changed.unit_id`, sql`changed.user_id`)} as able
       where changed.status <> 'draft'
     ) as told`;
+}
+
+export async function announce(tx: Queryable, reportId: string, actorId: string): Promise<void> {
+  await tx.execute(announcement(sql`select * from ${reports} where id = ${reportId}`, actorId));
 }

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '../platform/database';
 import type { Services } from '../platform/services';
 import { partyTo } from './access';
+import { announce } from './announce';
 import { lockActor, lockReport, lockReportIfAny, type Actor } from './locks';
 import { applyMove } from './move';
 import { refuse } from './refuse';
@@ -46,6 +47,7 @@ export async function fileReport(
         .update(reports)
         .set({ payload, draftFingerprint: fingerprint, version: report.version + 1, updatedAt: at })
         .where(eq(reports.id, id));
+      await announce(tx, id, userId);
     }
     return !known;
   });

@@ -4,11 +4,11 @@ import { reviewDueOn } from '@companion/core/reports/dueDates';
 import type { ContractOrder } from '@companion/core/reports/order';
 import { isDecision, type ReportStatus } from '@companion/core/reports/transitions';
 import { kyivDate } from '@companion/core/time/kyiv';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import type { Settings } from '../platform/settings';
-import { announcement } from './announce';
+import { announce } from './announce';
 import { enforceDailyLimit } from './dailyLimit';
 import type { Actor } from './locks';
 import { queueRankOf } from './queueRank';
@@ -59,7 +59,7 @@ export async function enterInTimeline(
   if (pushRelayUrl) {
     await tx.insert(pushOutbox).values({ reportId, createdAt: at, nextAttemptAt: at });
   }
-  await tx.execute(announcement(sql`select * from ${reports} where id = ${reportId}`, actor.id));
+  await announce(tx, reportId, actor.id);
 }
 
 /** Writes an allowed move of a locked report to another status. */
