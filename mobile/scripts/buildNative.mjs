@@ -5,10 +5,10 @@ import { appRoot, expo } from './expo.mjs';
 
 const output = path.join(appRoot, '.expo/native');
 
-const HARMLESS_DIFFERENCES = [
+const EXEMPT_MODULES = [
   // In `unicodeEmail`, which the app does not use.
   '/node_modules/zod/v4/core/regexes.js',
-  // The app's markdown keeps such text from it, and is tested under the phone's preset.
+  // babel.config.js keeps the preset from rewriting these.
   '/node_modules/marked/lib/marked.esm.js',
 ];
 
@@ -34,7 +34,7 @@ expo(
 
 const modules = bundledModules();
 const differences = [...modules]
-  .filter(([file]) => !HARMLESS_DIFFERENCES.includes(file))
+  .filter(([file]) => !EXEMPT_MODULES.includes(file))
   .flatMap(([file, code]) => differencesOnAPhone(code, file).map((found) => `${file}: ${found}`));
 if (differences.length > 0) throw new Error(['On a phone:', ...differences].join('\n'));
 console.log(`The /u expressions of ${modules.size} modules were checked.`);
