@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { requireServerAddress } = require('./native/settings');
@@ -27,7 +28,7 @@ config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '../node_modules/.cache/metro') }),
 ];
 
-// Babel writes the server's address into the code that Metro caches.
-config.cacheVersion += address;
+// Both shape the code that Metro caches, and its own key has neither.
+config.cacheVersion += address + readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8');
 
 module.exports = config;
