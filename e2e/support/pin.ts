@@ -2,21 +2,21 @@ import type { Page } from '@playwright/test';
 
 export const PIN = '402817';
 
-/** In the page: types the PIN whenever the lock has been drawn, as its owner would. */
-export const TYPE_PIN_AT_LOCK = `{
+/** In the page: types the PIN whenever the lock has been drawn, and notes how long that took. */
+export const pinTypist = (typingMs = 0) => `{
   const seen = (window.pinFields ??= new WeakSet());
-  new MutationObserver(() => {
+  const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+  new MutationObserver(async () => {
     const field = document.querySelector('[data-testid="lock"] [data-testid="pin"]');
     if (!field || seen.has(field)) return;
     seen.add(field);
-    requestAnimationFrame(() => {
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = () => {
-        field.focus();
-        document.execCommand('insertText', false, '${PIN}');
-      };
-      port2.postMessage(null);
-    });
+    await new Promise(requestAnimationFrame);
+    await pause(0);
+    const drawnAt = performance.now();
+    await pause(${typingMs});
+    window.typingMs = performance.now() - drawnAt;
+    field.focus();
+    document.execCommand('insertText', false, '${PIN}');
   }).observe(document, { childList: true, subtree: true });
 }`;
 
@@ -32,7 +32,7 @@ export async function choosePin(page: Page): Promise<void> {
 
 /** The same, and the PIN is then typed at every later start. */
 export async function keepUnlocking(page: Page): Promise<void> {
-  await page.context().addInitScript(TYPE_PIN_AT_LOCK);
+  await page.context().addInitScript(pinTypist());
   await choosePin(page);
 }
 
