@@ -59,7 +59,7 @@ export const surveySlips: SlipFinder<SurveyInput> = (input, now, saved) => {
 export const offerSlips: SlipFinder<OfferInput> = ({ validUntil }) =>
   slipIf(validUntil < EARLIEST_DATE, 'dateTooEarly', 'validUntil');
 
-export const figureSlips: SlipFinder<HitStat> = ({ date }, now) => [
+export const figureSlips: SlipFinder<Pick<HitStat, 'date'>> = ({ date }, now) => [
   ...slipIf(date < EARLIEST_DATE, 'dateTooEarly', 'date'),
   ...slipIf(date > kyivDate(now), 'dateInFuture', 'date'),
 ];

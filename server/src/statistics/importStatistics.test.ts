@@ -93,6 +93,15 @@ describe('bad input', () => {
     expect(await stored()).toEqual(['05-11 tank 1']);
   });
 
+  it.each([
+    ['2027-09-01', 'has not come yet'],
+    ['2002-05-11', 'Check the year'],
+  ])('refuses a total dated %s, as the console does', async (date, cause) => {
+    const { code, stderr } = await importing(await file([...tanks(1), { date, tank: 2 }]));
+    expect(code).toBe(1);
+    expect(stderr).toMatch(new RegExp(`row 2, column date.*${cause}`));
+  });
+
   it('never takes a file of corrections for totals', async () => {
     const corrections = await file(tanks(5, 0, 9, 0, 7, 0, 3, 0, 2, -1), 'corrections.json');
     const totals = await file(tanks(100, 104));

@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import { figureSlips, SLIPS } from '@companion/core/editing/slips';
 import { dailyFromTotals, type DailyCounts, type Totals } from '@companion/core/statistics/daily';
 import { quoted, rowOf, type Fault } from '../imports/faults';
 import { readJsonArray } from '../imports/json';
@@ -35,7 +36,7 @@ function addFile(run: ImportRun, path: string, rows: TotalsRow[], totals: Totals
   const cause = whyNotTotals(rows);
   if (cause) return run.reject(basename(path), [{ cause }]);
   rows.forEach((row, index) => {
-    const faults = [...row.faults, ...disagreements(row, totals)];
+    const faults = [...row.faults, ...dateSlips(row, run.now), ...disagreements(row, totals)];
     if (faults.length > 0) run.reject(rowOf(path, index + 1), faults);
     else addRow(row, totals);
   });
@@ -45,6 +46,11 @@ function addRow({ date, totals: rowTotals }: TotalsRow, totals: Totals): void {
   for (const [category, total] of rowTotals) {
     totals.set(category, (totals.get(category) ?? new Map()).set(date, total));
   }
+}
+
+function dateSlips({ date }: TotalsRow, now: Date): Fault[] {
+  const slips = date ? figureSlips({ date }, now) : [];
+  return slips.map(({ code }) => ({ column: 'date', cause: `${date}. ${SLIPS[code].en}` }));
 }
 
 function disagreements({ date, totals: rowTotals }: TotalsRow, totals: Totals): Fault[] {
