@@ -138,6 +138,17 @@ async function shootReview() {
   return { queue, report, returning: await shoot(reviewer, 'Return for correction?') };
 }
 
+async function shootPeople() {
+  const reviewer = await openPhone('reviewer2@example.org');
+  await openFromMenu(reviewer, 'People');
+  const list = await shoot(reviewer, 'Бондар');
+  await reviewer.getByLabel('Name or service number').fill('00100001');
+  await open(reviewer, /Коваленко/);
+  const person = await shoot(reviewer, 'Freeze');
+  await open(reviewer, /Freeze/);
+  return [list, person, await shoot(reviewer, /^Reason$/)];
+}
+
 async function shootConsole() {
   const editor = await openPhone('editor@example.org');
   await openFromMenu(editor, 'Editor console');
@@ -154,6 +165,7 @@ try {
   await saveStrip('sections', await shootSections(member));
   const contract = await shootContract(member);
   await saveStrip('contract', Object.values(contract));
+  await saveStrip('people', await shootPeople());
   await member.goto('/');
   const checkpoint = await shootCheckpoint(member);
   await saveStrip('checkpoint', Object.values(checkpoint));

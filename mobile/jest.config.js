@@ -24,14 +24,9 @@ const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 };
 
-// The platforms' presets leave Babel's own preset to a config file, which the app does not need.
-const SOURCE = '\\.[jt]sx?$';
-const [babel, options] = require('jest-expo/jest-preset').transform[SOURCE];
-
 const projectFor = (platform, tests) => ({
   ...shared,
   preset: `jest-expo/${platform}`,
-  transform: { [SOURCE]: [babel, { ...options, caller: { ...options.caller, platform } }] },
   testMatch: [tests],
 });
 

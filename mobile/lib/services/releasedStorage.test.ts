@@ -5,14 +5,23 @@ import { judgeCode } from '@companion/core/pass/judge';
 import { nobleSigner, nobleVerify } from '@companion/core/pass/nobleSignatures';
 import { presentCode } from '@companion/core/pass/present';
 import release010 from './testing/storage-0.1.0.json';
+import release020 from './testing/storage-0.2.0.json';
 
-test.each([['0.1.0', release010]])('storage from %s opens with no network', async (_, saved) => {
+test.each([
+  ['0.1.0', { ...release010, files: {} }, null],
+  ['0.2.0', release020, '402817'],
+])('storage from %s opens with no network', async (_, saved, pin) => {
   Object.entries(saved.keychain).forEach((entry) => phone.keychain.set(...entry));
   Object.entries(saved.disk).forEach((entry) => phone.disk.set(...entry));
+  for (const [path, bytes] of Object.entries<string>(saved.files)) {
+    phone.files.set(path, new Uint8Array(Buffer.from(bytes, 'base64')));
+  }
   jest.setSystemTime(Date.parse(saved.savedAt) + 3600_000);
   const app = await startApp();
   await jest.advanceTimersByTimeAsync(0);
 
+  expect(jest.requireActual('@/lib/stores/lock').useLock.getState().locked).toBe(pin !== null);
+  if (pin) expect(await jest.requireActual('./lock/pin').tryPin(pin)).toBe(true);
   expect(app.useSession.getState().user?.fullName).toBe('Коваленко Олександр Миколайович');
   expect(app.requireSession().tokens.refreshToken).toBeTruthy();
   expect(app.queryClient.getQueryData(['fixture'])).toBe('Збережено');
