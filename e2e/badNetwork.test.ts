@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 import { HOUR } from '../server/src/testing/testClock';
 import { expect, test } from './support/fixtures';
 import { openDocument, passCodeOn, refresh, shiftClock, verdictOn } from './support/holder';
+import { readVault } from './support/reports';
 
 const MEMBER = 'member@example.org';
 const UNREACHABLE = 'The server cannot be reached';
@@ -102,4 +103,21 @@ test('a sync with nothing new is under 10 KB, headers included', async ({ openPh
     .poll(() => [...sizes.keys()])
     .toEqual(expect.arrayContaining(expected.map((path) => `/api/${path}`)));
   expect([...sizes.values()].reduce((sum, size) => sum + size)).toBeLessThan(10_000);
+});
+
+test('at a start on Home, nothing is asked until the renewal is answered', async ({
+  openPhone,
+  signIn,
+}) => {
+  const page = await openPhone({ serviceWorkers: 'block' });
+  await signIn(page, MEMBER);
+  await expect.poll(() => readVault(page)).toContain('["health"]');
+  await page.goto('about:blank');
+
+  const asked: string[] = [];
+  await page.route('/api/**', (route) => void asked.push(new URL(route.request().url()).pathname));
+  await page.goto('/');
+  await expect(page.getByTestId('pin')).toBeVisible();
+  await expect.poll(() => asked).toContain('/api/sync');
+  expect(asked).toEqual(['/api/sync']);
 });
