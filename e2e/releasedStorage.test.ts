@@ -5,7 +5,7 @@ import { HOUR } from '../server/src/testing/testClock';
 import { expect, test } from './support/fixtures';
 import { openDocument, readScreen } from './support/holder';
 import { link, press, shown } from './support/navigation';
-import { TYPE_PIN_AT_LOCK } from './support/pin';
+import { pinTypist } from './support/pin';
 import { button, NOTE } from './support/reports';
 
 interface SavedBrowser {
@@ -55,7 +55,7 @@ for (const [release, offerCode] of Object.entries(OFFER_CODES)) {
     const file = new URL(`releases/browser-${release}.json`, import.meta.url);
     const saved: SavedBrowser = JSON.parse(readFileSync(file, 'utf8'));
     const page = await openPhone();
-    await page.addInitScript(TYPE_PIN_AT_LOCK);
+    await page.addInitScript(pinTypist());
     await page.route('**/api/**', (route) => route.abort());
     await page.clock.setSystemTime(Date.parse(saved.savedAt) + HOUR);
     await page.goto('/icon-192.png');

@@ -91,6 +91,8 @@ async function shootCheckpoint(member: Page) {
   await server.run('status', '00100001', '--document', 'revoked', '--reason', 'Screenshots');
   camera.lookAway();
   await press(guard, 'Scan next');
+  // The scanner ignores a code until it has been out of view.
+  await guard.waitForTimeout(4000);
   await camera.aimAt(code);
   const withdrawn = await shoot(guard, 'This code was withdrawn');
   await guard.close();

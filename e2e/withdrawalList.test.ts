@@ -105,11 +105,12 @@ test('a guard’s camera takes a fresher list from another phone, with no networ
 
   const giver = await openPhone();
   const nextFrame = await shareList(giver);
-  for (const progress of ['0 of 2', '1 of 2', 'Withdrawal list received']) {
+  // One round only: the next is shuffled, and may begin with the frame that this one ends on.
+  for (const [at, progress] of ['0 of 2', '1 of 2', 'Withdrawal list received'].entries()) {
+    if (at > 0) await nextFrame();
     const clip = (await giver.getByTestId('list-frame').boundingBox())!;
     await guard.camera.aimAt(await giver.screenshot({ clip }));
     await expect(guard.page.getByTestId('hand-over')).toContainText(progress);
-    await nextFrame();
   }
   guard.camera.lookAway();
 

@@ -8,6 +8,8 @@ import { Upkeep } from './Upkeep';
 
 jest.mock('@/lib/device/crashReports', () => ({ markCrashReports: jest.fn() }));
 jest.mock('@/lib/device/sharing/shareFile', () => ({ sweepSharedFiles: jest.fn() }));
+// The event stream is native, and has tests of its own.
+jest.mock('@/lib/services/push/liveUpdates', () => ({ followServer: () => () => undefined }));
 
 test('shared files go after a start and at a sign-out, and crash reports forget the member', () => {
   useSession.setState({ user: { id: 'opaque-id', fullName: 'Коваленко' } as User });

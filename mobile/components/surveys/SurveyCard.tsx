@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { useUnsentAnswers } from '@/lib/hooks/content/useSurveys';
 import { SURVEY_DAYS } from '@/lib/utils/surveyDays';
 
-function Standing({ survey }: { survey: Survey }) {
+function AnswerState({ survey }: { survey: Survey }) {
   const { t } = useTranslation(['surveys', 'common']);
   const unsent = useUnsentAnswers().items.find(({ id }) => id === survey.id);
   if (unsent?.refusal)
@@ -31,7 +31,7 @@ export function SurveyCard({ survey }: { survey: Survey }): ReactElement {
         title={survey.title}
         subtitle={`${t('questions', { count: survey.questions.length })} · ${when}`}
       />
-      <Standing survey={survey} />
+      <AnswerState survey={survey} />
     </Card>
   );
 }

@@ -30,12 +30,13 @@ test.each([
   expect(usePreferences.getState()).toMatchObject({ language: 'uk', nightBrightness: true });
 
   const trust = await jest.requireActual('./trust').loadTrust();
+  const now = jest.requireActual('./clock').now();
   const sign = nobleSigner(app.requireSession().deviceSeed);
   for (const [kind, { held }] of Object.entries(app.useDocumentSlots.getState())) {
     expect(held?.photo).toMatch(/^data:image\/webp;base64,./);
     const credential = new Uint8Array(Buffer.from(held!.pass!.credential, 'base64url'));
-    const code = await presentCode(credential, new Date(), sign);
-    const judgement = await judgeCode(code, trust, new Date(), nobleVerify);
+    const code = await presentCode(credential, now, sign);
+    const judgement = await judgeCode(code, trust, now, nobleVerify);
     expect(judgement).toMatchObject({ verdict: 'valid', claims: { kind } });
   }
 });
