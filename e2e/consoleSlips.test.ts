@@ -73,3 +73,28 @@ test('an offer shows how many codes it has issued, and gives them as a file', as
   await button(editor, 'File for the partner').click();
   expect(await readFile(await (await download).path(), 'utf8')).toBe(`code\r\n${code}\r\n`);
 });
+
+test('the limits of a cover and a survey, and a link that is no video, are plain', async ({
+  editor,
+  server,
+}) => {
+  await openNewEntry(editor, 'posts');
+  const chooser = editor.waitForEvent('filechooser');
+  await button(editor, 'Choose an image').click();
+  const buffer = Buffer.alloc(16 * 2 ** 20);
+  await (await chooser).setFiles({ name: 'cover.png', mimeType: 'image/png', buffer });
+  await expect(shown(editor, /too large. Choose a file of up to \d+ MB/)).toBeVisible();
+
+  const colleague = await server.signIn('editor@example.org');
+  const questions = Array(30).fill({ text: 'Оцінка', kind: 'scale', options: [] });
+  await colleague.post('/editor/surveys', { ...EDITOR_INPUTS.surveys, status: 'draft', questions });
+  await openEntry(editor, 'surveys', EDITOR_INPUTS.surveys.title);
+  await expect(button(editor, 'Add a question')).toBeDisabled();
+
+  const create = { width: 64, height: 36, channels: 3, background: 'grey' } as const;
+  const image = await sharp({ create }).png().toBuffer();
+  const { url } = (await colleague.post('/media', image, { 'content-type': 'image/png' })).body;
+  const post = { ...EDITOR_INPUTS.posts, kind: 'video', videoUrl: url, coverUrl: null };
+  await editor.goto(`/pulse/${(await colleague.post('/editor/posts', post)).body.id}`);
+  await expect(shown(editor, 'may not lead to a video file')).toBeVisible();
+});

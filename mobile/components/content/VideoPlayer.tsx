@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -20,11 +20,14 @@ export function VideoPlayer({ url, title }: { url: string; title: string }): Rea
   const online = useConnection((connection) => connection.online);
 
   useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
+  // Made earlier, while Suspense holds this back, the view could fail before the player listens.
+  const [isMounted, setMounted] = useState(false);
+  useLayoutEffect(() => setMounted(true), []);
 
   return (
     <>
       <View role="group" aria-label={title} style={styles.frame}>
-        <VideoView player={player} playsInline style={styles.video} />
+        {isMounted && <VideoView player={player} playsInline style={styles.video} />}
       </View>
       {status === 'error' && (
         <Banner
