@@ -1,6 +1,6 @@
 export default {
   title: 'Особовий склад',
-  search: 'Прізвище або особистий номер',
+  search: 'Прізвище або номер',
   filter: 'Кого показати',
   filters: {
     noPhoto: 'Без фото',
