@@ -17,7 +17,8 @@ export const notices: Notices = {
     );
   },
 
-  tell: async (title) => showInfoToast(title),
+  // One toast shows at a time, and this would push out another. Home keeps the same news.
+  tell: async () => undefined,
 
   onTap(handler) {
     tapHandlers.add(handler);

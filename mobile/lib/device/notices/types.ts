@@ -16,7 +16,7 @@ export interface Notices {
   deviceToken(): Promise<DeviceToken | null>;
   /** Shows nothing if the relay's push has already told of the change made at that time. */
   show(reportId: string, changedAt: string): Promise<void>;
-  /** A notice that leads nowhere. Its title may show on a locked screen. */
+  /** Points to news that waits on Home. Its title may show on a locked screen. */
   tell(title: string): Promise<void>;
   /** Also hears the tap that started the app. Returns the way to stop. */
   onTap(handler: (reportId: string) => void): () => void;
