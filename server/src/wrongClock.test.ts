@@ -1,5 +1,6 @@
 import { judgeCode } from '@companion/core/pass/judge';
 import { openTrustList } from '@companion/core/pass/trust';
+import { TestPhone } from '@companion/core/trust/testing/testPhone';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { passTime } from './auth/testing/passTime';
 import { newPerson } from './auth/testing/samples';
@@ -11,6 +12,7 @@ import { startServer } from './server';
 import { newDeviceKey } from './testing/client';
 import { DAY, HOUR, MINUTE } from './testing/testClock';
 import { startTestServer, type TestServer } from './testing/testServer';
+import { PartLine } from './trust/testing/withdrawals';
 
 type Pass = (now: Date) => Promise<string>;
 
@@ -106,6 +108,50 @@ test('a withdrawal is kept past a credential that a fast clock signed, and then 
   await passTime(server, 2 * DAY);
   await cleanUp(server.services);
   expect(await reasonsFor(postdated)).toEqual(['passExpired', 'passExpired']);
+});
+
+test.each([
+  ['withdrawn', 4 * DAY],
+  ['lapsed', 95 * DAY],
+])('a pass that was %s and dropped on a fast clock stays stopped', async (how, wrongFor) => {
+  const { device, discharge } = await newHolder();
+  const postdated = await withClockOff(200 * DAY, async () => {
+    const pass = await device.fetchPass();
+    if (how === 'withdrawn') await discharge();
+    for (const ms of [wrongFor - 4 * DAY, 4 * DAY]) {
+      await passTime(server, ms);
+      await cleanUp(server.services);
+    }
+    expect((await trustList()).withdrawn).toBe('');
+    return pass;
+  });
+  if (how === 'lapsed') await discharge();
+
+  const guard = new TestPhone();
+  await guard.sync(new PartLine(server.guest).fetchPart);
+  await passTime(server, 200 * DAY - wrongFor);
+  await cleanUp(server.services);
+  expect(await reasonsFor(postdated)).toEqual(['withdrawn', 'withdrawn']);
+  const now = server.clock.now();
+  const offline = await judgeCode(await postdated(now), (await guard.trust())!, now, nodeVerify);
+  expect(offline.reason).toBe('withdrawn');
+});
+
+test('a slow clock brings no withdrawn pass back to life, and leaves the list as it was', async () => {
+  const { pass, discharge } = await newHolder();
+  await discharge();
+  await passTime(server, 30 * DAY);
+  await cleanUp(server.services);
+  const before = await trustList();
+
+  await withClockOff(-3650 * DAY, async () => {
+    expect((await trustList()).withdrawn).toBe(before.withdrawn);
+  });
+  await withClockOff(-30 * DAY, async () => {
+    expect(await reasonsFor(pass)).toEqual(['withdrawn', 'withdrawn']);
+  });
+  await cleanUp(server.services);
+  expect(await trustList()).toEqual(before);
 });
 
 test('codes asked for on a fast clock lock nobody out once it is right', async () => {

@@ -4,11 +4,11 @@ import {
   PASS_ID_BYTES,
   type DocumentKind,
 } from '@companion/core/pass/types';
-import { and, eq, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Queryable } from '../platform/database';
 import { auditLog } from '../platform/tables';
 import { users } from '../records/tables';
-import { hasRunFor, RUNNING_TIME } from './runningTime';
+import { RUNNING_TIME } from './runningTime';
 import { passes, sessions } from './tables';
 
 // Credentials are still issued until the change commits, and server clocks differ a little.
@@ -111,12 +111,4 @@ export async function releasePasses(tx: Queryable, now: Date, where?: SQL): Prom
     .update(passes)
     .set(parted(now))
     .where(and(eq(passes.withdrawn, false), where));
-}
-
-export async function dropSpentPasses(db: Queryable, now: Date): Promise<void> {
-  // Version 0.1.0 left the pass of a lapsed sign-in with no `keepUntil`.
-  const isSpent = or(isNull(passes.keepUntil), lt(passes.keepUntil, now));
-  await db
-    .delete(passes)
-    .where(and(isNull(passes.sessionId), isSpent, hasRunFor(KEEP_SECONDS, passes.agedFrom)));
 }

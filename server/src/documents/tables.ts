@@ -65,6 +65,17 @@ export const passes = pgTable(
   ],
 );
 
+/** What is left of a dropped pass, should the clock that dropped it prove wrong. */
+export const spentPasses = pgTable(
+  'spent_passes',
+  {
+    id: bytes().primaryKey(),
+    kind: text({ enum: DOCUMENT_KINDS }).notNull(),
+    keepUntil: instant().notNull(),
+  },
+  (pass) => [index().on(pass.keepUntil)],
+);
+
 export const issuerKeys = pgTable(
   'issuer_keys',
   {

@@ -43,8 +43,10 @@ function readPages(db: Database, { upTo, after, afterFull, limit }: PartRequest)
 }
 
 /** Signs as it sends, so nothing signed by a stolen key or under a wrong clock is ever stored. */
-export function createPartWriter(services: Services): (request: PartRequest) => Promise<Buffer> {
-  const { db, clock } = services;
+export function createPartWriter(
+  services: Services,
+): (request: PartRequest, date: Date) => Promise<Buffer> {
+  const { db } = services;
   const signerFor = createActiveSigner(services);
   const signedPages = new LRUCache<string, Promise<Uint8Array>, [PageRow, Signer]>({
     max: SIGNED_PAGES_KEPT,
@@ -52,9 +54,8 @@ export function createPartWriter(services: Services): (request: PartRequest) => 
       signPage({ ...page, writtenAt: secondsOf(page.writtenAt) }, signer),
   });
 
-  return async (request) => {
-    // Before the reads, so that they hold all that was committed by then.
-    const issuedAt = secondsOf(clock.now());
+  return async (request, date) => {
+    const issuedAt = secondsOf(date);
     const keys = await listKeys(db);
     const rows = await readPages(db, request);
     const signer = signerFor(keys.find(isActive));

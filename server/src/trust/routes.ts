@@ -10,6 +10,7 @@ import { partQuery } from '@companion/core/api/trust';
 import { negotiate } from '@fastify/accept-negotiator';
 import { z } from 'zod';
 import { createCredentialIssuer } from '../documents/credentials';
+import { createPassRecall } from '../documents/spentPasses';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
 import { createPartWriter } from './pages';
@@ -24,6 +25,14 @@ export function checkpointRoutes(api: Api, services: Services): void {
   const judge = createJudge(services);
   const wholeListAt = createWholeListCache(db);
   const writePart = createPartWriter(services);
+  const recallPasses = createPassRecall(db);
+
+  /** Taken before a list is read, so that it holds every withdrawal that matters from then on. */
+  async function dateList(): Promise<Date> {
+    const now = clock.now();
+    await recallPasses(now);
+    return now;
+  }
 
   api.get(
     '/qr-token',
@@ -65,7 +74,7 @@ export function checkpointRoutes(api: Api, services: Services): void {
       },
     },
     async ({ headers }, reply) => {
-      const issuedAt = clock.now();
+      const issuedAt = await dateList();
       const revision = await readRevision(db);
       if (headers['if-none-match']?.includes(`"${revision}"`)) {
         return reply.header('etag', `W/"${revision}"`).status(304).send();
@@ -97,7 +106,7 @@ export function checkpointRoutes(api: Api, services: Services): void {
       },
     },
     async ({ query }, reply) => {
-      const part = await writePart(query);
+      const part = await writePart(query, await dateList());
       return reply.type('application/cbor').send(part);
     },
   );
