@@ -22,7 +22,7 @@ import { healthRoutes } from './platform/healthRoutes';
 import { parseJsonBodies } from './platform/jsonBodies';
 import { mediaRoutes } from './platform/mediaRoutes';
 import { onLane, type Services } from './platform/services';
-import { takeTurn } from './platform/turns';
+import { noteConnection, startInTurn, type Rank } from './platform/turns';
 import { serveWebApp } from './platform/webApp';
 import { addWorkers } from './platform/workers';
 import { reportsRoutes } from './reports/routes';
@@ -66,6 +66,7 @@ export async function buildApp(services: Services, demo: boolean): Promise<Fasti
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyToError);
+  app.server.on('connection', noteConnection);
   addWorkers(app);
   app.decorateRequest('language', {
     getter(this: FastifyRequest) {
@@ -128,11 +129,8 @@ async function serveApi(api: Api, services: Services, demo: boolean): Promise<vo
   syncRoutes(api, main, tokens);
 
   // Every route from here on starts only in its turn.
-  let lane: 'main' | 'content' = 'main';
-  api.addHook('onRoute', (route) => {
-    const rank = lane;
-    route.preValidation = [route.preValidation ?? [], () => takeTurn(rank)].flat();
-  });
+  let lane: Rank = 'main';
+  api.addHook('onRoute', (route) => startInTurn(route, lane));
   signInRoutes(api, main, tokens);
   eventRoutes(api, main, ACCESS_LIFE_SECONDS);
   accountRoutes(api, main);

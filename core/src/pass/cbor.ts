@@ -25,7 +25,7 @@ class PassTokenizer extends Tokenizer {
 
 /** One CBOR item with nothing after it. This and the readers below throw on anything else. */
 export function readCbor(bytes: Uint8Array): unknown {
-  return decode(bytes, { ...STRICT, tokenizer: new PassTokenizer(bytes, STRICT) });
+  return decode(bytes, { tokenizer: new PassTokenizer(bytes, STRICT), ...STRICT });
 }
 
 export function asBytes(value: unknown, length?: number): Uint8Array {

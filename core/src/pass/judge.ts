@@ -20,7 +20,7 @@ export interface Authority {
   /** Unix seconds. A clock well before it is wrong. */
   issuedAt: number;
   keys: readonly IssuerKey[];
-  /** Asked once for a code, and only if both its signatures hold. */
+  /** Asked once for a code whose key is known. The answer counts only if the signatures hold. */
   findPass(passId: Uint8Array): PassState | Promise<PassState>;
 }
 
@@ -75,13 +75,15 @@ export async function judgeCode(
   const issuerKey = trust.keys.find(({ id }) => equalBytes(id, keyId))?.publicKey;
   if (!issuerKey) return refusal('unknownKey');
 
-  const isGenuine =
-    (await verify(signature, issuerMessage(header, payload), issuerKey)) &&
-    (await verify(proof, proofMessage(credential, minute), claims.devicePublicKey));
-  if (!isGenuine) return refusal('badSignature');
+  // All at once, so that a busy server waits once and not three times.
+  const [isIssued, isProven, pass] = await Promise.all([
+    verify(signature, issuerMessage(header, payload), issuerKey),
+    verify(proof, proofMessage(credential, minute), claims.devicePublicKey),
+    findPass(trust, claims.passId),
+  ]);
+  if (!isIssued || !isProven) return refusal('badSignature');
 
   const shown = { claims, ageMinutes: minuteOf(now) - minute };
-  const pass = await findPass(trust, claims.passId);
   if (pass === 'withdrawn') return { verdict: 'invalid', reason: 'withdrawn', ...shown };
 
   const seconds = Math.floor(now.getTime() / 1000);

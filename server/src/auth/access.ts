@@ -6,6 +6,7 @@ import { batchLookups } from '../platform/batching';
 import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { signInRequired } from '../platform/signInRequired';
+import type { Rank } from '../platform/turns';
 import { users } from '../records/tables';
 import { callerColumns } from './caller';
 import { markFirstUse } from './sessions';
@@ -16,25 +17,32 @@ import type { Tokens } from './tokens';
  * The sign-in and the role are read at every request, so a change holds at once.
  */
 export function enforceAccess(api: Api, { db, lanes, clock }: Services, tokens: Tokens): void {
-  // A read by key, once a turn. Behind a crowd signing in it would hold up every pass and section.
+  // A read by key. Behind a crowd signing in it would hold up every pass and section.
   const findCallers = lanes.checkpoint
     .select({ ...callerColumns, repeatableUntil: sessions.repeatableUntil })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(sql`${sessions.id} = any(${sql.placeholder('sessionIds')})`)
     .prepare('find_callers');
-  const findCaller = batchLookups(
-    (sessionIds) => findCallers.execute({ sessionIds }),
-    (caller) => caller.sessionId,
-  );
+  const callerLookup = (rank?: Rank) =>
+    batchLookups(
+      (sessionIds) => findCallers.execute({ sessionIds }),
+      (caller) => caller.sessionId,
+      rank,
+    );
+  const lookups = {
+    atOnce: callerLookup(),
+    main: callerLookup('main'),
+    content: callerLookup('content'),
+  };
 
   async function admit(request: FastifyRequest): Promise<void> {
+    const { access, rank = 'atOnce' } = request.routeOptions.config;
     const sessionId = tokens.readBearer(request.headers);
-    const found = sessionId && (await findCaller(sessionId));
+    const found = sessionId && (await lookups[rank](sessionId));
     if (!found) throw signInRequired();
     const { repeatableUntil, ...caller } = found;
     if (repeatableUntil) await markFirstUse(db, clock.now(), sessionId);
-    const { access } = request.routeOptions.config;
     if (access !== 'member' && access !== caller.role) {
       throw new ApiError(403, 'forbidden', {
         uk: 'Ваша роль не дає доступу до цієї дії',

@@ -66,6 +66,20 @@ test('a compromised key is dropped at once, and the published spare takes over',
   expect((await server.run('audit', '--subject', key)).stdout).toContain('compromised');
 });
 
+test('the server’s next verdict follows each change of the keys', async () => {
+  const reasonOnline = async (pass: (now: Date) => Promise<string>) =>
+    (await server.guest.post('/qr-verify', { code: await pass(server.clock.now()) })).body.reason;
+  for (let changes = 0; changes < 2; changes++) {
+    const pass = await newPass();
+    expect(await reasonOnline(pass)).toBeNull();
+    await server.run('keys', 'retire', await idOf('active'), '--compromised');
+    expect(await reasonOnline(pass)).toBe('unknownKey');
+    for (const times of [1, 2]) {
+      expect((await server.run('keys', 'activate', '--force')).code, `rotation ${times}`).toBe(0);
+    }
+  }
+});
+
 test('keys are encrypted at rest, and another SECRET_KEY is refused', async () => {
   for (const key of await listKeys(server.db)) {
     expect(key.sealedSeed.includes(unsealSeed(server.services, key))).toBe(false);

@@ -1,4 +1,11 @@
-import { createPrivateKey, createPublicKey, sign, verify, type KeyObject } from 'node:crypto';
+import {
+  createPrivateKey,
+  createPublicKey,
+  sign,
+  verify,
+  type JsonWebKeyInput,
+  type KeyObject,
+} from 'node:crypto';
 import { promisify } from 'node:util';
 import { isWeakPublicKey } from '@companion/core/pass/publicKey';
 import { PUBLIC_KEY_BYTES, type Sign, type Verify } from '@companion/core/pass/types';
@@ -18,12 +25,22 @@ function privateKeyOf(seed: Uint8Array): KeyObject {
   });
 }
 
-export const nodeVerify: Verify = async (signature, message, publicKey) => {
-  if (isWeakPublicKey(publicKey)) return false;
-  // A JWK is taken as raw bytes; DER would go through OpenSSL's far slower decoder.
-  const key = { kty: 'OKP', crv: 'Ed25519', x: Buffer.from(publicKey).toString('base64url') };
-  return verifyInPool(null, message, { key, format: 'jwk' }, signature);
-};
+/** A JWK is taken as raw bytes; DER would go through OpenSSL's far slower decoder. */
+function jwkOf(publicKey: Uint8Array): JsonWebKeyInput {
+  const x = Buffer.from(publicKey).toString('base64url');
+  return { key: { kty: 'OKP', crv: 'Ed25519', x }, format: 'jwk' };
+}
+
+/** Decodes these keys once, for as long as it is handed the very same arrays. */
+export function nodeVerifier(frequentKeys: Uint8Array[]): Verify {
+  const decoded = new Map(frequentKeys.map((key) => [key, createPublicKey(jwkOf(key))]));
+  return async (signature, message, publicKey) => {
+    if (isWeakPublicKey(publicKey)) return false;
+    return verifyInPool(null, message, decoded.get(publicKey) ?? jwkOf(publicKey), signature);
+  };
+}
+
+export const nodeVerify = nodeVerifier([]);
 
 export function nodeSigner(seed: Uint8Array): Sign {
   const key = privateKeyOf(seed);

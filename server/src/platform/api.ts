@@ -9,6 +9,7 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import type { Rank } from './turns';
 
 /** Where a feature adds its routes. Paths are relative to `/api`. */
 export type Api = FastifyInstance<
@@ -35,6 +36,8 @@ export const noContent = { 204: z.undefined().describe('Done') };
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    /** Where its requests wait for their turn. With none, they start at once. */
+    rank?: Rank;
   }
   interface FastifyRequest {
     /** Absent on public routes. */

@@ -1,26 +1,32 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 import { Outage } from './errors';
-import { takeTurn } from './turns';
+import { runInTurn, takeTurn, type Rank } from './turns';
 
 const MAX_BATCH = 256;
 const MAX_WAITING_WRITES = 2000;
-const GATHERING_MS = 50;
+const GATHERING_MS = 100;
 
 /**
  * Lets the requests that arrive together share one query. Nothing is cached, and a query never
  * starts before a request that it serves, so each still sees every change committed before it.
+ * With a rank the query waits for its turn, so a busier process makes fewer of them.
  */
 export function batchLookups<Row>(
   findAll: (keys: readonly string[]) => Promise<Row[]>,
   keyOf: (row: Row) => string,
+  rank?: Rank,
 ): (key: string) => Promise<Row | undefined> {
   const loader = new DataLoader<string, Row | undefined>(
     async (keys) => {
       const rows = new Map((await findAll(keys)).map((row) => [keyOf(row), row]));
       return keys.map((key) => rows.get(key));
     },
-    { cache: false, maxBatchSize: MAX_BATCH, batchScheduleFn: (run) => setImmediate(run) },
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH,
+      batchScheduleFn: (run) => (rank ? runInTurn(rank, run) : setImmediate(run)),
+    },
   );
   return (key) => loader.load(key);
 }

@@ -1,22 +1,40 @@
+import { StringDecoder } from 'node:string_decoder';
 import type { Api } from './api';
 import { ApiError } from './errors';
+import { takeTurn } from './turns';
 
 /** Several times the largest course. zod checks every item of a list before the list's length. */
 const MAX_VALUES = 5000;
+/** A megabyte of Cyrillic would take over 10 ms. */
+const BYTES_DECODED_AT_ONCE = 64 * 1024;
 
 export function parseJsonBodies(api: Api): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.addContentTypeParser<string>(
+  api.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => {
+    { parseAs: 'buffer' },
+    (request, bytes, done) => {
+      function parse(text: string): void {
+        void parseJson(request, text, (error, body) =>
+          done(error ?? (holdsTooMuch(body) ? tooManyValues() : null), body),
+        );
+      }
       // Many clients name JSON as the type of a body that they do not send.
-      if (!text) return done(null);
-      void parseJson(request, text, (error, body) =>
-        done(error ?? (holdsTooMuch(body) ? tooManyValues() : null), body),
-      );
+      if (bytes.length === 0) done(null);
+      else if (bytes.length <= BYTES_DECODED_AT_ONCE) parse(bytes.toString());
+      else void decodeInTurns(bytes).then(parse);
     },
   );
+}
+
+async function decodeInTurns(bytes: Buffer): Promise<string> {
+  const decoder = new StringDecoder();
+  let text = '';
+  for (let at = 0; at < bytes.length; at += BYTES_DECODED_AT_ONCE) {
+    text += decoder.write(bytes.subarray(at, at + BYTES_DECODED_AT_ONCE));
+    await takeTurn();
+  }
+  return text + decoder.end();
 }
 
 function holdsTooMuch(body: unknown): boolean {

@@ -1,4 +1,5 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { NodePgDatabase, NodePgSession } from 'drizzle-orm/node-postgres';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Database } from './database';
 
@@ -32,10 +33,13 @@ export class Pool extends pg.Pool {
  * Each result is held until `pace` resolves.
  */
 export function databaseOver(lend: Lend, pace?: () => Promise<void>): Database {
+  // Shared, or each transaction would work out every column's name again.
+  const dialect = new PgDialect({ casing: 'snake_case' });
   function over(lendClient: Lend): Database {
     const query = (config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> =>
       lendClient((client) => client.query(config, values)).finally(pace);
-    return drizzle({ client: { query } as pg.Client, casing: 'snake_case' });
+    const session = new NodePgSession({ query } as pg.Client, dialect, undefined);
+    return new NodePgDatabase(dialect, session, undefined);
   }
   const db = over(lend);
   db.transaction = (work, options) =>

@@ -1,31 +1,76 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import type { RouteOptions } from 'fastify';
 import { Outage } from './errors';
 
 export const MAX_WAITING_REQUESTS = 2000;
-/** For how long steps may run, as a share of what the rest of the turn took. */
+/** For how long steps may run, as a share of the time for which they last gave way. */
 const SHARE = 0.25;
+/** So that a verdict that hangs, or an endless crowd of connections, stops nothing else. */
+const LONGEST_WAIT_MS = 20;
+
+export type Rank = 'main' | 'content';
 
 /** In order of precedence: work already begun, then new requests by their lane. */
-const waiting: Record<'begun' | 'main' | 'content', (() => void)[]> = {
+const waiting: Record<'begun' | Rank, (() => void)[]> = {
   begun: [],
   main: [],
   content: [],
 };
 const queues = Object.values(waiting);
+const urgent = new Set<Promise<unknown>>();
+let hasAccepted = false;
 let isRunning = false;
 
 /**
- * Resolves when the caller may take its next step. A verdict needs several turns of the event loop,
- * and Node accepts one connection a turn, so other work is spread out to keep the turns short.
+ * Resolves when the caller may take its next step. Verdicts share one thread with all other work,
+ * so that work is cut into steps, and runs between them.
  */
 export function takeTurn(rank: keyof typeof waiting = 'begun'): Promise<void> {
   if (rank !== 'begun' && waiting[rank].length >= MAX_WAITING_REQUESTS) {
     return Promise.reject(new Outage('processBusy'));
   }
-  return new Promise((step) => {
-    waiting[rank].push(step);
-    if (!isRunning) void runSteps();
-  });
+  return new Promise((step) => runInTurn(rank, step));
+}
+
+/** As `takeTurn`, for a step that cannot be refused. */
+export function runInTurn(rank: keyof typeof waiting, step: () => void): void {
+  waiting[rank].push(step);
+  if (!isRunning) void runSteps();
+}
+
+/** Requests wait as early as can be, but after the flood limit, so that no flood fills the queue. */
+export function startInTurn(route: RouteOptions, rank: Rank): void {
+  route.config = { ...route.config, rank };
+  const turn = (): Promise<void> => takeTurn(rank);
+  const { rateLimit } = route.config;
+  if (rateLimit && rateLimit.hook === 'preValidation') {
+    route.preValidation = [route.preValidation ?? [], turn].flat();
+  } else {
+    route.onRequest = [route.onRequest ?? [], turn].flat();
+  }
+}
+
+/** Holds the steps back while the work is under way, which also leaves a core to what it awaits. */
+export function goFirst<Result>(work: Promise<Result>): Promise<Result> {
+  urgent.add(work);
+  return work.finally(() => urgent.delete(work));
+}
+
+/** Node accepts one connection a turn, and a guard's may be the last of hundreds that wait. */
+export function noteConnection(): void {
+  hasAccepted = true;
+}
+
+async function giveWay(): Promise<void> {
+  const until = performance.now() + LONGEST_WAIT_MS;
+  do {
+    hasAccepted = false;
+    await nextTurn();
+  } while (hasAccepted && performance.now() < until);
+  if (urgent.size === 0) return;
+  await Promise.race([Promise.allSettled(urgent), sleep(LONGEST_WAIT_MS)]);
+  // Lets their replies out.
+  await nextTurn();
 }
 
 async function runSteps(): Promise<void> {
@@ -34,7 +79,7 @@ async function runSteps(): Promise<void> {
   for (let until = 0; firstQueue();) {
     if (performance.now() >= until) {
       const leftAt = performance.now();
-      await nextTurn();
+      await giveWay();
       until = performance.now() + SHARE * (performance.now() - leftAt);
     }
     firstQueue()?.shift()?.();

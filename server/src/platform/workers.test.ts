@@ -1,6 +1,8 @@
 import type { ChildProcess } from 'node:child_process';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
+import { getPriority } from 'node:os';
 import fastify from 'fastify';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { preparePhoto } from '../records/portraits';
@@ -33,11 +35,26 @@ test('a job’s error keeps its name and message', async () => {
   });
 });
 
-test('workers start when needed, and their deaths fail only the jobs in hand', async () => {
+function watchChildren() {
   const started: ChildProcess[] = [];
   const note = (message: unknown) => started.push((message as { process: ChildProcess }).process);
   subscribe('child_process', note);
   onTestFinished(() => void unsubscribe('child_process', note));
+  return started;
+}
+
+test.runIf(process.platform === 'linux')('every thread of a worker yields the cores', async () => {
+  const started = watchChildren();
+  const own = fastify();
+  addWorkers(own);
+  onTestFinished(() => own.close());
+  await own.offload(redrawImage, NO_PICTURE);
+  const threads = readdirSync(`/proc/${started[0].pid}/task`);
+  expect(new Set(threads.map((id) => getPriority(Number(id))))).toEqual(new Set([19]));
+});
+
+test('workers start when needed, and their deaths fail only the jobs in hand', async () => {
+  const started = watchChildren();
   const killAll = () =>
     Promise.all(started.splice(0).map((worker) => worker.kill('SIGKILL') && once(worker, 'exit')));
   const own = fastify();

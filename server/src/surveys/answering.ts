@@ -91,9 +91,13 @@ async function store(
   const { id: surveyId, questions } = survey;
   const at = kyivDate(now);
   const responses = taken.map(({ answers }) => answers);
-  await tx
-    .insert(surveyParticipations)
-    .values(taken.map(({ userId, submissionId }) => ({ surveyId, userId, submissionId, at })));
+  const userIds = sql.param(taken.map(({ userId }) => userId));
+  const submissionIds = sql.param(taken.map(({ submissionId }) => submissionId));
+  // Drizzle's `values` would hold the thread for 10 ms over a full batch.
+  await tx.execute(sql`
+    insert into ${surveyParticipations} (survey_id, at, user_id, submission_id)
+    select ${surveyId}::uuid, ${at}::date, *
+    from unnest(${userIds}::uuid[], ${submissionIds}::uuid[])`);
   await storeResponses(tx, surveyId, responses);
   await tx
     .update(surveys)

@@ -13,6 +13,7 @@ import { createCredentialIssuer } from '../documents/credentials';
 import { createPassRecall } from '../documents/spentPasses';
 import type { Api } from '../platform/api';
 import type { Services } from '../platform/services';
+import { goFirst } from '../platform/turns';
 import { createPartWriter } from './pages';
 import { createJudge } from './verdicts';
 import { createWholeListCache, gzippedBodyOf, plainBodyOf, readRevision } from './wholeList';
@@ -59,7 +60,7 @@ export function checkpointRoutes(api: Api, services: Services): void {
         response: { 200: verifyReply },
       },
     },
-    ({ body }) => judge(body.code),
+    ({ body }) => goFirst(judge(body.code)),
   );
 
   api.get(
