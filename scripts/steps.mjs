@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { setPriority } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 export const root = join(import.meta.dirname, '..');
@@ -14,7 +15,7 @@ export function announce(title) {
 }
 
 /** Runs a shell command in the project's root, and throws if it fails. */
-export async function run(command, env = {}) {
+export async function run(command, env = {}, priority = undefined) {
   const PATH = [join(root, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   // All output is progress, and `npm pack` keeps standard output for the file's name.
   const stdio = ['ignore', process.stderr, process.stderr];
@@ -24,6 +25,7 @@ export async function run(command, env = {}) {
     stdio,
     env: { ...process.env, PATH, ...env },
   });
+  if (priority !== undefined) setPriority(child.pid, priority);
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new Error(`Failed: ${command}`);
 }

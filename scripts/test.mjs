@@ -1,11 +1,12 @@
+import { constants } from 'node:os';
 import { findBrowser } from './browser.mjs';
 import { buildServer, buildWebApp } from './builds.mjs';
 import { postgresProgram, startCluster } from './postgres.mjs';
 import { announce, installPackages, run } from './steps.mjs';
 
-async function step(title, command, env) {
+async function step(title, ...command) {
   announce(title);
-  await run(command, env);
+  await run(...command);
 }
 
 /** Waits for all, so that a failure leaves nothing running. */
@@ -21,6 +22,21 @@ function startPostgres() {
   announce('PostgreSQL is not installed, so the tests that need it do not run');
 }
 
+async function runTests() {
+  const cluster = await startPostgres();
+  const database = { TEST_DATABASE_URL: cluster?.url ?? '' };
+  try {
+    await step('Unit and API tests on the embedded database', 'vitest run', {
+      TEST_DATABASE_URL: '',
+    });
+    if (cluster) await step('API tests on PostgreSQL', 'vitest run server', database);
+    await step('App tests', 'npm test --silent -w mobile', database);
+    await step('Browser tests', 'playwright test --project app', database);
+  } finally {
+    await cluster?.stop();
+  }
+}
+
 await installPackages();
 await buildServer();
 await run('npm run --silent routes -w mobile');
@@ -32,20 +48,14 @@ await together(
 );
 if (!findBrowser()) await step('Installing a browser', 'playwright install chromium');
 
-const cluster = await startPostgres();
-const database = { TEST_DATABASE_URL: cluster?.url ?? '' };
-try {
-  await step('Unit and API tests on the embedded database', 'vitest run', {
-    TEST_DATABASE_URL: '',
-  });
-  // These tests mostly wait for locks and timeouts, which leaves the cores to the bundler.
-  await together(
-    cluster && step('API tests on PostgreSQL', 'vitest run server', database),
-    step('Android and iOS bundles', 'npm run --silent build:native -w mobile'),
-  );
-  await step('App tests', 'npm test --silent -w mobile', database);
-  await step('Browser tests', 'playwright test --project app', database);
-} finally {
-  await cluster?.stop();
-}
+await together(
+  runTests(),
+  // On whatever processor time the tests leave.
+  step(
+    'Android and iOS bundles',
+    'npm run --silent build:native -w mobile',
+    {},
+    constants.priority.PRIORITY_LOW,
+  ),
+);
 announce('All checks passed');

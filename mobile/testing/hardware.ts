@@ -101,7 +101,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 jest.mock('expo-video', () => ({ VideoView: 'VideoView' }));
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// Only the keyboard's library uses it. Others load its 300 modules just to see whether it is there.
+jest.mock('react-native-reanimated', () => {
+  throw new Error('Reanimated needs a device');
+});
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: () => undefined,

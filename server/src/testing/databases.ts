@@ -1,11 +1,13 @@
 // Migrating and seeding take seconds, and copying a fraction of one. So a run seeds each kind once.
 import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import pg from 'pg';
+import { lock } from 'proper-lockfile';
 import type { Connection } from '../platform/database';
 import { openPostgres } from '../platform/postgres';
 import { createScratchDatabase, hasPostgres, restoreDump } from './postgres';
+import { reuseEmbedded } from './reusedDatabase';
 
 export interface TestDatabase {
   connection: Connection;
@@ -45,14 +47,19 @@ async function postgresTemplate(name: string, fill: Fill): Promise<string> {
 }
 
 async function embeddedTemplate(file: string, fill: Fill): Promise<Blob> {
-  if (!existsSync(file)) {
-    const { client, connection } = await inMemory();
-    await fill(connection);
-    await client.exec('checkpoint');
-    const unfinished = `${file}.${crypto.randomUUID()}`;
-    await writeFile(unfinished, (await client.dumpDataDir('none')).stream());
-    await connection.close();
-    await rename(unfinished, file);
+  // PGlite can keep the holder from renewing the lock for many seconds.
+  const patience = { stale: 120_000, retries: { retries: 1200, minTimeout: 100, factor: 1 } };
+  const unlock = await lock(file, { realpath: false, ...patience });
+  try {
+    if (!existsSync(file)) {
+      const { client, connection } = await inMemory();
+      await fill(connection);
+      await client.exec('checkpoint');
+      await writeFile(file, (await client.dumpDataDir('none')).stream());
+      await connection.close();
+    }
+  } finally {
+    await unlock();
   }
   return new Blob([await readFile(file)]);
 }
@@ -61,7 +68,10 @@ async function embeddedTemplate(file: string, fill: Fill): Promise<Blob> {
 export async function openFilledDatabase(kind: string, fill: Fill): Promise<TestDatabase> {
   const run = process.env.TEST_RUN_FOLDER;
   if (run && hasPostgres) return onPostgres(await postgresTemplate(basename(run) + kind, fill));
-  if (run) return inMemory(await embeddedTemplate(join(run, kind), fill));
+  if (run) {
+    const copy = async () => inMemory(await embeddedTemplate(join(run, kind), fill));
+    return { connection: await reuseEmbedded(kind, copy) };
+  }
   const database = await (hasPostgres ? onPostgres() : inMemory());
   await fill(database.connection);
   return database;
