@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { axeOn } from './support/axe';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
+import { follow } from './support/navigation';
 import { VISITORS } from './support/screens';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
@@ -22,7 +23,7 @@ async function settle(page: Page) {
 }
 
 async function axeFindings(page: Page): Promise<string[]> {
-  const { violations } = await axeOn(page).withTags(WCAG).analyze();
+  const violations = await violationsOn(page, WCAG);
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`),
   );
@@ -40,8 +41,9 @@ for (const look of LOOKS) {
       const tour = await screens(server, email);
       if (email) await signIn(page, email);
 
-      for (const { path, then } of tour) {
-        await page.goto(path);
+      for (const [place, { path, then }] of tour.entries()) {
+        const isDialogOpen = Boolean(tour[place - 1]?.then);
+        await (place === 0 || isDialogOpen ? page.goto(path) : follow(page, path));
         await then?.act(page);
         if (then) await expect(page.getByRole('dialog')).toBeVisible();
         await settle(page);
@@ -51,6 +53,13 @@ for (const look of LOOKS) {
     });
   }
 }
+
+test('the tour’s checks notice a fault', async ({ openPhone }) => {
+  const page = await openPhone();
+  await page.setContent('<html lang="en"><title>Faults</title><button></button></html>');
+  expect(await axeFindings(page)).toEqual(['button-name: <button></button>']);
+  expect(await page.evaluate(layoutFaults)).toHaveLength(1);
+});
 
 test('links and choices work from a keyboard', async ({ openPhone, signIn }) => {
   const page = await openPhone();

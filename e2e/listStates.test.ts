@@ -1,6 +1,6 @@
 import { EDITOR_RESOURCES } from '../core/src/api/editing';
 import { expect, test } from './support/fixtures';
-import { goOffline, goOnline, press, shown } from './support/navigation';
+import { follow, goOffline, goOnline, press, shown } from './support/navigation';
 
 const CONTENT = /\/api\/(sync|reports|posts|courses|certificates|surveys|offers|statistics|editor)/;
 
@@ -52,7 +52,8 @@ for (const language of ['uk', 'en'] as const) {
     for (const list of EMPTY_LISTS) {
       let fail!: () => void;
       arrives = new Promise((resolve) => (fail = () => resolve(false)));
-      await page.goto(list.path);
+      // Reports come with the sync that each start makes.
+      await (list.path === '/reports' ? page.goto(list.path) : follow(page, list.path));
       await expect(page.getByRole('progressbar', { name: loading })).toBeVisible();
       fail();
       await expect(shown(page, failed)).toBeVisible();

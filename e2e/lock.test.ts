@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '../server/src/testing/testClock';
-import { axeOn } from './support/axe';
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { openDocument, passCodeOn, readScreen, shiftClock } from './support/holder';
 import { goOffline, goOnline, press, shown } from './support/navigation';
@@ -38,7 +38,7 @@ test('a PIN that was put off is asked for again, and then guards every address',
   await page.goto('/document');
   await expect(page.getByTestId('pin')).toBeFocused();
   expect(await page.content()).not.toMatch(/Коваленко|00100001/);
-  expect((await axeOn(page).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page, ['wcag2a', 'wcag2aa'])).toEqual([]);
 
   await press(page, 'Verify a code');
   await page.getByTestId('enter-code').click();

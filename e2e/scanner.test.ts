@@ -1,11 +1,11 @@
 import { typedByScanner, type ScannerSetUp } from '@companion/core/pass/testing/handScanner';
 import type { Page } from '@playwright/test';
-import { axeOn } from './support/axe';
+import { violationsOn } from './support/axe';
 import { pictureOf } from './support/camera';
 import { codesOf, expect, test } from './support/checkpoint';
 
 async function expectAccessible(page: Page) {
-  const { violations } = await axeOn(page).analyze();
+  const violations = await violationsOn(page);
   expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
     [],
   );

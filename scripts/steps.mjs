@@ -2,7 +2,6 @@ import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { setPriority } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 export const root = join(import.meta.dirname, '..');
@@ -15,7 +14,7 @@ export function announce(title) {
 }
 
 /** Runs a shell command in the project's root, and throws if it fails. */
-export async function run(command, env = {}, priority = undefined) {
+export async function run(command, env = {}) {
   const PATH = [join(root, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   // All output is progress, and `npm pack` keeps standard output for the file's name.
   const stdio = ['ignore', process.stderr, process.stderr];
@@ -25,7 +24,6 @@ export async function run(command, env = {}, priority = undefined) {
     stdio,
     env: { ...process.env, PATH, ...env },
   });
-  if (priority !== undefined) setPriority(child.pid, priority);
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new Error(`Failed: ${command}`);
 }

@@ -1,12 +1,11 @@
-import { constants } from 'node:os';
 import { findBrowser } from './browser.mjs';
 import { buildServer, buildWebApp } from './builds.mjs';
 import { postgresProgram, startCluster } from './postgres.mjs';
 import { announce, installPackages, run } from './steps.mjs';
 
-async function step(title, ...command) {
+async function step(title, command, env) {
   announce(title);
-  await run(...command);
+  await run(command, env);
 }
 
 /** Waits for all, so that a failure leaves nothing running. */
@@ -50,12 +49,7 @@ if (!findBrowser()) await step('Installing a browser', 'playwright install chrom
 
 await together(
   runTests(),
-  // On whatever processor time the tests leave.
-  step(
-    'Android and iOS bundles',
-    'npm run --silent build:native -w mobile',
-    {},
-    constants.priority.PRIORITY_LOW,
-  ),
+  // One thread takes the least processor time in all, and fills the gaps that the tests leave.
+  step('Android and iOS bundles', 'npm run --silent build:native -w mobile -- --max-workers 1'),
 );
 announce('All checks passed');

@@ -1,6 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axe, { type RunOptions } from 'axe-core';
 
-/** The default mode opens a second page for every check, only to reach frames of other origins. */
-export const axeOn = (page: Page) =>
-  new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).setLegacyMode();
+/** What axe finds wrong by the rules with those tags, or by all. A page loads it only once. */
+export async function violationsOn(page: Page, tags?: string[]) {
+  if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
+  const options: RunOptions = { resultTypes: ['violations'], ...(tags && { runOnly: tags }) };
+  return page.evaluate(async (given) => {
+    const inPage = (window as unknown as { axe: typeof axe }).axe;
+    return (await inPage.run(given)).violations;
+  }, options);
+}

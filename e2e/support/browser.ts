@@ -14,6 +14,8 @@ export function launchBrowser({ camera, asksPermission }: BrowserOptions = {}) {
     channel: asksPermission ? 'chromium' : undefined,
     args: [
       '--disable-quic',
+      // A test's profile is gone before compiled code could be used again.
+      '--v8-cache-options=none',
       '--use-fake-device-for-media-stream',
       ...(asksPermission ? [] : [`--use-fake-ui-for-media-stream=${camera ? 'allow' : 'deny'}`]),
       ...(camera ? [`--use-file-for-fake-video-capture=${camera}`] : []),

@@ -43,3 +43,13 @@ export async function goOffline(page: Page): Promise<void> {
 }
 
 export const goOnline = (page: Page): Promise<void> => page.context().setOffline(false);
+
+/** Opens an address in the running app, as a link does on a phone, at a fifth of a restart's cost. */
+export const follow = (page: Page, path: string): Promise<void> =>
+  page.evaluate(async (address) => {
+    if (location.pathname === address) return;
+    const titlesBefore = [...document.querySelectorAll('h1')].filter((h) => h.checkVisibility());
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+    while (titlesBefore.some((h) => h.checkVisibility())) await new Promise(requestAnimationFrame);
+  }, path);

@@ -30,6 +30,7 @@ process.env.EXPO_PUBLIC_API_URL = 'https://server.invalid';
 expo(
   ...['export', '--platform', 'android', '--platform', 'ios', '--output-dir', output],
   ...['--no-bytecode', '--no-minify', '--source-maps'],
+  ...process.argv.slice(2),
 );
 
 const modules = bundledModules();
