@@ -82,7 +82,7 @@ describe('devices', () => {
   test('sign-out ends this device at once, closes its event stream, and leaves the others', async () => {
     const phone = await server.signIn('member@example.org');
     const tablet = await server.signIn('member@example.org');
-    const stream = await phone.openEvents();
+    const stream = await server.openEvents(phone);
     expect((await phone.post('/auth/sign-out')).status).toBe(204);
     expect(await stream.next()).toBeNull();
     expect(await statusWithoutRefresh(phone)).toBe(401);
@@ -165,7 +165,7 @@ describe('devices', () => {
         seen,
       );
     const own = await server.signIn(email);
-    const stream = await own.openEvents();
+    const stream = await server.openEvents(own);
 
     const intruder = await server.signIn(email);
     const notice = {
@@ -246,7 +246,7 @@ test.each([
 });
 
 test('after-restore closes the event streams of a running server', async () => {
-  const stream = await (await server.signIn('member@example.org')).openEvents();
+  const stream = await server.openEvents(await server.signIn('member@example.org'));
   expect((await server.run('after-restore')).code).toBe(0);
   expect(await stream.next()).toBeNull();
 });

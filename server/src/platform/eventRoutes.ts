@@ -32,6 +32,8 @@ export function eventRoutes(api: Api, { events }: Services, streamLifeSeconds: n
       sse.keepAlive();
       const unsubscribe = events.subscribe(caller.userId, {
         onEvent({ type, ...data }) {
+          // Events come a moment after their commit, so a stream may be open in time for its own.
+          if (type === 'signIn' && data.deviceId === caller.sessionId) return;
           if (type !== 'signInEnded') send(type, data);
           else if (data.sessionId === caller.sessionId) close();
         },

@@ -65,7 +65,7 @@ test('an amendment remembers what it replaced, until that value is restored', as
 test('a member hears of each change to their record, but not of their own language', async () => {
   const { id, email, serviceNumber } = records[1]!;
   const member = await server.signIn(email!);
-  const stream = await member.openEvents();
+  const stream = await server.openEvents(member);
   const bytes = Buffer.from('picture');
 
   await member.patch('/me', { language: 'en' });

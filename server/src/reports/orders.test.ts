@@ -33,7 +33,7 @@ const auditOf = ({ id }: Report) =>
 
 test('an order sets the record’s end, enters the timeline, tells the member and is audited', async () => {
   const approved = await approve();
-  const stream = await author.openEvents();
+  const stream = await office.openEvents(author);
   onTestFinished(stream.close);
   const ordered = await accepted(recordOrder(office.secondReviewer, approved));
 

@@ -108,7 +108,7 @@ test('open reports follow their member to another unit, and closed ones stay', a
   const closed = await decide(reviewer, await submit(member, 'corpsTransfer'), 'approved');
   const open = await accepted(move(reviewer, await submit(member), 'inReview'));
   const draft = await accepted(member.post('/reports', filing('returnAfterLeave', {}, false)));
-  const stream = await outsideReviewer.openEvents();
+  const stream = await office.openEvents(outsideReviewer);
   await office.moveMember('00100001', 'А0003');
 
   expect((await stream.next())?.data).toMatchObject({ reportId: open.id, actorId: null });

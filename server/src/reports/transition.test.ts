@@ -158,7 +158,7 @@ test('the author and the unit’s reviewers hear of a change, and nobody else', 
   const listeners = [member, reviewer, secondReviewer, outsideReviewer];
   // The clock has moved, and an ordinary request renews the access token.
   await Promise.all(listeners.map((listener) => listener.get('/me')));
-  const streams = await Promise.all(listeners.map((listener) => listener.openEvents()));
+  const streams = await Promise.all(listeners.map((listener) => office.openEvents(listener)));
   const draft = await accepted(member.post('/reports', filing('corpsTransfer', {}, false)));
   expect((await streams[0].next())?.data).toMatchObject({ reportId: draft.id, status: 'draft' });
   const { id, userId } = await submit(member);

@@ -1,17 +1,18 @@
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { runOperatorCommand } from '../cli/operatorCommands';
 import { lastCodeSentTo } from '../demo/mailbox';
 import { seedDemo } from '../demo/seed';
 import { seedRecords } from '../demo/seedRecords';
 import { seedTerms } from '../demo/seedReports';
 import { openServices } from '../installation';
+import { notification } from '../platform/events';
 import type { Letter } from '../platform/mail';
 import { readSettings } from '../platform/settings';
 import { users } from '../records/tables';
 import { startServer } from '../server';
-import { Client, signInAt } from './client';
+import { Client, signInAt, type Member } from './client';
 import { openFilledDatabase, openRestoredDatabase } from './databases';
 import { TestClock } from './testClock';
 
@@ -77,6 +78,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
   }
   const lastCode = (email: string) => lastCodeSentTo(db, email);
 
+  async function tell(member: Member, event: object) {
+    const { id } = (await member.get('/me')).body;
+    const json = sql`${JSON.stringify(event)}::text::json`;
+    await db.execute(sql`select ${notification(sql`${id}::text`, json)}`);
+  }
+
   return {
     url: server.url,
     databaseUrl,
@@ -91,6 +98,15 @@ export async function startTestServer(options: TestServerOptions = {}) {
     async signIn(email: string) {
       const { serviceNumber } = await recordOf(email);
       return signInAt(server.url, { serviceNumber, email }, lastCode);
+    },
+    tell,
+    /** A stream of only what happens from now on. Events may come late, but keep their order. */
+    async openEvents(member: Member) {
+      const stream = await member.openEvents();
+      const marker = crypto.randomUUID();
+      await tell(member, { type: marker });
+      while ((await stream.next())!.event !== marker);
+      return stream;
     },
     /** Runs an operator's command in this process, on this server's clock. */
     async run(...args: string[]) {
