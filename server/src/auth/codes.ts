@@ -6,14 +6,15 @@ import {
 } from '@companion/core/api/account';
 import type { Bilingual } from '@companion/core/people/language';
 import { maySignIn } from '@companion/core/people/status';
-import { and, eq, gt, inArray, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { hasRunFor, RUNNING_TIME } from '../documents/runningTime';
+import { hasRunFor } from '../documents/runningTime';
 import type { Queryable } from '../platform/database';
 import { ApiError, loggable, tooManyRequests } from '../platform/errors';
 import type { Services } from '../platform/services';
 import { users } from '../records/tables';
 import { codeLetter } from './codeLetter';
+import { addCode, codesOfPair, dropCodesOfPair, lockKey, nthCodeOfAddress } from './codeQueries';
 import { signInCodes } from './tables';
 
 const CODE_LIFE_MS = SIGN_IN_CODE_MINUTES * 60_000;
@@ -44,8 +45,8 @@ export interface Asker extends CodeRequest {
 
 export type Redemption = { expiresAt: Date } | { refusal: Bilingual };
 
-export function isRecordOf({ serviceNumber, email }: CodeRequest): SQL | undefined {
-  return and(eq(users.serviceNumber, serviceNumber), eq(users.email, email));
+export function isRecordOf(pair: Record<keyof CodeRequest, string | Placeholder>): SQL | undefined {
+  return and(eq(users.serviceNumber, pair.serviceNumber), eq(users.email, pair.email));
 }
 
 function partsOf({ serviceNumber, email, sessionId }: Asker): string[] {
@@ -61,15 +62,14 @@ function codeDigestOf({ secrets }: Services, asker: Asker, code: string): Buffer
 }
 
 /** Bounded ahead too: what a wrong clock dated next month neither works nor counts until then. */
-function askedWithin(ms: number, now: Date): SQL | undefined {
-  const { askedAt } = signInCodes;
-  return and(gt(askedAt, new Date(now.getTime() - ms)), lt(askedAt, new Date(now.getTime() + ms)));
+function within(ms: number, now: Date): { from: Date; to: Date } {
+  return { from: new Date(now.getTime() - ms), to: new Date(now.getTime() + ms) };
 }
 
 /** Until the commit, nothing else is done with this address's codes. Gives the address's digest. */
 async function lockAddress(tx: Queryable, { secrets }: Services, email: string): Promise<Buffer> {
   const addressDigest = secrets.digest('sign-in address', email);
-  await tx.execute(sql`select pg_advisory_xact_lock(${addressDigest.readInt32BE()})`);
+  await lockKey(tx).execute({ key: addressDigest.readInt32BE() });
   return addressDigest;
 }
 
@@ -82,12 +82,12 @@ export async function sendCode(
   const { db, mailer } = services;
   const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
   const stored = await db.transaction((tx) => storeCode(tx, services, asker, code));
-  const { codeDigest, addressFlooded, isOwner } = stored;
+  const { codeDigest, addressFlooded, ownsFloodedAddress } = stored;
   const purpose = asker.sessionId ? 'confirmation' : 'signIn';
   const letter = codeLetter(purpose, asker.email, code, language);
   // A flooded address gets only its owner's letter, so a stranger locks nobody out. The reply does
   // not wait for that letter, or its delay would tell that the record matched.
-  if (addressFlooded && isOwner) {
+  if (ownsFloodedAddress) {
     mailer.send(letter).catch((error) => log.error({ error: loggable(error) }, 'mailUnavailable'));
   }
   try {
@@ -110,34 +110,25 @@ async function storeCode(
   services: Services,
   asker: Asker,
   code: string,
-): Promise<{ codeDigest: Buffer; addressFlooded: boolean; isOwner: boolean }> {
+): Promise<{ codeDigest: Buffer; addressFlooded: boolean; ownsFloodedAddress: boolean }> {
   const now = services.clock.now();
   const pairDigest = pairDigestOf(services, asker);
   const addressDigest = await lockAddress(tx, services, asker.email);
-  const recent = askedWithin(LIMIT_WINDOW_MS, now);
+  const recent = within(LIMIT_WINDOW_MS, now);
 
-  const earlier = await tx
-    .select({ askedAt: signInCodes.askedAt })
-    .from(signInCodes)
-    .where(and(eq(signInCodes.pairDigest, pairDigest), recent))
-    .orderBy(signInCodes.id);
+  const earlier = await codesOfPair(tx).execute({ pairDigest, ...recent });
   if (earlier[0] && earlier.length >= CODES_PER_PAIR) {
     throw tooManyRequests(earlier[0].askedAt.getTime() + LIMIT_WINDOW_MS - now.getTime());
   }
 
-  const overLimit = await tx
-    .select({ id: signInCodes.id })
-    .from(signInCodes)
-    .where(and(eq(signInCodes.addressDigest, addressDigest), recent))
-    .offset(LETTERS_PER_ADDRESS - 1)
-    .limit(1);
-  const records = await tx.select().from(users).where(isRecordOf(asker));
+  const skip = LETTERS_PER_ADDRESS - 1;
+  const overLimit = await nthCodeOfAddress(tx).execute({ addressDigest, skip, ...recent });
+  const addressFlooded = overLimit.length > 0;
+  const records = addressFlooded ? await tx.select().from(users).where(isRecordOf(asker)) : [];
 
   const codeDigest = codeDigestOf(services, asker, code);
-  await tx
-    .insert(signInCodes)
-    .values({ pairDigest, addressDigest, codeDigest, askedAt: now, agedFrom: RUNNING_TIME });
-  return { codeDigest, addressFlooded: overLimit.length > 0, isOwner: records.some(maySignIn) };
+  await addCode(tx).execute({ pairDigest, addressDigest, codeDigest, askedAt: now });
+  return { codeDigest, addressFlooded, ownsFloodedAddress: records.some(maySignIn) };
 }
 
 /**
@@ -151,18 +142,16 @@ export async function redeemCode(
   code: string,
 ): Promise<Redemption> {
   await lockAddress(tx, services, asker.email);
-  const ofAsker = eq(signInCodes.pairDigest, pairDigestOf(services, asker));
-  const unexpired = await tx
-    .select()
-    .from(signInCodes)
-    .where(and(ofAsker, askedWithin(CODE_LIFE_MS, services.clock.now())));
+  const pairDigest = pairDigestOf(services, asker);
+  const alive = within(CODE_LIFE_MS, services.clock.now());
+  const unexpired = await codesOfPair(tx).execute({ pairDigest, ...alive });
   if (unexpired.length === 0) return { refusal: REFUSALS.noneInForce };
 
   const inForce = unexpired.filter(({ tries }) => tries < TRIES_PER_CODE);
   const given = codeDigestOf(services, asker, code);
   const match = inForce.find(({ codeDigest }) => timingSafeEqual(codeDigest, given));
   if (match) {
-    await tx.delete(signInCodes).where(ofAsker);
+    await dropCodesOfPair(tx).execute({ pairDigest });
     return { expiresAt: new Date(match.askedAt.getTime() + CODE_LIFE_MS) };
   }
 

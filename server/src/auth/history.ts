@@ -2,7 +2,7 @@ import type { SignInNotice } from '@companion/core/api/account';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import { sessions } from '../documents/tables';
 import type { Caller } from '../platform/api';
-import type { Queryable } from '../platform/database';
+import { placeholders, reusable, type Queryable } from '../platform/database';
 import { tooManyRequests } from '../platform/errors';
 import { notification } from '../platform/events';
 import { signInHistory } from './tables';
@@ -11,6 +11,25 @@ const SIGN_INS_PER_DAY = 30;
 const DAY_MS = 24 * 3600_000;
 
 type Entry = typeof signInHistory.$inferSelect;
+
+const historyOf = reusable((db) =>
+  db
+    .select({ number: signInHistory.number, signedInAt: signInHistory.signedInAt })
+    .from(signInHistory)
+    .where(eq(signInHistory.userId, sql.placeholder('userId')))
+    .orderBy(desc(signInHistory.number))
+    .prepare('history_of'),
+);
+
+const addAndAnnounce = reusable((db) =>
+  db
+    .insert(signInHistory)
+    .values(placeholders('userId', 'number', 'sessionId', 'deviceName', 'signedInAt'))
+    .returning({
+      told: notification(signInHistory.userId, sql`${sql.placeholder('event')}::text::json`),
+    })
+    .prepare('add_to_history'),
+);
 
 function noticeOf({ number, sessionId, deviceName, signedInAt }: Entry): SignInNotice {
   return { number, deviceId: sessionId, deviceName, signedInAt: signedInAt.toISOString() };
@@ -21,12 +40,7 @@ function noticeOf({ number, sessionId, deviceName, signedInAt }: Entry): SignInN
  * number. One member's sign-ins must take turns.
  */
 export async function recordSignIn(tx: Queryable, signIn: Omit<Entry, 'number'>): Promise<number> {
-  const own = eq(signInHistory.userId, signIn.userId);
-  const earlier = await tx
-    .select()
-    .from(signInHistory)
-    .where(own)
-    .orderBy(desc(signInHistory.number));
+  const earlier = await historyOf(tx).execute({ userId: signIn.userId });
   // Those that a wrong clock dated far ahead must not lock the member out until then.
   const agesToday = earlier
     .map(({ signedInAt }) => signIn.signedInAt.getTime() - signedInAt.getTime())
@@ -34,14 +48,14 @@ export async function recordSignIn(tx: Queryable, signIn: Omit<Entry, 'number'>)
   if (agesToday.length >= SIGN_INS_PER_DAY) throw tooManyRequests(DAY_MS - Math.max(...agesToday));
 
   const entry = { ...signIn, number: (earlier[0]?.number ?? 0) + 1 };
-  await tx.insert(signInHistory).values(entry);
-  await tx
-    .delete(signInHistory)
-    .where(and(own, lte(signInHistory.number, entry.number - SIGN_INS_PER_DAY)));
   const event = JSON.stringify({ type: 'signIn', ...noticeOf(entry) });
-  await tx.execute(
-    sql`select ${notification(sql`${entry.userId}::text`, sql`${event}::text::json`)}`,
-  );
+  await addAndAnnounce(tx).execute({ ...entry, event });
+  const tooOld = earlier[SIGN_INS_PER_DAY - 1];
+  if (tooOld) {
+    await tx
+      .delete(signInHistory)
+      .where(and(eq(signInHistory.userId, entry.userId), lte(signInHistory.number, tooOld.number)));
+  }
   return entry.number;
 }
 

@@ -1,11 +1,10 @@
 import type { TokenPair } from '@companion/core/api/account';
-import { and, eq, inArray, lte, not, sql, type SQL } from 'drizzle-orm';
-import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { and, eq, inArray, lte, not, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { LATEST_CLOCK, releasePasses, withdrawPasses, type Withdrawer } from '../documents/passes';
 import { hasRunFor, RUNNING_TIME } from '../documents/runningTime';
 import { passes, sessions } from '../documents/tables';
 import type { Caller } from '../platform/api';
-import { queryRows, type Database, type Queryable } from '../platform/database';
+import { queryRows, reusable, type Database, type Queryable } from '../platform/database';
 import { ApiError } from '../platform/errors';
 import { notification } from '../platform/events';
 import type { Services } from '../platform/services';
@@ -15,23 +14,46 @@ import type { Tokens } from './tokens';
 
 const IDLE_LIFE_SECONDS = 90 * 24 * 3600;
 
-function hasLapsed(now: Date): SQL {
-  const idleSince = lte(sessions.lastUsedAt, new Date(now.getTime() - IDLE_LIFE_SECONDS * 1000));
-  return sql`(${idleSince} and ${hasRunFor(IDLE_LIFE_SECONDS, sessions.agedFrom)})`;
+function hasLapsed(now: Date | Placeholder): SQL {
+  const idleSince = sql`${now}::timestamptz - make_interval(secs => ${IDLE_LIFE_SECONDS})`;
+  const isIdle = lte(sessions.lastUsedAt, idleSince);
+  return sql`(${isIdle} and ${hasRunFor(IDLE_LIFE_SECONDS, sessions.agedFrom)})`;
 }
 
-function usedAt(now: Date): PgUpdateSetSource<typeof sessions> {
-  return {
-    lastUsedAt: now,
-    agedFrom: RUNNING_TIME,
-    latestClock: LATEST_CLOCK,
-    repeatableUntil: null,
-  };
-}
+const NOW = sql.placeholder('now');
+const THIS_SESSION = eq(sessions.id, sql.placeholder('sessionId'));
+const USED_NOW = {
+  lastUsedAt: sql`${NOW}`,
+  agedFrom: RUNNING_TIME,
+  latestClock: LATEST_CLOCK,
+  repeatableUntil: null,
+};
+
+const markUse = reusable((db) =>
+  db.update(sessions).set(USED_NOW).where(THIS_SESSION).prepare('mark_use'),
+);
+
+const moveToGeneration = reusable((db) => {
+  const generation = sql`${sql.placeholder('generation')}::int`;
+  return db
+    .update(sessions)
+    .set({ generation, ...USED_NOW })
+    .from(users)
+    .where(
+      and(
+        THIS_SESSION,
+        eq(users.id, sessions.userId),
+        sql`${sessions.generation} in (${generation} - 1, ${generation})`,
+        not(hasLapsed(NOW)),
+      ),
+    )
+    .returning(callerColumns)
+    .prepare('move_to_generation');
+});
 
 /** The device has its tokens, so the request that signed it in can no longer be repeated. */
 export async function markFirstUse(db: Queryable, now: Date, sessionId: string): Promise<void> {
-  await db.update(sessions).set(usedAt(now)).where(eq(sessions.id, sessionId));
+  await markUse(db).execute({ sessionId, now });
 }
 
 /**
@@ -45,21 +67,8 @@ export async function renewSignIn(
 ): Promise<{ tokens: TokenPair; caller: Caller }> {
   const presented = tokens.readRefresh(refreshToken);
   if (!presented) throw signInEnded();
-  const now = clock.now();
   const next = { sessionId: presented.sessionId, generation: presented.generation + 1 };
-  const [caller] = await db
-    .update(sessions)
-    .set({ generation: next.generation, ...usedAt(now) })
-    .from(users)
-    .where(
-      and(
-        eq(sessions.id, next.sessionId),
-        eq(users.id, sessions.userId),
-        inArray(sessions.generation, [presented.generation, next.generation]),
-        not(hasLapsed(now)),
-      ),
-    )
-    .returning(callerColumns);
+  const [caller] = await moveToGeneration(db).execute({ ...next, now: clock.now() });
   if (!caller) throw signInEnded();
   return { tokens: tokens.issue(next), caller };
 }

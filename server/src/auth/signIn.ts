@@ -1,10 +1,10 @@
 import type { SignInRequest } from '@companion/core/api/account';
 import { isUsablePublicKey } from '@companion/core/pass/publicKey';
 import { maySignIn } from '@companion/core/people/status';
-import { and, desc, eq, gt, inArray } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import { RUNNING_TIME } from '../documents/runningTime';
 import { sessions } from '../documents/tables';
-import type { Queryable } from '../platform/database';
+import { placeholders, reusable, type Queryable } from '../platform/database';
 import { ApiError } from '../platform/errors';
 import type { Services } from '../platform/services';
 import type { ServiceRecord } from '../records/lockRecord';
@@ -15,6 +15,36 @@ import { endSessions } from './sessions';
 import type { SessionGeneration } from './tokens';
 
 const DEVICES_PER_MEMBER = 5;
+
+const shareRecord = reusable((db) =>
+  db
+    .select()
+    .from(users)
+    .where(isRecordOf(placeholders('serviceNumber', 'email')))
+    .for('share')
+    .prepare('share_signing_record'),
+);
+
+const surplusDevices = reusable((db) =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.userId, sql.placeholder('userId')))
+    .orderBy(desc(sessions.agedFrom), desc(sessions.lastUsedAt), desc(sessions.number))
+    .offset(DEVICES_PER_MEMBER - 1)
+    .prepare('surplus_devices'),
+);
+
+const addSession = reusable((db) =>
+  db
+    .insert(sessions)
+    .values({
+      ...placeholders('id', 'number', 'userId', 'deviceName', 'devicePublicKey'),
+      ...placeholders('requestDigest', 'repeatableUntil', 'signedInAt', 'lastUsedAt'),
+      agedFrom: RUNNING_TIME,
+    })
+    .prepare('add_session'),
+);
 
 /** The very same request gets the same sign-in again, since its reply may have been lost. */
 export async function signIn(
@@ -50,7 +80,7 @@ export async function signIn(
     const device = { userId: record.id, deviceName: request.deviceName || null, signedInAt: now };
     const number = await recordSignIn(tx, { ...device, sessionId: id });
     await makeRoomForDevice(tx, now, record);
-    await tx.insert(sessions).values({
+    await addSession(tx).execute({
       ...device,
       id,
       number,
@@ -58,7 +88,6 @@ export async function signIn(
       requestDigest,
       repeatableUntil: redeemed.expiresAt,
       lastUsedAt: now,
-      agedFrom: RUNNING_TIME,
     });
     return id;
   });
@@ -68,7 +97,7 @@ export async function signIn(
 
 /** The lock keeps a freeze, a discharge or a change of address from missing this sign-in. */
 async function lockSigningRecord(tx: Queryable, request: SignInRequest): Promise<ServiceRecord> {
-  const [record] = await tx.select().from(users).where(isRecordOf(request)).for('share');
+  const [record] = await shareRecord(tx).execute(request);
   if (record && maySignIn(record)) return record;
   throw new ApiError(404, 'recordNotFound', {
     uk: 'Запис про вашу службу не знайдено; зверніться до своєї частини',
@@ -77,12 +106,7 @@ async function lockSigningRecord(tx: Queryable, request: SignInRequest): Promise
 }
 
 async function makeRoomForDevice(tx: Queryable, now: Date, record: ServiceRecord): Promise<void> {
-  const longestUnused = await tx
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(eq(sessions.userId, record.id))
-    .orderBy(desc(sessions.agedFrom), desc(sessions.lastUsedAt), desc(sessions.number))
-    .offset(DEVICES_PER_MEMBER - 1);
+  const longestUnused = await surplusDevices(tx).execute({ userId: record.id });
   if (longestUnused.length === 0) return;
   const ids = longestUnused.map(({ id }) => id);
   const by = { actor: record.serviceNumber, cause: 'device-limit' };

@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** PostgreSQL or the embedded database. Columns are snake_case in SQL. */
@@ -26,6 +26,26 @@ export interface Connection {
   lanes: Record<LaneName, Database>;
   listen(channel: string, listener: Listener): Promise<void>;
   close(): Promise<void>;
+}
+
+/**
+ * Gives a statement that is built once for each connection, where `.prepare()` alone would be tied
+ * to one transaction. Building and planning a statement cost several times more than running it.
+ */
+export function reusable<Statement>(
+  prepare: (db: Queryable) => Statement,
+): (db: Queryable) => Statement {
+  const built = new WeakMap<object, Statement>();
+  return (db) => {
+    const statement = built.get(db._.session) ?? prepare(db);
+    built.set(db._.session, statement);
+    return statement;
+  };
+}
+
+export function placeholders<Name extends string>(...names: Name[]): Record<Name, Placeholder> {
+  const entries = names.map((name) => [name, sql.placeholder(name)]);
+  return Object.fromEntries(entries) as Record<Name, Placeholder>;
 }
 
 /** Rows of raw SQL. The drivers differ on `bigint` and on times: cast those in the query. */

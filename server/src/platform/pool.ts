@@ -42,7 +42,13 @@ export function databaseOver(lend: Lend, pace?: () => Promise<void>): Database {
     return new NodePgDatabase(dialect, session, undefined);
   }
   const db = over(lend);
+  // Kept with its connection, so that `reusable` statements outlive a transaction.
+  const onClient = new WeakMap<pg.PoolClient, Database>();
   db.transaction = (work, options) =>
-    lend((client) => over((use) => use(client)).transaction(work, options));
+    lend((client) => {
+      const own = onClient.get(client) ?? over((use) => use(client));
+      onClient.set(client, own);
+      return own.transaction(work, options);
+    });
   return db;
 }

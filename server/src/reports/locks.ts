@@ -1,6 +1,6 @@
 import { actingRole } from '@companion/core/people/status';
-import { eq } from 'drizzle-orm';
-import type { Queryable } from '../platform/database';
+import { eq, sql } from 'drizzle-orm';
+import { reusable, type Queryable } from '../platform/database';
 import type { ServiceRecord } from '../records/lockRecord';
 import { units, users } from '../records/tables';
 import { refuse } from './refuse';
@@ -13,10 +13,21 @@ import { reports, type ReportRow } from './tables';
 /** Whoever acts on a report, in the role whose powers they have now. */
 export type Actor = ServiceRecord & { userId: string; unitCode: string };
 
+const ID = sql.placeholder('id');
+const findUnit = reusable((db) =>
+  db.select().from(units).where(eq(units.id, ID)).prepare('find_actor_unit'),
+);
+const lockUser = reusable((db) =>
+  db.select().from(users).where(eq(users.id, ID)).for('no key update').prepare('lock_actor'),
+);
+const lockRow = reusable((db) =>
+  db.select().from(reports).where(eq(reports.id, ID)).for('no key update').prepare('lock_report'),
+);
+
 async function actorFrom(tx: Queryable, [record]: ServiceRecord[]): Promise<Actor> {
   if (!record) throw refuse(404, 'reportNotFound');
   // Not a join: after waiting for an import, a join would look for the old unit and find no row.
-  const [unit] = await tx.select().from(units).where(eq(units.id, record.unitId));
+  const [unit] = await findUnit(tx).execute({ id: record.unitId });
   if (!unit) throw refuse(409, 'unknownUnit');
   return { ...record, role: actingRole(record), userId: record.id, unitCode: unit.code };
 }
@@ -27,10 +38,7 @@ export async function readActor(tx: Queryable, userId: string): Promise<Actor> {
 
 /** Also makes one person's requests take turns, so that a retry finds what the first one wrote. */
 export async function lockActor(tx: Queryable, userId: string): Promise<Actor> {
-  return actorFrom(
-    tx,
-    await tx.select().from(users).where(eq(users.id, userId)).for('no key update'),
-  );
+  return actorFrom(tx, await lockUser(tx).execute({ id: userId }));
 }
 
 export async function lockAuthorOf(tx: Queryable, reportId: string): Promise<ServiceRecord> {
@@ -41,7 +49,7 @@ export async function lockAuthorOf(tx: Queryable, reportId: string): Promise<Ser
 }
 
 export async function lockReportIfAny(tx: Queryable, id: string): Promise<ReportRow | undefined> {
-  const [report] = await tx.select().from(reports).where(eq(reports.id, id)).for('no key update');
+  const [report] = await lockRow(tx).execute({ id });
   return report;
 }
 

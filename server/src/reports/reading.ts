@@ -4,7 +4,7 @@ import { isOpen } from '@companion/core/reports/transitions';
 import { kyivDate } from '@companion/core/time/kyiv';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { queryRows, type Queryable } from '../platform/database';
+import { queryRows, reusable, type Queryable } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
 import { units, users } from '../records/tables';
 import { partyTo, reviewersOf, type Person } from './access';
@@ -44,9 +44,8 @@ export interface Officer {
   position: string | null;
 }
 
-/** Refuses with 404 unless the person may read the report. */
-export async function loadReport(db: Queryable, person: Person, id: string): Promise<StoredReport> {
-  const [stored] = await db
+const findReport = reusable((db) =>
+  db
     .select({
       ...withTimeline,
       member: users,
@@ -63,7 +62,13 @@ export async function loadReport(db: Queryable, person: Person, id: string): Pro
     .from(reports)
     .innerJoin(users, eq(users.id, reports.userId))
     .leftJoin(contractTerms, sql`${contractTerms.id} = ${reports.contract} -> 'term' ->> 'id'`)
-    .where(eq(reports.id, id));
+    .where(eq(reports.id, sql.placeholder('id')))
+    .prepare('find_report'),
+);
+
+/** Refuses with 404 unless the person may read the report. */
+export async function loadReport(db: Queryable, person: Person, id: string): Promise<StoredReport> {
+  const [stored] = await findReport(db).execute({ id });
   if (!stored) throw refuse(404, 'reportNotFound');
   partyTo(stored.row, person);
   return stored;
