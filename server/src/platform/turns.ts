@@ -3,10 +3,10 @@ import type { RouteOptions } from 'fastify';
 import { Outage } from './errors';
 
 export const MAX_WAITING_REQUESTS = 2000;
-/** For how long steps may run, as a share of the time for which they last gave way. */
-const SHARE = 0.25;
-/** So that a verdict that hangs, or an endless crowd of connections, stops nothing else. */
-const LONGEST_WAIT_MS = 20;
+/** So that a verdict that hangs, or an endless crowd of them, stops nothing else. */
+const MOST_PATIENCE_MS = 20;
+/** Each millisecond of steps earns this many of giving way, so they keep a fifth of the thread. */
+const PATIENCE_EARNED = 4;
 
 export type Rank = 'main' | 'content';
 
@@ -20,6 +20,8 @@ const queues = Object.values(waiting);
 const urgent = new Set<Promise<unknown>>();
 let hasAccepted = false;
 let isRunning = false;
+/** For how much longer the steps will give way. Below zero, they are owed time. */
+let patienceMs = MOST_PATIENCE_MS;
 
 /**
  * Resolves when the caller may take its next step. Verdicts share one thread with all other work,
@@ -61,30 +63,35 @@ export function noteConnection(): void {
   hasAccepted = true;
 }
 
+/** Takes at least one turn of the loop, which lets new verdicts in and their replies out. */
 async function giveWay(): Promise<void> {
-  const until = performance.now() + LONGEST_WAIT_MS;
+  const until = performance.now() + patienceMs;
   do {
     hasAccepted = false;
+    if (urgent.size > 0 && patienceMs > 0) {
+      await Promise.race([Promise.allSettled(urgent), sleep(patienceMs)]);
+    }
     await nextTurn();
-  } while (hasAccepted && performance.now() < until);
-  if (urgent.size === 0) return;
-  await Promise.race([Promise.allSettled(urgent), sleep(LONGEST_WAIT_MS)]);
-  // Lets their replies out.
-  await nextTurn();
+    patienceMs = Math.max(-MOST_PATIENCE_MS, until - performance.now());
+  } while ((hasAccepted || urgent.size > 0) && patienceMs > 0);
+}
+
+async function runStep(step?: () => void): Promise<void> {
+  const startedAt = performance.now();
+  step?.();
+  // This comes after all that the step does before it next waits.
+  await new Promise((done) => process.nextTick(done));
+  const earnedMs = PATIENCE_EARNED * (performance.now() - startedAt);
+  patienceMs = Math.min(MOST_PATIENCE_MS, patienceMs + earnedMs);
 }
 
 async function runSteps(): Promise<void> {
   isRunning = true;
   const firstQueue = (): (() => void)[] | undefined => queues.find((queue) => queue.length > 0);
-  for (let until = 0; firstQueue();) {
-    if (performance.now() >= until) {
-      const leftAt = performance.now();
-      await giveWay();
-      until = performance.now() + SHARE * (performance.now() - leftAt);
-    }
-    firstQueue()?.shift()?.();
-    // This comes after all that the step does before it next waits.
-    await new Promise((done) => process.nextTick(done));
+  while (firstQueue()) {
+    await giveWay();
+    do await runStep(firstQueue()?.shift());
+    while (patienceMs < 0 && firstQueue());
   }
   isRunning = false;
 }
