@@ -1,7 +1,8 @@
+import { SIGN_IN_CODE_DIGITS } from '@companion/core/api/account';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../../scripts/postgres.mjs';
 import { serverPath } from '../paths';
-import { Client } from '../testing/client';
+import { Client, newDeviceKey } from '../testing/client';
 import { createScratchDatabase, hasPostgres, queryOnce } from '../testing/postgres';
 import { runCli, spawnCli, startServerProcess } from '../testing/processes';
 
@@ -78,7 +79,10 @@ describe.runIf(hasPostgres)('on PostgreSQL', () => {
     const pair = { serviceNumber: '55512345', email: 'somebody@example.org' };
     expect((await server.guest.post('/auth/code', pair)).status).toBe(503);
     await queryOnce(settings.DATABASE_URL, 'alter table users rename email to gone');
-    expect((await server.guest.post('/auth/code', pair)).status).toBe(500);
+    // The statement that fails has the number and the address as its parameters.
+    const code = '0'.repeat(SIGN_IN_CODE_DIGITS);
+    const signIn = { ...pair, code, devicePublicKey: newDeviceKey().devicePublicKey };
+    expect((await server.guest.post('/auth/verify', signIn)).status).toBe(500);
     await server.guest.get('/reports?q=somebody');
     await server.guest.get('/somebody');
 
