@@ -44,3 +44,24 @@ test('a decided row changes where it stands, and is overdue no longer', () => {
     pages: [{ items: [{ ...row, ...decided, overdue: false }] }],
   });
 });
+
+test.each([
+  ['the echo of a change already shown leaves it alone', 2, 1],
+  ['a newer change starts it again', 3, 2],
+])('while a list is being fetched, %s', async (_, version, fetches) => {
+  const change = { status: 'inReview', order: null } as const;
+  const list = { pages: [{ items: [{ id: 'r1', version: 2, ...change }] }] };
+  const queryFn = jest.fn(() => new Promise((arrive) => setTimeout(arrive, 2000, list)));
+  queryClient.setQueryData(queueKeys.lists, list);
+  const screen = new QueryObserver(queryClient, {
+    queryKey: queueKeys.lists,
+    queryFn,
+    staleTime: 0,
+  });
+  const leave = screen.subscribe(() => undefined);
+
+  applyToQueue({ ...change, version, reportId: 'r1', authorId: 'a', actorId: 'b' });
+  await jest.advanceTimersByTimeAsync(4000);
+  expect(queryFn).toHaveBeenCalledTimes(fetches);
+  leave();
+});

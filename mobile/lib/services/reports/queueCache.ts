@@ -14,8 +14,8 @@ export const queueKeys = {
   report: (id: string) => ['queue', 'report', id],
 } as const;
 
-const holds = (list: QueuePages | undefined, id: string) =>
-  list?.pages.some(({ items }) => items.some((item) => item.id === id)) ?? false;
+const rowIn = (list: QueuePages | undefined, id: string): QueueItem | undefined =>
+  list?.pages.flatMap(({ items }) => items).find((item) => item.id === id);
 
 /** Refetches what is in view under that key, and marks the rest as out of date. */
 export function refreshQueue(queryKey: QueryKey = queueKeys.all): void {
@@ -42,13 +42,16 @@ export function applyToQueue({ reportId, status, version, order, actorId }: Repo
 
   for (const [key, list] of queryClient.getQueriesData<QueuePages>({ queryKey: queueKeys.lists })) {
     const { isInvalidated, fetchStatus } = queryClient.getQueryState(key) ?? {};
-    const patchable = list && holds(list, reportId);
-    if (patchable) {
+    const row = rowIn(list, reportId);
+    // A reviewer's own change comes twice: as the reply, and as an event.
+    const isNews = list && row && row.version < version;
+    if (isNews) {
       const pages = list.pages.map((page) => ({ ...page, items: page.items.map(changed) }));
       queryClient.setQueryData<QueuePages>(key, { ...list, pages });
     }
     // A fetch under way would put back the pages that it started with.
-    if (!patchable || reorders || isInvalidated || fetchStatus === 'fetching') refreshQueue(key);
+    const mayBeLost = isNews && (isInvalidated || fetchStatus === 'fetching');
+    if (!row || reorders || mayBeLost) refreshQueue(key);
   }
 
   const open = queryClient.getQueryData<Report>(queueKeys.report(reportId));
