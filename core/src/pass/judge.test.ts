@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils.js';
+import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import { decode, encode, Tagged } from 'cborg';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
@@ -8,6 +8,7 @@ import { issuerMessage, writeClaims, writeCredential, writeHeader } from './cred
 import { judgeCode, replyOf, type PassState } from './judge';
 import { nobleVerify } from './nobleSignatures';
 import { presentCode } from './present';
+import type { PassIdentity } from './series';
 import {
   exampleClaims,
   exampleCode,
@@ -107,12 +108,28 @@ describe('the order of verdicts', () => {
   });
 });
 
+describe('a listed series', () => {
+  const listing = (hex: string) => ({ ...exampleTrust, withdrawn: hexToBytes(hex) });
+  const [implied, named] = ['cab03903186c', '0102030405ff'];
+
+  it('withdraws a pass whose id implies it', async () => {
+    expect(await outcome(code, shownAt, listing(implied))).toBe('withdrawn');
+    expect(await outcome(code, shownAt, listing(named))).toBe('valid');
+  });
+
+  it('withdraws a pass that names it, whatever the id implies', async () => {
+    const naming = await exampleCode({ namedSeries: hexToBytes(named) });
+    expect(await outcome(naming, shownAt, listing(named))).toBe('withdrawn');
+    expect(await outcome(naming, shownAt, listing(implied))).toBe('valid');
+  });
+});
+
 describe('a verifier that looks passes up', () => {
   async function judgeAs(state: PassState, text = code) {
-    const findPass = vi.fn(async (_: Uint8Array) => state);
+    const findPass = vi.fn(async (_: PassIdentity) => state);
     const authority = { issuedAt: 0, keys: exampleTrust.keys, findPass };
     const { verdict, reason } = await judgeCode(text, authority, shownAt, nobleVerify);
-    return { verdict, reason, asked: findPass.mock.calls.flat() };
+    return { verdict, reason, asked: findPass.mock.calls.map(([pass]) => pass.passId) };
   }
 
   it.each([
@@ -155,6 +172,8 @@ describe('structure', () => {
     ['a fractional time', (claims) => claims.set(4, expiresAt - 0.5)],
     ['a tagged time', (claims) => claims.set(4, new Tagged(1, expiresAt))],
     ['a short pass id', (claims) => claims.set(7, passId.slice(1))],
+    ['a short series', (claims) => claims.set(2, 'AAAA')],
+    ['a series that is no text', (claims) => claims.set(2, passId)],
     ['no device key', (claims) => claims.set(8, new Map())],
     ['an unknown kind', (claims) => claims.set(HOLDER, [2, fullName, 3, null])],
     ['a name that is no text', (claims) => claims.set(HOLDER, [0, 7, 3, null])],

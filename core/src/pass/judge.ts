@@ -3,6 +3,7 @@ import type { VerifyReply } from '../api/documents';
 import { minuteOf, proofMessage, readCode, type Presentation } from './code';
 import { issuerMessage, readCredential, type Credential } from './credential';
 import { cleanScan, kindOfScan } from './scannedText';
+import { seriesOf, type PassIdentity } from './series';
 import { isWithdrawn, type IssuerKey, type Trust } from './trust';
 import {
   CLOCK_TOLERANCE_SECONDS,
@@ -21,7 +22,7 @@ export interface Authority {
   issuedAt: number;
   keys: readonly IssuerKey[];
   /** Asked once for a code whose key is known. The answer counts only if the signatures hold. */
-  findPass(passId: Uint8Array): PassState | Promise<PassState>;
+  findPass(pass: PassIdentity): PassState | Promise<PassState>;
 }
 
 export interface Judgement {
@@ -53,9 +54,13 @@ function parse(code: string): [Presentation, Credential] | null {
   }
 }
 
-function findPass(trust: Trust | Authority, passId: Uint8Array): PassState | Promise<PassState> {
-  if ('findPass' in trust) return trust.findPass(passId);
-  return isWithdrawn(trust, passId) ? 'withdrawn' : 'inForce';
+/** What a withdrawal list, held as sorted runs of ids, says of a pass. */
+export function findInList(
+  runs: readonly Pick<Trust, 'withdrawn'>[],
+  pass: PassIdentity,
+): PassState {
+  const isListed = (id: Uint8Array): boolean => runs.some((run) => isWithdrawn(run, id));
+  return isListed(pass.passId) || isListed(seriesOf(pass)) ? 'withdrawn' : 'inForce';
 }
 
 /** The one verdict that phones, the server and the command line all give. No text makes it throw. */
@@ -79,7 +84,7 @@ export async function judgeCode(
   const [isIssued, isProven, pass] = await Promise.all([
     verify(signature, issuerMessage(header, payload), issuerKey),
     verify(proof, proofMessage(credential, minute), claims.devicePublicKey),
-    findPass(trust, claims.passId),
+    'findPass' in trust ? trust.findPass(claims) : findInList([trust], claims),
   ]);
   if (!isIssued || !isProven) return refusal('badSignature');
 

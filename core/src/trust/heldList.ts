@@ -1,5 +1,5 @@
-import type { Authority } from '../pass/judge';
-import { isWithdrawn, type IssuerKey, type Trust } from '../pass/trust';
+import { findInList, type Authority } from '../pass/judge';
+import type { IssuerKey, Trust } from '../pass/trust';
 import { lastPageOf, type Head, type Page } from './records';
 
 /** By mark. */
@@ -89,6 +89,6 @@ export function trustOf(list: HeldList): PhoneTrust | null {
     issuedAt: list.issuedAt,
     keys: list.keys,
     completeAt,
-    findPass: (passId) => (runs.some((run) => isWithdrawn(run, passId)) ? 'withdrawn' : 'inForce'),
+    findPass: (pass) => findInList(runs, pass),
   };
 }

@@ -1,5 +1,5 @@
 import { phone, signInAs, startApp, type Reply } from './testing/phone';
-import { exampleTrust, vectors } from '@companion/core/pass/testing/example';
+import { exampleClaims, exampleTrust, vectors } from '@companion/core/pass/testing/example';
 import {
   HOUR,
   MORNING,
@@ -18,6 +18,7 @@ jest.mock('expo-haptics', () => ({
 const NOON = MORNING + 4 * HOUR;
 const mockVibrations: string[] = [];
 const withdrawnIn010 = exampleTrust.withdrawn.subarray(0, 6);
+const passWith = (passId: Uint8Array) => ({ ...exampleClaims, passId });
 
 beforeEach(() => {
   mockVibrations.length = 0;
@@ -50,7 +51,10 @@ test('the list is in files after a restart, with no request', async () => {
   await syncedWith(list);
 
   const trust = await (await restart()).loadTrust();
-  expect([trust?.completeAt, trust?.findPass(list.ids[129]!)]).toEqual([MORNING, 'withdrawn']);
+  expect([trust?.completeAt, trust?.findPass(passWith(list.ids[129]!))]).toEqual([
+    MORNING,
+    'withdrawn',
+  ]);
   expect(phone.sent.map(({ path }) => path)).toEqual(['/trust/pages']);
   expect(phone.disk.has('device.trust')).toBe(false);
 });
@@ -105,7 +109,10 @@ test('the list of 0.1.0 opens whole, takes a hand-over, and goes at the first sy
   await jest.advanceTimersByTimeAsync(0);
 
   const trust = await (await restart()).loadTrust();
-  expect([trust?.completeAt, trust?.findPass(withdrawnIn010)]).toEqual([NOON, 'withdrawn']);
+  expect([trust?.completeAt, trust?.findPass(passWith(withdrawnIn010))]).toEqual([
+    NOON,
+    'withdrawn',
+  ]);
   await syncedWith(list);
   expect(phone.disk.has('device.trust')).toBe(false);
 });

@@ -1,5 +1,6 @@
 import type { QrToken } from '@companion/core/api/documents';
 import { issueCredential } from '@companion/core/pass/issue';
+import { seriesToName } from '@companion/core/pass/series';
 import type { DocumentKind } from '@companion/core/pass/types';
 import { fullNameOf } from '@companion/core/people/names';
 import { credentialExpiry } from '@companion/core/people/status';
@@ -12,7 +13,8 @@ import type { Services } from '../platform/services';
 import { signInRequired } from '../platform/signInRequired';
 import { photos, users } from '../records/tables';
 import { createActiveSigner } from './issuerKeys';
-import { afterLastCredential, createPass, LATEST_CLOCK } from './passes';
+import { afterLastCredential, LATEST_CLOCK } from './passes';
+import { createPass, currentSeries } from './series';
 import { issuerKeys, passes, sessions } from './tables';
 
 /** Null when the caller holds no valid document of that kind. */
@@ -37,6 +39,7 @@ function holdingLookup(db: Database, kind: DocumentKind) {
       devicePublicKey: sessions.devicePublicKey,
       latestClock: sql`${LATEST_CLOCK}`.mapWith(sessions.lastUsedAt),
       passId: passes.id,
+      series: passes.series,
       photoHash: photos.hash,
       key: { id: issuerKeys.id, sealedSeed: issuerKeys.sealedSeed },
     })
@@ -66,12 +69,13 @@ export function createCredentialSigner(services: Services): CredentialSigner {
     await db.transaction(async (tx) => {
       // Waits for a revocation or sign-out under way, which could not see the new pass.
       await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('share');
-      const live = await tx
+      const [live] = await tx
         .update(sessions)
         .set({ latestClock: sql`greatest(${LATEST_CLOCK}, ${clock.now()}::timestamptz)` })
-        .where(eq(sessions.id, sessionId))
-        .returning({ id: sessions.id });
-      if (live.length > 0) await createPass(tx, { userId, sessionId, kind });
+        .from(users)
+        .where(and(eq(sessions.id, sessionId), eq(users.id, userId)))
+        .returning({ devicePublicKey: sessions.devicePublicKey, series: currentSeries(kind) });
+      if (live) await createPass(tx, { userId, sessionId, kind, ...live });
     });
   }
 
@@ -89,8 +93,19 @@ export function createCredentialSigner(services: Services): CredentialSigner {
 
     const issuedAt = Math.floor(now.getTime() / 1000);
     const fullName = fullNameOf(holding);
+    const namedSeries = seriesToName(holding.series, { passId, devicePublicKey, kind });
     const credential = await issueCredential(
-      { issuedAt, expiresAt, passId, devicePublicKey, kind, fullName, rankId, photoHash },
+      {
+        issuedAt,
+        expiresAt,
+        passId,
+        namedSeries,
+        devicePublicKey,
+        kind,
+        fullName,
+        rankId,
+        photoHash,
+      },
       signerFor(key),
     );
     return {

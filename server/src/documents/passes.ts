@@ -1,9 +1,4 @@
-import { randomBytes } from 'node:crypto';
-import {
-  CREDENTIAL_LIFE_SECONDS,
-  PASS_ID_BYTES,
-  type DocumentKind,
-} from '@companion/core/pass/types';
+import { CREDENTIAL_LIFE_SECONDS, type DocumentKind } from '@companion/core/pass/types';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Queryable } from '../platform/database';
 import { auditLog } from '../platform/tables';
@@ -29,18 +24,6 @@ export interface Withdrawer {
 /** When every credential issued up to `now` will have expired. */
 export function afterLastCredential(now: Date): Date {
   return new Date(now.getTime() + KEEP_SECONDS * 1000);
-}
-
-/** Gives the sign-in a pass of this kind, unless it has one. */
-export async function createPass(
-  tx: Queryable,
-  owner: { userId: string; sessionId: string; kind: DocumentKind },
-): Promise<void> {
-  const { userId, sessionId, kind } = owner;
-  await tx
-    .insert(passes)
-    .values({ id: randomBytes(PASS_ID_BYTES), userId, sessionId, kind })
-    .onConflictDoNothing();
 }
 
 /** A pass that gets no more credentials is kept past the latest expiry ever signed for it. */

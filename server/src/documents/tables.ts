@@ -50,6 +50,8 @@ export const passes = pgTable(
     userId: uuid().references(() => users.id),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
+    /** Null for a row that never had a sign-in here, such as a withdrawn series itself. */
+    series: bytes(),
     withdrawn: boolean().notNull().default(false),
     /** Set once no more credentials are issued for it: by then the last has expired. */
     keepUntil: instant(),
@@ -59,6 +61,7 @@ export const passes = pgTable(
   (pass) => [
     uniqueIndex().on(pass.sessionId, pass.kind),
     index().on(pass.userId),
+    index().on(pass.series),
     index('passes_withdrawn')
       .on(pass.id)
       .where(sql`${pass.withdrawn}`),
@@ -75,6 +78,17 @@ export const spentPasses = pgTable(
   },
   (pass) => [index().on(pass.keepUntil)],
 );
+
+/** One row. See `series.ts`. */
+export const seriesState = pgTable('series_state', {
+  onlyRow: boolean().primaryKey().default(true),
+  /** Keeps a series from telling whose it is. Not from SECRET_KEY, which an import runs without. */
+  secret: bytes().notNull(),
+  /** By then every credential that the last restore lost has expired. */
+  lostUntil: instant(),
+  /** The running time at which `lostUntil` was set. */
+  agedFrom: integer().notNull().default(0),
+});
 
 export const issuerKeys = pgTable(
   'issuer_keys',

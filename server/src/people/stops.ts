@@ -1,4 +1,5 @@
 import type { StatusFlags } from '@companion/core/api/people';
+import { DOCUMENT_KINDS, type DocumentKind } from '@companion/core/pass/types';
 import {
   defenderIdStatusOf,
   documentStatusOf,
@@ -6,10 +7,10 @@ import {
   stoppedPasses,
 } from '@companion/core/people/status';
 import { flagsOf } from '@companion/core/people/statusChange';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
-import { withdrawPasses } from '../documents/passes';
-import { passes, sessions } from '../documents/tables';
+import { withdrawHoldings } from '../documents/series';
+import { sessions } from '../documents/tables';
 import type { Queryable } from '../platform/database';
 import { amendRecord, type Amendment } from '../records/amendRecord';
 import type { ServiceRecord } from '../records/lockRecord';
@@ -34,8 +35,7 @@ export async function setStatus(
 
   const by = { actor: act.actor, cause: 'status' };
   if (!maySignIn(after)) await endSessions(tx, act.at, eq(sessions.userId, after.id), by);
-  const stopped = inArray(passes.kind, stoppedPasses(after));
-  await withdrawPasses(tx, act.at, sql`${eq(passes.userId, after.id)} and ${stopped}`, by);
+  await withdrawHoldings(tx, act.at, holdingsOf(after.id, stoppedPasses(after)), by);
 
   const [from, to] = [describeStatus(before, act.at), describeStatus(after, act.at)];
   await auditAct(tx, after, act, 'status', { from, to, was, set: flags });
@@ -78,8 +78,12 @@ async function endAccess(
 ): Promise<number> {
   const ended = await endSessions(tx, at, eq(sessions.userId, id), { actor, cause });
   // Passes from before a restore have no sign-in.
-  await withdrawPasses(tx, at, eq(passes.userId, id), { actor, cause });
+  await withdrawHoldings(tx, at, holdingsOf(id, DOCUMENT_KINDS), { actor, cause });
   return ended;
+}
+
+function holdingsOf(userId: string, kinds: readonly DocumentKind[]): SQL {
+  return sql`select ${userId}::uuid as user_id, unnest(${sql.param(kinds)}::text[]) as kind`;
 }
 
 /** For the operator and the audit log. */

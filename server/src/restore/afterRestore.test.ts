@@ -1,57 +1,26 @@
-import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { passTime } from '../auth/testing/passTime';
 import { newPerson } from '../auth/testing/samples';
 import { cleanUp } from '../cleanUp';
 import { listKeys } from '../documents/issuerKeys';
-import { scratchFolder } from '../imports/testing/files';
-import { hasPostgres, saveDump } from '../testing/postgres';
-import { HOUR, MINUTE } from '../testing/testClock';
-import { startTestServer, type TestServer } from '../testing/testServer';
+import { hasPostgres } from '../testing/postgres';
+import { HOUR } from '../testing/testClock';
+import {
+  backUp,
+  folder,
+  MEMBER,
+  NEWCOMER,
+  reasonFor,
+  replay,
+  restore,
+  run,
+  server,
+  setStatus,
+  setUpDrills,
+  type Pass,
+} from './testing/drill';
 
-type Pass = (now: Date) => Promise<string>;
-
-const MEMBER = { serviceNumber: '00100001', email: 'member@example.org' };
-const NEWCOMER = `service_number,email,last_name,first_name,birth_date,rank,unit_code,issuer,document_status
-777,new@example.org,Бондар,Іван,2000-01-01,солдат,А0001,Міністерство оборони України,valid
-`;
-
-const folder = scratchFolder();
-let server: TestServer;
-let dump: string;
-
-beforeEach(async () => {
-  server = await startTestServer();
-});
-afterEach(() => server.close());
-afterAll(() => folder.remove());
-
-async function backUp() {
-  dump = folder.write('companion.dump', '');
-  await saveDump(dump, server.databaseUrl!);
-  server.clock.advance(MINUTE);
-}
-
-/** Puts the dump in the place of the database, and gives the log that was saved from that. */
-async function restore() {
-  const log = folder.write('audit.jsonl', (await server.run('audit')).stdout);
-  const now = server.clock.now().getTime();
-  await server.close();
-  server = await startTestServer({ seed: 'none', dump });
-  server.clock.set(new Date(now + MINUTE));
-  return log;
-}
-
-async function run(...args: string[]) {
-  const { code, stdout, stderr } = await server.run(...args);
-  expect(code, stderr).toBe(0);
-  return stdout;
-}
-
-const replay = (log: string) => run('after-restore', '--audit', log);
-const setStatus = (number: string, ...change: string[]) =>
-  run('status', number, ...change, '--reason', 'Order 7');
-const reasonFor = async (pass: Pass) =>
-  (await server.guest.post('/qr-verify', { code: await pass(server.clock.now()) })).body.reason;
+setUpDrills();
 
 function logOf(...entries: object[]) {
   const common = { at: '2027-01-05T09:00:00.000Z', actor: 'operator:anna', action: 'status' };

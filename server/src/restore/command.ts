@@ -2,6 +2,7 @@ import { max, sql } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
 import { signInCodes } from '../auth/tables';
 import { releasePasses } from '../documents/passes';
+import { markPassesLost } from '../documents/series';
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import type { CommandLine, Operator } from '../platform/operator';
@@ -36,11 +37,13 @@ async function afterRestore(operator: Operator, savedLog: string | undefined): P
   const { services, actor, out } = operator;
   const { ended, replayed } = await services.db.transaction(async (tx) => {
     const at = services.clock.now();
+    const by = { actor, cause: ACTION };
     await releasePasses(tx, at);
-    const ended = await endSessions(tx, at, sql`true`, { actor, cause: ACTION });
+    const ended = await endSessions(tx, at, sql`true`, by);
     await tx.delete(signInCodes);
-    const replayed =
-      savedLog === undefined ? null : await replayLog(tx, services, operator.resolvePath(savedLog));
+    const replayed = await markPassesLost(tx, at, by, async () =>
+      savedLog === undefined ? null : replayLog(tx, services, operator.resolvePath(savedLog)),
+    );
     const details = { ended, reapplied: replayed?.reapplied, left: replayed?.left.length };
     await recordAudit(tx, { at, actor, action: ACTION, subject: '', details });
     return { ended, replayed };

@@ -1,9 +1,11 @@
 import { basename } from 'node:path';
+import { DOCUMENT_KINDS } from '@companion/core/pass/types';
 import { kyivDate } from '@companion/core/time/kyiv';
 import { sql, type SQL } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
-import { afterLastCredential, withdrawPasses } from '../documents/passes';
-import { passes, sessions } from '../documents/tables';
+import { afterLastCredential } from '../documents/passes';
+import { withdrawHoldings } from '../documents/series';
+import { sessions } from '../documents/tables';
 import type { ImportRun } from '../imports/run';
 import { queryRows, type Queryable } from '../platform/database';
 import { stopsPass } from '../records/status';
@@ -152,13 +154,16 @@ async function stopWhatNoLongerHolds({ tx, now, actor }: ImportRun): Promise<num
   // A credential already issued may outlast an ID whose last day was brought forward.
   const idCutShort = sql`i.defender_id_valid_until
     < least(i.old_valid_until, ${kyivDate(afterLastCredential(now))}::date)`;
-  // The address counts here too, since a pass from before a restore has no sign-in.
-  const voided = sql`exists (
-    select from changes i join ${users} on ${users.id} = i.user_id
-    where i.user_id = ${passes.userId} and (
-      ${stopsPass(users, passes.kind)} or i.email <> i.old_email
-      or ${idCutShort} and ${passes.kind} = 'defenderId'))`;
-  await withdrawPasses(tx, now, voided, by);
+  const kinds = sql`unnest(${sql.param(DOCUMENT_KINDS)}::text[]) as kind`;
+  const isStopped = stopsPass(users, sql`kind`);
+  // After a restore a pass may have no sign-in, or no record: so addresses and new rows count too.
+  const voided = sql`
+    select i.user_id, kind from changes i join ${users} on ${users.id} = i.user_id, ${kinds}
+    where ${isStopped} or i.email <> i.old_email or ${idCutShort} and kind = 'defenderId'
+    union all
+    select ${users.id}, kind from incoming i join ${users} using (service_number), ${kinds}
+    where i.document_status <> 'valid' and ${isStopped}`;
+  await withdrawHoldings(tx, now, voided, by);
   return ended;
 }
 

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { readCredential } from '@companion/core/pass/credential';
 import { presentCode } from '@companion/core/pass/present';
 import { nodePublicKey, nodeSigner } from '../documents/nodeSignatures';
 
@@ -69,11 +70,19 @@ export class Member extends Client {
     return send();
   }
 
-  /** Fetches a credential, and gives the code that this device would show at any later time. */
-  async fetchPass(kind = 'document') {
+  private async fetchCredential(kind: string) {
     const { status, body } = await this.get(`/qr-token?kind=${kind}`);
     if (status !== 200) throw new Error(`/qr-token answered ${status}`);
-    const credential = Buffer.from(body.credential, 'base64url');
+    return Buffer.from(body.credential, 'base64url');
+  }
+
+  async fetchClaims(kind = 'document') {
+    return readCredential(await this.fetchCredential(kind)).claims;
+  }
+
+  /** Fetches a credential, and gives the code that this device would show at any later time. */
+  async fetchPass(kind = 'document') {
+    const credential = await this.fetchCredential(kind);
     return (now = new Date()) => presentCode(credential, now, nodeSigner(this.deviceSeed));
   }
 

@@ -1,4 +1,3 @@
-import { readCredential } from '@companion/core/pass/credential';
 import { judgeCode } from '@companion/core/pass/judge';
 import { nobleVerify } from '@companion/core/pass/nobleSignatures';
 import { photoHashOf, readPhotoCode } from '@companion/core/pass/photo';
@@ -103,13 +102,14 @@ describe('a pass', () => {
 
   test('names the portrait in the photo code, and keeps its id for one device and kind', async () => {
     const [phone, tablet] = [(await holderOfBoth()).member, (await holderOfBoth()).member];
-    const claimsOf = async (device: Member, kind = 'document') => {
-      const { credential } = (await device.get(`/qr-token?kind=${kind}`)).body;
-      return readCredential(Buffer.from(credential, 'base64url')).claims;
-    };
     const portrait = readPhotoCode((await phone.get('/document')).body.photoCode)!;
-    expect([...(await claimsOf(phone)).photoHash!]).toEqual([...photoHashOf(portrait)]);
-    const all = [claimsOf(phone), claimsOf(phone), claimsOf(phone, 'defenderId'), claimsOf(tablet)];
+    expect([...(await phone.fetchClaims()).photoHash!]).toEqual([...photoHashOf(portrait)]);
+    const all = [
+      phone.fetchClaims(),
+      phone.fetchClaims(),
+      phone.fetchClaims('defenderId'),
+      tablet.fetchClaims(),
+    ];
     const ids = (await Promise.all(all)).map(({ passId }) => passId.join());
     expect(ids[0]).toBe(ids[1]);
     expect(new Set(ids).size).toBe(3);

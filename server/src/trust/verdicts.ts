@@ -1,6 +1,7 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type { VerifyReply } from '@companion/core/api/documents';
 import { judgeCode, replyOf, type PassState } from '@companion/core/pass/judge';
+import type { PassIdentity } from '@companion/core/pass/series';
 import type { IssuerKey } from '@companion/core/pass/trust';
 import type { Verify } from '@companion/core/pass/types';
 import { fullNameOf } from '@companion/core/people/names';
@@ -77,7 +78,7 @@ export function createJudge(services: Services): (code: string) => Promise<Verif
   async function judgeBy({ keySet, keys, verify }: Keys, code: string) {
     const now = services.clock.now();
     let row: Awaited<ReturnType<typeof findRow>>;
-    async function findPass(passId: Uint8Array): Promise<PassState> {
+    async function findPass({ passId }: PassIdentity): Promise<PassState> {
       row = await findRow(Buffer.from(passId).toString('hex'));
       // After a restore, a pass that the dump lacks may well have been withdrawn since.
       if (!row) return 'unknown';

@@ -1,4 +1,5 @@
 import { nobleVerify } from '../../pass/nobleSignatures';
+import { exampleClaims } from '../../pass/testing/example';
 import type { Verify } from '../../pass/types';
 import { fetchList, type ListSource } from '../fetching';
 import { frameOf } from '../frame';
@@ -51,7 +52,8 @@ export class TestPhone<Files extends ListFiles = MemoryFiles> {
   /** How many of these passes it would call withdrawn. */
   async countWithdrawn(passIds: Uint8Array[]): Promise<number> {
     const trust = await this.trust();
-    return passIds.filter((id) => trust?.findPass(id) === 'withdrawn').length;
+    return passIds.filter((passId) => trust?.findPass({ ...exampleClaims, passId }) === 'withdrawn')
+      .length;
   }
 
   async show(count: number, random = Math.random): Promise<string[]> {

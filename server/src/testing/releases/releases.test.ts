@@ -1,6 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { seriesOf } from '@companion/core/pass/series';
+import { DOCUMENT_KINDS } from '@companion/core/pass/types';
+import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { passes } from '../../documents/tables';
 import { Member } from '../client';
 import { hasPostgres } from '../postgres';
 import { startTestServer } from '../testServer';
@@ -24,6 +28,14 @@ describe.runIf(hasPostgres)('a released database', () => {
       holder: { photoUrl: expect.any(String) },
     });
     expect((await judge(saved.codes.withdrawn)).reason).toBe('withdrawn');
+
+    for (const kind of DOCUMENT_KINDS) {
+      const claims = await member.fetchClaims(kind);
+      expect(claims.namedSeries).toBeUndefined();
+      expect(await server.db.$count(passes, eq(passes.series, Buffer.from(seriesOf(claims))))).toBe(
+        1,
+      );
+    }
 
     const pass = await member.fetchPass();
     await member.post('/auth/sign-out');
