@@ -1,4 +1,3 @@
-import { base64urlnopad } from '@scure/base';
 import { encode } from 'cborg';
 import { asBytes, asMap, asText, asTuple, asUnsigned, readCbor } from './cbor';
 import {
@@ -14,7 +13,7 @@ import {
 
 // Map keys and values from COSE (RFC 9052), CWT (RFC 8392) and RFC 8747. `holder` is our own.
 const HEADER = { algorithm: 1, keyId: 4 };
-const CLAIM = { subject: 2, expiresAt: 4, issuedAt: 6, passId: 7, confirmation: 8, holder: -65537 };
+const CLAIM = { expiresAt: 4, issuedAt: 6, passId: 7, confirmation: 8, holder: -65537 };
 const CONFIRMATION_KEY = 1;
 const KEY = { type: 1, curve: -1, x: -2 };
 const EDDSA = -8;
@@ -40,21 +39,21 @@ export function writeHeader(keyId: Uint8Array): Uint8Array {
 }
 
 export function writeClaims(claims: Claims): Uint8Array {
-  const { kind, fullName, rankId, photoHash, namedSeries } = claims;
+  const { kind, fullName, rankId, photoHash } = claims;
   const deviceKey = new Map<number, unknown>([
     [KEY.type, OCTET_KEY_PAIR],
     [KEY.curve, ED25519],
     [KEY.x, claims.devicePublicKey],
   ]);
-  const fields = new Map<number, unknown>([
-    [CLAIM.expiresAt, claims.expiresAt],
-    [CLAIM.issuedAt, claims.issuedAt],
-    [CLAIM.passId, claims.passId],
-    [CLAIM.confirmation, new Map([[CONFIRMATION_KEY, deviceKey]])],
-    [CLAIM.holder, [DOCUMENT_KINDS.indexOf(kind), fullName, rankId, photoHash]],
-  ]);
-  if (namedSeries) fields.set(CLAIM.subject, base64urlnopad.encode(namedSeries));
-  return encode(fields);
+  return encode(
+    new Map<number, unknown>([
+      [CLAIM.expiresAt, claims.expiresAt],
+      [CLAIM.issuedAt, claims.issuedAt],
+      [CLAIM.passId, claims.passId],
+      [CLAIM.confirmation, new Map([[CONFIRMATION_KEY, deviceKey]])],
+      [CLAIM.holder, [DOCUMENT_KINDS.indexOf(kind), fullName, rankId, photoHash]],
+    ]),
+  );
 }
 
 export function writeCredential(
@@ -94,10 +93,6 @@ function readDeviceKey(confirmation: unknown): Uint8Array {
   return asBytes(key.get(KEY.x), PUBLIC_KEY_BYTES);
 }
 
-function readSeries(subject: unknown): Uint8Array {
-  return asBytes(base64urlnopad.decode(asText(subject)), PASS_ID_BYTES);
-}
-
 function readClaims(payload: Uint8Array): Claims {
   const fields = asMap(readCbor(payload));
   const issuedAt = asUnsigned(fields.get(CLAIM.issuedAt));
@@ -110,7 +105,6 @@ function readClaims(payload: Uint8Array): Claims {
     issuedAt,
     expiresAt,
     passId: asBytes(fields.get(CLAIM.passId), PASS_ID_BYTES),
-    namedSeries: fields.has(CLAIM.subject) ? readSeries(fields.get(CLAIM.subject)) : undefined,
     devicePublicKey: readDeviceKey(fields.get(CLAIM.confirmation)),
     kind,
     fullName: asText(fullName),

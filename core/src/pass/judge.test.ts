@@ -8,7 +8,7 @@ import { issuerMessage, writeClaims, writeCredential, writeHeader } from './cred
 import { judgeCode, replyOf, type PassState } from './judge';
 import { nobleVerify } from './nobleSignatures';
 import { presentCode } from './present';
-import type { PassIdentity } from './series';
+import { MASK_CHOICES, passIdFrom, seriesOf, type PassIdentity } from './series';
 import {
   exampleClaims,
   exampleCode,
@@ -18,6 +18,7 @@ import {
   signAsDevice,
 } from './testing/example';
 import vectors from './testing/vectors.json';
+import { DOCUMENT_KINDS } from './types';
 
 type Fields = Map<unknown, unknown>;
 
@@ -109,18 +110,29 @@ describe('the order of verdicts', () => {
 });
 
 describe('a listed series', () => {
-  const listing = (hex: string) => ({ ...exampleTrust, withdrawn: hexToBytes(hex) });
-  const [implied, named] = ['cab03903186c', '0102030405ff'];
+  const listing = (withdrawn: Uint8Array) => ({ ...exampleTrust, withdrawn });
 
-  it('withdraws a pass whose id implies it', async () => {
-    expect(await outcome(code, shownAt, listing(implied))).toBe('withdrawn');
-    expect(await outcome(code, shownAt, listing(named))).toBe('valid');
+  it('withdraws its pass, and no other', async () => {
+    const trust = listing(hexToBytes('b254a4ba130a'));
+    expect(await outcome(code, shownAt, trust)).toBe('withdrawn');
+    expect(await outcome(await exampleCode({ kind: 'defenderId' }), shownAt, trust)).toBe('valid');
   });
 
-  it('withdraws a pass that names it, whatever the id implies', async () => {
-    const naming = await exampleCode({ namedSeries: hexToBytes(named) });
-    expect(await outcome(naming, shownAt, listing(named))).toBe('withdrawn');
-    expect(await outcome(naming, shownAt, listing(implied))).toBe('valid');
+  it('is the same for each of the ids that any device gets from one root', () => {
+    const bytes = (length: number) => fc.uint8Array({ minLength: length, maxLength: length });
+    const binding = fc.record({
+      devicePublicKey: bytes(32),
+      kind: fc.constantFrom(...DOCUMENT_KINDS),
+    });
+    const holds = fc.property(bytes(6), binding, (root, device) => {
+      const ids = Array.from({ length: MASK_CHOICES }, (_, choice) =>
+        passIdFrom(root, device, choice),
+      );
+      expect(new Set(ids.map(String)).size).toBe(MASK_CHOICES);
+      const series = seriesOf({ ...exampleClaims, passId: passIdFrom(root, exampleClaims, 0) });
+      for (const passId of ids) expect(seriesOf({ ...device, passId })).toEqual(series);
+    });
+    fc.assert(holds, { seed: 1, numRuns: 50 });
   });
 });
 
@@ -172,8 +184,6 @@ describe('structure', () => {
     ['a fractional time', (claims) => claims.set(4, expiresAt - 0.5)],
     ['a tagged time', (claims) => claims.set(4, new Tagged(1, expiresAt))],
     ['a short pass id', (claims) => claims.set(7, passId.slice(1))],
-    ['a short series', (claims) => claims.set(2, 'AAAA')],
-    ['a series that is no text', (claims) => claims.set(2, passId)],
     ['no device key', (claims) => claims.set(8, new Map())],
     ['an unknown kind', (claims) => claims.set(HOLDER, [2, fullName, 3, null])],
     ['a name that is no text', (claims) => claims.set(HOLDER, [0, 7, 3, null])],

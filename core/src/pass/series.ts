@@ -1,25 +1,32 @@
-import { equalBytes } from '@noble/curves/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { DOCUMENT_KINDS, PASS_ID_BYTES, type Claims } from './types';
 
 // A member's passes of one kind share a series. A list that holds the series withdraws them all,
-// which is how a server ends passes whose ids it has lost.
+// which is how a server ends passes whose ids it has lost. An id hides the series' root under a
+// mask, so the series adds nothing to a code, and ids in the public list cannot be matched up.
 
 type Binding = Pick<Claims, 'devicePublicKey' | 'kind'>;
-export type PassIdentity = Binding & Pick<Claims, 'passId' | 'namedSeries'>;
+export type PassIdentity = Binding & Pick<Claims, 'passId'>;
 
-/** Turns a series into that device's pass id, and back, so the series adds nothing to a code. */
-export function maskByDevice(id: Uint8Array, { devicePublicKey, kind }: Binding): Uint8Array {
-  // With one mask for both kinds, the public list would show which ids are one member's.
-  const mask = sha256(devicePublicKey).subarray(DOCUMENT_KINDS.indexOf(kind) * PASS_ID_BYTES);
-  return id.map((byte, index) => byte ^ (mask[index] ?? 0));
+/** An id's last four bits choose its mask, so that one device can have several passes in turn. */
+export const MASK_CHOICES = 16;
+const LAST = PASS_ID_BYTES - 1;
+
+/** Its own inverse, but for the last four bits: those become `ending`. */
+function masked(id: Uint8Array, binding: Binding, choice: number, ending: number): Uint8Array {
+  const { devicePublicKey, kind } = binding;
+  const mask = sha256(Uint8Array.of(...devicePublicKey, DOCUMENT_KINDS.indexOf(kind), choice));
+  return Uint8Array.from(id, (byte, index) => {
+    const mixed = byte ^ (mask[index] ?? 0);
+    return index === LAST ? mixed - (mixed % MASK_CHOICES) + ending : mixed;
+  });
+}
+
+export function passIdFrom(root: Uint8Array, binding: Binding, choice: number): Uint8Array {
+  return masked(root, binding, choice, choice);
 }
 
 export function seriesOf(pass: PassIdentity): Uint8Array {
-  return pass.namedSeries ?? maskByDevice(pass.passId, pass);
-}
-
-/** What a credential has to say for its pass to be of that series. */
-export function seriesToName(series: Uint8Array | null, pass: PassIdentity): Claims['namedSeries'] {
-  return series && !equalBytes(series, seriesOf(pass)) ? series : undefined;
+  const root = masked(pass.passId, pass, (pass.passId[LAST] ?? 0) % MASK_CHOICES, 0);
+  return sha256(root).slice(0, PASS_ID_BYTES);
 }

@@ -31,8 +31,6 @@ export interface Claims {
   issuedAt: number;
   expiresAt: number;
   passId: Uint8Array;
-  /** Only where `passId` does not imply the pass's series. See `series.ts`. */
-  namedSeries?: Uint8Array;
   devicePublicKey: Uint8Array;
   kind: DocumentKind;
   fullName: string;

@@ -1,6 +1,5 @@
 import type { QrToken } from '@companion/core/api/documents';
 import { issueCredential } from '@companion/core/pass/issue';
-import { seriesToName } from '@companion/core/pass/series';
 import type { DocumentKind } from '@companion/core/pass/types';
 import { fullNameOf } from '@companion/core/people/names';
 import { credentialExpiry } from '@companion/core/people/status';
@@ -39,7 +38,6 @@ function holdingLookup(db: Database, kind: DocumentKind) {
       devicePublicKey: sessions.devicePublicKey,
       latestClock: sql`${LATEST_CLOCK}`.mapWith(sessions.lastUsedAt),
       passId: passes.id,
-      series: passes.series,
       photoHash: photos.hash,
       key: { id: issuerKeys.id, sealedSeed: issuerKeys.sealedSeed },
     })
@@ -74,7 +72,10 @@ export function createCredentialSigner(services: Services): CredentialSigner {
         .set({ latestClock: sql`greatest(${LATEST_CLOCK}, ${clock.now()}::timestamptz)` })
         .from(users)
         .where(and(eq(sessions.id, sessionId), eq(users.id, userId)))
-        .returning({ devicePublicKey: sessions.devicePublicKey, series: currentSeries(kind) });
+        .returning({
+          devicePublicKey: sessions.devicePublicKey,
+          root: currentSeries(kind, 'root'),
+        });
       if (live) await createPass(tx, { userId, sessionId, kind, ...live });
     });
   }
@@ -93,19 +94,8 @@ export function createCredentialSigner(services: Services): CredentialSigner {
 
     const issuedAt = Math.floor(now.getTime() / 1000);
     const fullName = fullNameOf(holding);
-    const namedSeries = seriesToName(holding.series, { passId, devicePublicKey, kind });
     const credential = await issueCredential(
-      {
-        issuedAt,
-        expiresAt,
-        passId,
-        namedSeries,
-        devicePublicKey,
-        kind,
-        fullName,
-        rankId,
-        photoHash,
-      },
+      { issuedAt, expiresAt, passId, devicePublicKey, kind, fullName, rankId, photoHash },
       signerFor(key),
     );
     return {

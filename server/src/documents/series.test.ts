@@ -1,10 +1,12 @@
-import { maskByDevice, seriesOf } from '@companion/core/pass/series';
+import { MASK_CHOICES, passIdFrom, seriesOf } from '@companion/core/pass/series';
 import { eq } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { passTime } from '../auth/testing/passTime';
 import { cleanUp } from '../cleanUp';
+import { users } from '../records/tables';
 import { HOUR } from '../testing/testClock';
 import { startTestServer, type TestServer } from '../testing/testServer';
+import { currentSeries } from './series';
 import { passes } from './tables';
 
 let server: TestServer;
@@ -16,7 +18,7 @@ afterEach(() => server.close());
 const hex = (id: Uint8Array) => Buffer.from(id).toString('hex');
 const newDevice = (email = 'member@example.org') => server.signIn(email);
 
-test('a member’s passes of one kind share a series, which adds nothing to their codes', async () => {
+test('a member’s passes of one kind share a series', async () => {
   const [phone, tablet] = [await newDevice(), await newDevice()];
   const all = [
     await phone.fetchClaims(),
@@ -26,7 +28,6 @@ test('a member’s passes of one kind share a series, which adds nothing to thei
   ];
   const series = all.map(seriesOf).map(hex);
   expect([series[0], new Set(series).size]).toEqual([series[1], 3]);
-  expect(all.filter((claims) => claims.namedSeries)).toEqual([]);
 });
 
 test('the ids of a member’s two devices cannot be matched up in the public list', async () => {
@@ -54,16 +55,20 @@ test.each([0, 74])(
 );
 
 test('no choice of device key makes a pass’s id someone else’s series', async () => {
-  const [device, other] = [await newDevice(), await newDevice('reviewer@example.org')];
-  const { devicePublicKey } = await device.fetchClaims('defenderId');
-  const foreseen = maskByDevice(seriesOf(await (await newDevice()).fetchClaims()), {
-    devicePublicKey,
-    kind: 'document',
-  });
-  // Finding such a key takes 2^48 tries, so the series is moved to meet it instead.
-  await server.db
-    .update(passes)
-    .set({ series: Buffer.from(foreseen) })
-    .where(eq(passes.id, Buffer.from((await other.fetchClaims()).passId)));
-  expect(hex((await device.fetchClaims()).passId)).not.toBe(hex(foreseen));
+  const device = await newDevice();
+  const binding = { ...(await device.fetchClaims('defenderId')), kind: 'document' } as const;
+  const [{ root }] = await server.db
+    .select({ root: currentSeries('document', 'root') })
+    .from(users)
+    .where(eq(users.serviceNumber, '00100001'));
+  // Finding such a key takes too long for a test, so the series are made to meet it instead.
+  const others = Array.from({ length: MASK_CHOICES }, (_, choice) => ({
+    id: Buffer.alloc(6, choice),
+    kind: binding.kind,
+    series: Buffer.from(passIdFrom(root, binding, choice)),
+  }));
+  await server.db.insert(passes).values(others);
+  expect(others.map(({ series }) => hex(series))).not.toContain(
+    hex((await device.fetchClaims()).passId),
+  );
 });

@@ -50,7 +50,7 @@ export const passes = pgTable(
     userId: uuid().references(() => users.id),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
-    /** Null for a row that never had a sign-in here, such as a withdrawn series itself. */
+    /** No new pass may have it as its id. Null for a row that never had a sign-in here. */
     series: bytes(),
     withdrawn: boolean().notNull().default(false),
     /** Set once no more credentials are issued for it: by then the last has expired. */
@@ -79,11 +79,13 @@ export const spentPasses = pgTable(
   (pass) => [index().on(pass.keepUntil)],
 );
 
-/** One row. See `series.ts`. */
+/** One row. See `series.ts` and `lostPasses.ts`. */
 export const seriesState = pgTable('series_state', {
   onlyRow: boolean().primaryKey().default(true),
   /** Keeps a series from telling whose it is. Not from SECRET_KEY, which an import runs without. */
-  secret: bytes().notNull(),
+  secret: bytes()
+    .notNull()
+    .default(sql`uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid())`),
   /** By then every credential that the last restore lost has expired. */
   lostUntil: instant(),
   /** The running time at which `lostUntil` was set. */

@@ -7,10 +7,11 @@ import {
   stoppedPasses,
 } from '@companion/core/people/status';
 import { flagsOf } from '@companion/core/people/statusChange';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
-import { withdrawHoldings } from '../documents/series';
-import { sessions } from '../documents/tables';
+import { standInForLostPasses } from '../documents/lostPasses';
+import { withdrawPasses, type Withdrawer } from '../documents/passes';
+import { passes, sessions } from '../documents/tables';
 import type { Queryable } from '../platform/database';
 import { amendRecord, type Amendment } from '../records/amendRecord';
 import type { ServiceRecord } from '../records/lockRecord';
@@ -35,7 +36,7 @@ export async function setStatus(
 
   const by = { actor: act.actor, cause: 'status' };
   if (!maySignIn(after)) await endSessions(tx, act.at, eq(sessions.userId, after.id), by);
-  await withdrawHoldings(tx, act.at, holdingsOf(after.id, stoppedPasses(after)), by);
+  await withdrawAll(tx, act.at, after.id, stoppedPasses(after), by);
 
   const [from, to] = [describeStatus(before, act.at), describeStatus(after, act.at)];
   await auditAct(tx, after, act, 'status', { from, to, was, set: flags });
@@ -78,12 +79,25 @@ async function endAccess(
 ): Promise<number> {
   const ended = await endSessions(tx, at, eq(sessions.userId, id), { actor, cause });
   // Passes from before a restore have no sign-in.
-  await withdrawHoldings(tx, at, holdingsOf(id, DOCUMENT_KINDS), { actor, cause });
+  await withdrawAll(tx, at, id, DOCUMENT_KINDS, { actor, cause });
   return ended;
 }
 
-function holdingsOf(userId: string, kinds: readonly DocumentKind[]): SQL {
-  return sql`select ${userId}::uuid as user_id, unnest(${sql.param(kinds)}::text[]) as kind`;
+async function withdrawAll(
+  tx: Queryable,
+  now: Date,
+  userId: string,
+  kinds: readonly DocumentKind[],
+  by: Withdrawer,
+): Promise<void> {
+  const holdings = sql`select ${userId}::uuid as user_id, unnest(${sql.param(kinds)}::text[]) as kind`;
+  await standInForLostPasses(tx, now, holdings);
+  await withdrawPasses(
+    tx,
+    now,
+    sql`${eq(passes.userId, userId)} and ${inArray(passes.kind, kinds)}`,
+    by,
+  );
 }
 
 /** For the operator and the audit log. */

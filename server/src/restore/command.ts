@@ -1,8 +1,8 @@
 import { max, sql } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
 import { signInCodes } from '../auth/tables';
+import { markPassesLost } from '../documents/lostPasses';
 import { releasePasses } from '../documents/passes';
-import { markPassesLost } from '../documents/series';
 import { recordAudit } from '../platform/audit';
 import type { Queryable } from '../platform/database';
 import type { CommandLine, Operator } from '../platform/operator';

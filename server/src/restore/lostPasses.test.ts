@@ -152,6 +152,46 @@ describe.runIf(hasPostgres)('a pass that a restore has lost', () => {
     expect(await offlineReasons(captured, next)).toEqual([ENDED, GOOD]);
   });
 
+  test('stays good when older files are imported again, but not when one comes a third time', async () => {
+    const lift = () => setStatus(MEMBER.serviceNumber, '--lift-suspension');
+    const suspend = () => byImport('document_status', 'suspended')(MEMBER);
+    async function importAll() {
+      await importRecords(NEWCOMER.replace('new@', 'mistyped@'));
+      await importRecords(NEWCOMER);
+      await byImport('defender_id_valid_until', '2027-01-07')(MEMBER);
+      await suspend();
+      await lift();
+    }
+    await backUp();
+    await importAll();
+    const passes = [
+      await (await server.signIn('new@example.org')).fetchPass(),
+      ...(await bothPasses()),
+    ];
+    const log = await restore();
+    await replay(log);
+    await importAll();
+    await replay(log);
+    expect(await offlineReasons(...passes)).toEqual([GOOD, GOOD, GOOD]);
+    await suspend();
+    expect(await offlineReasons(...passes)).toEqual([GOOD, ENDED, ENDED]);
+  });
+
+  test('ends after a second restore with no saved log, once the lost stops are repeated', async () => {
+    await run('after-restore');
+    await backUp();
+    await setStatus(MEMBER.serviceNumber, '--document', 'suspended');
+    await byImport('position', 'Водій')(MEMBER);
+    await setStatus(MEMBER.serviceNumber, '--lift-suspension');
+    const [pass] = await bothPasses();
+    await restore();
+    await run('after-restore');
+    await setStatus(MEMBER.serviceNumber, '--document', 'suspended');
+    await setStatus(MEMBER.serviceNumber, '--lift-suspension');
+    await setStatus(MEMBER.serviceNumber, '--discharged');
+    expect(await offlineReasons(pass)).toEqual([ENDED]);
+  });
+
   test('takes no later pass with it, and stays ended through a second restore', async () => {
     await backUp();
     const [lost] = await bothPasses();

@@ -15,6 +15,7 @@ import { markReplaced, valuesOf } from '../records/amendRecord';
 import type { ServiceRecord } from '../records/lockRecord';
 import { REPLACEABLE_FIELDS, users } from '../records/tables';
 import { REGISTER_ACTION, retireRegisterNumber } from '../reports/register';
+import { markFilesLost } from '../roster/lostFiles';
 import { flagsIn } from './loggedStatus';
 import type { SavedEntry } from './savedLog';
 
@@ -131,6 +132,11 @@ const reapplyRetirement: Reapplier = async ({ tx, services }, { subject: id, det
 const reapplyRegisterNumber: Reapplier = ({ tx }, { details }) =>
   retireRegisterNumber(tx, String(details.registerNumber));
 
+const awaitImport: Reapplier = async ({ tx }, { details }) => {
+  await markFilesLost(tx, z.array(z.string()).catch([]).parse(details.digests));
+  return 'import its files again';
+};
+
 /** Keeps the entry in the log, from which a later restore may need it. */
 function logged(reapplier: Reapplier): Reapplier {
   return async (replay, entry) => {
@@ -146,6 +152,7 @@ const REAPPLIERS = new Map<string, Reapplier>([
   ['sign-out', reapplySignOut],
   ['email', reapplyField],
   ['record', reapplyField],
+  ['import', awaitImport],
   ['change-declined', logged(closeProposal('declined'))],
   ['change-withdrawn', logged(closeProposal('withdrawn'))],
   // `reapplyWithdrawals` has taken the others.
@@ -157,8 +164,7 @@ const REAPPLIERS = new Map<string, Reapplier>([
 
 export async function reapply(replay: Replay, entry: SavedEntry): Promise<Obstacle> {
   const reapplier = REAPPLIERS.get(entry.action);
-  if (reapplier) return reapplier(replay, entry);
-  return entry.action === 'import' ? 'import its files again' : BY_HAND;
+  return reapplier ? reapplier(replay, entry) : BY_HAND;
 }
 
 /** What changed nothing, and the rows of an import that its own entry stands for. */

@@ -3,14 +3,15 @@ import { DOCUMENT_KINDS } from '@companion/core/pass/types';
 import { kyivDate } from '@companion/core/time/kyiv';
 import { sql, type SQL } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
-import { afterLastCredential } from '../documents/passes';
-import { withdrawHoldings } from '../documents/series';
-import { sessions } from '../documents/tables';
+import { standInForLostPasses } from '../documents/lostPasses';
+import { afterLastCredential, withdrawPasses } from '../documents/passes';
+import { passes, sessions } from '../documents/tables';
 import type { ImportRun } from '../imports/run';
 import { queryRows, type Queryable } from '../platform/database';
 import { stopsPass } from '../records/status';
 import { users } from '../records/tables';
 import { forgetReplaced, holdBackReplaced, listReplaced, listStatusesKept } from './holdBack';
+import { digestOfIncoming, takeAsRepeat } from './lostFiles';
 import {
   GIVEN_END_DATE,
   GIVEN_SEVERITY,
@@ -55,6 +56,7 @@ export interface Merged {
   changed: number;
   unchanged: number;
   signInsEnded: number;
+  digest: string;
   /** Summary lines. */
   statusesKept: string[];
   replaced: string[];
@@ -66,6 +68,7 @@ export interface Merged {
  */
 export async function mergeRecords(run: ImportRun, path: string): Promise<Merged> {
   const { tx } = run;
+  const digest = await digestOfIncoming(tx);
   const statusesKept = await listStatusesKept(tx, path);
   await tx.execute(sql`
     create temporary table differing as
@@ -90,9 +93,17 @@ export async function mergeRecords(run: ImportRun, path: string): Promise<Merged
   await auditChanges(run, path);
   const changed = await updateStored(run);
   await rememberOldAddresses(tx);
-  const signInsEnded = await stopWhatNoLongerHolds(run);
+  const signInsEnded = await stopWhatNoLongerHolds(run, await takeAsRepeat(tx, digest));
   await tx.execute(sql`drop table differing, changes`);
-  return { added, changed, unchanged: known - changed, signInsEnded, statusesKept, replaced };
+  return {
+    added,
+    changed,
+    unchanged: known - changed,
+    signInsEnded,
+    digest,
+    statusesKept,
+    replaced,
+  };
 }
 
 async function countOf(tx: Queryable, query: SQL): Promise<number> {
@@ -147,7 +158,10 @@ async function rememberOldAddresses(tx: Queryable): Promise<void> {
 }
 
 /** Withdraws the passes that the changes void. Gives how many sign-ins it ended. */
-async function stopWhatNoLongerHolds({ tx, now, actor }: ImportRun): Promise<number> {
+async function stopWhatNoLongerHolds(
+  { tx, now, actor }: ImportRun,
+  isRepeat: boolean,
+): Promise<number> {
   const by = { actor, cause: 'import' };
   const readdressed = sql`select user_id from changes where email <> old_email`;
   const ended = await endSessions(tx, now, sql`${sessions.userId} in (${readdressed})`, by);
@@ -159,11 +173,13 @@ async function stopWhatNoLongerHolds({ tx, now, actor }: ImportRun): Promise<num
   // After a restore a pass may have no sign-in, or no record: so addresses and new rows count too.
   const voided = sql`
     select i.user_id, kind from changes i join ${users} on ${users.id} = i.user_id, ${kinds}
-    where ${isStopped} or i.email <> i.old_email or ${idCutShort} and kind = 'defenderId'
+    where i.new_status <> 'valid' and ${isStopped} or i.email <> i.old_email
+      or ${idCutShort} and kind = 'defenderId'
     union all
     select ${users.id}, kind from incoming i join ${users} using (service_number), ${kinds}
     where i.document_status <> 'valid' and ${isStopped}`;
-  await withdrawHoldings(tx, now, voided, by);
+  if (!isRepeat) await standInForLostPasses(tx, now, voided);
+  await withdrawPasses(tx, now, sql`(${passes.userId}, ${passes.kind}) in (${voided})`, by);
   return ended;
 }
 
