@@ -16,13 +16,20 @@ type Face = Pick<MilitaryDocument, 'photoUrl' | 'photoCode'>;
 export interface Holder extends Face {
   document: MilitaryDocument | null;
   defenderId: DefenderId | null;
+  /** Differs after any write to the record or its photo, even one that was then undone. */
+  revision: string;
 }
 
 export type HolderReader = (userId: string, language: Language) => Promise<Holder>;
 
 export function createHolderReader(services: Services): HolderReader {
   const findHolder = services.db
-    .select({ record: users, unit: units, portrait: photos.portrait })
+    .select({
+      record: users,
+      unit: units,
+      portrait: photos.portrait,
+      revision: sql<string>`concat_ws(' ', ${users}.xmin, ${photos}.xmin)`,
+    })
     .from(users)
     .innerJoin(units, eq(units.id, users.unitId))
     .leftJoin(photos, eq(photos.userId, users.id))
@@ -32,7 +39,7 @@ export function createHolderReader(services: Services): HolderReader {
   return async (userId, language) => {
     const [row] = await findHolder.execute({ userId });
     if (!row) throw notFound();
-    const { record, unit, portrait } = row;
+    const { record, unit, portrait, revision } = row;
     const now = services.clock.now();
     const face = {
       photoUrl: portrait && photoUrlOf(services, userId),
@@ -70,6 +77,6 @@ export function createHolderReader(services: Services): HolderReader {
       return { ...onBoth, status, number, validUntil, holderSuspended: record.suspended };
     }
 
-    return { ...face, document: militaryDocument(), defenderId: defenderId() };
+    return { ...face, revision, document: militaryDocument(), defenderId: defenderId() };
   };
 }

@@ -2,11 +2,13 @@ import { presentCode } from '@companion/core/pass/present';
 import { readCredential } from '@companion/core/pass/credential';
 import { digestOf } from '@companion/core/sync/digest';
 import { eq } from 'drizzle-orm';
+import pg from 'pg';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { nodeSigner } from '../documents/nodeSignatures';
 import { users } from '../records/tables';
 import { decide, submit } from '../reports/testing/requests';
 import type { Member } from '../testing/client';
+import { hasPostgres } from '../testing/postgres';
 import { DAY } from '../testing/testClock';
 import { startTestServer, type TestServer } from '../testing/testServer';
 
@@ -120,6 +122,39 @@ test('a card and its pass agree while the record keeps changing', async () => {
     const { claims } = readCredential(Buffer.from(passes.document.credential, 'base64url'));
     expect(claims.rankId).toBe(document.rankId);
   }
+});
+
+test.runIf(hasPostgres)('they agree also when a change is made and undone meanwhile', async () => {
+  const { id, rankId } = await server.recordOf('member@example.org');
+  const setRank = (rankId: number) =>
+    server.db.update(users).set({ rankId }).where(eq(users.id, id));
+  /** Gives the way to wait until a query stops at that table, and to let it go on. */
+  async function barrierAt(table: string) {
+    const client = new pg.Client(server.databaseUrl);
+    await client.connect();
+    await client.query(`begin; lock table ${table}`);
+    const waiting = `select from pg_locks where relation = '${table}'::regclass and not granted
+      and database = (select oid from pg_database where datname = current_database())`;
+    async function reached() {
+      while ((await client.query(waiting)).rowCount === 0);
+    }
+    return { reached, lift: () => client.end() };
+  }
+
+  await sync();
+  const signing = await barrierAt('issuer_keys');
+  const syncing = sync();
+  await signing.reached();
+  await setRank(rankId + 1);
+  const rereading = await barrierAt('units');
+  await signing.lift();
+  await rereading.reached();
+  await setRank(rankId);
+  await rereading.lift();
+
+  const { passes, document } = await syncing;
+  const { claims } = readCredential(Buffer.from(passes.document.credential, 'base64url'));
+  expect([claims.rankId, document.rankId]).toEqual([rankId, rankId]);
 });
 
 test('it tells of a later sign-in until the phone has seen it', async () => {

@@ -21,13 +21,16 @@ export function syncRoutes(api: Api, services: Services, tokens: Tokens): void {
   const signFor = createCredentialSigner(services);
 
   async function readCards({ userId }: Caller, language: Language) {
-    const { document, defenderId, photoCode, photoUrl } = await readHolder(userId, language);
+    const { document, defenderId, photoCode, photoUrl, revision } = await readHolder(
+      userId,
+      language,
+    );
     const cards = {
       document: document && documentPart.parse(document),
       defenderId: defenderId && defenderIdPart.parse(defenderId),
       face: photoCode === null ? null : { photoCode },
     };
-    return { cards, photoUrl };
+    return { cards, photoUrl, revision };
   }
 
   /** Starts again if the record changes meanwhile, so that a card and its pass always agree. */
@@ -38,7 +41,7 @@ export function syncRoutes(api: Api, services: Services, tokens: Tokens): void {
         signFor(caller, 'defenderId'),
       ]);
       const after = await readCards(caller, language);
-      if (isDeepStrictEqual(before.cards, after.cards)) {
+      if (before.revision === after.revision && isDeepStrictEqual(before.cards, after.cards)) {
         return { ...after, passes: { document, defenderId } };
       }
       before = after;
