@@ -84,6 +84,15 @@ describe.runIf(hasPostgres)('a request’s connections', () => {
     expect(await queued).toBe('done');
   });
 
+  test('blame a frozen database for the full queue that it causes', async () => {
+    const { main, relay } = await open({ maxWaiting: 1, deadlineMs: 3000 });
+    relay.setFrozen(true);
+    const many = Array.from({ length: LANE_SIZES.main + 3 }, () =>
+      outcomeOf(main.execute('select')),
+    );
+    expect(new Set(await Promise.all(many))).toEqual(new Set(['databaseSilent']));
+  });
+
   test.each([
     ['queryTooSlow', 'select pg_sleep(60)'],
     ['databaseUnreachable', 'select pg_terminate_backend(pg_backend_pid())'],

@@ -106,17 +106,21 @@ export class Lane {
   }
 
   private async connect(): Promise<pg.PoolClient> {
-    if (this.pool.waitingCount >= this.limits.maxWaiting) throw new Outage('poolStarved');
+    if (this.pool.waitingCount >= this.limits.maxWaiting) throw await this.lackOfConnections();
     const since = performance.now();
     try {
       return await this.pool.connect();
     } catch (error) {
       // Only the pool's own timeouts have no code.
       if (rootCause(error).code) throw this.outageOf(error);
-      throw new Outage((await this.databaseAnswers()) ? 'poolStarved' : 'databaseSilent', error);
+      throw await this.lackOfConnections(error);
     } finally {
       telemetry.emit('poolWait', this.name, (performance.now() - since) / 1000);
     }
+  }
+
+  private async lackOfConnections(cause?: unknown): Promise<Outage> {
+    return new Outage((await this.databaseAnswers()) ? 'poolStarved' : 'databaseSilent', cause);
   }
 
   private async setTimeouts(client: pg.PoolClient, tries: number): Promise<void> {
