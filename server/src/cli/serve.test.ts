@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_DIGITS } from '@companion/core/api/account';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../../scripts/postgres.mjs';
 import { serverPath } from '../paths';
-import { Client, newDeviceKey } from '../testing/client';
+import { Client, newDeviceKey, signInAt } from '../testing/client';
 import { createScratchDatabase, hasPostgres, queryOnce } from '../testing/postgres';
 import { runCli, spawnCli, startServerProcess } from '../testing/processes';
 
@@ -51,6 +51,18 @@ describe.runIf(hasPostgres)('on PostgreSQL', () => {
     expect(await runCli(['demo'], settings)).toMatchObject(refusal('a real service'));
     const otherKey = { ...settings, SECRET_KEY: 'x'.repeat(32) };
     expect(await runCli(['serve'], otherKey)).toMatchObject(refusal('SECRET_KEY'));
+  });
+
+  test('a sign-in has five event streams among all processes', async () => {
+    const settings = await emptyInstallation();
+    const [first, second] = [await start('demo', settings), await start('demo', settings)];
+    const member = await signInAt(first.url, {
+      serviceNumber: '00100001',
+      email: 'member@example.org',
+    });
+    const oldest = await member.openEvents();
+    for (let count = 0; count < 5; count++) await member.via(second.url).openEvents();
+    expect(await oldest.next()).toBeNull();
   });
 
   test('serve refuses a demo’s database', async () => {

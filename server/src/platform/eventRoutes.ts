@@ -1,12 +1,12 @@
 import type { Api } from './api';
 import type { Services } from './services';
+import { createStreamLimit, STREAMS_PER_SIGN_IN } from './streamLimit';
 
-const STREAMS_PER_SIGN_IN = 5;
-
-export function eventRoutes(api: Api, { events }: Services, streamLifeSeconds: number): void {
-  /** By sign-in, what closes each of its streams, oldest first. */
-  const open = new Map<string, Set<() => void>>();
-  api.addHook('preClose', async () => open.forEach((own) => own.forEach((close) => close())));
+export function eventRoutes(api: Api, { db, events }: Services, streamLifeSeconds: number): void {
+  const countStream = createStreamLimit(db);
+  /** What closes each stream. */
+  const open = new Set<() => void>();
+  api.addHook('preClose', async () => open.forEach((close) => close()));
 
   api.get(
     '/events',
@@ -30,8 +30,11 @@ export function eventRoutes(api: Api, { events }: Services, streamLifeSeconds: n
         void sse.send({ event, data }).catch(close);
 
       sse.keepAlive();
+      const counted = countStream(caller, close);
       const unsubscribe = events.subscribe(caller.userId, {
-        onEvent({ type, ...data }) {
+        onEvent(event) {
+          if (counted.takes(event)) return;
+          const { type, ...data } = event;
           // Events come a moment after their commit, so a stream may be open in time for its own.
           if (type === 'signIn' && data.deviceId === caller.sessionId) return;
           if (type !== 'signInEnded') send(type, data);
@@ -40,15 +43,13 @@ export function eventRoutes(api: Api, { events }: Services, streamLifeSeconds: n
         onGap: close,
       });
       const expiry = setTimeout(close, streamLifeSeconds * 1000);
-      const own = open.get(caller.sessionId) ?? new Set();
-      open.set(caller.sessionId, own.add(close));
+      open.add(close);
       sse.onClose(() => {
         unsubscribe();
         clearTimeout(expiry);
-        if (own.delete(close) && own.size === 0) open.delete(caller.sessionId);
+        open.delete(close);
+        counted.ended();
       });
-      // The oldest gives way: a phone that has lost its signal leaves dead streams behind.
-      [...own].slice(0, -STREAMS_PER_SIGN_IN).forEach((closeOlder) => closeOlder());
       send('ready', {});
     },
   );
