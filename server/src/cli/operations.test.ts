@@ -72,21 +72,26 @@ describe.runIf(hasPostgres)('the operator’s guide, as written', { timeout: PAT
     await machine.type(`service-companion status ${EDITOR.serviceNumber} --discharged --reason 13`);
     await machine.follow('Revoke a document');
     await machine.follow('The audit log');
+    await machine.follow('Get the records out');
     const before = await recordsAndKeys();
     await machine.stopServer();
     await machine.type('dropdb --force companion');
 
+    const saving = ['Back up', 'The audit log', 'Get the records out'];
     const copies = (suffix = '') =>
-      machine.type(`cat {companion.dump,audit.jsonl}${suffix} | cksum`);
+      machine.type(`cat companion.env {companion.dump,audit.jsonl,export.csv}${suffix} | cksum`);
     const goodCopies = await copies();
-    for (const heading of ['Back up', 'The audit log']) {
+    for (const heading of [...saving, 'A leaked or lost SECRET_KEY']) {
       await expect(machine.follow(heading)).rejects.toThrow('does not exist');
     }
+    await expect(machine.follow('Write the settings')).rejects.toThrow('cannot overwrite');
     expect(await copies()).toBe(goodCopies);
 
+    await machine.type('dropuser companion');
+    await machine.follow('Create the role');
     expect(await machine.follow('Restore')).toContain('Not reapplied: 0.');
     expect(await recordsAndKeys()).toBe(before);
-    for (const heading of ['Back up', 'The audit log']) await machine.follow(heading);
+    for (const heading of saving) await machine.follow(heading);
     expect(await copies('.~1~')).toBe(goodCopies);
     url = await machine.startServer();
 

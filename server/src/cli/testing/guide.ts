@@ -69,9 +69,10 @@ export async function setUpByTheGuide() {
   }
 
   try {
-    const creating = commandsUnder('Create the database and the settings');
+    const creating = commandsUnder('Write the settings');
     const here = replaced(creating, '127.0.0.1:5432', host);
     await run(replaced(here, 'smtps://user:password@mail.example.org', mail.url));
+    await run(withSettings(['Create the role', 'Create the database'].map(commandsUnder).join('')));
   } catch (error) {
     await close();
     throw error;
