@@ -5,11 +5,6 @@ CREATE TABLE "series_state" (
 	"aged_from" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "lost_files" (
-	"digest" text PRIMARY KEY NOT NULL,
-	"repeated" boolean DEFAULT false NOT NULL
-);
---> statement-breakpoint
 ALTER TABLE "passes" ADD COLUMN "series" "bytea";--> statement-breakpoint
 -- The first 44 bits of the two, mixed by XOR, as 6 bytes.
 CREATE FUNCTION series_root(bytes bytea, mask bytea DEFAULT '') RETURNS bytea

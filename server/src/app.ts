@@ -132,7 +132,8 @@ async function serveApi(api: Api, services: Services, demo: boolean): Promise<vo
   let lane: Rank = 'main';
   api.addHook('onRoute', (route) => startInTurn(route, lane));
   signInRoutes(api, main, tokens);
-  eventRoutes(api, main, ACCESS_LIFE_SECONDS);
+  // On no lane: overload must neither lift the limit on streams nor end them.
+  eventRoutes(api, services, ACCESS_LIFE_SECONDS);
   accountRoutes(api, main);
   holderRoutes(api, main);
   reportsRoutes(api, main);

@@ -6,6 +6,9 @@ import { hasRunFor, RUNNING_TIME } from './runningTime';
 import { currentSeries } from './series';
 import { passes, seriesState } from './tables';
 
+/** Audits a saved log's change of address for a record that the dump lacks. */
+export const LOST_ADDRESS_ACTION = 'email-lost';
+
 /**
  * While a pass that a restore has lost may still be shown, gives each `user_id` and `kind` of the
  * query a pass whose id is their series. Withdraw their passes next, in the same transaction.

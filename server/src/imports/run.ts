@@ -34,8 +34,6 @@ export interface ImportRun {
 export interface ImportSummary {
   /** Printed in order and audited, as in `{ added: 3, changed: 1, unchanged: 0 }`. */
   counts: Record<string, number>;
-  /** Audited, so that a file is known when it is imported again after a restore. */
-  digests?: string[];
   /** Lines printed under the counts. */
   notes?: string[];
 }
@@ -87,8 +85,7 @@ export async function runImport(
       summary = await importer.apply(run, paths);
       stopIfRejected();
       if (rejected > 0) summary.counts.skipped = rejected;
-      const files = paths.map((path) => basename(path));
-      const details = { files, ...summary.counts, digests: summary.digests };
+      const details = { files: paths.map((path) => basename(path)), ...summary.counts };
       await recordAudit(tx, { at: now, actor, action: 'import', subject: importer.name, details });
       if (dryRun) tx.rollback();
     });

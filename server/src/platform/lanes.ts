@@ -19,6 +19,7 @@ export type LaneLimits = typeof LANE_LIMITS;
 
 const FIRST_LOCK_TIMEOUT_MS = 20;
 const LONGEST_LOCK_TIMEOUT_MS = 320;
+const RECENTLY_MS = 250;
 const LOCK_NOT_AVAILABLE = '55P03';
 
 const OUTAGES: [sqlState: RegExp, OutageReason][] = [
@@ -39,6 +40,7 @@ export class Lane {
   readonly pool: Pool;
   private readonly retries: PQueue;
   private readonly lockTimeouts = new WeakMap<pg.PoolClient, number>();
+  private answeredAt = -Infinity;
 
   constructor(
     private readonly name: LaneName,
@@ -100,6 +102,7 @@ export class Lane {
       outage = error instanceof Outage ? error : this.outageOf(error, client);
       throw outage ?? error;
     } finally {
+      if (!outage) this.answeredAt = performance.now();
       // With an error, the pool closes the connection.
       client.release(outage);
     }
@@ -120,7 +123,9 @@ export class Lane {
   }
 
   private async lackOfConnections(cause?: unknown): Promise<Outage> {
-    return new Outage((await this.databaseAnswers()) ? 'poolStarved' : 'databaseSilent', cause);
+    const answers =
+      performance.now() - this.answeredAt < RECENTLY_MS || (await this.databaseAnswers());
+    return new Outage(answers ? 'poolStarved' : 'databaseSilent', cause);
   }
 
   private async setTimeouts(client: pg.PoolClient, tries: number): Promise<void> {

@@ -152,29 +152,32 @@ describe.runIf(hasPostgres)('a pass that a restore has lost', () => {
     expect(await offlineReasons(captured, next)).toEqual([ENDED, GOOD]);
   });
 
-  test('stays good when older files are imported again, but not when one comes a third time', async () => {
-    const lift = () => setStatus(MEMBER.serviceNumber, '--lift-suspension');
-    const suspend = () => byImport('document_status', 'suspended')(MEMBER);
-    async function importAll() {
+  test('stays good when an import repeats a logged change of address, and ends with a new one', async () => {
+    async function importBoth() {
       await importRecords(NEWCOMER.replace('new@', 'mistyped@'));
       await importRecords(NEWCOMER);
-      await byImport('defender_id_valid_until', '2027-01-07')(MEMBER);
-      await suspend();
-      await lift();
     }
     await backUp();
-    await importAll();
-    const passes = [
-      await (await server.signIn('new@example.org')).fetchPass(),
-      ...(await bothPasses()),
-    ];
+    await importBoth();
+    const pass = await (await server.signIn('new@example.org')).fetchPass();
     const log = await restore();
     await replay(log);
-    await importAll();
+    await importBoth();
     await replay(log);
-    expect(await offlineReasons(...passes)).toEqual([GOOD, GOOD, GOOD]);
+    expect(await offlineReasons(pass)).toEqual([GOOD]);
+    await importRecords(NEWCOMER.replace('new@', 'safe@'));
+    expect(await offlineReasons(pass)).toEqual([ENDED]);
+  });
+
+  test('ends when a file that was imported before stops its holder again', async () => {
+    const suspend = () => byImport('document_status', 'suspended')(MEMBER);
+    await backUp();
     await suspend();
-    expect(await offlineReasons(...passes)).toEqual([GOOD, ENDED, ENDED]);
+    await setStatus(MEMBER.serviceNumber, '--lift-suspension');
+    const passes = await bothPasses();
+    await replay(await restore());
+    await suspend();
+    expect(await offlineReasons(...passes)).toEqual([ENDED, ENDED]);
   });
 
   test('ends after a second restore with no saved log, once the lost stops are repeated', async () => {

@@ -3,6 +3,7 @@ import { toCamelCase } from 'drizzle-orm/casing';
 import { z } from 'zod';
 import { activateKey, changeKeysIn, dropKey } from '../documents/issuerKeys';
 import { tellsOfDroppedKey } from '../documents/keyCommands';
+import { LOST_ADDRESS_ACTION } from '../documents/lostPasses';
 import { WITHDRAWAL_ACTION } from '../documents/passes';
 import type { Act } from '../people/act';
 import { setFields, setStatus, signOutEverywhere } from '../people/stops';
@@ -15,7 +16,6 @@ import { markReplaced, valuesOf } from '../records/amendRecord';
 import type { ServiceRecord } from '../records/lockRecord';
 import { REPLACEABLE_FIELDS, users } from '../records/tables';
 import { REGISTER_ACTION, retireRegisterNumber } from '../reports/register';
-import { markFilesLost } from '../roster/lostFiles';
 import { flagsIn } from './loggedStatus';
 import type { SavedEntry } from './savedLog';
 
@@ -31,6 +31,7 @@ type Obstacle = string | null;
 type Reapplier = (replay: Replay, entry: SavedEntry) => Promise<Obstacle>;
 
 const UNREADABLE = 'its details cannot be read';
+const NO_RECORD = 'the dump lacks this record: import it, then run this command again';
 const BY_HAND = 'it must be done again by hand';
 const CHANGE_NOTHING = ['after-restore', 'person-opened', 'reports exported'];
 
@@ -51,7 +52,7 @@ function ofPerson(
   return async (replay, entry) => {
     const ofSubject = eq(users.serviceNumber, entry.subject);
     const [record] = await replay.tx.select().from(users).where(ofSubject).for('no key update');
-    if (!record) return 'the dump lacks this record: import it, then run this command again';
+    if (!record) return NO_RECORD;
     const act = { at: entry.at, actor: entry.actor, ...grounds.parse(entry.details) };
     return apply(replay, entry, record, act);
   };
@@ -106,6 +107,12 @@ const reapplyField = ofPerson(async ({ tx }, { action, details }, record, act) =
   return present === to ? null : 'the record has yet another value, which stands';
 });
 
+const reapplyAddress: Reapplier = async (replay, entry) => {
+  const obstacle = await reapplyField(replay, entry);
+  if (obstacle === NO_RECORD) await reapply(replay, { ...entry, action: LOST_ADDRESS_ACTION });
+  return obstacle;
+};
+
 /** Otherwise a proposal that waits in the dump could be confirmed after all. */
 function closeProposal(state: 'declined' | 'withdrawn'): Reapplier {
   return async ({ tx }, { details }) => {
@@ -132,11 +139,6 @@ const reapplyRetirement: Reapplier = async ({ tx, services }, { subject: id, det
 const reapplyRegisterNumber: Reapplier = ({ tx }, { details }) =>
   retireRegisterNumber(tx, String(details.registerNumber));
 
-const awaitImport: Reapplier = async ({ tx }, { details }) => {
-  await markFilesLost(tx, z.array(z.string()).catch([]).parse(details.digests));
-  return 'import its files again';
-};
-
 /** Keeps the entry in the log, from which a later restore may need it. */
 function logged(reapplier: Reapplier): Reapplier {
   return async (replay, entry) => {
@@ -150,9 +152,9 @@ function logged(reapplier: Reapplier): Reapplier {
 const REAPPLIERS = new Map<string, Reapplier>([
   ['status', reapplyStatus],
   ['sign-out', reapplySignOut],
-  ['email', reapplyField],
+  ['email', reapplyAddress],
+  [LOST_ADDRESS_ACTION, logged(async () => null)],
   ['record', reapplyField],
-  ['import', awaitImport],
   ['change-declined', logged(closeProposal('declined'))],
   ['change-withdrawn', logged(closeProposal('withdrawn'))],
   // `reapplyWithdrawals` has taken the others.
@@ -164,7 +166,8 @@ const REAPPLIERS = new Map<string, Reapplier>([
 
 export async function reapply(replay: Replay, entry: SavedEntry): Promise<Obstacle> {
   const reapplier = REAPPLIERS.get(entry.action);
-  return reapplier ? reapplier(replay, entry) : BY_HAND;
+  if (reapplier) return reapplier(replay, entry);
+  return entry.action === 'import' ? 'import its files again' : BY_HAND;
 }
 
 /** What changed nothing, and the rows of an import that its own entry stands for. */

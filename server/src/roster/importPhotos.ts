@@ -119,7 +119,7 @@ async function stagePhotos(run: ImportRun, folder: string, files: OwnedFile[]): 
   return unframed;
 }
 
-async function mergePhotos(run: ImportRun): Promise<ImportSummary & { notes: string[] }> {
+async function mergePhotos(run: ImportRun): Promise<Required<ImportSummary>> {
   const { tx, restoreReplaced } = run;
   // Not by hash: a file gives another hash whenever the cropping or the encoder changes, so any
   // photo may be the one that an officer replaced.

@@ -53,7 +53,6 @@ async function summarise(run: ImportRun, files: Merged[], notes: string[]): Prom
       unchanged: total('unchanged'),
       ...(run.restoreReplaced && { restored: replaced.length }),
     },
-    digests: files.map((file) => file.digest),
     notes: [
       ...notes,
       ...counted('Records with no email address, which cannot sign in', unreachable),

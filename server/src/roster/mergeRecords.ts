@@ -3,7 +3,7 @@ import { DOCUMENT_KINDS } from '@companion/core/pass/types';
 import { kyivDate } from '@companion/core/time/kyiv';
 import { sql, type SQL } from 'drizzle-orm';
 import { endSessions } from '../auth/sessions';
-import { standInForLostPasses } from '../documents/lostPasses';
+import { LOST_ADDRESS_ACTION, standInForLostPasses } from '../documents/lostPasses';
 import { afterLastCredential, withdrawPasses } from '../documents/passes';
 import { passes, sessions } from '../documents/tables';
 import type { ImportRun } from '../imports/run';
@@ -11,7 +11,6 @@ import { queryRows, type Queryable } from '../platform/database';
 import { stopsPass } from '../records/status';
 import { users } from '../records/tables';
 import { forgetReplaced, holdBackReplaced, listReplaced, listStatusesKept } from './holdBack';
-import { digestOfIncoming, takeAsRepeat } from './lostFiles';
 import {
   GIVEN_END_DATE,
   GIVEN_SEVERITY,
@@ -56,7 +55,6 @@ export interface Merged {
   changed: number;
   unchanged: number;
   signInsEnded: number;
-  digest: string;
   /** Summary lines. */
   statusesKept: string[];
   replaced: string[];
@@ -68,7 +66,6 @@ export interface Merged {
  */
 export async function mergeRecords(run: ImportRun, path: string): Promise<Merged> {
   const { tx } = run;
-  const digest = await digestOfIncoming(tx);
   const statusesKept = await listStatusesKept(tx, path);
   await tx.execute(sql`
     create temporary table differing as
@@ -93,17 +90,9 @@ export async function mergeRecords(run: ImportRun, path: string): Promise<Merged
   await auditChanges(run, path);
   const changed = await updateStored(run);
   await rememberOldAddresses(tx);
-  const signInsEnded = await stopWhatNoLongerHolds(run, await takeAsRepeat(tx, digest));
+  const signInsEnded = await stopWhatNoLongerHolds(run);
   await tx.execute(sql`drop table differing, changes`);
-  return {
-    added,
-    changed,
-    unchanged: known - changed,
-    signInsEnded,
-    digest,
-    statusesKept,
-    replaced,
-  };
+  return { added, changed, unchanged: known - changed, signInsEnded, statusesKept, replaced };
 }
 
 async function countOf(tx: Queryable, query: SQL): Promise<number> {
@@ -158,10 +147,7 @@ async function rememberOldAddresses(tx: Queryable): Promise<void> {
 }
 
 /** Withdraws the passes that the changes void. Gives how many sign-ins it ended. */
-async function stopWhatNoLongerHolds(
-  { tx, now, actor }: ImportRun,
-  isRepeat: boolean,
-): Promise<number> {
+async function stopWhatNoLongerHolds({ tx, now, actor }: ImportRun): Promise<number> {
   const by = { actor, cause: 'import' };
   const readdressed = sql`select user_id from changes where email <> old_email`;
   const ended = await endSessions(tx, now, sql`${sessions.userId} in (${readdressed})`, by);
@@ -171,15 +157,21 @@ async function stopWhatNoLongerHolds(
   const kinds = sql`unnest(${sql.param(DOCUMENT_KINDS)}::text[]) as kind`;
   const isStopped = stopsPass(users, sql`kind`);
   // After a restore a pass may have no sign-in, or no record: so addresses and new rows count too.
-  const voided = sql`
+  const voided = (isReaddressed: SQL): SQL => sql`
     select i.user_id, kind from changes i join ${users} on ${users.id} = i.user_id, ${kinds}
-    where i.new_status <> 'valid' and ${isStopped} or i.email <> i.old_email
+    where i.new_status <> 'valid' and ${isStopped} or ${isReaddressed}
       or ${idCutShort} and kind = 'defenderId'
     union all
     select ${users.id}, kind from incoming i join ${users} using (service_number), ${kinds}
     where i.document_status <> 'valid' and ${isStopped}`;
-  if (!isRepeat) await standInForLostPasses(tx, now, voided);
-  await withdrawPasses(tx, now, sql`(${passes.userId}, ${passes.kind}) in (${voided})`, by);
+  const hasNewAddress = sql`i.email <> i.old_email`;
+  // The saved log has the passes that this very change ended, so any other came after it.
+  const isRepeat = sql`exists (select from audit_log
+    where subject = i.service_number and action = ${LOST_ADDRESS_ACTION}
+      and details @> jsonb_build_object('from', i.old_email, 'to', i.email))`;
+  await standInForLostPasses(tx, now, voided(sql`${hasNewAddress} and not ${isRepeat}`));
+  const isVoided = sql`(${passes.userId}, ${passes.kind}) in (${voided(hasNewAddress)})`;
+  await withdrawPasses(tx, now, isVoided, by);
   return ended;
 }
 
