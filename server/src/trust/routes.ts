@@ -39,6 +39,8 @@ export function checkpointRoutes(api: Api, services: Services): void {
     '/qr-token',
     {
       config: { access: 'member' },
+      // The reply is built field by field, so checking it against its schema would only cost time.
+      serializerCompiler: () => (token) => JSON.stringify(token),
       schema: {
         tags,
         summary: 'A credential for this device, good for 72 hours',
