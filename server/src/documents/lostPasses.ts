@@ -6,23 +6,36 @@ import { hasRunFor, RUNNING_TIME } from './runningTime';
 import { currentSeries } from './series';
 import { passes, seriesState } from './tables';
 
-/** Audits a saved log's change of address for a record that the dump lacks. */
-export const LOST_ADDRESS_ACTION = 'email-lost';
+/** Audits an import that brings an ID's last day forward. */
+export const ID_SHORTENED_ACTION = 'id-shortened';
+/** Audits a saved log's change that ended passes, and that an import is yet to repeat. */
+export const LOST_CHANGE_ACTION = 'change-lost';
+
+function lostPassesMayBeShown(now: Date): SQL {
+  const { lostUntil, agedFrom } = seriesState;
+  return sql`exists (select from ${seriesState} where ${lostUntil} is not null
+    and not (${lostUntil} < ${now}::timestamptz and ${hasRunFor(KEEP_SECONDS, agedFrom)}))`;
+}
+
+/** False once their series has been withdrawn since the restore. */
+export function mayHoldLostPass(now: Date, userId: SQL, kind: SQL): SQL {
+  return sql`${lostPassesMayBeShown(now)} and not exists (select from ${passes} as ended
+    where ended.user_id = ${userId} and ended.kind = ${kind} and ended.id = ended.series
+      and ended.aged_from >= (select aged_from from ${seriesState}))`;
+}
 
 /**
  * While a pass that a restore has lost may still be shown, gives each `user_id` and `kind` of the
  * query a pass whose id is their series. Withdraw their passes next, in the same transaction.
  */
 export async function standInForLostPasses(tx: Queryable, now: Date, holdings: SQL): Promise<void> {
-  const { lostUntil, agedFrom } = seriesState;
-  const mayBeShown = sql`exists (select from ${seriesState} where ${lostUntil} is not null
-    and not (${lostUntil} < ${now}::timestamptz and ${hasRunFor(KEEP_SECONDS, agedFrom)}))`;
   // Sorted, so that all are worked out first: reading the table as it fills can be quadratic.
   await tx.execute(sql`
-    insert into ${passes} (id, user_id, kind)
-    select ${currentSeries(sql`held.kind`, 'id')}, held.user_id, held.kind
-    from (${holdings}) as held join ${users} on ${users.id} = held.user_id
-    where ${mayBeShown} order by 1
+    insert into ${passes} (id, series, user_id, kind)
+    select series, series, user_id, kind from (
+      select ${currentSeries(sql`held.kind`, 'id')} as series, held.user_id, held.kind
+      from (${holdings}) as held join ${users} on ${users.id} = held.user_id
+      where ${lostPassesMayBeShown(now)} order by 1) as sorted
     on conflict do nothing`);
 }
 

@@ -50,7 +50,7 @@ export const passes = pgTable(
     userId: uuid().references(() => users.id),
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
-    /** No new pass may have it as its id. Null for a row that never had a sign-in here. */
+    /** No new pass may have it as its id. A series that this database withdrew has itself. */
     series: bytes(),
     withdrawn: boolean().notNull().default(false),
     /** Set once no more credentials are issued for it: by then the last has expired. */

@@ -169,6 +169,34 @@ describe.runIf(hasPostgres)('a pass that a restore has lost', () => {
     expect(await offlineReasons(pass)).toEqual([ENDED]);
   });
 
+  test('stays good when an import repeats the shortening of an ID, and ends with a further one', async () => {
+    const shortenTo = (day: string) => byImport('defender_id_valid_until', day)(MEMBER);
+    await backUp();
+    await shortenTo('2027-01-07');
+    const [, id] = await bothPasses();
+    await replay(await restore());
+    await shortenTo('2027-01-07');
+    expect(await offlineReasons(id)).toEqual([GOOD]);
+    await shortenTo('2027-01-06');
+    expect(await offlineReasons(id)).toEqual([ENDED]);
+  });
+
+  test('ends when a file restates a stop whose lifting was lost, and is listed once', async () => {
+    const suspend = () => byImport('document_status', 'suspended')(MEMBER);
+    const list = async () => (await server.guest.get('/trust')).body.withdrawn;
+    await suspend();
+    await backUp();
+    await setStatus(MEMBER.serviceNumber, '--lift-suspension');
+    const passes = await bothPasses();
+    await restore();
+    await run('after-restore');
+    expect(await suspend()).toContain('0 changed, 1 unchanged');
+    expect(await offlineReasons(...passes)).toEqual([ENDED, ENDED]);
+    const once = await list();
+    await suspend();
+    expect(await list()).toBe(once);
+  });
+
   test('ends when a file that was imported before stops its holder again', async () => {
     const suspend = () => byImport('document_status', 'suspended')(MEMBER);
     await backUp();

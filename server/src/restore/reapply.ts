@@ -3,7 +3,7 @@ import { toCamelCase } from 'drizzle-orm/casing';
 import { z } from 'zod';
 import { activateKey, changeKeysIn, dropKey } from '../documents/issuerKeys';
 import { tellsOfDroppedKey } from '../documents/keyCommands';
-import { LOST_ADDRESS_ACTION } from '../documents/lostPasses';
+import { ID_SHORTENED_ACTION, LOST_CHANGE_ACTION } from '../documents/lostPasses';
 import { WITHDRAWAL_ACTION } from '../documents/passes';
 import type { Act } from '../people/act';
 import { setFields, setStatus, signOutEverywhere } from '../people/stops';
@@ -107,9 +107,12 @@ const reapplyField = ofPerson(async ({ tx }, { action, details }, record, act) =
   return present === to ? null : 'the record has yet another value, which stands';
 });
 
+const awaitImport: Reapplier = (replay, entry) =>
+  reapply(replay, { ...entry, action: LOST_CHANGE_ACTION });
+
 const reapplyAddress: Reapplier = async (replay, entry) => {
   const obstacle = await reapplyField(replay, entry);
-  if (obstacle === NO_RECORD) await reapply(replay, { ...entry, action: LOST_ADDRESS_ACTION });
+  if (obstacle === NO_RECORD) await awaitImport(replay, entry);
   return obstacle;
 };
 
@@ -153,7 +156,8 @@ const REAPPLIERS = new Map<string, Reapplier>([
   ['status', reapplyStatus],
   ['sign-out', reapplySignOut],
   ['email', reapplyAddress],
-  [LOST_ADDRESS_ACTION, logged(async () => null)],
+  [ID_SHORTENED_ACTION, awaitImport],
+  [LOST_CHANGE_ACTION, logged(async () => null)],
   ['record', reapplyField],
   ['change-declined', logged(closeProposal('declined'))],
   ['change-withdrawn', logged(closeProposal('withdrawn'))],

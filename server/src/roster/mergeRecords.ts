@@ -1,15 +1,8 @@
 import { basename } from 'node:path';
-import { DOCUMENT_KINDS } from '@companion/core/pass/types';
-import { kyivDate } from '@companion/core/time/kyiv';
 import { sql, type SQL } from 'drizzle-orm';
-import { endSessions } from '../auth/sessions';
-import { LOST_ADDRESS_ACTION, standInForLostPasses } from '../documents/lostPasses';
-import { afterLastCredential, withdrawPasses } from '../documents/passes';
-import { passes, sessions } from '../documents/tables';
+import { ID_SHORTENED_ACTION } from '../documents/lostPasses';
 import type { ImportRun } from '../imports/run';
 import { queryRows, type Queryable } from '../platform/database';
-import { stopsPass } from '../records/status';
-import { users } from '../records/tables';
 import { forgetReplaced, holdBackReplaced, listReplaced, listStatusesKept } from './holdBack';
 import {
   GIVEN_END_DATE,
@@ -19,6 +12,7 @@ import {
   STORED_SEVERITY,
   STORED_STATUS,
 } from './recordSql';
+import { restatesStop, stopWhatNoLongerHolds } from './voidPasses';
 
 /** The columns of `users` into which a filled cell is copied as it is, each with that cell. */
 const COPIED = Object.entries({
@@ -70,7 +64,7 @@ export async function mergeRecords(run: ImportRun, path: string): Promise<Merged
   await tx.execute(sql`
     create temporary table differing as
     select i.*, u.id as user_id from incoming i join users u using (service_number)
-    where ${ALTERS_RECORD}`);
+    where ${ALTERS_RECORD} or ${restatesStop(run.now)}`);
   await tx.execute(sql`analyze differing (line, user_id)`);
   // Apart from the insert: one that reads `users` as it fills it can be planned as quadratic.
   const known = await countOf(
@@ -146,35 +140,6 @@ async function rememberOldAddresses(tx: Queryable): Promise<void> {
     on conflict do nothing`);
 }
 
-/** Withdraws the passes that the changes void. Gives how many sign-ins it ended. */
-async function stopWhatNoLongerHolds({ tx, now, actor }: ImportRun): Promise<number> {
-  const by = { actor, cause: 'import' };
-  const readdressed = sql`select user_id from changes where email <> old_email`;
-  const ended = await endSessions(tx, now, sql`${sessions.userId} in (${readdressed})`, by);
-  // A credential already issued may outlast an ID whose last day was brought forward.
-  const idCutShort = sql`i.defender_id_valid_until
-    < least(i.old_valid_until, ${kyivDate(afterLastCredential(now))}::date)`;
-  const kinds = sql`unnest(${sql.param(DOCUMENT_KINDS)}::text[]) as kind`;
-  const isStopped = stopsPass(users, sql`kind`);
-  // After a restore a pass may have no sign-in, or no record: so addresses and new rows count too.
-  const voided = (isReaddressed: SQL): SQL => sql`
-    select i.user_id, kind from changes i join ${users} on ${users.id} = i.user_id, ${kinds}
-    where i.new_status <> 'valid' and ${isStopped} or ${isReaddressed}
-      or ${idCutShort} and kind = 'defenderId'
-    union all
-    select ${users.id}, kind from incoming i join ${users} using (service_number), ${kinds}
-    where i.document_status <> 'valid' and ${isStopped}`;
-  const hasNewAddress = sql`i.email <> i.old_email`;
-  // The saved log has the passes that this very change ended, so any other came after it.
-  const isRepeat = sql`exists (select from audit_log
-    where subject = i.service_number and action = ${LOST_ADDRESS_ACTION}
-      and details @> jsonb_build_object('from', i.old_email, 'to', i.email))`;
-  await standInForLostPasses(tx, now, voided(sql`${hasNewAddress} and not ${isRepeat}`));
-  const isVoided = sql`(${passes.userId}, ${passes.kind}) in (${voided(hasNewAddress)})`;
-  await withdrawPasses(tx, now, isVoided, by);
-  return ended;
-}
-
 /** `entries` selects a subject, an action and its details. */
 async function audit({ tx, now, actor }: ImportRun, path: string, entries: SQL): Promise<void> {
   const source = sql`jsonb_build_object('file', ${basename(path)}::text, 'row', line)`;
@@ -190,7 +155,9 @@ function auditChanges(run: ImportRun, path: string): Promise<void> {
     path,
     sql`select line, service_number, action, jsonb_build_object('from', old, 'to', new) as details
         from changes, lateral (values
-          ('status', old_status, new_status), ('role', old_role, role), ('email', old_email, email)
+          ('status', old_status, new_status), ('role', old_role, role), ('email', old_email, email),
+          (${ID_SHORTENED_ACTION}::text, old_valid_until::text,
+            case when defender_id_valid_until < old_valid_until then defender_id_valid_until::text end)
         ) as change (action, old, new)
         where new <> coalesce(old, '')`,
   );
